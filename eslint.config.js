@@ -1,0 +1,87 @@
+import { builtinModules } from 'node:module';
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+const TESTS = ['**/__tests__/**', 'e2e/**', 'bench/**'];
+const SERVER = ['@sentier/server', '@sentier/server/*', '**/server/**'];
+const MOBILE = ['@sentier/mobile', '@sentier/mobile/*', '**/mobile/**'];
+
+const forbidImports = (group, message) => ({
+  'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
+});
+
+export default defineConfig(
+  globalIgnores([
+    'dist',
+    'test-results',
+    'sentier-data',
+    'mobile/{.expo,android,ios,public}',
+    'mobile/expo-env.d.ts',
+  ]),
+  {
+    ignores: ['mobile/**'],
+    extends: [js.configs.recommended, tseslint.configs.recommended],
+    rules: { 'no-undef': 'off' },
+  },
+  {
+    files: ['mobile/**/*.{js,ts,tsx}'],
+    extends: [expo],
+    // TypeScript checks imports already, and these rules parse every imported package to do it again.
+    rules: Object.fromEntries(
+      [
+        'namespace',
+        'no-unresolved',
+        'default',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      'max-lines': ['error', 300],
+    },
+  },
+  {
+    files: ['server/**/*.ts'],
+    rules: forbidImports(MOBILE, 'The server shares code with the app only through core.'),
+  },
+  {
+    files: ['mobile/**/*.{ts,tsx}'],
+    rules: forbidImports(SERVER, 'The app shares code with the server only through core.'),
+  },
+  {
+    files: ['core/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      ...forbidImports(
+        [
+          ...SERVER,
+          ...MOBILE,
+          'node:*',
+          ...builtinModules.map((name) => `/${name}`),
+          'react',
+          'react-*',
+          'expo',
+          'expo-*',
+        ],
+        'core is pure: no I/O, no React, and nothing from the server or the app.',
+      ),
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name=/^(Date|performance)$/][property.name='now']",
+          message: 'core has no clock: take the time as an argument.',
+        },
+      ],
+    },
+  },
+);

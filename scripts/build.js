@@ -1,0 +1,70 @@
+import { cpSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import path from 'node:path';
+import { ROOT, run } from './run.js';
+import { sourceFiles, whenStale } from './stale.js';
+
+export function buildServer() {
+  const inputs = ['core/src', 'server/src', 'package.json', 'scripts/build.js'];
+  return whenStale({ doing: 'Building the server', stamp: 'dist/server/.stamp', inputs }, async () => {
+    const { build } = await import('esbuild');
+    const { dependencies, optionalDependencies } = JSON.parse(
+      readFileSync(path.join(ROOT, 'package.json'), 'utf8'),
+    );
+    rmSync(path.join(ROOT, 'dist/server'), { recursive: true, force: true });
+    await build({
+      absWorkingDir: ROOT,
+      entryPoints: [
+        'server/src/cli.ts',
+        ...sourceFiles('server/src').filter((file) => file.endsWith('.worker.ts')),
+      ],
+      entryNames: '[name]',
+      outdir: 'dist/server',
+      bundle: true,
+      splitting: true,
+      format: 'esm',
+      platform: 'node',
+      target: 'node20',
+      external: Object.keys({ ...dependencies, ...optionalDependencies }),
+    });
+  });
+}
+
+/** Each script in `scripts/data` cuts one table out of npm packages, into the folder that it is given. */
+export async function buildData() {
+  for (const script of sourceFiles('scripts/data').filter(
+    (file) => path.dirname(file) === path.join('scripts', 'data'),
+  )) {
+    const { name } = path.parse(script);
+    const inputs = ['scripts/data', 'package-lock.json'];
+    await whenStale(
+      { doing: `Building the ${name} table`, stamp: `dist/data/.${name}.stamp`, inputs },
+      () => {
+        mkdirSync(path.join(ROOT, 'dist/data'), { recursive: true });
+        run('tsx', [script, 'dist/data']);
+      },
+    );
+  }
+}
+
+export function buildWeb() {
+  const app = ['app', 'components', 'lib', 'assets', 'index.ts', 'app.config.ts', 'metro.config.js'];
+  const inputs = [
+    'core/src',
+    'package-lock.json',
+    'scripts/build.js',
+    ...app.map((entry) => `mobile/${entry}`),
+  ];
+  return whenStale(
+    { doing: 'Building the web app (up to two minutes)', stamp: 'dist/web/.stamp', inputs },
+    () => {
+      run('expo', ['export', '--platform', 'web', '--output-dir', '../dist/web'], { cwd: 'mobile' });
+      // MapLibre starts its worker from a URL, so the bundler never sees these files.
+      for (const file of ['maplibre-gl-worker.mjs', 'maplibre-gl-shared.mjs']) {
+        cpSync(
+          path.join(ROOT, 'node_modules/maplibre-gl/dist', file),
+          path.join(ROOT, 'dist/web/maplibre', file),
+        );
+      }
+    },
+  );
+}
