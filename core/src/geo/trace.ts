@@ -1,0 +1,67 @@
+import { metresBetween, type Position } from './sphere';
+
+/** A point of a line, with its height above sea level in metres where that is known. */
+export interface TracePoint extends Position {
+  ele?: number;
+}
+
+export type Trace = readonly TracePoint[];
+
+/** West, south, east, north, in degrees. */
+export type Extent = [number, number, number, number];
+
+/** The distance from the start to each point, in metres. */
+export function cumulativeM(trace: Trace): Float64Array {
+  const along = new Float64Array(trace.length);
+  for (let i = 1; i < trace.length; i++) along[i] = along[i - 1] + metresBetween(trace[i - 1], trace[i]);
+  return along;
+}
+
+export function traceLengthM(trace: Trace): number {
+  return cumulativeM(trace)[trace.length - 1] ?? 0;
+}
+
+/** The index of the point that starts the segment holding `atM`. Needs two points or more. */
+export function segmentAt(along: Float64Array, atM: number): number {
+  let low = 0;
+  let high = along.length - 2;
+  while (low < high) {
+    const middle = (low + high + 1) >> 1;
+    if (along[middle] <= atM) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+/** The point `atM` from the start, held within the trace's ends. `along` comes from `cumulativeM`. */
+export function pointAt(trace: Trace, along: Float64Array, atM: number): TracePoint {
+  const i = segmentAt(along, atM);
+  const a = trace[i];
+  const b = trace[i + 1];
+  const spanM = along[i + 1] - along[i];
+  const share = spanM > 0 ? Math.min(1, Math.max(0, (atM - along[i]) / spanM)) : 0;
+  const point: TracePoint = { lat: a.lat + (b.lat - a.lat) * share, lng: a.lng + (b.lng - a.lng) * share };
+  if (a.ele !== undefined && b.ele !== undefined) point.ele = a.ele + (b.ele - a.ele) * share;
+  return point;
+}
+
+/** `count` points at even steps from the first point to the last. */
+export function resample(
+  trace: Trace,
+  count: number,
+  along: Float64Array = cumulativeM(trace),
+): TracePoint[] {
+  const stepM = along[along.length - 1] / (count - 1);
+  return Array.from({ length: count }, (_, i) => pointAt(trace, along, i * stepM));
+}
+
+export function extentOf(points: readonly Position[]): Extent {
+  const extent: Extent = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { lat, lng } of points) {
+    extent[0] = Math.min(extent[0], lng);
+    extent[1] = Math.min(extent[1], lat);
+    extent[2] = Math.max(extent[2], lng);
+    extent[3] = Math.max(extent[3], lat);
+  }
+  return extent;
+}
