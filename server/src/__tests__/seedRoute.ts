@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { travel } from '@sentier/core/geo/sphere';
+import { putVersion, touchRoute } from '../catalog/write';
+
+/** Stores a straight route that heads north, and gives its ID. `route` overrides columns, the rest overrides content. */
+export async function seedRoute(
+  db,
+  { start = { lat: 45.92, lng: 6.87 }, status = 'published', route = {}, ...content } = {},
+) {
+  const id = randomUUID();
+  const distanceM = content.distanceM ?? 2000;
+  const end = travel(start, 0, distanceM);
+  const arriveAt = (place) => [{ ...place, distanceFromStartM: distanceM, maneuver: 'arrive' }];
+  await db.transaction().execute(async (trx) => {
+    await trx
+      .insertInto('routes')
+      .values({ id, origin: 'import', createdAt: Date.now(), ...route })
+      .execute();
+    await putVersion(trx, id, status, {
+      title: 'Straight north',
+      description: '',
+      activity: 'hike',
+      difficulty: 'easy',
+      difficultyStated: false,
+      isLoop: false,
+      distanceM,
+      durationMin: 34,
+      gainM: 100,
+      lossM: 0,
+      credit: null,
+      photoIds: [],
+      geometry: [
+        { ...start, ele: 1000 },
+        { ...end, ele: 1100 },
+      ],
+      instructions: arriveAt(end),
+      reverseInstructions: arriveAt(start),
+      ...content,
+    });
+    await touchRoute(trx, id);
+  });
+  return id;
+}

@@ -1,0 +1,33 @@
+import { afterAll, expect, test } from 'vitest';
+import { seedRoute } from '../../__tests__/seedRoute';
+import { startTestServer } from '../../__tests__/testServer';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+test('a published route comes with its geometry and both lists of instructions', async () => {
+  const id = await seedRoute(server.db, { start: { lat: -21.1234567, lng: 55.5 } });
+  const { body } = await server.guest.get(`/api/routes/${id}`);
+  expect(body.geometry[0]).toEqual({ lat: -21.1234567, lng: 55.5, ele: 1000 });
+  expect(body.instructions).toMatchObject([
+    { routeId: id, index: 0, maneuver: 'arrive', distanceFromStartM: 2000 },
+  ]);
+  expect(body.reverseInstructions).toMatchObject([{ lat: -21.1234567, maneuver: 'arrive' }]);
+});
+
+test('a pending route is not found, and a hidden one is withdrawn', async () => {
+  const pending = await seedRoute(server.db, { status: 'pending' });
+  const hidden = await seedRoute(server.db, { route: { hidden: 1 } });
+  expect(await server.guest.get(`/api/routes/${pending}`)).toMatchObject({
+    status: 404,
+    body: { code: 'not_found' },
+  });
+  expect(await server.guest.get(`/api/routes/${hidden}`)).toMatchObject({
+    status: 410,
+    body: { code: 'withdrawn' },
+  });
+});
+
+test('a malformed ID is refused by name', async () => {
+  expect(await server.guest.get('/api/routes/a%00b')).toMatchObject({ status: 400, body: { field: 'id' } });
+});

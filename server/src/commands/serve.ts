@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+import { Command } from 'commander';
+import { withServices } from './context';
+
+const SETTINGS = `
+Settings, from the environment:
+  PORT          port to listen on (8080)
+  HOST          address to listen on (127.0.0.1)
+  DATA_DIR      folder for the database, photos and caches (./sentier-data)
+  REGION_DIR    region folder (the made-up sample valley)
+  DATABASE_URL  PostgreSQL database to use in place of SQLite
+The others are in docs/operating.md.`;
+
+export const serveCommand = new Command('serve')
+  .description('serve the API and the web app')
+  .addHelpText('after', SETTINGS)
+  .action(() =>
+    withServices(async (services) => {
+      const [{ buildApp }, { loadRegionRoutes }] = await Promise.all([
+        import('../app'),
+        import('../importing/regionRoutes'),
+      ]);
+      await loadRegionRoutes(services);
+      const app = await buildApp(services);
+      try {
+        const { HOST, PORT, DATA_DIR } = services.config;
+        const address = await app.listen({ host: HOST, port: PORT });
+        console.log(`Sentier is at ${address} (data in ${DATA_DIR})`);
+        await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+      } finally {
+        await app.close();
+      }
+    }),
+  );

@@ -1,0 +1,19 @@
+import type { Migration } from 'kysely';
+import * as accounts from './0001-accounts';
+import * as catalog from './0002-catalog';
+import * as photos from './0003-photos';
+import * as favorites from './0004-favorites';
+import * as reviews from './0005-reviews';
+import * as activities from './0006-activities';
+import * as notices from './0007-notices';
+
+/** A released migration never changes: add another. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '0001-accounts': accounts,
+  '0002-catalog': catalog,
+  '0003-photos': photos,
+  '0004-favorites': favorites,
+  '0005-reviews': reviews,
+  '0006-activities': activities,
+  '0007-notices': notices,
+};

@@ -1,0 +1,19 @@
+import type { Kysely } from 'kysely';
+import type { AccountTables } from '../accounts/tables';
+import type { ActivityTables } from '../activities/tables';
+import type { CatalogTables } from '../catalog/tables';
+import type { FavoriteTables } from '../favorites/tables';
+import type { NoticeTables } from '../notices/tables';
+import type { PhotoTables } from '../photos/tables';
+import type { ReviewTables } from '../reviews/tables';
+
+export type Tables = AccountTables &
+  CatalogTables &
+  PhotoTables &
+  FavoriteTables &
+  ReviewTables &
+  ActivityTables &
+  NoticeTables;
+
+/** The database, or a transaction on it. SQLite has one connection: inside a transaction, query only through it. */
+export type Db = Kysely<Tables>;

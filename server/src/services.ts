@@ -1,0 +1,37 @@
+import { createSessions, type Sessions } from './accounts/sessions';
+import type { Config } from './config';
+import { openDatabase } from './db/open';
+import type { Db } from './db/tables';
+import { openRegion, type Region } from './maps/region';
+import { openPaths, type Paths } from './paths/paths';
+
+/** What features and commands share. */
+export interface Services {
+  config: Config;
+  db: Db;
+  sessions: Sessions;
+  region: Region;
+  paths: Paths;
+  /** Shows the operator one line of progress or warning. */
+  report(line: string): void;
+  close(): Promise<void>;
+}
+
+export async function openServices(config: Config, report: Services['report']): Promise<Services> {
+  const region = await openRegion(config, report);
+  const db = await openDatabase(config);
+  const paths = openPaths(region.pathsFile, config, report);
+  return {
+    config,
+    db,
+    sessions: await createSessions(db),
+    region,
+    paths,
+    report,
+    async close() {
+      await paths.close();
+      await region.close();
+      await db.destroy();
+    },
+  };
+}
