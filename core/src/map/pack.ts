@@ -1,0 +1,61 @@
+import type { Position } from '../geo/sphere';
+import { isOnEarth, toWorld, worldWidthM, type TileId, type WorldPoint } from './tiles';
+
+export const PACK_BUFFER_M = 2_000;
+export const PACK_CAP_BYTES = 60_000_000;
+/** A pack starts with a few tiles from this zoom, so that the map is not blank when zoomed out. */
+export const OVERVIEW_ZOOM = 8;
+/** From this zoom, tiles are fit to walk by. */
+export const DETAIL_ZOOM = 12;
+/** The map is shown up to this zoom. Past the top zoom of the base map, its last tiles are enlarged. */
+export const MAP_MAX_ZOOM = 16;
+
+function pointToSegment(x: number, y: number, a: WorldPoint, b: WorldPoint): number {
+  const dx = b.x - a.x;
+  const dy = b.y - a.y;
+  const share = Math.max(0, Math.min(1, ((x - a.x) * dx + (y - a.y) * dy) / (dx * dx + dy * dy) || 0));
+  return Math.hypot(a.x + share * dx - x, a.y + share * dy - y);
+}
+
+function pointToSquare(point: WorldPoint, x: number, y: number): number {
+  return Math.hypot(Math.max(x - point.x, 0, point.x - x - 1), Math.max(y - point.y, 0, point.y - y - 1));
+}
+
+/** Holds for a segment shorter than `reach`: one that crosses the square then has an end within reach of it. */
+function reaches(a: WorldPoint, b: WorldPoint, reach: number, x: number, y: number): boolean {
+  return (
+    pointToSquare(a, x, y) <= reach ||
+    pointToSquare(b, x, y) <= reach ||
+    [x, x + 1].some((cornerX) =>
+      [y, y + 1].some((cornerY) => pointToSegment(cornerX, cornerY, a, b) <= reach),
+    )
+  );
+}
+
+/** Every tile of zoom `z` that touches the buffer around a trace, once each, in the order that the trace meets them. */
+export function* corridorTiles(trace: readonly Position[], z: number): Generator<TileId> {
+  const count = 2 ** z;
+  const seen = new Set<number>();
+  const reachAt = (y: number): number => (PACK_BUFFER_M * count) / worldWidthM(y / count);
+  let a: WorldPoint | undefined;
+  for (const position of trace) {
+    const world = toWorld(position);
+    const end = { x: world.x * count, y: world.y * count };
+    a ??= end;
+    do {
+      // The scale grows towards the poles, so it is taken at the far side of the buffer.
+      const reach = reachAt(a.y + Math.sign(a.y - count / 2) * 2 * reachAt(a.y));
+      const share: number = reach / Math.hypot(end.x - a.x, end.y - a.y);
+      const b: WorldPoint =
+        share >= 1 ? end : { x: a.x + (end.x - a.x) * share, y: a.y + (end.y - a.y) * share };
+      for (let y = Math.floor(Math.min(a.y, b.y) - reach); y <= Math.max(a.y, b.y) + reach; y++) {
+        for (let x = Math.floor(Math.min(a.x, b.x) - reach); x <= Math.max(a.x, b.x) + reach; x++) {
+          if (seen.has(y * count + x) || !isOnEarth({ z, x, y }) || !reaches(a, b, reach, x, y)) continue;
+          seen.add(y * count + x);
+          yield { z, x, y };
+        }
+      }
+      a = b;
+    } while (a !== end);
+  }
+}
