@@ -1,0 +1,22 @@
+export const MIN_RADIUS_KM = 5;
+export const MAX_RADIUS_KM = 100;
+export const DEFAULT_RADIUS_KM = 30;
+/** The slider's step, and so the width of the rings that routes are counted in. */
+export const RADIUS_STEP_KM = 5;
+export const RING_COUNT = MAX_RADIUS_KM / RADIUS_STEP_KM;
+
+/** Keeps a start that is exactly on the radius in, whichever way the arithmetic rounds. */
+const ROUNDING_M = 1e-6;
+
+export function isWithin(awayM: number, radiusKm: number): boolean {
+  return awayM - ROUNDING_M <= radiusKm * 1000;
+}
+
+/** The first step of the slider that reaches this far, counted from 0. */
+export function ringOf(awayM: number): number {
+  return Math.max(1, Math.ceil((awayM - ROUNDING_M) / (RADIUS_STEP_KM * 1000))) - 1;
+}
+
+export function radiusKmOf(ring: number): number {
+  return (ring + 1) * RADIUS_STEP_KM;
+}
