@@ -1,0 +1,71 @@
+import { LRUCache } from 'lru-cache';
+import { selectLive, toSummary } from '../catalog/read';
+import type { Follower } from '../db/follower';
+import type { Db } from '../db/tables';
+import { toCursor } from './cursor';
+import type { CatalogMirror } from './mirror';
+import type { Listed, Rank, Search } from './routeIndex';
+
+const CACHE_BYTES = 64 * 2 ** 20;
+const MAX_ATTEMPTS = 3;
+
+/** Gives the JSON of a page of results. */
+export type PageWriter = (search: Search, limit: number, after?: Rank) => Promise<Buffer>;
+
+/** Titles and descriptions are too large for the index: they are read on first use, and kept as JSON. */
+export function createPageWriter(db: Db, mirror: CatalogMirror, follower: Follower): PageWriter {
+  // Each value lacks its closing brace, for `awayM` to follow. A changed route is a new key.
+  const summaries = new LRUCache<Listed, Buffer>({
+    maxSize: CACHE_BYTES,
+    sizeCalculation: (json) => json.length,
+  });
+
+  /** Leaves out the routes that the database no longer has, and says whether it is ahead of the index. */
+  async function read(routes: Listed[]): Promise<{ found: Map<Listed, Buffer>; isAhead: boolean }> {
+    const found = new Map<Listed, Buffer>();
+    const wanted = new Map<string, Listed>();
+    for (const route of routes) {
+      const json = summaries.get(route);
+      if (json) found.set(route, json);
+      else wanted.set(route.id, route);
+    }
+    if (wanted.size === 0) return { found, isAhead: false };
+
+    const rows = await selectLive(db)
+      .where('routes.id', 'in', [...wanted.keys()])
+      .where('hidden', '=', 0)
+      .execute();
+    let isAhead = rows.length < wanted.size;
+    for (const row of rows) {
+      const route = wanted.get(row.routeId)!;
+      const json = Buffer.from(JSON.stringify(toSummary(row)).slice(0, -1));
+      found.set(route, json);
+      if (row.revision === route.revision) summaries.set(route, json);
+      else isAhead = true;
+    }
+    return { found, isAhead };
+  }
+
+  return async (search, limit, after) => {
+    for (let attempt = 1; ; attempt++) {
+      await follower.fresh();
+      const { total, matches, hasMore } = mirror.index.page(search, limit, after);
+      const { found, isAhead } = await read(matches.map(({ route }) => route));
+      if (isAhead && attempt < MAX_ATTEMPTS) {
+        mirror.suspectDeletions();
+        continue;
+      }
+
+      const last = matches.at(-1);
+      const nextCursor = hasMore && last ? toCursor(search, { awayM: last.awayM, id: last.route.id }) : null;
+      const items = matches
+        .filter(({ route }) => found.has(route))
+        .flatMap(({ route, awayM }, i) => [
+          found.get(route)!,
+          Buffer.from(`,"awayM":${Math.round(awayM)}}${i < found.size - 1 ? ',' : ''}`),
+        ]);
+      const head = Buffer.from(`{"total":${total},"items":[`);
+      return Buffer.concat([head, ...items, Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`)]);
+    }
+  };
+}

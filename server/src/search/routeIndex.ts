@@ -1,0 +1,132 @@
+import type { Position } from '@sentier/core/geo/sphere';
+import type { Criteria } from '@sentier/core/search/criteria';
+import type { RouteTraits } from '@sentier/core/search/filters';
+import { profileOf, ruledOutBy } from '@sentier/core/search/profile';
+import { isWithin, MAX_RADIUS_KM, RING_COUNT, ringOf } from '@sentier/core/search/radius';
+import type { Census } from '@sentier/core/search/tally';
+import { Grid, metresTo, STRIDE, toUnitVector } from './grid';
+
+/** A listed route, at its start. */
+export interface Listed extends Position {
+  id: string;
+  revision: number;
+}
+
+export interface Match {
+  route: Listed;
+  awayM: number;
+}
+
+/** A place in the order of results: by distance, then by ID, since many routes share a start. */
+export interface Rank {
+  awayM: number;
+  id: string;
+}
+
+export type Search = Position & Criteria;
+
+/** The listed routes, with just what it takes to filter, count and sort them. */
+export class RouteIndex {
+  private readonly grid = new Grid<Listed>();
+  private readonly routes = new Map<string, Listed>();
+  /** The profiles met so far. A point's tag in the grid is an index into this list. */
+  private readonly profiles: number[] = [];
+  private readonly tags = new Map<number, number>();
+
+  put(route: Listed, traits: RouteTraits): void {
+    this.remove(route.id);
+    const profile = profileOf(traits);
+    if (!this.tags.has(profile)) this.tags.set(profile, this.profiles.push(profile) - 1);
+    this.routes.set(route.id, route);
+    this.grid.add(route, this.tags.get(profile)!);
+  }
+
+  remove(id: string): void {
+    const route = this.routes.get(id);
+    if (!route) return;
+    this.routes.delete(id);
+    this.grid.remove(route);
+  }
+
+  /** The first `limit` matches that rank behind `after`. */
+  page(search: Search, limit: number, after?: Rank): { total: number; matches: Match[]; hasMore: boolean } {
+    const fromM = after?.awayM ?? -1;
+    const matches: Match[] = [];
+    let worstM = Infinity;
+    let total = 0;
+    let remaining = 0;
+    // Sorting and cutting whenever the list has doubled keeps the cost linear in the matches.
+    const cut = (): void => {
+      matches.sort((a, b) => a.awayM - b.awayM || (a.route.id < b.route.id ? -1 : 1)).splice(limit);
+      worstM = matches[limit - 1]?.awayM ?? Infinity;
+    };
+    this.eachMatch(search, (route, awayM) => {
+      total++;
+      if (awayM < fromM || (awayM === fromM && after && route.id <= after.id)) return;
+      remaining++;
+      if (awayM <= worstM && matches.push({ route, awayM }) === 2 * limit) cut();
+    });
+    cut();
+    return { total, matches, hasMore: remaining > limit };
+  }
+
+  starts(search: Search): Position[] {
+    const starts: Position[] = [];
+    this.eachMatch(search, (route) => starts.push(route));
+    return starts;
+  }
+
+  census(centre: Position): Census {
+    const from = toUnitVector(centre);
+    const counts = new Int32Array(this.profiles.length * RING_COUNT);
+    const ringsUsed = new Uint8Array(this.profiles.length);
+    for (const { points } of this.grid.cellsAround(centre, MAX_RADIUS_KM * 1000)) {
+      for (let offset = 0; offset < points.length; offset += STRIDE) {
+        const ring = ringOf(metresTo(from, points, offset));
+        if (ring >= RING_COUNT) continue;
+        const tag = points[offset + 3];
+        counts[tag * RING_COUNT + ring]++;
+        if (ring >= ringsUsed[tag]) ringsUsed[tag] = ring + 1;
+      }
+    }
+    const census: Census = [];
+    this.profiles.forEach((profile, tag) => {
+      if (ringsUsed[tag] === 0) return;
+      const row = [profile];
+      for (let ring = 0; ring < ringsUsed[tag]; ring++) row.push(counts[tag * RING_COUNT + ring]);
+      census.push(row);
+    });
+    return census;
+  }
+
+  nearest(position: Position): Match | undefined {
+    const from = toUnitVector(position);
+    let best: Match | undefined;
+    for (const { items, points } of this.grid.allCells()) {
+      items.forEach((route, i) => {
+        const awayM = metresTo(from, points, i * STRIDE);
+        if (!best || awayM < best.awayM) best = { route, awayM };
+      });
+    }
+    return best;
+  }
+
+  /** A route of the area that has the most. */
+  inBusiestArea(): Listed | undefined {
+    return this.grid.allCells().sort((a, b) => b.items.length - a.items.length)[0]?.items[0];
+  }
+
+  private eachMatch(search: Search, visit: (route: Listed, awayM: number) => void): void {
+    const { profiles } = this;
+    const { radiusKm } = search;
+    const from = toUnitVector(search);
+    const ruledOut = ruledOutBy(search);
+    for (const { items, points } of this.grid.cellsAround(search, radiusKm * 1000)) {
+      for (let i = 0; i < items.length; i++) {
+        if (profiles[points[i * STRIDE + 3]] & ruledOut) continue;
+        const awayM = metresTo(from, points, i * STRIDE);
+        if (isWithin(awayM, radiusKm)) visit(items[i], awayM);
+      }
+    }
+  }
+}
