@@ -9,3 +9,6 @@ export const getRoute = {
   params: idParams,
   response: routeDetailSchema,
 } as const satisfies Endpoint;
+
+/** Why a line cannot become a route, whether it was imported, drawn or recorded. */
+export type RouteProblem = 'route_too_short' | 'route_too_long' | 'outside_france' | 'no_elevation';

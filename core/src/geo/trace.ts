@@ -65,3 +65,8 @@ export function extentOf(points: readonly Position[]): Extent {
   }
   return extent;
 }
+
+/** The trace less each point that is in the same place as the one before it. */
+export function withoutRepeats(trace: Trace): TracePoint[] {
+  return trace.filter(({ lat, lng }, i) => i === 0 || lat !== trace[i - 1].lat || lng !== trace[i - 1].lng);
+}

@@ -19,6 +19,7 @@ export type Maneuver = (typeof MANEUVERS)[number];
 export type RouteStatus = (typeof ROUTE_STATUSES)[number];
 
 export const MIN_ROUTE_LENGTH_M = 500;
+export const MAX_ROUTE_LENGTH_M = 10_000_000;
 export const MAX_ROUTE_POINTS = 100_000;
 export const MIN_TITLE_CHARS = 3;
 export const MAX_TITLE_CHARS = 80;

@@ -1,0 +1,55 @@
+import { turnDeg } from '../../geo/sphere';
+import type { Maneuver } from '../model';
+import { bearManeuver, TURN_DEG, turnManeuver } from './maneuver';
+
+/** One way out of a junction. */
+export interface Branch {
+  headingDeg: number;
+  isRoad: boolean;
+}
+
+/** A place on the route where the walker has a choice. */
+export interface Junction {
+  atM: number;
+  /** Towards the start of the trace as drawn, and towards its end. */
+  back: Branch;
+  ahead: Branch;
+  /** The branches that the route does not take. */
+  others: Branch[];
+}
+
+/** A way on that is this straight is the obvious one, unless another is nearly as straight. */
+const STRAIGHT_DEG = 30;
+/** A branch is a rival unless it turns away by this much more than the route does. */
+const RIVAL_MARGIN_DEG = 25;
+/** Of two branches, one this close to dead ahead is "straight on" and the other is not. */
+const DEAD_AHEAD_DEG = 10;
+
+/** What to say on reaching a junction by `from` and leaving it by `to`, or null where the way on is obvious. */
+export function maneuverAt(from: Branch, to: Branch, others: Branch[]): Maneuver | null {
+  const inDeg = (from.headingDeg + 180) % 360;
+  const angleDeg = turnDeg(inDeg, to.headingDeg);
+  const sizeDeg = Math.abs(angleDeg);
+  if (sizeDeg >= TURN_DEG) return turnManeuver(angleDeg);
+
+  // Nobody leaves a road for a side path by mistake, but people do stay on a road that they should leave.
+  const staysOnRoad = from.isRoad && to.isRoad;
+  const leavesRoad = from.isRoad && !to.isRoad;
+  const rivalsDeg = others.flatMap(({ headingDeg, isRoad }) => {
+    const otherDeg = turnDeg(inDeg, headingDeg);
+    const withinDeg =
+      leavesRoad && isRoad
+        ? 90
+        : sizeDeg + (staysOnRoad && !isRoad ? -RIVAL_MARGIN_DEG / 2 : RIVAL_MARGIN_DEG);
+    return Math.abs(otherDeg) <= withinDeg ? [otherDeg] : [];
+  });
+  if (rivalsDeg.length === 0) {
+    const crossesOver = others.some(({ headingDeg }) => Math.abs(turnDeg(inDeg, headingDeg)) < 90);
+    return sizeDeg > STRAIGHT_DEG && crossesOver && !staysOnRoad ? bearManeuver(angleDeg) : null;
+  }
+  const toLeft = rivalsDeg.some((otherDeg) => otherDeg < angleDeg);
+  const toRight = rivalsDeg.some((otherDeg) => otherDeg >= angleDeg);
+  const isDeadAhead =
+    sizeDeg <= DEAD_AHEAD_DEG && rivalsDeg.every((otherDeg) => Math.abs(otherDeg) > STRAIGHT_DEG);
+  return (toLeft && toRight) || isDeadAhead ? 'straight' : bearManeuver(toLeft ? 1 : -1);
+}

@@ -1,0 +1,114 @@
+import type { RouteProblem } from '@sentier/core/api/catalog';
+import { traceLengthM, withoutRepeats, type Trace } from '@sentier/core/geo/trace';
+import { climbOf } from '@sentier/core/route/climb';
+import { difficultyFor, durationMinFor, endsAtStart } from '@sentier/core/route/figures';
+import { isLevel, withOwnHeights, withoutHeights, withTerrainHeights } from '@sentier/core/route/heights';
+import {
+  MAX_ROUTE_LENGTH_M,
+  MAX_ROUTE_POINTS,
+  MIN_ROUTE_LENGTH_M,
+  type ActivityKind,
+  type Difficulty,
+} from '@sentier/core/route/model';
+import { Refusal } from '../http/refusal';
+import type { Services } from '../services';
+import { isInFrance } from './france';
+import type { RouteContent } from './write';
+
+/** A route as its author or its file gives it. */
+export interface RawRoute {
+  line: Trace;
+  /** The line comes from a GPS receiver, whose heights are worse than the terrain's. */
+  recorded: boolean;
+  title: string;
+  description: string;
+  activity: ActivityKind;
+  difficulty: Difficulty | null;
+  /** Left out, the route is a loop when it ends near its start. */
+  isLoop?: boolean;
+  photoIds?: string[];
+  credit?: string | null;
+  statedAscentM?: number;
+  statedDescentM?: number;
+}
+
+/** One height from end to end is believed on low ground only. At 0 or in the hills it is a filler. */
+const LOWLAND_M = 300;
+
+function refusal(code: RouteProblem, message: string): Refusal {
+  return new Refusal(422, code, message, 'geometry');
+}
+
+function checkLine(line: Trace, lengthM: number): void {
+  if (line.length > MAX_ROUTE_POINTS) {
+    throw refusal('route_too_long', `The route has ${line.length} points; the limit is ${MAX_ROUTE_POINTS}`);
+  }
+  if (line.length > 0 && !isInFrance(line[0])) {
+    const hint = isInFrance({ lat: line[0].lng, lng: line[0].lat })
+      ? ' (are latitude and longitude swapped?)'
+      : '';
+    throw refusal('outside_france', `The route starts outside France and its overseas departments${hint}`);
+  }
+  if (lengthM < MIN_ROUTE_LENGTH_M) {
+    throw refusal(
+      'route_too_short',
+      `The route is ${lengthM} m long, under the ${MIN_ROUTE_LENGTH_M} m minimum`,
+    );
+  }
+  if (lengthM > MAX_ROUTE_LENGTH_M) {
+    const message = `The route is ${Math.round(lengthM / 1000)} km long; the limit is ${MAX_ROUTE_LENGTH_M / 1000} km`;
+    throw refusal('route_too_long', message);
+  }
+}
+
+async function profileOf(line: Trace, raw: RawRoute, region: Services['region']): Promise<Trace | null> {
+  const own = withOwnHeights(line);
+  const level = own !== null && isLevel(own);
+  if (own && !level && !raw.recorded) return own;
+  const draped = await withTerrainHeights(line, (points) => region.heightsAt(points));
+  if (draped || !level) return draped ?? own;
+  const levelM = own[0].ele ?? 0;
+  return levelM > 0 && levelM < LOWLAND_M && !raw.statedAscentM ? own : null;
+}
+
+/**
+ * Works out a route's heights, figures and turns. Imports and submissions both come through here.
+ * Throws a `Refusal` whose code is a `RouteProblem`. It can take a while: call it outside any transaction.
+ */
+export async function prepareRoute(
+  { region, paths }: Pick<Services, 'region' | 'paths'>,
+  raw: RawRoute,
+): Promise<RouteContent> {
+  const line = withoutRepeats(raw.line);
+  const distanceM = Math.round(traceLengthM(line));
+  checkLine(line, distanceM);
+
+  const profile = await profileOf(line, raw, region);
+  const isLoop = raw.isLoop ?? endsAtStart(line);
+  const climb = profile
+    ? climbOf(profile)
+    : { gainM: raw.statedAscentM, lossM: raw.statedDescentM ?? (isLoop ? raw.statedAscentM : 0) };
+  if (climb.gainM === undefined) {
+    throw refusal(
+      'no_elevation',
+      "The route has no usable elevation and no stated ascent, and the region's terrain does not cover it",
+    );
+  }
+  const gainM = Math.round(climb.gainM);
+  return {
+    title: raw.title,
+    description: raw.description,
+    activity: raw.activity,
+    difficulty: raw.difficulty ?? difficultyFor(distanceM, gainM),
+    difficultyStated: raw.difficulty !== null,
+    isLoop,
+    distanceM,
+    durationMin: durationMinFor(raw.activity, distanceM, gainM),
+    gainM,
+    lossM: Math.round(climb.lossM ?? 0),
+    credit: raw.credit ?? null,
+    photoIds: raw.photoIds ?? [],
+    geometry: profile ?? withoutHeights(line),
+    ...(await paths.turnsAlong(line)),
+  };
+}
