@@ -1,0 +1,32 @@
+import type { Fix } from '@sentier/core/activity/track';
+
+/** What the user lets the app know of their position. */
+export interface LocationAccess {
+  /** `approximate` is good for a search, not for guidance. `switchedOff` is the phone's own location switch. */
+  foreground: 'unasked' | 'denied' | 'switchedOff' | 'approximate' | 'precise';
+  /** `unsupported` in a browser. */
+  background: 'unasked' | 'denied' | 'granted' | 'unsupported';
+}
+
+/** `browsing` spares the battery; `guiding` asks for the best fix there is, every second. */
+export type WatchPurpose = 'browsing' | 'guiding';
+
+/** What Android shows for as long as the app follows the walker from the background. */
+export interface PocketNotice {
+  title: string;
+  body: string;
+}
+
+/** The device's positioning, as the phone and the browser each provide it. */
+export interface Receiver {
+  readAccess(): Promise<LocationAccess>;
+  askForeground(): Promise<void>;
+  askBackground(): Promise<void>;
+  /** Gives fixes while the app is on screen. Returns the function that stops it. */
+  watch(purpose: WatchPurpose, onFix: (fix: Fix) => void): () => void;
+  /** Has fixes delivered to `POCKET_TASK`, on screen or not, until `stopPocketFixes`. Outlives the process. */
+  startPocketFixes(notice: PocketNotice): Promise<void>;
+  stopPocketFixes(): Promise<void>;
+}
+
+export const POCKET_TASK = 'sentier-walk';
