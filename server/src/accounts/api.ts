@@ -1,3 +1,43 @@
+import {
+  deleteAccount,
+  getAccount,
+  refreshSession,
+  signIn,
+  signOut,
+  signUp,
+  updateAccount,
+} from '@sentier/core/api/accounts';
+import { toFlag } from '../db/columns';
 import type { Feature } from '../http/api';
+import { authenticate, register } from './credentials';
+import { eraseAccount } from './erase';
+import { accountGone, toAccount } from './users';
 
-export const accountsApi: Feature = () => {};
+export const accountsApi: Feature = (api, services) => {
+  const { db, sessions, config } = services;
+  const fewAttempts = { config: { rateLimit: { max: config.SIGN_INS_PER_MINUTE } } };
+
+  api.serve(signUp, ({ body }) => register(services, body), fewAttempts);
+  api.serve(signIn, ({ body }) => authenticate(services, body), fewAttempts);
+  api.serve(refreshSession, ({ body }) => sessions.refresh(body.refreshToken));
+  api.serve(signOut, ({ body }) => sessions.end(body.refreshToken));
+
+  api.serve(getAccount, ({ viewer }) =>
+    db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', viewer.id)
+      .executeTakeFirstOrThrow(accountGone)
+      .then(toAccount),
+  );
+  api.serve(updateAccount, ({ viewer, body }) =>
+    db
+      .updateTable('users')
+      .set({ betaTester: toFlag(body.betaTester) })
+      .where('id', '=', viewer.id)
+      .returningAll()
+      .executeTakeFirstOrThrow(accountGone)
+      .then(toAccount),
+  );
+  api.serve(deleteAccount, ({ viewer }) => eraseAccount(services, viewer.id));
+};

@@ -17,5 +17,14 @@ export interface AccountTables {
     loyaltyLinkedAt: TimeMs | null;
     createdAt: TimeMs;
   };
-  sessions: { id: string; userId: string; refreshHash: string; expiresAt: TimeMs };
+  sessions: {
+    id: string;
+    userId: string;
+    refreshHash: string;
+    /** The refresh token before, which the phone still holds if the last answer was lost. */
+    previousHash: string | null;
+    expiresAt: TimeMs;
+  };
+  /** The last minute's attempts on each address, from wherever they came. */
+  signInAttempts: { emailHash: string; count: number; firstAt: TimeMs };
 }

@@ -1,1 +1,5 @@
-export type FavoriteTables = Record<never, never>;
+import type { TimeMs } from '../db/columns';
+
+export interface FavoriteTables {
+  favorites: { userId: string; routeId: string; createdAt: TimeMs };
+}

@@ -25,7 +25,14 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('id', 'text', key)
     .addColumn('userId', 'text', ownedBy('users'))
     .addColumn('refreshHash', 'text', (column) => column.notNull().unique())
+    .addColumn('previousHash', 'text', (column) => column.unique())
     .addColumn('expiresAt', 'bigint', required)
     .execute();
   await schema.createIndex('sessions_user').on('sessions').column('userId').execute();
+  await schema
+    .createTable('signInAttempts')
+    .addColumn('emailHash', 'text', key)
+    .addColumn('count', 'integer', required)
+    .addColumn('firstAt', 'bigint', required)
+    .execute();
 }

@@ -1,0 +1,46 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Services } from '../services';
+import { photoFiles, removeFiles } from './files';
+import { isLoose } from './usage';
+
+/** Deletes the files, then the rows, of the photos that have no owner and are not being uploaded. */
+export async function purgePhotos({ db, config }: Services): Promise<void> {
+  const doomed = await db
+    .selectFrom('photos')
+    .select(['id', 'storagePath'])
+    .where('ownerId', 'is', null)
+    .where('keptUntil', '<', Date.now())
+    .execute();
+  for (const { id, storagePath } of doomed) {
+    await removeFiles(photoFiles(config, storagePath));
+    await db.deleteFrom('photos').where('id', '=', id).execute();
+  }
+}
+
+const BATCH_ROWS = 500;
+
+/** Deletes the photos that nothing uses, a batch at a time so that requests are served in between. */
+export async function sweepPhotos(services: Services): Promise<void> {
+  const { db } = services;
+  const now = Date.now();
+  for (let after = ''; ; await setImmediate()) {
+    const batch = await db
+      .selectFrom('photos')
+      .select('id')
+      .where('id', '>', after)
+      .orderBy('id')
+      .limit(BATCH_ROWS)
+      .execute();
+    if (batch.length === 0) break;
+    const ids = batch.map(({ id }) => id);
+    await db
+      .updateTable('photos')
+      .set({ ownerId: null })
+      .where('id', 'in', ids)
+      .where('keptUntil', '<', now)
+      .where(isLoose)
+      .execute();
+    after = ids[ids.length - 1];
+  }
+  await purgePhotos(services);
+}
