@@ -21,10 +21,16 @@ const tooLarge = (): Refusal =>
 async function* fileIn(request: FastifyRequest): AsyncIterable<Buffer> {
   if (Number(request.headers['content-length']) > MAX_PHOTO_BYTES + FORM_OVERHEAD_BYTES) throw tooLarge();
   try {
+    // The parser would wait for ever on a connection that closed before it started.
+    if (request.raw.destroyed) throw new Error('The caller has left');
     const part = await request.file();
     if (!part) throw new Error('The form has no file');
-    part.file.once('limit', () => part.file.destroy(tooLarge()));
-    yield* part.file;
+    let sizeBytes = 0;
+    for await (const chunk of part.file) {
+      sizeBytes += chunk.length;
+      if (sizeBytes > MAX_PHOTO_BYTES) throw tooLarge();
+      yield chunk;
+    }
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw invalid('photo', 'Expected a complete multipart form with one file');
@@ -34,7 +40,7 @@ async function* fileIn(request: FastifyRequest): AsyncIterable<Buffer> {
 export const photosApi: Feature = async (api, services) => {
   const { db, config } = services;
   await api.app.register(multipart, {
-    limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 8, fieldSize: 1024 },
+    limits: { fileSize: MAX_PHOTO_BYTES + FORM_OVERHEAD_BYTES, files: 1, fields: 8, fieldSize: 1024 },
   });
 
   api.serve(uploadPhoto, ({ viewer, request }) => receivePhoto(services, viewer.id, fileIn(request)));

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { Refusal } from '../http/refusal';
 
-const MAX_SIDE_PX = 20_000;
+const MAX_SIDE_PX = 16_384;
 /** A baseline JPEG or a plain PNG is shrunk as it is read. The others sit whole in memory first. */
 const MAX_WHOLE_MEGAPIXELS = 25;
 const JPEG_QUALITY = 80;
@@ -31,8 +31,9 @@ function refuseUnreadable(): never {
   );
 }
 
-function checkPixels({ width, height, format, isProgressive }: Metadata): void {
-  const maxMegapixels = isProgressive || format === 'webp' ? MAX_WHOLE_MEGAPIXELS : MAX_PHOTO_MEGAPIXELS;
+function checkPixels({ width, height, format, isProgressive, depth }: Metadata): void {
+  const at8Bits = isProgressive || format === 'webp' ? MAX_WHOLE_MEGAPIXELS : MAX_PHOTO_MEGAPIXELS;
+  const maxMegapixels = depth === 'uchar' ? at8Bits : at8Bits / 2;
   if (width * height <= maxMegapixels * 1e6 && Math.max(width, height) <= MAX_SIDE_PX) return;
   const limit = `${maxMegapixels} megapixels or ${MAX_SIDE_PX} pixels a side`;
   throw new Refusal(413, 'photo_too_many_pixels', `photo: ${width} × ${height} is over ${limit}`, 'photo');
