@@ -1,0 +1,105 @@
+import type { Position } from '../geo/sphere';
+import { climbTo } from '../route/climb';
+import type { ActivityKind } from '../route/model';
+import { latestHeightM, NO_HEIGHT, readHeight, type Altimeter } from './heights';
+import { bridged, filterJumps, lengthOf, type JumpFilter, type Reading, type Stride } from './jumps';
+import { afterPress, fallsInPause, pausedMsBetween, type Pause } from './pauses';
+import { addStride, isAtRest, NO_SAMPLES, tallyOf, type Sampler } from './sampler';
+import type { Totals, UsableFix } from './track';
+
+/** Counts moving time, distance and gain from fixes in time order. Plain JSON, of bounded size. */
+export interface Odometer {
+  activity: ActivityKind;
+  /** The pauses that a fix still to come may fall in or follow. Fixes arrive late, presses do not. */
+  pauses: Pause[];
+  /** When the last counted fix was taken. Null, like `filter`, before the first. */
+  lastMs: number | null;
+  filter: JumpFilter | null;
+  altimeter: Altimeter;
+  sampler: Sampler;
+}
+
+/** Of the time between a press of Pause or Resume and the nearest fix, this much is taken to be on the move. */
+const AROUND_PAUSE_SEC = 10;
+
+export function startOdometer(activity: ActivityKind): Odometer {
+  return { activity, pauses: [], lastMs: null, filter: null, altimeter: NO_HEIGHT, sampler: NO_SAMPLES };
+}
+
+export function pressOdometer(odometer: Odometer, press: 'pause' | 'resume', timeMs: number): Odometer {
+  return { ...odometer, pauses: afterPress(odometer.pauses, press, timeMs) };
+}
+
+function speedOf({ vx, vy }: JumpFilter): number {
+  return lengthOf(vx, vy);
+}
+
+function withStrides(odometer: Odometer, lastMs: number, filter: JumpFilter, strides: Stride[]): Odometer {
+  const { activity, pauses } = odometer;
+  const speedMps = speedOf(filter);
+  let { altimeter, sampler } = odometer;
+  for (const stride of strides) {
+    const { sec, to } = stride;
+    altimeter = readHeight(altimeter, {
+      sec,
+      coveredM: speedMps * sec,
+      eleM: to.eleM,
+      profileM: to.profileM,
+    });
+    sampler = addStride(sampler, activity, stride, altimeter.heightM, speedMps);
+  }
+  return { activity, pauses, lastMs, filter, altimeter, sampler };
+}
+
+/** Starts from a fix that is the first, or the first after a pause: the way to it was not part of the activity. */
+function setOff(odometer: Odometer, timeMs: number, reading: Reading): Odometer {
+  const { activity, filter } = odometer;
+  let { sampler } = odometer;
+  if (filter && reading.sec > filter.last.sec) {
+    sampler = addStride(sampler, activity, bridged(filter, reading), sampler.point.z, speedOf(filter));
+  }
+  const { eleM, profileM } = reading;
+  return {
+    activity,
+    pauses: odometer.pauses.filter(({ toMs }) => toMs === null || toMs > timeMs),
+    lastMs: timeMs,
+    filter: { last: reading, suspect: null, vx: filter?.vx ?? 0, vy: filter?.vy ?? 0 },
+    altimeter: readHeight(odometer.altimeter, { sec: 0, coveredM: 0, eleM, profileM }),
+    sampler,
+  };
+}
+
+/** `profileM` is the route's height where the walker is on a route that has one. */
+export function countFix(odometer: Odometer, fix: UsableFix, profileM: number | null): Odometer {
+  const { activity, pauses, lastMs, filter } = odometer;
+  const { timeMs, lat, lng, accuracyM } = fix;
+  if (fallsInPause(pauses, timeMs)) return odometer;
+  const reading: Reading = { lat, lng, sec: 0, accuracyM, profileM };
+  if (Number.isFinite(fix.ele)) reading.eleM = fix.ele;
+  if (lastMs === null || !filter) return setOff(odometer, timeMs, reading);
+
+  const lastSec = (filter.suspect ?? filter.last).sec;
+  const activeSec = (timeMs - lastMs - pausedMsBetween(pauses, lastMs, timeMs)) / 1000;
+  if (pauses.some(({ toMs }) => toMs !== null && toMs <= timeMs)) {
+    return setOff(odometer, timeMs, { ...reading, sec: lastSec + Math.min(activeSec, AROUND_PAUSE_SEC) });
+  }
+  reading.sec = lastSec + activeSec;
+  const filtered = filterJumps(filter, activity, reading);
+  return withStrides(odometer, timeMs, filtered.filter, filtered.strides);
+}
+
+export function totalsOf(odometer: Odometer): Totals {
+  const { activity, filter, altimeter } = odometer;
+  let { sampler } = odometer;
+  if (filter?.suspect) {
+    sampler = addStride(sampler, activity, bridged(filter, filter.suspect), sampler.point.z, speedOf(filter));
+  }
+  const { movingSec, distanceM, climb } = tallyOf(sampler, activity);
+  const { gainM } = movingSec > 0 ? climbTo(climb, latestHeightM(altimeter)) : climb;
+  return { movingSec: Math.round(movingSec), distanceM: Math.round(distanceM), gainM: Math.round(gainM) };
+}
+
+/** The last position that was not a jump, or null while the walker rests. */
+export function countedPosition({ filter, sampler }: Odometer): Position | null {
+  return filter && !isAtRest(sampler) ? { lat: filter.last.lat, lng: filter.last.lng } : null;
+}

@@ -1,0 +1,91 @@
+import simplify from 'simplify-js';
+import { climbTo, NO_CLIMB, type Climb } from '../route/climb';
+import type { ActivityKind } from '../route/model';
+import { lengthOf } from './jumps';
+import type { Sample } from './rests';
+
+/** What a run of samples adds up to. */
+export interface Tally {
+  movingSec: number;
+  /** The distance as far as `corner`, the last point where the path really turned. */
+  distanceM: number;
+  corner: { x: number; y: number };
+  climb: Climb;
+  /** Whether the last sample counted was on the move. */
+  underWay: boolean;
+}
+
+export const NO_TALLY: Tally = {
+  movingSec: 0,
+  distanceM: 0,
+  corner: { x: 0, y: 0 },
+  climb: climbTo(NO_CLIMB, 0),
+  underWay: false,
+};
+
+export const USUAL_PACE_MPS: Record<ActivityKind, number> = { hike: 1.1, cycle: 4.5 };
+const LONG_GAP_SEC = 120;
+/** A long gap crossed slower than this was mostly a rest. */
+const STEADY_MPS = 0.2;
+const TOLERANCE_PER_ROUGH_M = 7;
+const MIN_TOLERANCE_M = 0.3;
+
+/** For each sample, whether it was reached on the move. Drift that no rest has claimed yet does not get far. */
+function movingFlags(samples: readonly Sample[], underWay: boolean, driftM: number): boolean[] {
+  const flags = samples.map(() => false);
+  for (let first = 1, end = 1; first < samples.length; first = ++end) {
+    const { x, y } = samples[first - 1];
+    let counts = first === 1 && underWay;
+    for (; end < samples.length && !samples[end].rested; end++) {
+      counts ||= lengthOf(samples[end].x - x, samples[end].y - y) > 2 * driftM;
+    }
+    const isBetweenRests = samples[first - 1].rested && end < samples.length;
+    flags.fill(counts || isBetweenRests, first, end);
+  }
+  return flags;
+}
+
+function movingSecBetween(a: Sample, b: Sample, activity: ActivityKind): number {
+  const sec = b.sec - a.sec;
+  if (sec <= LONG_GAP_SEC) return sec;
+  const distanceM = lengthOf(b.x - a.x, b.y - a.y);
+  return distanceM >= STEADY_MPS * sec ? sec : distanceM / USUAL_PACE_MPS[activity];
+}
+
+export interface Conditions {
+  activity: ActivityKind;
+  driftM: number;
+  /** How far a sample typically lies from the line between its neighbours. */
+  roughM: number;
+}
+
+/**
+ * Adds `samples[1]` to `samples[count]` to a tally that ends at `samples[0]`. Distance runs from corner to corner:
+ * wiggles that the receiver's roughness explains add nothing, and clean fixes keep every bend.
+ */
+export function addUp(
+  tally: Tally,
+  samples: readonly Sample[],
+  count: number,
+  conditions: Conditions,
+): Tally {
+  const { activity, driftM, roughM } = conditions;
+  const moving = movingFlags(samples, tally.underWay, driftM);
+  let { movingSec, distanceM, corner, climb } = tally;
+  const path = [{ ...corner, sec: -Infinity }];
+  for (let i = 1; i < samples.length; i++) {
+    if (!moving[i]) continue;
+    path.push(samples[i]);
+    if (i > count) continue;
+    movingSec += movingSecBetween(samples[i - 1], samples[i], activity);
+    climb = climbTo(climb, samples[i].z);
+  }
+
+  const toleranceM = Math.min(driftM, MIN_TOLERANCE_M + TOLERANCE_PER_ROUGH_M * roughM);
+  for (const { x, y, sec } of simplify(path, toleranceM, true) as typeof path) {
+    if (sec > samples[count].sec) break;
+    distanceM += lengthOf(x - corner.x, y - corner.y);
+    corner = { x, y };
+  }
+  return { movingSec, distanceM, corner, climb, underWay: moving[count] };
+}

@@ -1,0 +1,159 @@
+import type { Course, Way } from './course';
+import type { Pass } from './locate';
+
+/**
+ * One account of the walk so far: where on the route the walker is, and which way they are going.
+ * Costs are roughly negative log-likelihoods, so the cheapest guess is the likeliest.
+ */
+export interface Guess {
+  segment: number;
+  spineM: number;
+  way: Way;
+  /** The cost of the turn-backs and shortcuts that it needs. Never forgotten. */
+  oddness: number;
+  /** The cost of the fixes lying away from it. Fades with distance, since a trace can be drawn beside its path. */
+  misfit: number;
+  /** How far it has slipped back from the furthest point reached. */
+  slipM: number;
+  /** Headway since it last changed its way. */
+  runM: number;
+  paceMps: number;
+  /** Whether it carries on from the guess that led before. */
+  isHeir: boolean;
+}
+
+/** What is known of the walker's move from one fix to the next. */
+export interface Move {
+  sec: number;
+  /** As the crow flies. */
+  chordM: number;
+  /** Ground really covered, with drift left out. Standing still is no evidence, however long it lasts. */
+  freshM: number;
+  /** The error to expect in a fix, along one axis. */
+  noiseM: number;
+  /** The walker left the route in between, or the fixes leapt. */
+  isBroken: boolean;
+}
+
+const TURN_BACK_COST = 6;
+/** A slip of this many times the noise costs as much as turning back. */
+const TURN_BACK_NOISES = 6;
+/** Drift at rest pushes the furthest point ahead, so it creeps back. */
+const SLIP_FADE_MPS = 0.1;
+const SKIP_M_PER_COST = 10;
+const LAP_COST = 2;
+const MISFIT_EVERY_M = 20;
+const MISFIT_MEMORY_M = 200;
+const PACE_MEMORY_SEC = 60;
+const NEAR_END_M = 50;
+const BEAM = 18;
+const MAX_GUESSES = 16;
+
+function slipCost(slipM: number, { noiseM }: Move): number {
+  return TURN_BACK_COST * (slipM / (TURN_BACK_NOISES * noiseM)) ** 2;
+}
+
+/** Grows gently past the cost of turning back, so that turning back explains an out-and-back cut short. */
+function skipCost(skippedM: number): number {
+  const cost = skippedM / SKIP_M_PER_COST;
+  return cost <= TURN_BACK_COST ? cost : TURN_BACK_COST + 0.5 * Math.log(1 + cost - TURN_BACK_COST);
+}
+
+/** The cost of covering `coveredM` of route in this move. Between sparse fixes, pace says more than the chord. */
+function strideCost(coveredM: number, paceMps: number, { sec, chordM, noiseM, isBroken }: Move): number {
+  const pacedM = paceMps * sec;
+  const skippedM = coveredM - 1.2 * Math.max(chordM, pacedM) - noiseM;
+  const shortM = isBroken ? 0 : 0.9 * chordM - coveredM - 2 * noiseM;
+  const offPace = Math.abs(coveredM - pacedM) / (4 * noiseM + 0.25 * pacedM);
+  return skipCost(Math.max(0, skippedM, shortM)) + (pacedM > 2 * noiseM ? Math.min(2, offPace) : 0);
+}
+
+function misfitOf(awayM: number, noiseM: number): number {
+  const excess = Math.max(0, awayM / noiseM - 1);
+  return excess < 2 ? (excess * excess) / 2 : 2 * (excess - 1);
+}
+
+export function costOf(guess: Guess, move: Move): number {
+  return guess.oddness + guess.misfit + slipCost(guess.slipM, move);
+}
+
+/** `from`, carried on to `pass` going `way`. */
+function extend(course: Course, from: Guess, pass: Pass, way: Way, move: Move): Guess {
+  let aheadM = (pass.spineM - from.spineM) * way;
+  let oddness = from.oddness;
+  const lapM = course.spineAlong[course.spineAlong.length - 1];
+  if (course.isLoop && aheadM < -lapM / 2) {
+    aheadM += lapM;
+    oddness += LAP_COST;
+  }
+  oddness += strideCost(Math.abs(aheadM), from.paceMps, move);
+
+  const reachM = move.chordM + 2 * move.noiseM;
+  let slipM = Math.max(0, from.slipM - Math.max(aheadM, -reachM) - SLIP_FADE_MPS * move.sec);
+  let runM = Math.max(0, from.runM + Math.max(-reachM, Math.min(reachM, aheadM)));
+  if (way !== from.way) {
+    oddness += move.isBroken ? TURN_BACK_COST / 2 : TURN_BACK_COST;
+    slipM = Math.max(0, -aheadM);
+    runM = move.isBroken ? 0 : Math.max(0, from.slipM + Math.min(reachM, aheadM));
+  } else if (move.isBroken) {
+    if (aheadM < -reachM) oddness += 1;
+    slipM = 0;
+  }
+
+  const weight = Math.min(2, move.freshM / MISFIT_EVERY_M);
+  const paceMps = Math.min(Math.abs(aheadM), 2 * move.chordM + from.paceMps * move.sec) * Math.sign(aheadM);
+  return {
+    segment: pass.segment,
+    spineM: pass.spineM,
+    way,
+    oddness,
+    misfit: from.misfit / (1 + move.freshM / MISFIT_MEMORY_M) + weight * misfitOf(pass.awayM, move.noiseM),
+    slipM,
+    runM,
+    paceMps: Math.max(0, (from.paceMps * PACE_MEMORY_SEC + paceMps) / (PACE_MEMORY_SEC + move.sec)),
+    isHeir: false,
+  };
+}
+
+/** Most walkers begin at the start and go the way that the route is drawn. */
+export function firstGuesses(course: Course, passes: Pass[], paceMps: number, noiseM: number): Guess[] {
+  const lapM = course.spineAlong[course.spineAlong.length - 1];
+  return passes.flatMap(({ segment, spineM, awayM }) =>
+    ([1, -1] as const).map((way) => {
+      const isAtItsStart = (way === 1 ? spineM : lapM - spineM) < NEAR_END_M;
+      const isAtItsEnd = (way === 1 ? lapM - spineM : spineM) < NEAR_END_M;
+      const oddness = (way === 1 ? 0 : 1) + (isAtItsStart ? 0 : isAtItsEnd ? 3 : 1.5);
+      const misfit = misfitOf(awayM, noiseM);
+      return { segment, spineM, way, oddness, misfit, slipM: 0, runM: 0, paceMps, isHeir: false };
+    }),
+  );
+}
+
+/** The best account of the walker reaching each pass, going each way. `guesses[0]` is the one that led. */
+export function nextGuesses(course: Course, guesses: Guess[], passes: Pass[], move: Move): Guess[] {
+  const next: Guess[] = [];
+  for (const pass of passes) {
+    for (let way: Way = 1, round = 0; round < 2; way = -1, round++) {
+      let best = extend(course, guesses[0], pass, way, move);
+      let least = costOf(best, move);
+      best.isHeir = true;
+      for (let i = 1; i < guesses.length; i++) {
+        if (guesses[i].oddness >= least) continue;
+        const guess = extend(course, guesses[i], pass, way, move);
+        const cost = costOf(guess, move);
+        if (cost < least) [best, least] = [guess, cost];
+      }
+      next.push(best);
+    }
+  }
+  return next;
+}
+
+/** The guesses worth keeping, likeliest first. */
+export function rank(guesses: Guess[], move: Move): Guess[] {
+  const ranked = guesses.sort(
+    (a, b) => costOf(a, move) - costOf(b, move) || b.way - a.way || a.spineM - b.spineM,
+  );
+  const limit = costOf(ranked[0], move) + BEAM;
+  return ranked.filter((guess, i) => i < MAX_GUESSES && costOf(guess, move) <= limit);
+}

@@ -1,0 +1,144 @@
+import { isJumping } from '../activity/jumps';
+import { countFix, pressOdometer, startOdometer, totalsOf, type Odometer } from '../activity/odometer';
+import { fallsInPause, isPaused } from '../activity/pauses';
+import { USUAL_PACE_MPS } from '../activity/tally';
+import {
+  isUsable,
+  type Fix,
+  type Totals,
+  type Track,
+  type TrackEntry,
+  type UsableFix,
+} from '../activity/track';
+import { pointAt } from '../geo/trace';
+import type { ActivityKind } from '../route/model';
+import { alertsAfterFix, alertsAtTime, BACK_ON_ROUTE_M, noAlerts, OFF_ROUTE_M, type Alerts } from './alerts';
+import { SPINE_TOLERANCE_M, type Course } from './course';
+import { cueAt, NO_CUES, type CueMemory } from './cues';
+import type { GuidanceEvent } from './events';
+import { follow, type Follower } from './follower';
+import { nearestFoot, passesNear, probeAt } from './locate';
+
+export type GuidanceInput = TrackEntry | { type: 'tick'; timeMs: number };
+
+/** Plain JSON of a few kilobytes, however long the walk. Store it, and resume from it with the same course. */
+export interface GuidanceState {
+  /** The last usable fix. */
+  position: Fix | null;
+  /** The latest time that any input has told. */
+  nowMs: number;
+  /** Time not paused, up to `sinceMs`, when the walk began or was last paused or resumed. */
+  elapsed: { ms: number; sinceMs: number };
+  alerts: Alerts;
+  odometer: Odometer;
+  follower: Follower | null;
+  cues: CueMemory;
+}
+
+export interface GuidanceResult {
+  state: GuidanceState;
+  /** Most urgent first. */
+  events: GuidanceEvent[];
+}
+
+/** Stretches of route further from a fix than this are not where the walker is. */
+const PASS_RADIUS_M = 55;
+
+export function startGuidance(activity: ActivityKind, timeMs: number): GuidanceState {
+  return {
+    position: null,
+    nowMs: timeMs,
+    elapsed: { ms: 0, sinceMs: timeMs },
+    alerts: noAlerts(timeMs),
+    odometer: startOdometer(activity),
+    follower: null,
+    cues: NO_CUES,
+  };
+}
+
+function afterPress(state: GuidanceState, press: 'pause' | 'resume', timeMs: number): GuidanceState {
+  const odometer = pressOdometer(state.odometer, press, timeMs);
+  if (odometer.pauses === state.odometer.pauses) return state;
+  const { ms, sinceMs } = state.elapsed;
+  return {
+    ...state,
+    elapsed: { ms: press === 'pause' ? ms + Math.max(0, timeMs - sinceMs) : ms, sinceMs: timeMs },
+    alerts: noAlerts(timeMs),
+    odometer,
+  };
+}
+
+function afterFix(
+  course: Course | null,
+  state: GuidanceState,
+  fix: UsableFix,
+  events: GuidanceEvent[],
+): GuidanceState {
+  const { timeMs, lat, lng, accuracyM } = fix;
+  const { activity, pauses } = state.odometer;
+  const isSilent = isPaused(pauses) || fallsInPause(pauses, timeMs);
+  const probe = probeAt(fix);
+  const passes = course ? passesNear(course, probe, PASS_RADIUS_M) : [];
+  let awayM = course ? (passes[0]?.awayM ?? Infinity) : 0;
+  // The spine is near enough, except where an alert hangs on the exact distance.
+  if (course && passes.length > 0 && awayM > BACK_ON_ROUTE_M - SPINE_TOLERANCE_M)
+    awayM = nearestFoot(course, probe).awayM;
+
+  let { alerts, follower, cues } = state;
+  if (!isSilent) {
+    alerts = alertsAfterFix(alerts, fix, awayM, events);
+    // A late fix shows that the receiver works now.
+    alerts = alertsAtTime({ ...alerts, signalMs: Math.max(alerts.signalMs, state.nowMs) }, timeMs, events);
+  }
+
+  const isOnRoute = course !== null && passes.length > 0 && awayM <= OFF_ROUTE_M && alerts.soundedMs === null;
+  const followed = isOnRoute ? follow(course, follower, fix, probe, passes, USUAL_PACE_MPS[activity]) : null;
+  const profileM =
+    course && followed ? pointAt(course.trace, course.along, followed.follower.alongM).ele : null;
+  const odometer = countFix(state.odometer, fix, profileM ?? null);
+  const hasJumped = !isSilent && odometer.filter !== null && isJumping(odometer.filter, activity);
+  if (course && followed && !hasJumped) {
+    follower = followed.follower;
+    if (!isSilent) {
+      if (followed.turned) events.push({ type: 'turned_around' });
+      cues = cueAt(course, cues, follower, events);
+    }
+  } else if (follower && !follower.isBroken) {
+    follower = { ...follower, isBroken: true };
+  }
+  const position = { timeMs, lat, lng, accuracyM };
+  return {
+    position,
+    nowMs: Math.max(state.nowMs, timeMs),
+    elapsed: state.elapsed,
+    alerts,
+    odometer,
+    follower,
+    cues,
+  };
+}
+
+/**
+ * The whole of guidance: one input gives the next state and what to tell the walker. With no course it only records.
+ * A fix no newer than the last is ignored. Ticks raise alerts while no fixes come, and never change the figures.
+ */
+export function guide(course: Course | null, state: GuidanceState, input: GuidanceInput): GuidanceResult {
+  const events: GuidanceEvent[] = [];
+  const { timeMs } = input;
+  if (!Number.isFinite(timeMs)) return { state, events };
+  if (input.type === 'pause' || input.type === 'resume')
+    return { state: afterPress(state, input.type, timeMs), events };
+  if (input.type === 'fix') {
+    if (state.position && timeMs <= state.position.timeMs) return { state, events };
+    if (isUsable(input)) return { state: afterFix(course, state, input, events), events };
+  }
+  const alerts = isPaused(state.odometer.pauses) ? state.alerts : alertsAtTime(state.alerts, timeMs, events);
+  return { state: { ...state, nowMs: Math.max(state.nowMs, timeMs), alerts }, events };
+}
+
+/** The totals that guidance reached on a stored track. Only the gain depends on the course. */
+export function figuresOf({ activity, entries }: Track, course: Course | null = null): Totals {
+  let state = startGuidance(activity, entries[0]?.timeMs ?? 0);
+  for (const entry of entries) state = guide(course, state, entry).state;
+  return totalsOf(state.odometer);
+}
