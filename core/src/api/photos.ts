@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { idParams, type Endpoint } from './endpoint';
 
 export const MAX_PHOTO_MB = 20;
-export const MAX_PHOTO_MEGAPIXELS = 52;
 /** The longest side of each stored size. */
 export const PHOTO_SIDE_PX = { full: 1600, card: 720 } as const;
 export type PhotoSize = keyof typeof PHOTO_SIDE_PX;

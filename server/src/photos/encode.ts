@@ -1,11 +1,11 @@
-import { MAX_PHOTO_MEGAPIXELS, PHOTO_SIDE_PX, type PhotoSize } from '@sentier/core/api/photos';
+import { PHOTO_SIDE_PX, type PhotoSize } from '@sentier/core/api/photos';
 import pLimit from 'p-limit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { Refusal } from '../http/refusal';
 
-const MAX_SIDE_PX = 16_384;
-/** A baseline JPEG or a plain PNG is shrunk as it is read. The others sit whole in memory first. */
-const MAX_WHOLE_MEGAPIXELS = 25;
+/** A baseline JPEG, which is what cameras write, is shrunk as it is read. The rest costs far more memory. */
+const BASELINE_JPEG_LIMIT = { megapixels: 110, sidePx: 20_000 };
+const OTHER_LIMIT = { megapixels: 13, sidePx: 6000 };
 const JPEG_QUALITY = 80;
 
 // Reading so much as the header of an SVG or a TIFF runs a large parser on a stranger's file.
@@ -31,11 +31,10 @@ function refuseUnreadable(): never {
   );
 }
 
-function checkPixels({ width, height, format, isProgressive, depth }: Metadata): void {
-  const at8Bits = isProgressive || format === 'webp' ? MAX_WHOLE_MEGAPIXELS : MAX_PHOTO_MEGAPIXELS;
-  const maxMegapixels = depth === 'uchar' ? at8Bits : at8Bits / 2;
-  if (width * height <= maxMegapixels * 1e6 && Math.max(width, height) <= MAX_SIDE_PX) return;
-  const limit = `${maxMegapixels} megapixels or ${MAX_SIDE_PX} pixels a side`;
+function checkPixels({ width, height, format, isProgressive }: Metadata): void {
+  const { megapixels, sidePx } = format === 'jpeg' && !isProgressive ? BASELINE_JPEG_LIMIT : OTHER_LIMIT;
+  if (width * height <= megapixels * 1e6 && Math.max(width, height) <= sidePx) return;
+  const limit = `${megapixels} megapixels or ${sidePx} pixels a side, the limit for this kind of file`;
   throw new Refusal(413, 'photo_too_many_pixels', `photo: ${width} × ${height} is over ${limit}`, 'photo');
 }
 

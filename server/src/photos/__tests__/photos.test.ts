@@ -99,7 +99,7 @@ describe('an upload', () => {
       'too large to decode whole',
       413,
       'photo_too_many_pixels',
-      () => pngClaiming(7000, 7000, { progressive: true }),
+      () => pngClaiming(4000, 4000, { progressive: true }),
     ],
     ['empty', 415, 'photo_unreadable', () => Buffer.alloc(0)],
     ['text', 415, 'photo_unreadable', () => Buffer.from('Bonjour')],
