@@ -40,6 +40,11 @@ export default defineConfig(
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
   },
+  // Metro takes an asset through `require`, and Jest reloads a module through it.
+  {
+    files: ['mobile/assets/**/*.ts', 'mobile/**/__tests__/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,

@@ -49,6 +49,7 @@ export function sqliteDialect(file: string): Dialect {
     'journal_mode = WAL',
     'synchronous = FULL',
     'foreign_keys = ON',
+    'secure_delete = ON',
     'busy_timeout = 0',
   ]) {
     database.pragma(pragma);

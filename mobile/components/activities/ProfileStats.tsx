@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function ProfileStats(): ReactElement | null {
+  return null;
+}

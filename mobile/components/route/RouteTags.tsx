@@ -1,0 +1,28 @@
+import type { Difficulty, RouteSummary } from '@sentier/core/route/model';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Mood } from '../ui/moods';
+import { Wrap } from '../ui/Pill';
+import { Tag } from '../ui/Tag';
+
+export const ACTIVITY_ICONS = { hike: 'walk', cycle: 'bicycle' } as const;
+
+const DIFFICULTY_MOODS: Record<Difficulty, Mood> = { easy: 'success', medium: 'info', hard: 'danger' };
+
+/** What kind of route this is, followed by any tags of the caller's. */
+export function RouteTags({ route, children }: { route: RouteSummary; children?: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Wrap>
+      <Tag mood={DIFFICULTY_MOODS[route.difficulty]} label={t(`route.difficulty.${route.difficulty}`)} />
+      <Tag icon={ACTIVITY_ICONS[route.activity]} label={t(`route.activity.${route.activity}`)} />
+      {route.isLoop && <Tag icon="sync" label={t('route.loop')} />}
+      {route.source === 'professional' && (
+        <Tag icon="ribbon-outline" mood="info" label={t('route.professional')} />
+      )}
+      {route.isSample && <Tag mood="warning" label={t('route.sample')} />}
+      {route.status === 'hidden' && <Tag icon="warning-outline" mood="danger" label={t('route.withdrawn')} />}
+      {children}
+    </Wrap>
+  );
+}

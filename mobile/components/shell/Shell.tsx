@@ -1,0 +1,24 @@
+import { Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useDownloadUpkeep } from '../../lib/downloads/useDownloadUpkeep';
+import { watchNetwork } from '../../lib/network/watchNetwork';
+import { useNotices } from '../../lib/notices/useNotices';
+import { useOutboxRunner } from '../../lib/outbox/useOutboxRunner';
+import { palette } from '../../lib/theme';
+import { QuestionSheet } from '../ui/QuestionSheet';
+import { Toast } from '../ui/Toast';
+
+/** The screens, and the work that goes on behind all of them. */
+export function Shell(): ReactElement {
+  useEffect(() => watchNetwork(), []);
+  useOutboxRunner();
+  useDownloadUpkeep();
+  useNotices();
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.canvas } }} />
+      <QuestionSheet />
+      <Toast />
+    </>
+  );
+}

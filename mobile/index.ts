@@ -1,0 +1,3 @@
+// The location task is defined before anything else, because it can run with no screen mounted.
+import './lib/walk/backgroundTask';
+import 'expo-router/entry';

@@ -1,0 +1,48 @@
+import type { CommonProblem } from '@sentier/core/api/problem';
+
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  retry: 'Try again',
+  loading: 'Loading',
+  more: 'Show more',
+  openSettings: 'Open settings',
+  offline: "You're offline",
+  offlineHint: 'This will load by itself once you are back online.',
+  failed: 'Something went wrong',
+  tabs: { discover: 'Discover', favorites: 'Favorites', profile: 'Profile' },
+  units: { megabytes: '{{value}} MB', kilobytes: '{{value}} kB' },
+  missingPage: { title: 'No such page', hint: 'This link leads nowhere in Sentier.', home: 'Go to Discover' },
+  startFailure: {
+    otherTab: 'Sentier is open in another tab',
+    otherTabHint: 'Close the other tab, and Sentier will open here.',
+    storage: 'Sentier could not start',
+  },
+  leave: {
+    title: 'Leave without saving?',
+    hint: 'What you typed will be lost.',
+    confirm: 'Leave',
+    stay: 'Keep editing',
+  },
+  check: {
+    required: 'This is needed.',
+    tooShort: 'At least {{limit}} characters.',
+    tooLong: 'At most {{limit}} characters.',
+    email: 'Enter an e-mail address, such as name@example.org.',
+    other: 'This value is not accepted.',
+  },
+  invalidField: '{{field}}: this value is not accepted.',
+  problems: {
+    invalid: 'The server did not accept this request.',
+    unauthenticated: 'Sign in again to do this.',
+    forbidden: 'Your account is not allowed to do this.',
+    not_found: 'This no longer exists.',
+    withdrawn: 'This route has been withdrawn.',
+    too_large: 'This is too large to send.',
+    rate_limited: 'Too many attempts. Wait a minute, then try again.',
+    unavailable: 'The server is unavailable. Try again shortly.',
+    internal: 'The server ran into a fault. Try again shortly.',
+  } satisfies Record<CommonProblem, string>,
+};

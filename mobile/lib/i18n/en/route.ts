@@ -1,0 +1,16 @@
+export const route = {
+  activity: { hike: 'Hike', cycle: 'Cycling' },
+  difficulty: { easy: 'Easy', medium: 'Medium', hard: 'Hard' },
+  loop: 'Loop',
+  professional: 'Professional',
+  sample: 'Made-up sample',
+  withdrawn: 'Withdrawn',
+  downloaded: 'Offline',
+  distance: 'Distance',
+  duration: 'Duration',
+  gain: 'Elevation gain',
+  loss: 'Elevation loss',
+  away: '{{distance}} away',
+  rating_one: 'Rated {{stars}} out of 5, {{count}} review',
+  rating_other: 'Rated {{stars}} out of 5, {{count}} reviews',
+};

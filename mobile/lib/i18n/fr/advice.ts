@@ -1,0 +1,3 @@
+import type { advice as english } from '../en/advice';
+
+export const advice: typeof english = {};

@@ -1,0 +1,15 @@
+export { account } from './account';
+export { activities } from './activities';
+export { advice } from './advice';
+export { common } from './common';
+export { create } from './create';
+export { detail } from './detail';
+export { downloads } from './downloads';
+export { favorites } from './favorites';
+export { loyalty } from './loyalty';
+export { moderation } from './moderation';
+export { photos } from './photos';
+export { reviews } from './reviews';
+export { route } from './route';
+export { search } from './search';
+export { walk } from './walk';

@@ -1,0 +1,6 @@
+/** A phone runs one copy of the app, so its storage is always free. */
+export async function claimStorage(): Promise<void> {}
+
+export function useWaitingForStorage(): boolean {
+  return false;
+}
