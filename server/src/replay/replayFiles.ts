@@ -1,0 +1,58 @@
+import { once } from 'node:events';
+import type { Writable } from 'node:stream';
+import type { Fix } from '@sentier/core/activity/track';
+import type { Trace } from '@sentier/core/geo/trace';
+import { prepareCourse } from '@sentier/core/guidance/course';
+import type { ActivityKind, TurnLists } from '@sentier/core/route/model';
+import type { Config } from '../config';
+import { readRouteLine } from '../importing/routeLine';
+import { openRegion } from '../maps/region';
+import { openPaths } from '../paths/paths';
+import { readRecording } from './recording';
+import { replayLines } from './replayLines';
+
+type Report = (line: string) => void;
+
+const WRITE_AT_CHARS = 65_536;
+
+async function readNamed<T>(file: string, read: (file: string) => Promise<T>): Promise<T> {
+  try {
+    return await read(file);
+  } catch (cause) {
+    const { code, message } = cause as NodeJS.ErrnoException;
+    throw new Error(`${file}: ${code === 'ENOENT' ? 'no such file' : message}`, { cause });
+  }
+}
+
+async function turnsOf(trace: Trace, config: Config, report: Report): Promise<TurnLists> {
+  const region = await openRegion(config, report);
+  const paths = openPaths(region.pathsFile, config, report);
+  return paths.turnsAlong(trace).finally(() => Promise.all([paths.close(), region.close()]));
+}
+
+function countLate(fixes: Fix[]): number {
+  let latestMs = -Infinity;
+  return fixes.filter(({ timeMs }) => timeMs < (latestMs = Math.max(latestMs, timeMs))).length;
+}
+
+export async function replayFiles(
+  { route, walk, activity }: { route: string; walk: string; activity: ActivityKind },
+  config: Config,
+  output: Writable,
+  report: Report,
+): Promise<void> {
+  const geometry = await readNamed(route, readRouteLine);
+  const fixes = await readNamed(walk, readRecording);
+  const late = countLate(fixes);
+  if (late > 0)
+    report(`${walk}: ${late} of ${fixes.length} fixes are older than one before them, and are ignored`);
+  const course = prepareCourse({ geometry, ...(await turnsOf(geometry, config, report)) });
+
+  let text = '';
+  for (const line of replayLines(course, activity, fixes)) {
+    text += `${JSON.stringify(line)}\n`;
+    if (text.length < WRITE_AT_CHARS && !('summary' in line)) continue;
+    if (!output.write(text)) await once(output, 'drain');
+    text = '';
+  }
+}
