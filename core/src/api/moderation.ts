@@ -1,9 +1,15 @@
 import { z } from 'zod';
 import { idParams, typedText, type Endpoint } from './endpoint';
-import { versionDetailSchema, versionPageQuery, versionPageSchema } from './submissions';
+import { pageQuery, pageSchema } from './page';
+import { flaggedReviewSchema } from './reviews';
+import { versionDetailSchema, versionPageSchema } from './submissions';
 
 /** Another moderator acted first, or the author has replaced the version. */
 export type ModerationProblem = 'already_decided';
+
+/** Imports wait apart, so that thousands of them do not bury the route of someone who is waiting for an answer. */
+export const ROUTE_QUEUES = ['submitted', 'imported', 'hidden'] as const;
+export type RouteQueue = (typeof ROUTE_QUEUES)[number];
 
 export const MAX_REASON_CHARS = 1000;
 export const rejectionSchema = z.object({ reason: typedText(1, MAX_REASON_CHARS) });
@@ -11,9 +17,11 @@ export const rejectionSchema = z.object({ reason: typedText(1, MAX_REASON_CHARS)
 export const listRoutesToModerate = {
   method: 'GET',
   path: '/api/moderation/routes',
-  summary: 'Pending versions, or hidden routes, oldest first',
+  summary: 'Pending versions, or hidden routes, newest first',
   access: 'moderator',
-  query: versionPageQuery.extend({ status: z.enum(['pending', 'hidden']).default('pending') }),
+  query: pageQuery.extend({
+    queue: z.enum(ROUTE_QUEUES).optional().describe('Left out, all pending versions, submitted or imported'),
+  }),
   response: versionPageSchema,
 } as const satisfies Endpoint;
 
@@ -60,4 +68,22 @@ export const setProfessionalBadge = {
   access: 'moderator',
   params: idParams,
   body: z.object({ professional: z.boolean() }),
+} as const satisfies Endpoint;
+
+export const listFlaggedReviews = {
+  method: 'GET',
+  path: '/api/moderation/reviews',
+  summary: 'The flagged reviews that wait for a moderator, newest first',
+  access: 'moderator',
+  query: pageQuery,
+  response: pageSchema(flaggedReviewSchema),
+} as const satisfies Endpoint;
+
+export const setReviewHidden = {
+  method: 'PUT',
+  path: '/api/moderation/reviews/:id/hidden',
+  summary: 'Hides or restores a flagged review. 409 if another moderator has decided otherwise',
+  access: 'moderator',
+  params: idParams,
+  body: z.object({ hidden: z.boolean() }),
 } as const satisfies Endpoint;

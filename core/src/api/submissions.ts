@@ -11,6 +11,7 @@ import {
   tracePointSchema,
 } from '../route/model';
 import { idParams, idSchema, typedText, type Endpoint } from './endpoint';
+import { pageQuery, pageSchema } from './page';
 
 export const MAX_ROUTE_PHOTOS = 6;
 export const MAX_STATED_ASCENT_M = 100_000;
@@ -35,7 +36,12 @@ export type RouteWording = z.infer<typeof routeWordingSchema>;
 export const submissionSchema = routeWordingSchema.extend({
   photoIds: z.array(idSchema).max(MAX_ROUTE_PHOTOS),
   // Counted before its points are read, so that an oversized line is refused at once.
-  geometry: z.array(z.unknown()).min(2).max(MAX_ROUTE_POINTS).pipe(z.array(tracePointSchema)),
+  geometry: z
+    .array(z.unknown())
+    .min(2)
+    .max(MAX_ROUTE_POINTS)
+    .pipe(z.array(tracePointSchema))
+    .describe('Points of the form {lat, lng, ele?}'),
 });
 export type Submission = z.infer<typeof submissionSchema>;
 
@@ -56,18 +62,7 @@ export const versionDetailSchema = routeDetailSchema.extend({
 });
 export type VersionDetail = z.infer<typeof versionDetailSchema>;
 
-export const versionPageQuery = z.object({
-  limit: z.coerce.number<number>().int().min(1).max(100).default(30),
-  cursor: z
-    .string()
-    .regex(/^\d{1,15}\.[\w-]{1,64}$/, 'Expected the nextCursor of an earlier page')
-    .optional(),
-});
-export const versionPageSchema = z.object({
-  total: z.int(),
-  items: z.array(versionSummarySchema),
-  nextCursor: z.string().nullable(),
-});
+export const versionPageSchema = pageSchema(versionSummarySchema).extend({ total: z.int() });
 export type VersionPage = z.infer<typeof versionPageSchema>;
 
 export const submitRoute = {
@@ -86,7 +81,7 @@ export const listMyRoutes = {
   path: '/api/my-routes',
   summary: "The caller's routes, latest change first. A published route and its edit are two items",
   access: 'member',
-  query: versionPageQuery,
+  query: pageQuery,
   response: versionPageSchema,
 } as const satisfies Endpoint;
 

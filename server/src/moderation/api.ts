@@ -1,27 +1,32 @@
 import {
   approveVersion,
   getRouteToModerate,
+  listFlaggedReviews,
   listRoutesToModerate,
   rejectVersion,
   setProfessionalBadge,
+  setReviewHidden,
   setRouteHidden,
+  type RouteQueue,
 } from '@sentier/core/api/moderation';
-import { selectLive, selectVersions } from '../catalog/read';
+import { selectLive, selectVersions, type VersionQuery } from '../catalog/read';
+import type { Db } from '../db/tables';
 import type { Feature } from '../http/api';
 import { notFound } from '../http/refusal';
+import { flaggedReviews, settleReview } from '../reviews/flags';
 import { loadVersion, pageVersions } from '../submissions/versions';
 import { approve, reject, setHidden, setProfessional } from './decisions';
 
 const MOST_URGENT_FIRST = ['pending', 'published', 'rejected'];
 
+function selectQueue(db: Db, queue?: RouteQueue): VersionQuery {
+  if (queue === 'hidden') return selectLive(db).where('hidden', '=', 1);
+  const pending = selectVersions(db).where('status', '=', 'pending');
+  return queue ? pending.where('origin', queue === 'submitted' ? '=' : '!=', 'user') : pending;
+}
+
 export const moderationApi: Feature = (api, { db }) => {
-  api.serve(listRoutesToModerate, ({ query }) => {
-    const versions =
-      query.status === 'hidden'
-        ? selectLive(db).where('hidden', '=', 1)
-        : selectVersions(db).where('status', '=', 'pending');
-    return pageVersions(db, versions, 'asc', query);
-  });
+  api.serve(listRoutesToModerate, ({ query }) => pageVersions(db, selectQueue(db, query.queue), query));
 
   api.serve(getRouteToModerate, async ({ params }) => {
     const rows = await selectVersions(db).where('routes.id', '=', params.id).execute();
@@ -34,4 +39,7 @@ export const moderationApi: Feature = (api, { db }) => {
   api.serve(rejectVersion, ({ params, body }) => reject(db, params.id, body.reason));
   api.serve(setRouteHidden, ({ params, body }) => setHidden(db, params.id, body.hidden));
   api.serve(setProfessionalBadge, ({ params, body }) => setProfessional(db, params.id, body.professional));
+
+  api.serve(listFlaggedReviews, ({ query }) => flaggedReviews(db, query));
+  api.serve(setReviewHidden, ({ params, body }) => settleReview(db, params.id, body));
 };

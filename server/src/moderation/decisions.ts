@@ -4,9 +4,21 @@ import { toFlag } from '../db/columns';
 import type { Db } from '../db/tables';
 import { notFound, Refusal } from '../http/refusal';
 import { notifyAuthor } from '../notices/notifyAuthor';
+import { lockRoutes } from '../reviews/rating';
 
-export function alreadyDecided(message: string): Refusal {
+function alreadyDecided(message: string): Refusal {
   return new Refusal(409, 'already_decided' satisfies ModerationProblem, message);
+}
+
+/** Locks the author, then the route: the order in which submissions and account deletion take them. */
+async function lockRouteOf(trx: Db, versionId: string): Promise<void> {
+  const routeId = trx.selectFrom('routeVersions').select('routeId').where('id', '=', versionId);
+  await trx
+    .updateTable('users')
+    .set((eb) => ({ createdAt: eb.ref('createdAt') }))
+    .where('id', 'in', trx.selectFrom('routes').select('authorId').where('id', 'in', routeId))
+    .execute();
+  await lockRoutes(trx, (eb) => eb('id', 'in', routeId));
 }
 
 /** Takes a version out of the queue. Of several calls for one version, the database lets one through. */
@@ -16,6 +28,7 @@ async function decide(
   status: 'published' | 'rejected',
   reason: string | null,
 ): Promise<string> {
+  await lockRouteOf(trx, versionId);
   const version = await trx
     .updateTable('routeVersions')
     .set({ status, rejectReason: reason, updatedAt: Date.now() })

@@ -1,6 +1,8 @@
+import type { PageQuery } from '@sentier/core/api/page';
 import type { VersionDetail, VersionPage, VersionSummary } from '@sentier/core/api/submissions';
 import { sql } from 'kysely';
 import { loadDetail, toSummary, type VersionQuery, type VersionRow } from '../catalog/read';
+import { newestFirst } from '../db/newestFirst';
 import type { Db } from '../db/tables';
 
 /** Summaries for an author or a moderator, who also need to know whether each route has an approved version. */
@@ -26,32 +28,16 @@ export async function loadVersion(db: Db, row: VersionRow): Promise<VersionDetai
   return { ...summary, ...(await loadDetail(db, row)), difficultyStated: row.difficultyStated === 1 };
 }
 
-/** One page by time of change. The cursor names a place in that order, so decisions made meanwhile skip nothing. */
-export async function pageVersions(
-  db: Db,
-  versions: VersionQuery,
-  direction: 'asc' | 'desc',
-  { limit, cursor }: { limit: number; cursor?: string },
-): Promise<VersionPage> {
-  let page = versions
-    .orderBy('updatedAt', direction)
-    .orderBy('routeVersions.id', direction)
-    .limit(limit + 1);
-  if (cursor) {
-    const [updatedAt, id] = cursor.split('.');
-    page = page.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('updatedAt', 'routeVersions.id'), direction === 'asc' ? '>' : '<', tuple(+updatedAt, id)),
-    );
-  }
-  const rows = await page.execute();
+export async function pageVersions(db: Db, versions: VersionQuery, query: PageQuery): Promise<VersionPage> {
+  const { items, nextCursor } = await newestFirst(versions, ['updatedAt', 'routeVersions.id'], query);
   const { total } = await versions
     .clearSelect()
     .select(sql<number>`count(*)`.as('total'))
     .executeTakeFirstOrThrow();
-  const last = rows.length > limit ? rows[limit - 1] : null;
-  return {
-    total,
-    items: await summarizeVersions(db, rows.slice(0, limit)),
-    nextCursor: last && `${last.updatedAt}.${last.id}`,
-  };
+  return { total, items: await summarizeVersions(db, items), nextCursor };
+}
+
+/** Of one route's versions, the working one if there is one, else the published one. */
+export function latestOf(versions: VersionQuery): Promise<VersionRow | undefined> {
+  return versions.orderBy('slot', 'desc').executeTakeFirst();
 }
