@@ -1,0 +1,90 @@
+import type { Position } from '@sentier/core/geo/sphere';
+import { extentOf } from '@sentier/core/geo/trace';
+import { corridorTiles, DETAIL_ZOOM, OVERVIEW_ZOOM } from '@sentier/core/map/pack';
+import { MAP_CREDIT } from '@sentier/core/map/style/outdoor';
+import { flipRow, tileExtent, type TileId } from '@sentier/core/map/tiles';
+import Sqlite from 'better-sqlite3';
+import type { Atlas } from './atlas';
+import type { Basemap } from './basemap';
+
+export interface PackZooms {
+  minZoom: number;
+  maxZoom: number;
+  reduced: boolean;
+}
+
+const SCHEMA = `
+  create table metadata (name text, value text);
+  create table tiles (zoom_level integer, tile_column integer, tile_row integer, tile_data blob);
+  create unique index tile_index on tiles (zoom_level, tile_column, tile_row);`;
+
+/** Tiles made at once, so that one is drawn while the terrain of the next is decoded. */
+const TILES_AT_ONCE = 4;
+
+/** Whether the base map has anything fit to walk by, near the trace. */
+export async function isMapped({ coverage, read }: Basemap, trace: readonly Position[]): Promise<boolean> {
+  const z = Math.max(coverage.minZoom, Math.min(coverage.maxZoom, DETAIL_ZOOM));
+  for (const tile of corridorTiles(trace, z)) if (await read(tile)) return true;
+  return false;
+}
+
+/**
+ * Writes the MBTiles file of a trace, a whole zoom at a time, and stops at the first zoom that would pass the cap.
+ * The same trace and archives give the same bytes, so every server process agrees on the checksum.
+ */
+export async function cutPack(
+  file: string,
+  atlas: Pick<Atlas, 'tile'>,
+  coverage: Basemap['coverage'],
+  trace: readonly Position[],
+  capBytes: number,
+): Promise<PackZooms> {
+  const db = new Sqlite(file);
+  try {
+    db.exec(`pragma journal_mode = memory; pragma synchronous = off; pragma cache_size = -1000; ${SCHEMA}`);
+    const insert = db.prepare('insert into tiles values (?, ?, ?, ?)');
+    const size = db
+      .prepare<[], number>('select page_count * page_size from pragma_page_count, pragma_page_size')
+      .pluck();
+
+    async function addZoom(tiles: TileId[]): Promise<boolean> {
+      db.exec('begin');
+      for (let from = 0; from < tiles.length; from += TILES_AT_ONCE) {
+        const batch = tiles.slice(from, from + TILES_AT_ONCE);
+        const drawn = await Promise.all(batch.map(atlas.tile));
+        batch.forEach((tile, i) => drawn[i] && insert.run(tile.z, tile.x, flipRow(tile), drawn[i]));
+        if ((size.get() ?? 0) > capBytes) {
+          db.exec('rollback');
+          return false;
+        }
+      }
+      db.exec('commit');
+      return true;
+    }
+
+    const minZoom = Math.max(coverage.minZoom, Math.min(coverage.maxZoom, OVERVIEW_ZOOM));
+    let maxZoom = minZoom - 1;
+    while (maxZoom < coverage.maxZoom && (await addZoom([...corridorTiles(trace, maxZoom + 1)]))) maxZoom++;
+
+    const corners = [...corridorTiles(trace, minZoom)]
+      .map(tileExtent)
+      .flatMap(([west, south, east, north]) => [
+        { lng: west, lat: south },
+        { lng: east, lat: north },
+      ]);
+    // These fit in the page that the empty table already has, so the file does not grow.
+    const metadata = {
+      name: 'Sentier',
+      format: 'pbf',
+      minzoom: minZoom,
+      maxzoom: maxZoom,
+      bounds: extentOf(corners),
+      attribution: MAP_CREDIT,
+    };
+    const describe = db.prepare('insert into metadata values (?, ?)');
+    for (const [name, value] of Object.entries(metadata)) describe.run(name, String(value));
+    return { minZoom, maxZoom, reduced: maxZoom < coverage.maxZoom };
+  } finally {
+    db.close();
+  }
+}

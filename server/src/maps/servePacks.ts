@@ -1,0 +1,77 @@
+import { open, stat } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { getPack, getPackInfo, type PackState } from '@sentier/core/api/maps';
+import { LRUCache } from 'lru-cache';
+import { requirePublished } from '../catalog/read';
+import type { Feature } from '../http/api';
+import { Refusal } from '../http/refusal';
+import type { StoredPack } from './packCache';
+import type { MapFiles } from './regionFiles';
+
+/** Well within the app's 15 s timeout. */
+const INFO_WAIT_MS = 8_000;
+/** How long a pack's file is trusted before it is checked against its checksum again. */
+const TRUSTED_MS = 60_000;
+const REMEMBERED_PACKS = 5_000;
+
+export const servePacks: Feature = (api, { db, region }) => {
+  // Callers that ask for one pack at once share the work.
+  const recent = new LRUCache<string, { stored: StoredPack | null }, { files: MapFiles; versionId: string }>({
+    max: REMEMBERED_PACKS,
+    ttl: TRUSTED_MS,
+    ignoreFetchAbort: true,
+    async fetchMethod(_key, _stale, { context: { files, versionId } }) {
+      const trace = await db
+        .selectFrom('routeTraces')
+        .select('geometry')
+        .where('versionId', '=', versionId)
+        .executeTakeFirst();
+      if (!trace) throw new Refusal(503, 'unavailable', 'This route has just changed: ask again');
+      return { stored: await region.workers.run('pack', files, trace.geometry) };
+    },
+  });
+
+  async function packOf(routeId: string): Promise<StoredPack | null> {
+    const { id: versionId } = await requirePublished(db, routeId);
+    const { files, coverage } = await region.map();
+    if (!coverage) return null;
+    const fetch = (forceRefresh: boolean) =>
+      recent.forceFetch(`${files.edition} ${versionId}`, { context: { files, versionId }, forceRefresh });
+    const { stored } = await fetch(false);
+    if (!stored) return null;
+    // The cache may have dropped the file since.
+    const found = await stat(stored.file).catch(() => null);
+    return found?.size === stored.pack.sizeBytes ? stored : (await fetch(true)).stored;
+  }
+
+  api.serve(getPackInfo, async ({ params, reply }) => {
+    const waiting = new AbortController();
+    reply.header('cache-control', 'no-store');
+    return Promise.race<PackState>([
+      packOf(params.id).then((stored) => (stored ? { state: 'ready', ...stored.pack } : { state: 'no_map' })),
+      sleep(INFO_WAIT_MS, { state: 'cutting' }, { signal: waiting.signal }),
+    ]).finally(() => waiting.abort());
+  });
+
+  api.serve(getPack, async ({ params, query, reply }) => {
+    const stored = await packOf(params.id);
+    if (!stored) throw new Refusal(404, 'no_map', 'The region has no map of this route');
+    const { md5, sizeBytes } = stored.pack;
+    if (query.md5 && query.md5 !== md5)
+      throw new Refusal(
+        409,
+        'pack_changed',
+        'The route or its map has changed: ask for the details of its pack again',
+      );
+    const file = await open(stored.file).catch(() => {
+      throw new Refusal(503, 'unavailable', 'The pack has just left the cache: ask again');
+    });
+    return reply
+      .type('application/vnd.sqlite3')
+      .header('content-length', sizeBytes)
+      .header('content-disposition', `attachment; filename="${params.id}.mbtiles"`)
+      .header('etag', `"${md5}"`)
+      .header('cache-control', 'no-store')
+      .send(file.createReadStream());
+  });
+};

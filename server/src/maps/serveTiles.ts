@@ -1,0 +1,46 @@
+import { getMapInfo, getTile } from '@sentier/core/api/maps';
+import { isOnEarth, type TileId } from '@sentier/core/map/tiles';
+import { LRUCache } from 'lru-cache';
+import type { Feature } from '../http/api';
+import { notFound } from '../http/refusal';
+import { FolderCache } from './folderCache';
+import type { MapFiles } from './regionFiles';
+import { gunzipTile, readCachedTile, tileName } from './tileCache';
+
+const MEMORY_CACHE_BYTES = 16_000_000;
+const ENTRY_BYTES = 200;
+
+export const serveTiles: Feature = (api, { region }) => {
+  const onDisk = new FolderCache(region.caches.tiles);
+  // Callers that ask for one tile at once share the work.
+  const inMemory = new LRUCache<string, Uint8Array, { files: MapFiles; tile: TileId }>({
+    maxSize: MEMORY_CACHE_BYTES,
+    sizeCalculation: (bytes) => bytes.length + ENTRY_BYTES,
+    ignoreFetchAbort: true,
+    fetchMethod: async (name, _, { context: { files, tile } }) =>
+      (await readCachedTile(onDisk, name)) ?? (await region.workers.run('tile', files, tile)),
+  });
+
+  api.serve(getMapInfo, async ({ reply }) => {
+    const { files, coverage } = await region.map();
+    const path = `${getTile.path.replace(/:(\w)/g, '{$1}')}?v=${files.edition}`;
+    reply.header('cache-control', 'no-cache');
+    return { isSample: region.isSample, tiles: coverage && { path, ...coverage } };
+  });
+
+  api.serve(getTile, async ({ params: tile, query, request, reply }) => {
+    if (!isOnEarth(tile)) throw notFound('tile');
+    const { files, coverage } = await region.map();
+    const bytes =
+      coverage && (await inMemory.fetch(tileName(files.edition, tile), { context: { files, tile } }));
+    reply.header(
+      'cache-control',
+      query.v === files.edition ? 'public, max-age=31536000, immutable' : 'no-cache',
+    );
+    if (!bytes?.length) return reply.status(204).send();
+    reply.type('application/vnd.mapbox-vector-tile').header('vary', 'accept-encoding');
+    return request.headers['accept-encoding']?.includes('gzip')
+      ? reply.header('content-encoding', 'gzip').send(bytes)
+      : reply.send(await gunzipTile(bytes));
+  });
+};

@@ -1,0 +1,57 @@
+import { availableParallelism } from 'node:os';
+import type { Piscina } from 'piscina';
+import { Refusal } from '../http/refusal';
+import type { JobInput, JobName, JobResult, MapCaches, Outcome } from './maps.worker';
+import { MAPS_WORKER, type MapFiles } from './regionFiles';
+
+export interface MapWorkers {
+  run<N extends JobName>(name: N, files: MapFiles, input: JobInput<N>): Promise<JobResult<N>>;
+  close(): Promise<void>;
+}
+
+/** Packs have a thread of their own, where they take turns, so that a long trail holds up no tile and no short route. */
+const POOLS = {
+  quick: { maxThreads: availableParallelism() > 2 ? 2 : 1, concurrentTasksPerWorker: 1, maxWaiting: 5_000 },
+  packs: { maxThreads: 1, concurrentTasksPerWorker: 8, maxWaiting: 500 },
+};
+const IDLE_THREAD_MS = 300_000;
+const HEAP_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 };
+
+/** The threads that read the region's archives. Each starts when it is first needed. */
+export function createMapWorkers(caches: MapCaches): MapWorkers {
+  const pools = new Map<keyof typeof POOLS, Piscina>();
+  let closed = false;
+
+  return {
+    async run(name, files, input) {
+      // sharp asks to be loaded by the main thread first, so that its libraries outlive any one worker.
+      const [{ Piscina }] = await Promise.all([import('piscina'), files.terrain && import('sharp')]);
+      const kind = name === 'pack' ? 'packs' : 'quick';
+      const { maxWaiting, ...threads } = POOLS[kind];
+      let pool = pools.get(kind);
+      if (closed || (pool?.queueSize ?? 0) >= maxWaiting)
+        throw new Refusal(503, 'unavailable', 'The server has too many maps to draw: try again shortly');
+      pool ??= new Piscina({
+        ...threads,
+        filename: MAPS_WORKER,
+        workerData: caches,
+        minThreads: 0,
+        idleTimeout: IDLE_THREAD_MS,
+        resourceLimits: HEAP_LIMITS,
+        atomics: 'disabled',
+        recordTiming: false,
+      });
+      pools.set(kind, pool);
+
+      const outcome: Outcome<JobResult<typeof name>> = await pool.run({ name, files, input });
+      if ('fault' in outcome) throw new Refusal(503, 'map_damaged', outcome.fault);
+      if ('failure' in outcome) throw Object.assign(new Error(outcome.failure), { code: outcome.code });
+      return outcome.result;
+    },
+
+    async close() {
+      closed = true;
+      await Promise.all([...pools.values()].map((pool) => pool.destroy()));
+    },
+  };
+}
