@@ -1,0 +1,89 @@
+import { metresBetween, travel } from '@sentier/core/geo/sphere';
+import { anyCriteria, anyRoute, plainScan, plainTally } from '@sentier/core/search/__tests__/plainScan';
+import { tally } from '@sentier/core/search/tally';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { RouteIndex } from '../routeIndex';
+
+// The Alps, the edge of a cell, Greenwich, Réunion, French Guiana, the date line and the far north.
+const anyCentre = fc.constantFrom(
+  ...[
+    [45.92, 6.87],
+    [45, 6],
+    [43.2, -0.01],
+    [-21.1, 55.5],
+    [4.9, -52.3],
+    [0.1, 179.9],
+    [89.5, 10],
+  ].map(([lat, lng]) => ({ lat, lng })),
+);
+const anyBearing = fc.oneof(fc.constantFrom(0, 90, 180, 270), fc.nat(359));
+/** IDs repeat, so that routes are replaced. A change with no route removes one. */
+const anyChanges = fc.array(fc.tuple(fc.nat(80), anyBearing, fc.option(anyRoute, { freq: 8 })), {
+  maxLength: 150,
+  size: 'max',
+});
+
+function indexed(centre, changes) {
+  const index = new RouteIndex();
+  const routes = new Map();
+  for (const [number, bearing, route] of changes) {
+    const id = `route-${number}`;
+    if (route) {
+      const listed = { id, revision: 1, isSample: false, ...travel(centre, bearing, route.awayM) };
+      index.put(listed, route);
+      routes.set(id, { ...route, ...listed });
+    } else {
+      index.remove(id);
+      routes.delete(id);
+    }
+  }
+  return { index, routes: [...routes.values()] };
+}
+
+test('the live count and every option count equal a plain scan, at band and radius edges too', () => {
+  fc.assert(
+    fc.property(anyCentre, anyChanges, anyCriteria, (centre, changes, criteria) => {
+      const { index, routes } = indexed(centre, changes);
+      expect(tally(index.census(centre), criteria)).toEqual(plainTally(routes, criteria));
+    }),
+    { numRuns: 400 },
+  );
+});
+
+test('pages and pins hold the routes of a plain scan, once each, nearest first', () => {
+  fc.assert(
+    fc.property(
+      anyCentre,
+      anyChanges,
+      anyCriteria,
+      fc.integer({ min: 1, max: 9 }),
+      (centre, changes, criteria, limit) => {
+        const { index, routes } = indexed(centre, changes);
+        const search = { ...centre, ...criteria };
+        const expected = plainScan(routes, criteria);
+        const paged = [];
+        for (let more = true; more;) {
+          const last = paged.at(-1);
+          const { total, matches, hasMore } = index.page(
+            search,
+            limit,
+            last && { awayM: last.awayM, id: last.route.id },
+          );
+          expect(total).toBe(expected.length);
+          expect(matches.length).toBe(Math.min(limit, total - paged.length));
+          paged.push(...matches);
+          more = hasMore;
+        }
+        const ids = (some) => some.map(({ id }) => id).sort();
+        expect(ids(paged.map(({ route }) => route))).toEqual(ids(expected));
+        expect(ids(index.starts(search))).toEqual(ids(expected));
+        paged.forEach(({ route, awayM }, i) => {
+          expect(awayM).toBeCloseTo(metresBetween(centre, route), 5);
+          expect(awayM).toBeGreaterThanOrEqual(paged[i - 1]?.awayM ?? 0);
+        });
+      },
+    ),
+    { numRuns: 400 },
+  );
+});
