@@ -5,11 +5,13 @@ import type { CatalogTables } from '../catalog/tables';
 import type { FavoriteTables } from '../favorites/tables';
 import type { NoticeTables } from '../notices/tables';
 import type { PhotoTables } from '../photos/tables';
+import type { PlaceTables } from '../places/tables';
 import type { ReviewTables } from '../reviews/tables';
 
 export type Tables = AccountTables &
   CatalogTables &
   PhotoTables &
+  PlaceTables &
   FavoriteTables &
   ReviewTables &
   ActivityTables &

@@ -1,3 +1,17 @@
+import { suggestPlaces } from '@sentier/core/api/places';
+import { positionIn } from '@sentier/core/api/query';
+import { followDatabase } from '../db/follower';
 import type { Feature } from '../http/api';
+import { CurrentGazetteer } from './current';
 
-export const placesApi: Feature = () => {};
+export const placesApi: Feature = async (api, { db, report }) => {
+  const gazetteer = new CurrentGazetteer(db);
+  const follower = await followDatabase('Place search', () => gazetteer.catchUp(), report);
+  api.app.addHook('onClose', () => follower.stop());
+  api.app.addHook('onListen', async () => void (await gazetteer.get()));
+
+  api.serve(suggestPlaces, async ({ query }) => {
+    await follower.fresh();
+    return { items: (await gazetteer.get()).suggest(query.q, positionIn(query)) };
+  });
+};

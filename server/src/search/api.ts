@@ -3,6 +3,7 @@ import { findRoutes, getCensus, getNearestArea, getPins } from '@sentier/core/ap
 import { encodePins } from '@sentier/core/search/pins';
 import { followDatabase } from '../db/follower';
 import type { Feature } from '../http/api';
+import { nearestCommuneName } from '../places/nearestCommune';
 import { readCursor } from './cursor';
 import { CatalogMirror } from './mirror';
 import { createPageWriter } from './pages';
@@ -39,13 +40,9 @@ export const searchApi: Feature = async (api, { db, region, report }) => {
     const nearest = position && index.nearest(position);
     const route = nearest?.route ?? index.inBusiestArea();
     if (!route) return { area: null };
+    const name = route.isSample ? null : nearestCommuneName(route);
     return {
-      area: {
-        name: null,
-        lat: route.lat,
-        lng: route.lng,
-        awayM: (nearest && Math.round(nearest.awayM)) || null,
-      },
+      area: { name, lat: route.lat, lng: route.lng, awayM: nearest ? Math.round(nearest.awayM) : null },
     };
   });
 };

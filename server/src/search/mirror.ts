@@ -72,12 +72,13 @@ export class CatalogMirror {
         durationMin,
         gainM,
       } = row;
+      const isSample = row.origin === 'sample';
       this.known.add(id);
-      if (lat === null || lng === null || row.hidden || (row.origin === 'sample' && !this.listsSample)) {
+      if (lat === null || lng === null || row.hidden || (isSample && !this.listsSample)) {
         this.index.remove(id);
       } else {
         const traits = { activity, difficulty, isLoop: row.isLoop === 1, distanceM, durationMin, gainM };
-        this.index.put({ id, revision, lat, lng }, traits);
+        this.index.put({ id, revision, lat, lng, isSample }, traits);
       }
     }
     this.copiedRevision = upTo;

@@ -10,6 +10,7 @@ import { Grid, metresTo, STRIDE, toUnitVector } from './grid';
 export interface Listed extends Position {
   id: string;
   revision: number;
+  isSample: boolean;
 }
 
 export interface Match {

@@ -6,6 +6,7 @@ import * as favorites from './0004-favorites';
 import * as reviews from './0005-reviews';
 import * as activities from './0006-activities';
 import * as notices from './0007-notices';
+import * as places from './0008-places';
 
 /** A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0005-reviews': reviews,
   '0006-activities': activities,
   '0007-notices': notices,
+  '0008-places': places,
 };

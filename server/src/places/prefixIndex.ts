@@ -1,0 +1,47 @@
+const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
+
+/** Values under keys of letters and digits, found by how their key begins. */
+export class PrefixIndex<Entry extends { key: string }> {
+  private readonly entries: Entry[];
+
+  constructor(entries: Entry[]) {
+    this.entries = entries.sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0));
+  }
+
+  each(prefix: string, visit: (entry: Entry) => void): void {
+    // `{` follows every letter and digit.
+    const first = this.firstFrom(prefix);
+    if (!this.entries[first]?.key.startsWith(prefix)) return;
+    const end = this.firstFrom(`${prefix}{`);
+    for (let i = first; i < end; i++) visit(this.entries[i]);
+  }
+
+  /** Texts one slip away: a letter too many, missing, wrong, or swapped with the next. Hopeless ones are left out. */
+  corrections(text: string): Set<string> {
+    const texts = new Set<string>();
+    for (let i = 0; i <= text.length && this.has(text.slice(0, i)); i++) {
+      const head = text.slice(0, i);
+      texts.add(head + text.slice(i + 1));
+      texts.add(head + text.slice(i + 1, i + 2) + text.slice(i, i + 1) + text.slice(i + 2));
+      for (const letter of LETTERS)
+        texts.add(head + letter + text.slice(i)).add(head + letter + text.slice(i + 1));
+    }
+    texts.delete(text);
+    return texts;
+  }
+
+  private has(prefix: string): boolean {
+    return this.entries[this.firstFrom(prefix)]?.key.startsWith(prefix) ?? false;
+  }
+
+  private firstFrom(key: string): number {
+    let low = 0;
+    let high = this.entries.length;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (this.entries[middle].key < key) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+}
