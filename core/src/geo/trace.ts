@@ -1,4 +1,4 @@
-import { metresBetween, type Position } from './sphere';
+import { M_PER_DEG_LAT, metresBetween, RAD_PER_DEG, type Position } from './sphere';
 
 /** A point of a line, with its height above sea level in metres where that is known. */
 export interface TracePoint extends Position {
@@ -69,4 +69,28 @@ export function extentOf(points: readonly Position[]): Extent {
 /** The trace less each point that is in the same place as the one before it. */
 export function withoutRepeats(trace: Trace): TracePoint[] {
   return trace.filter(({ lat, lng }, i) => i === 0 || lat !== trace[i - 1].lat || lng !== trace[i - 1].lng);
+}
+
+/** The point of the trace nearest to `place`, between two distances from its start. */
+export function nearestAlong(
+  trace: Trace,
+  along: Float64Array,
+  place: Position,
+  fromM: number,
+  toM: number,
+): { atM: number; awayM: number } {
+  const mPerDegLng = M_PER_DEG_LAT * Math.cos(place.lat * RAD_PER_DEG);
+  let nearest = { atM: fromM, awayM: Infinity };
+  for (let i = segmentAt(along, fromM); i + 1 < trace.length && along[i] <= toM; i++) {
+    const x = (place.lng - trace[i].lng) * mPerDegLng;
+    const y = (place.lat - trace[i].lat) * M_PER_DEG_LAT;
+    const spanM = along[i + 1] - along[i];
+    if (spanM === 0) continue;
+    const unitX = ((trace[i + 1].lng - trace[i].lng) * mPerDegLng) / spanM;
+    const unitY = ((trace[i + 1].lat - trace[i].lat) * M_PER_DEG_LAT) / spanM;
+    const inM = Math.min(spanM, toM - along[i], Math.max(0, fromM - along[i], x * unitX + y * unitY));
+    const awayM = Math.hypot(x - inM * unitX, y - inM * unitY);
+    if (awayM < nearest.awayM) nearest = { atM: along[i] + inM, awayM };
+  }
+  return nearest;
 }

@@ -1,0 +1,109 @@
+import { metresBetween, turnDeg, type Position } from '@sentier/core/geo/sphere';
+import { cumulativeM, nearestAlong, pointAt, type Trace } from '@sentier/core/geo/trace';
+import { cornersOf } from '@sentier/core/route/turns/corners';
+import type { Branch } from '@sentier/core/route/turns/junction';
+import type { Survey } from '@sentier/core/route/turns/turnLists';
+import { stepsAlong, type Visit } from './match';
+import type { Network } from './network';
+
+const SAMPLE_STEP_M = 30;
+/** A long trace is matched piece by piece, with a run-up at each end, so that no one question takes long. */
+const PIECE = { samples: 400, overlap: 8 };
+/** A path farther than this from the trace is not the one that it follows. */
+const ON_TRACE_M = 25;
+/** Junctions this close are one crossroads to someone who stands in it. */
+const CROSSROADS_M = 9;
+/** A match that is back at a junction within this distance only poked into a side path, after a stray sample. */
+const POKE_M = 70;
+const SAME_PLACE_M = 1;
+/** At the place where the route turns back, "turn around" says it all. */
+const REVERSAL_M = 12;
+
+interface PlacedVisit extends Visit {
+  traceM: number;
+  sample: number;
+}
+
+const apartDeg = (a: Branch, b: Branch): number => Math.abs(turnDeg(a.headingDeg, b.headingDeg));
+
+/** Makes one junction of each crossroads, and of each that the match left only to come back. */
+function mergeVisits(visits: PlacedVisit[]): PlacedVisit[] {
+  const merged: PlacedVisit[] = [];
+  for (const visit of visits) {
+    const { atM, place, ahead } = visit;
+    const earlier = merged.findLastIndex(
+      (one) => atM - one.atM < POKE_M && metresBetween(one.place, place) < SAME_PLACE_M,
+    );
+    const last = merged.at(-1);
+    if (earlier >= 0) {
+      const [first] = merged.splice(earlier);
+      const [, ...others] = [first.ahead, ...first.others].sort(
+        (a, b) => apartDeg(a, ahead) - apartDeg(b, ahead),
+      );
+      merged.push({ ...first, atM, ahead, others });
+    } else if (last && atM - last.atM < CROSSROADS_M) {
+      merged[merged.length - 1] = { ...last, ahead, others: [...last.others, ...visit.others] };
+    } else {
+      merged.push(visit);
+    }
+  }
+  return merged;
+}
+
+/** Finds the junctions along a trace, and the stretches of it that follow the network. */
+export async function surveyTrace(network: Network, trace: Trace): Promise<Survey> {
+  const along = cumulativeM(trace);
+  const survey: Survey = { junctions: [], covered: [] };
+
+  function cover(fromM: number, toM: number): void {
+    const last = survey.covered.at(-1);
+    if (last && fromM - last.toM < SAME_PLACE_M) last.toM = toM;
+    else survey.covered.push({ fromM, toM });
+  }
+
+  /** A leg never turns back on itself, which a matcher handles badly. */
+  async function surveyLeg(startM: number, endM: number): Promise<void> {
+    const count = Math.ceil((endM - startM) / SAMPLE_STEP_M);
+    const sampleM = (sample: number): number => startM + ((endM - startM) * sample) / count;
+    const locate = (place: Position, sample: number): { atM: number; awayM: number } =>
+      nearestAlong(
+        trace,
+        along,
+        place,
+        sampleM(Math.max(0, sample - 1)),
+        sampleM(Math.min(count, sample + 2)),
+      );
+
+    for (let own = 0; own < count; own += PIECE.samples) {
+      const first = Math.max(0, own - PIECE.overlap);
+      const last = Math.min(count, own + PIECE.samples + PIECE.overlap);
+      const samples = Array.from({ length: last - first + 1 }, (_, i) =>
+        pointAt(trace, along, sampleM(first + i)),
+      );
+      if (!network.mayCover(samples)) continue;
+      const isOwn = (sample: number): boolean => sample >= own && sample < own + PIECE.samples;
+      const visits: PlacedVisit[] = [];
+      for (const step of await stepsAlong(network, samples)) {
+        const sample = first + step.sample;
+        if (step.way.some((place) => locate(place, sample).awayM > ON_TRACE_M)) continue;
+        if (isOwn(sample)) cover(sampleM(sample), sampleM(sample + 1));
+        for (const visit of step.visits)
+          visits.push({ ...visit, sample, traceM: locate(visit.place, sample).atM });
+      }
+      for (const { sample, traceM, back, ahead, others } of mergeVisits(visits)) {
+        if (!isOwn(sample) || traceM - startM < REVERSAL_M || endM - traceM < REVERSAL_M) continue;
+        // The network's order holds, also where the trace passes two junctions at one point.
+        const atM = Math.max(traceM, (survey.junctions.at(-1)?.atM ?? 0) + SAME_PLACE_M);
+        survey.junctions.push({ atM, back, ahead, others });
+      }
+    }
+  }
+
+  const reversalsM = cornersOf(trace, along).flatMap(({ atM, isReversal }) => (isReversal ? [atM] : []));
+  let startM = 0;
+  for (const endM of [...reversalsM, along[along.length - 1]]) {
+    await surveyLeg(startM, endM);
+    startM = endM;
+  }
+  return survey;
+}
