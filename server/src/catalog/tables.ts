@@ -12,8 +12,6 @@ export interface CatalogTables {
     id: string;
     authorId: string | null;
     origin: 'user' | 'import' | 'region' | 'sample';
-    /** What an imported route is known by. */
-    sourceKey: string | null;
     professional: Generated<Flag>;
     hidden: Generated<Flag>;
     ratingSum: Generated<number>;
@@ -22,7 +20,7 @@ export interface CatalogTables {
     createdAt: TimeMs;
   };
   /**
-   * A route has at most two: the published one (`live`), and one that is a draft, pending or rejected (`work`).
+   * A route has at most two: the published one (`live`), and one that is pending or rejected (`work`).
    * Changed content always gets a new ID, so an ID names exactly what a moderator saw.
    */
   routeVersions: {
@@ -51,5 +49,20 @@ export interface CatalogTables {
     outline: string;
     description: string;
   };
+  /** What an imported route is known by, as its last import gave it. */
+  routeSources: {
+    routeId: string;
+    /** Its ID in its source. Sources number their routes alike, so it is not unique. */
+    sourceId: string | null;
+    producer: string;
+    fileName: string;
+    title: string;
+    startLat: number;
+    startLng: number;
+    distanceM: number;
+    contentHash: string;
+  };
+  /** One row, which imports lock to take turns. `regionStamp` names the region files whose routes are loaded. */
+  importState: { regionStamp: string };
   routeTraces: { versionId: string; turns: JsonText; geometry: Uint8Array };
 }

@@ -19,6 +19,18 @@ export interface RouteContent extends Pick<RouteSummary, Figures | Wording>, Tur
   contentHash?: string;
 }
 
+/** Makes other writers of these routes wait for the transaction. Take it first: routes, versions, then the clock. */
+export async function lockRoutes(
+  trx: Db,
+  which: ExpressionOrFactory<Tables, 'routes', SqlBool>,
+): Promise<void> {
+  await trx
+    .updateTable('routes')
+    .set((eb) => ({ hidden: eb.ref('hidden') }))
+    .where(which)
+    .execute();
+}
+
 /**
  * Tells every process's search index that these routes changed. Call it in the transaction that changed them.
  * The clock's row stays locked until the commit, so revisions become visible in order.
@@ -27,6 +39,7 @@ export async function touchRoutes(
   trx: Db,
   which: ExpressionOrFactory<Tables, 'routes', SqlBool>,
 ): Promise<void> {
+  await lockRoutes(trx, which);
   const { revision } = await trx
     .updateTable('catalogClock')
     .set((eb) => ({ revision: eb('revision', '+', 1) }))
@@ -39,25 +52,26 @@ export function touchRoute(trx: Db, routeId: string): Promise<void> {
   return touchRoutes(trx, (eb) => eb('id', '=', routeId));
 }
 
-/** Replaces a route's live version (for `published`) or its working one, and gives the new version's ID. */
-export async function putVersion(
-  trx: Db,
-  routeId: string,
-  status: VersionStatus,
-  content: RouteContent,
-): Promise<string> {
-  const { geometry, instructions, reverseInstructions, ...fields } = content;
-  const id = randomUUID();
-  const slot = status === 'published' ? 'live' : 'work';
-  await trx.deleteFrom('routeVersions').where('routeId', '=', routeId).where('slot', '=', slot).execute();
-  await trx
-    .insertInto('routeVersions')
-    .values({
+export interface NewVersion {
+  routeId: string;
+  status: VersionStatus;
+  content: RouteContent;
+  rejectReason?: string | null;
+}
+
+/** Replaces each route's live version (for `published`) or its working one, and gives the new versions' IDs. */
+export async function putVersions(trx: Db, versions: NewVersion[]): Promise<string[]> {
+  if (versions.length === 0) return [];
+  const rows = versions.map(({ routeId, status, content, rejectReason = null }) => {
+    const { geometry, instructions, reverseInstructions, ...fields } = content;
+    const id = randomUUID();
+    const version = {
       ...fields,
       id,
       routeId,
-      slot,
+      slot: status === 'published' ? ('live' as const) : ('work' as const),
       status,
+      rejectReason,
       isLoop: toFlag(fields.isLoop),
       difficultyStated: toFlag(fields.difficultyStated),
       photoIds: JSON.stringify(fields.photoIds),
@@ -65,12 +79,31 @@ export async function putVersion(
       startLng: geometry[0].lng,
       outline: encodeOutline(geometry),
       updatedAt: Date.now(),
-    })
+    };
+    const turns = JSON.stringify({ instructions, reverseInstructions });
+    return { version, trace: { versionId: id, turns, geometry: traceToBytes(geometry) } };
+  });
+  for (const slot of new Set(rows.map(({ version }) => version.slot))) {
+    const routeIds = rows.flatMap(({ version }) => (version.slot === slot ? version.routeId : []));
+    await trx.deleteFrom('routeVersions').where('routeId', 'in', routeIds).where('slot', '=', slot).execute();
+  }
+  await trx
+    .insertInto('routeVersions')
+    .values(rows.map(({ version }) => version))
     .execute();
-  const turns = JSON.stringify({ instructions, reverseInstructions });
   await trx
     .insertInto('routeTraces')
-    .values({ versionId: id, turns, geometry: traceToBytes(geometry) })
+    .values(rows.map(({ trace }) => trace))
     .execute();
+  return rows.map(({ version }) => version.id);
+}
+
+export async function putVersion(
+  trx: Db,
+  routeId: string,
+  status: VersionStatus,
+  content: RouteContent,
+): Promise<string> {
+  const [id] = await putVersions(trx, [{ routeId, status, content }]);
   return id;
 }

@@ -1,3 +1,46 @@
-import { Command } from 'commander';
+import { ACTIVITY_KINDS, type ActivityKind } from '@sentier/core/route/model';
+import { Command, InvalidArgumentError, Option } from 'commander';
+import { FIELDS, type FieldNames } from '../importing/sourceRoute';
+import { withServices } from './context';
 
-export const importCommand = new Command('import');
+interface Flags {
+  publish?: boolean;
+  professional?: boolean;
+  activity?: ActivityKind;
+  field?: FieldNames;
+}
+
+function addField(pair: string, earlier: FieldNames = {}): FieldNames {
+  const [, name, property] = /^(\w+)=(.+)$/.exec(pair) ?? [];
+  const field = FIELDS.find((known) => known === name);
+  if (!field)
+    throw new InvalidArgumentError(`Write FIELD=PROPERTY, where FIELD is one of ${FIELDS.join(', ')}.`);
+  return { ...earlier, [field]: property };
+}
+
+export const importCommand = new Command('import')
+  .description('load GPX and GeoJSON routes, as pending; importing a route again updates it')
+  .argument('<file...>', 'GPX or GeoJSON files')
+  .option('--publish', 'publish the routes without a moderator')
+  .option('--professional', 'give the routes the professional badge')
+  .addOption(new Option('--activity <activity>', 'for routes whose file names none').choices(ACTIVITY_KINDS))
+  .option(
+    '--field <field=property>',
+    `the GeoJSON property that holds a field (${FIELDS.join(', ')}); repeatable`,
+    addField,
+  )
+  .action((files: string[], { publish = false, professional = false, activity, field }: Flags) =>
+    withServices(async (services) => {
+      const { describeTally, importFiles } = await import('../importing/importFiles');
+      const tally = await importFiles(services, files, {
+        origin: 'import',
+        publish,
+        professional,
+        fields: field,
+        activityFor: () => activity,
+      });
+      console.log(describeTally(tally));
+      const { refused, unreadFiles, ...loaded } = tally;
+      if (unreadFiles > 0 || (refused > 0 && !Object.values(loaded).some(Boolean))) process.exitCode = 1;
+    }),
+  );

@@ -113,3 +113,12 @@ export async function openNetwork(valhalla: Valhalla, folder: string): Promise<N
     },
   };
 }
+
+/** Answers without loading the binary. */
+export function isValhallaInstalled(): boolean {
+  try {
+    return Boolean(require.resolve(PACKAGE));
+  } catch {
+    return false;
+  }
+}

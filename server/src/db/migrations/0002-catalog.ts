@@ -10,7 +10,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('id', 'text', key)
     .addColumn('authorId', 'text', (column) => column.references('users.id').onDelete('set null'))
     .addColumn('origin', 'text', required)
-    .addColumn('sourceKey', 'text', (column) => column.unique())
     .addColumn('professional', 'integer', fromZero)
     .addColumn('hidden', 'integer', fromZero)
     .addColumn('ratingSum', 'integer', fromZero)
@@ -57,4 +56,20 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('turns', 'text', required)
     .addColumn('geometry', 'bytea', required)
     .execute();
+  await schema
+    .createTable('routeSources')
+    .addColumn('routeId', 'text', (column) => ownedBy('routes')(column).primaryKey())
+    .addColumn('sourceId', 'text')
+    .addColumn('producer', 'text', required)
+    .addColumn('fileName', 'text', required)
+    .addColumn('title', 'text', required)
+    .addColumn('startLat', 'double precision', required)
+    .addColumn('startLng', 'double precision', required)
+    .addColumn('distanceM', 'integer', required)
+    .addColumn('contentHash', 'text', required)
+    .execute();
+  await schema.createIndex('routeSources_id').on('routeSources').column('sourceId').execute();
+  await schema.createIndex('routeSources_title').on('routeSources').columns(['title', 'startLat']).execute();
+  await schema.createTable('importState').addColumn('regionStamp', 'text', required).execute();
+  await sql`insert into "importState" values ('')`.execute(db);
 }

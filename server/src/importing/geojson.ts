@@ -1,0 +1,132 @@
+import { open } from 'node:fs/promises';
+import type { Trace, TracePoint } from '@sentier/core/geo/trace';
+import { MAX_ROUTE_POINTS } from '@sentier/core/route/model';
+import { MAX_FEATURE_MB, sliceFeatures, type Slice } from './jsonSlices';
+import { isRecord, wordingOf } from './properties';
+import {
+  Unusable,
+  type FieldNames,
+  type SourceEntry,
+  type SourceFile,
+  type SourceRoute,
+} from './sourceRoute';
+
+const LINE_TYPES: unknown[] = ['LineString', 'MultiLineString'];
+const READ_BYTES = 1 << 20;
+const utf8 = new TextDecoder('utf-8', { fatal: true });
+
+function parsed(bytes: Uint8Array): unknown {
+  try {
+    return JSON.parse(utf8.decode(bytes));
+  } catch (error) {
+    const { message } = error as Error;
+    throw new Unusable(
+      error instanceof SyntaxError
+        ? `Not valid JSON: ${message}`
+        : 'The text is not UTF-8; save the file as UTF-8',
+    );
+  }
+}
+
+function pointOf(position: unknown): TracePoint {
+  const [lng, lat, ele]: unknown[] = Array.isArray(position) ? position : [];
+  if (typeof lng !== 'number' || typeof lat !== 'number') {
+    throw new Unusable(
+      `A position is not [longitude, latitude] in numbers: ${JSON.stringify(position).slice(0, 60)}`,
+    );
+  }
+  if (Math.abs(lng) > 180 || Math.abs(lat) > 90) {
+    throw new Unusable('Its coordinates are not degrees; convert the file to WGS 84 (EPSG:4326)');
+  }
+  return typeof ele === 'number' ? { lat, lng, ele } : { lat, lng };
+}
+
+/** The nesting of the coordinates says whether there are several lines: published files often name the wrong type. */
+function partsOf(geometry: unknown): Trace[] {
+  if (!isRecord(geometry)) return [];
+  const { type, coordinates, geometries } = geometry;
+  if (Array.isArray(geometries)) return geometries.flatMap(partsOf);
+  if (!LINE_TYPES.includes(type) || !Array.isArray(coordinates)) return [];
+  const isMulti = coordinates.some((part) => Array.isArray(part) && Array.isArray(part[0]));
+  const lines: unknown[] = isMulti ? coordinates : [coordinates];
+  return lines.map((line) => (Array.isArray(line) ? line : [line]).map(pointOf));
+}
+
+function routeOf(feature: unknown, collection: Record<string, unknown>, chosen: FieldNames): SourceRoute {
+  if (!isRecord(feature)) throw new Unusable('Not a GeoJSON feature');
+  const { id } = feature;
+  const properties = isRecord(feature.properties) ? feature.properties : {};
+  const geometry = 'geometry' in feature ? feature.geometry : feature;
+  const wording = wordingOf(properties, collection, chosen);
+  try {
+    const parts = partsOf(geometry);
+    if (parts.length === 0) {
+      const type =
+        isRecord(geometry) && typeof geometry.type === 'string' ? geometry.type.slice(0, 30) : 'missing';
+      throw new Unusable(`It has no line: its geometry is ${type}`);
+    }
+    return {
+      ...wording,
+      id: wording.id || (typeof id === 'string' || typeof id === 'number' ? String(id) : ''),
+      parts,
+      // What converters from GPX call the times of the points.
+      recorded:
+        'coordTimes' in properties ||
+        (isRecord(properties.coordinateProperties) && 'times' in properties.coordinateProperties),
+    };
+  } catch (error) {
+    throw error instanceof Unusable ? new Unusable(error.message, wording.title) : error;
+  }
+}
+
+async function* entriesOf(
+  file: string,
+  slices: Slice[],
+  read: (feature: unknown) => SourceRoute,
+): AsyncGenerator<SourceEntry> {
+  const handle = await open(file);
+  let held = { start: 0, bytes: Buffer.alloc(0) };
+  try {
+    for (const [index, { start, end, line, isOversized }] of slices.entries()) {
+      if (!isOversized && end > held.start + held.bytes.length) {
+        const room = Buffer.allocUnsafe(Math.max(READ_BYTES, end - start));
+        const { bytesRead } = await handle.read(room, 0, room.length, start);
+        held = { start, bytes: room.subarray(0, bytesRead) };
+      }
+      const bytes = held.bytes.subarray(start - held.start, end - held.start);
+      yield {
+        place: line > 1 ? `feature ${index + 1} (line ${line})` : `feature ${index + 1}`,
+        read() {
+          if (!isOversized) return read(parsed(bytes));
+          throw new Unusable(
+            `Too large: the limits are ${MAX_ROUTE_POINTS} points and ${MAX_FEATURE_MB} MB for one route`,
+          );
+        },
+      };
+    }
+  } finally {
+    await handle.close();
+  }
+}
+
+/** Opens a feature collection, a list of features, one feature or one geometry. */
+export async function openGeoJson(file: string, chosen: FieldNames): Promise<SourceFile> {
+  const { rest, features } = await sliceFeatures(file);
+  const top = parsed(rest);
+  const collection = isRecord(top) ? top : {};
+  if (Array.isArray(top) || Array.isArray(collection.features)) {
+    return {
+      count: features.length,
+      isNamedByFile: features.length === 1,
+      entries: entriesOf(file, features, (one) => routeOf(one, collection, chosen)),
+    };
+  }
+  if (!['geometry', 'geometries', 'coordinates'].some((key) => key in collection)) {
+    throw new Error('This JSON is not GeoJSON: it has no "features" list and no geometry');
+  }
+  return {
+    count: 1,
+    isNamedByFile: true,
+    entries: [{ place: 'feature 1', read: () => routeOf(top, {}, chosen) }],
+  };
+}

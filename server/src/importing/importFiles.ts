@@ -1,0 +1,168 @@
+import { createHash } from 'node:crypto';
+import path from 'node:path';
+import type { ActivityKind } from '@sentier/core/route/model';
+import { prepareRoute } from '../catalog/prepare';
+import { traceToBytes } from '../catalog/traceBytes';
+import { Refusal } from '../http/refusal';
+import type { Services } from '../services';
+import type { Outcome } from './decide';
+import { plainLine } from './plainText';
+import { quoted, rawRouteOf } from './rawRoute';
+import { openSourceFile } from './sourceFile';
+import { Unusable, type FieldNames, type SourceEntry, type SourceRoute } from './sourceRoute';
+import { RouteStore, type ImportedRoute, type StoreOptions } from './store';
+import { folded } from './wording';
+
+export interface ImportOptions extends StoreOptions {
+  fields?: FieldNames;
+  /** The activity of a file's routes that name none. */
+  activityFor(file: string): ActivityKind | undefined;
+}
+
+export type Tally = Record<Outcome | 'refused' | 'unreadFiles', number>;
+
+/** A batch is one transaction, short enough for a running server's writes not to notice the wait. */
+const BATCH = { routes: 100, points: 100_000 };
+const PROGRESS_EVERY_MS = 2000;
+const MAX_KEY_CHARS = 200;
+const OUTCOME_WORDS: Record<Outcome | 'refused', string> = {
+  added: 'added',
+  updated: 'updated',
+  unchanged: 'unchanged',
+  awaiting: 'with a change that awaits a moderator',
+  rejected: 'still rejected',
+  refused: 'refused',
+};
+
+/** Such as "181 added, 4 refused". */
+export function describeTally({ unreadFiles, ...routes }: Tally): string {
+  const counts = Object.entries(routes).flatMap(([key, count]) =>
+    count ? `${count} ${OUTCOME_WORDS[key as Outcome]}` : [],
+  );
+  const files = unreadFiles
+    ? `; ${unreadFiles} ${unreadFiles === 1 ? 'file' : 'files'} could not be read`
+    : '';
+  return `Routes: ${counts.join(', ') || 'none'}${files}`;
+}
+
+const keyOf = (text: string): string => folded(plainLine(text.slice(0, MAX_KEY_CHARS)));
+
+async function prepared(
+  services: Services,
+  source: SourceRoute,
+  file: string,
+  options: ImportOptions,
+): Promise<ImportedRoute> {
+  const raw = rawRouteOf(source, options.activityFor(file));
+  const content = await prepareRoute(services, raw).catch((error) => {
+    if (!(error instanceof Refusal) || error.status >= 500) throw error;
+    const isAscentUnread = error.code === 'no_elevation' && source.ascent;
+    throw new Unusable(
+      isAscentUnread
+        ? `It has no elevation, and its ascent, ${quoted(source.ascent)}, is not a clear number of metres`
+        : error.message,
+    );
+  });
+  const { geometry, ...rest } = content;
+  const contentHash = createHash('sha256')
+    .update(JSON.stringify(rest))
+    .update(traceToBytes(geometry))
+    .digest('base64');
+  const identity = {
+    sourceId: source.id.slice(0, MAX_KEY_CHARS).replaceAll('\0', '') || null,
+    producer: keyOf(source.producer),
+    fileName: path.basename(file),
+    title: keyOf(source.title),
+    startLat: geometry[0].lat,
+    startLng: geometry[0].lng,
+    distanceM: content.distanceM,
+    contentHash,
+  };
+  return { identity, content: { ...content, contentHash } };
+}
+
+/** Imports GPX and GeoJSON files. Each refusal is reported by name and reason, and stops nothing else. */
+export async function importFiles(
+  services: Services,
+  files: string[],
+  options: ImportOptions,
+): Promise<Tally> {
+  const { db, report } = services;
+  const tally: Tally = {
+    added: 0,
+    updated: 0,
+    unchanged: 0,
+    awaiting: 0,
+    rejected: 0,
+    refused: 0,
+    unreadFiles: 0,
+  };
+  const store = new RouteStore(db, options);
+  const unknownDifficulties = new Set<string>();
+  let batch: Promise<ImportedRoute | null | Error>[] = [];
+  let batchPoints = 0;
+  let progressAtMs = 0;
+
+  async function flush(): Promise<void> {
+    const settled = await Promise.all(batch);
+    [batch, batchPoints] = [[], 0];
+    const routes = settled.flatMap((one) => {
+      if (one instanceof Error) throw one;
+      return one ?? [];
+    });
+    if (routes.length > 0) for (const outcome of await store.store(routes)) tally[outcome]++;
+  }
+
+  async function take(
+    file: string,
+    entry: SourceEntry,
+    fallbackTitle: string,
+  ): Promise<ImportedRoute | null | Error> {
+    let title = '';
+    try {
+      const source = entry.read();
+      title = source.title ||= fallbackTitle;
+      for (const part of source.parts) batchPoints += part.length;
+      const route = await prepared(services, source, file, options);
+      if (
+        source.difficulty &&
+        !route.content.difficultyStated &&
+        !unknownDifficulties.has(quoted(source.difficulty))
+      ) {
+        unknownDifficulties.add(quoted(source.difficulty));
+        report(
+          `${file}: the difficulty ${quoted(source.difficulty)} is not known, so distance and gain decide`,
+        );
+      }
+      return route;
+    } catch (error) {
+      if (!(error instanceof Unusable)) return error as Error;
+      tally.refused++;
+      title ||= error.title;
+      report(
+        `Refused ${title && `${quoted(title, MAX_KEY_CHARS)}, `}${entry.place} of ${file}: ${error.message}`,
+      );
+      return null;
+    }
+  }
+
+  for (const [index, file] of files.entries()) {
+    const source = await openSourceFile(file, options.fields).catch((error: Error) => {
+      tally.unreadFiles++;
+      report(`Cannot read ${file}: ${error.message}`);
+    });
+    if (!source) continue;
+    let done = 0;
+    for await (const entry of source.entries) {
+      batch.push(take(file, entry, source.isNamedByFile ? path.parse(file).name : ''));
+      done++;
+      if (batch.length >= BATCH.routes || batchPoints >= BATCH.points) await flush();
+      if (performance.now() >= progressAtMs) {
+        report(`Importing ${file} (file ${index + 1} of ${files.length}): route ${done} of ${source.count}`);
+        progressAtMs = performance.now() + PROGRESS_EVERY_MS;
+      }
+    }
+  }
+  await flush();
+  return tally;
+}

@@ -1,0 +1,85 @@
+import type { Field, FieldNames, SourceRoute } from './sourceRoute';
+import { folded } from './wording';
+
+/**
+ * The properties that hold each field, best first: the national schema's, Geotrek's, and plain French and English.
+ * Case, accents and separators do not matter. Each entry of `description` is a paragraph, and all are kept.
+ */
+const USUAL_NAMES: Record<Field | 'producer' | 'licence' | 'link', string[]> = {
+  id: ['id_local', 'eid', 'uuid', 'id', 'identifiant', 'pk', 'gid', 'id_osm', 'osm_id'],
+  title: ['nom_itineraire', 'name', 'nom', 'title', 'titre', 'libelle', 'intitule', 'ref'],
+  description: [
+    'presentation_courte',
+    'description_teaser',
+    'presentation',
+    'ambiance',
+    'description',
+    'descriptif',
+    'desc',
+    'instructions',
+  ],
+  advice: ['recommandations', 'recommandation', 'advice', 'conseils', 'securite', 'avertissement', 'warning'],
+  activity: ['pratique', 'activity', 'activite', 'practice', 'pratiques', 'usages', 'sport'],
+  difficulty: ['difficulte', 'difficulty', 'niveau', 'cotation', 'couleur'],
+  ascent: ['denivele_positif', 'ascent', 'denivele_pos', 'denivele', 'denivelee', 'dplus', 'elevation_gain'],
+  descent: ['denivele_negatif', 'descent', 'denivele_neg', 'dmoins', 'elevation_loss'],
+  credit: ['credit', 'attribution', 'producteur', 'proprietaire', 'structure', 'author', 'auteur', 'source'],
+  producer: ['producteur', 'proprietaire', 'structure'],
+  licence: ['licence', 'license'],
+  link: ['url', 'lien_web', 'origin'],
+};
+const MAX_NAME_CHARS = 64;
+
+type Wording = Omit<SourceRoute, 'parts' | 'recorded'>;
+
+export function isRecord(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/** A value as text. Of a nested one, its label, or its French or English wording. */
+function textOf(value: unknown): string {
+  if (Array.isArray(value)) return value.map(textOf).filter(Boolean).join(', ');
+  if (isRecord(value)) return textOf(value.label ?? value.name ?? value.nom ?? value.fr ?? value.en);
+  return typeof value === 'string' || typeof value === 'number' ? String(value).trim() : '';
+}
+
+const keyOf = (name: string): string => folded(name.slice(0, MAX_NAME_CHARS)).replace(/[ _-]/g, '');
+const USUAL_KEYS = new Map(Object.entries(USUAL_NAMES).map(([field, names]) => [field, names.map(keyOf)]));
+
+function readerOf(properties: Record<string, unknown>, chosen: FieldNames) {
+  const byKey = new Map(Object.entries(properties).map(([name, value]) => [keyOf(name), value]));
+  const all = (field: keyof typeof USUAL_NAMES): string[] => {
+    const name = chosen[field as Field];
+    const keys = name === undefined ? (USUAL_KEYS.get(field) ?? []) : [keyOf(name)];
+    return keys.map((key) => textOf(byKey.get(key))).filter(Boolean);
+  };
+  const first = (field: keyof typeof USUAL_NAMES): string => all(field)[0] ?? '';
+  return { all, first, named: (name: string): string => textOf(byKey.get(keyOf(name))) };
+}
+
+/** What a feature's properties say. `collection` is the file's top level, which may hold the credit. */
+export function wordingOf(
+  properties: Record<string, unknown>,
+  collection: Record<string, unknown>,
+  chosen: FieldNames,
+): Wording {
+  const { all, first, named } = readerOf(properties, chosen);
+  const ofFile = readerOf(collection, {}).first;
+  // Where a source could not measure a route, it writes 0 for its highest point as well as for its ascent.
+  const isUnmeasured = (named('altitude_max') || named('max_elevation')) === '0';
+  return {
+    id: first('id'),
+    title: first('title'),
+    description: all('description'),
+    advice: all('advice').join('\n\n'),
+    activity: first('activity'),
+    difficulty: first('difficulty'),
+    ascent: isUnmeasured && first('ascent') === '0' ? '' : first('ascent'),
+    descent: first('descent'),
+    producer: first('producer'),
+    credit: (['credit', 'licence', 'link'] as const)
+      .map((field) => first(field) || ofFile(field))
+      .filter(Boolean)
+      .join(', '),
+  };
+}

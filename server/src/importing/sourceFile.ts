@@ -1,0 +1,73 @@
+import { open, stat } from 'node:fs/promises';
+import { openGeoJson } from './geojson';
+import { readGpx, type GpxLine } from './gpx';
+import { Unusable, type FieldNames, type SourceFile, type SourceRoute } from './sourceRoute';
+import { activityIn } from './wording';
+
+const HEAD_BYTES = 4096;
+/** A planner stamps a few points with a time. A receiver stamps them all. */
+const RECORDED_SHARE = 0.9;
+/** What apps call a track that nobody named. */
+const UNNAMED =
+  /^(graphhopper track|(current |new )?(track|route|file)|active log|untitled|unnamed|sans (titre|nom)|trace)$/i;
+
+function routeOf({ name, description, type, credit, segments }: GpxLine): SourceRoute {
+  const points = segments.flat();
+  if ((name + description).includes('\uFFFD')) {
+    throw new Unusable(
+      'Its text is not in the encoding that the file declares; save the file as UTF-8',
+      name,
+    );
+  }
+  return {
+    id: '',
+    title: UNNAMED.test(name) ? '' : name,
+    description: [description],
+    advice: '',
+    // Apps also write codes and notes here, which name no activity.
+    activity: activityIn(type) ? type : '',
+    difficulty: '',
+    ascent: '',
+    descent: '',
+    credit,
+    producer: '',
+    parts: segments,
+    recorded: points.filter(({ timeMs }) => timeMs !== undefined).length >= RECORDED_SHARE * points.length,
+  };
+}
+
+async function openGpx(file: string): Promise<SourceFile> {
+  const all = await readGpx(file);
+  // Planners write a route twice under one name: as a track, and as the few points that it was planned through.
+  const trackNames = new Set(all.filter(({ kind }) => kind === 'trk').map(({ name }) => name));
+  const lines = all.filter(({ kind, name }) => kind === 'trk' || !trackNames.has(name));
+  return {
+    count: lines.length,
+    isNamedByFile: true,
+    entries: lines.map((line, index) => ({ place: `track ${index + 1}`, read: () => routeOf(line) })),
+  };
+}
+
+async function headOf(file: string): Promise<string> {
+  const stats = await stat(file).catch(({ code, message }: NodeJS.ErrnoException) => {
+    throw new Error(code === 'ENOENT' ? 'No such file' : message);
+  });
+  if (!stats.isFile()) throw new Error('Not a file; name the GPX or GeoJSON files themselves');
+  const handle = await open(file);
+  const { buffer, bytesRead } = await handle.read(Buffer.alloc(HEAD_BYTES)).finally(() => handle.close());
+  return buffer.toString('utf8', 0, bytesRead);
+}
+
+/** Opens GPX or GeoJSON, whatever the file is called. Throws an Error that names the cause. */
+export async function openSourceFile(file: string, chosen: FieldNames = {}): Promise<SourceFile> {
+  const head = await headOf(file);
+  const opening = /^[\s\0\uFFFD]*(.?)/.exec(head)?.[1];
+  if (!opening) throw new Error('The file is empty');
+  if (!'<{['.includes(opening))
+    throw new Error('Neither GPX nor GeoJSON. If it is an archive, unpack it first');
+  if (opening !== '<' && head.includes('\0'))
+    throw new Error('The text is not UTF-8; save the file as UTF-8');
+  const source = await (opening === '<' ? openGpx(file) : openGeoJson(file, chosen));
+  if (source.count === 0) throw new Error('The file holds no track or line');
+  return source;
+}

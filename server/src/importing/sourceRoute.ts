@@ -1,0 +1,50 @@
+import type { Trace } from '@sentier/core/geo/trace';
+
+export const FIELDS = [
+  'id',
+  'title',
+  'description',
+  'advice',
+  'activity',
+  'difficulty',
+  'ascent',
+  'descent',
+  'credit',
+] as const;
+export type Field = (typeof FIELDS)[number];
+/** The property that holds each field, where the operator names it. */
+export type FieldNames = Partial<Record<Field, string>>;
+
+/** A route as its file words it. A text is empty where the file gives none, and may hold HTML. */
+export interface SourceRoute extends Record<Exclude<Field, 'description'>, string> {
+  /** Its paragraphs, in reading order. */
+  description: string[];
+  /** The organisation whose numbering `id` belongs to. */
+  producer: string;
+  parts: Trace[];
+  recorded: boolean;
+}
+
+/** One route of a file. `read` throws an `Unusable` where the route cannot be read. */
+export interface SourceEntry {
+  /** Where it is in the file, such as "feature 3". */
+  place: string;
+  read(): SourceRoute;
+}
+
+export interface SourceFile {
+  count: number;
+  /** A route with no title takes the file's name. In a catalog of features, it is refused instead. */
+  isNamedByFile: boolean;
+  entries: AsyncIterable<SourceEntry> | Iterable<SourceEntry>;
+}
+
+/** Why one route cannot be imported. The file's other routes still can. */
+export class Unusable extends Error {
+  constructor(
+    reason: string,
+    readonly title = '',
+  ) {
+    super(reason);
+  }
+}
