@@ -4,6 +4,7 @@ import { corridorTiles, DETAIL_ZOOM, OVERVIEW_ZOOM } from '@sentier/core/map/pac
 import { MAP_CREDIT } from '@sentier/core/map/style/outdoor';
 import { flipRow, tileExtent, type TileId } from '@sentier/core/map/tiles';
 import Sqlite from 'better-sqlite3';
+import { MBTILES_SCHEMA } from './archives/mbtiles';
 import type { Atlas } from './atlas';
 import type { Basemap } from './basemap';
 
@@ -12,11 +13,6 @@ export interface PackZooms {
   maxZoom: number;
   reduced: boolean;
 }
-
-const SCHEMA = `
-  create table metadata (name text, value text);
-  create table tiles (zoom_level integer, tile_column integer, tile_row integer, tile_data blob);
-  create unique index tile_index on tiles (zoom_level, tile_column, tile_row);`;
 
 /** Tiles made at once, so that one is drawn while the terrain of the next is decoded. */
 const TILES_AT_ONCE = 4;
@@ -41,7 +37,9 @@ export async function cutPack(
 ): Promise<PackZooms> {
   const db = new Sqlite(file);
   try {
-    db.exec(`pragma journal_mode = memory; pragma synchronous = off; pragma cache_size = -1000; ${SCHEMA}`);
+    db.exec(
+      `pragma journal_mode = memory; pragma synchronous = off; pragma cache_size = -1000; ${MBTILES_SCHEMA}`,
+    );
     const insert = db.prepare('insert into tiles values (?, ?, ?, ?)');
     const size = db
       .prepare<[], number>('select page_count * page_size from pragma_page_count, pragma_page_size')

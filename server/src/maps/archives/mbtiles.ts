@@ -3,6 +3,11 @@ import { flipRow, tileExtent, type TileId } from '@sentier/core/map/tiles';
 import Sqlite from 'better-sqlite3';
 import { gunzipPart, SAMPLE_COUNT, type Archive } from './archive';
 
+export const MBTILES_SCHEMA = `
+  create table metadata (name text, value text);
+  create table tiles (zoom_level integer, tile_column integer, tile_row integer, tile_data blob);
+  create unique index tile_index on tiles (zoom_level, tile_column, tile_row);`;
+
 const GZIP_START = Buffer.from([0x1f, 0x8b]);
 
 function readArchive(db: Sqlite.Database): Omit<Archive, 'close'> {
