@@ -13,7 +13,7 @@ const POSSIBLE_HEIGHT_M = { least: -400, most: 5000 };
 /** A height of exactly 0 beside one above this means "no data". */
 const SHORE_M = 50;
 /** Heights may be missing over this share of a line, not counting gaps too short to hide a climb. */
-const MISSING = { share: 0.1, harmlessM: 200 };
+const MISSING = { share: 0.2, harmlessM: 200 };
 
 export function withoutHeights(line: Trace): TracePoint[] {
   return line.map(({ lat, lng }) => ({ lat, lng }));

@@ -6,7 +6,7 @@ export interface StoredVersion {
   rejectReason: string | null;
 }
 
-export type Outcome = 'added' | 'updated' | 'unchanged' | 'awaiting' | 'rejected';
+export type Outcome = 'added' | 'updated' | 'unchanged' | 'repeated' | 'awaiting' | 'rejected';
 
 export interface Decision {
   outcome: Outcome;

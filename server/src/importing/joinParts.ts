@@ -10,6 +10,8 @@ const TOUCHING_M = 10;
 const PAUSE_GAP_M = 300;
 /** A step this long, among far shorter ones, is where someone chained two parts that do not meet. */
 const JUMP = { leastM: 2000, timesMedian: 30 };
+/** A line may cross this far in one straight step, by cable car or by boat. */
+const CROSSING_M = 5000;
 const MAX_PARTS = 5000;
 
 const endOf = (part: Trace): Trace[number] => part[part.length - 1];
@@ -52,9 +54,20 @@ export function joinParts(given: Trace[]): Trace {
   if (points > MAX_ROUTE_POINTS)
     throw new Unusable(`The route has ${points} points; the limit is ${MAX_ROUTE_POINTS}`);
   const isLine = (part: Trace): boolean => part.length > 1;
-  const parts = given.map(withoutRepeats).filter(isLine).flatMap(splitAtJumps).filter(isLine);
+  const drawn = given.map(withoutRepeats).filter(isLine);
+  const parts = drawn.flatMap(splitAtJumps).filter(isLine);
   if (parts.length > MAX_PARTS)
     throw new Unusable(`The route is in ${parts.length} parts; the limit is ${MAX_PARTS}`);
   if (parts.length <= 1) return parts[0] ?? [];
-  return withoutRepeats(isInOrder(parts) ? parts.flat() : tourOf(stretchesOf(parts)));
+  if (isInOrder(parts)) return withoutRepeats(parts.flat());
+  try {
+    return withoutRepeats(tourOf(stretchesOf(parts)));
+  } catch (error) {
+    if (!(error instanceof Unusable) || !isInOrder(drawn)) throw error;
+    const jumpM = Math.max(...parts.slice(1).map((part, i) => metresBetween(endOf(parts[i]), part[0])));
+    if (jumpM <= CROSSING_M) return withoutRepeats(parts.flat());
+    throw new Unusable(
+      `Its parts cannot be joined: the line jumps ${(jumpM / 1000).toFixed(1)} km from one to the next`,
+    );
+  }
 }

@@ -28,7 +28,7 @@ export class RouteStore {
     private readonly options: StoreOptions,
   ) {}
 
-  /** Stores a batch in one transaction, and gives each route's outcome. A repeat within the import is unchanged. */
+  /** Stores a batch in one transaction, and gives the outcomes, in no set order. */
   store(routes: ImportedRoute[]): Promise<Outcome[]> {
     return this.db.transaction().execute(async (trx) => {
       await trx
@@ -37,7 +37,7 @@ export class RouteStore {
         .execute();
       const placed = await this.place(trx, routes);
       const outcomes = await this.write(trx, placed);
-      return [...outcomes, ...Array<Outcome>(routes.length - placed.length).fill('unchanged')];
+      return [...outcomes, ...Array<Outcome>(routes.length - placed.length).fill('repeated')];
     });
   }
 
