@@ -1,6 +1,44 @@
-import type { ReactElement } from 'react';
-import type { ImageStyle, StyleProp } from 'react-native';
+import { getPhoto, type PhotoSize } from '@sentier/core/api/photos';
+import { useQuery } from '@tanstack/react-query';
+import { Image, type ImageProps } from 'expo-image';
+import { useMemo, useState, type ReactElement } from 'react';
+import { urlOf } from '../../lib/api/callApi';
+import { useOnline } from '../../lib/network/reach';
+import { reloadAccount } from '../../lib/session/actions';
+import { currentSession, useUser } from '../../lib/session/store';
 
-export function PhotoView(_props: { photoId: string; style?: StyleProp<ImageStyle> }): ReactElement | null {
-  return null;
+interface Props extends Pick<ImageProps, 'style' | 'contentFit'> {
+  photoId: string;
+  size?: PhotoSize;
+}
+
+/** A photo of the server's. It is asked for as a guest, and failing that as the user, since it may be private. */
+export function PhotoView({ photoId, size = 'card', ...image }: Props): ReactElement {
+  const userId = useUser()?.id;
+  const online = useOnline();
+  const [refusedId, setRefusedId] = useState<string>();
+  const isPrivate = refusedId === photoId && userId !== undefined;
+  // An image cannot refresh a token by itself, so a call that can goes first.
+  const { data: token } = useQuery({
+    queryKey: ['photoToken', userId],
+    queryFn: () => reloadAccount().then(() => currentSession()?.accessToken ?? null),
+    enabled: isPrivate && online,
+  });
+  const uri = `${urlOf(getPhoto, { id: photoId })}?size=${size}`;
+  // On the web, each new source with headers is fetched again.
+  const source = useMemo(
+    () => ({ uri, headers: isPrivate && token ? { Authorization: `Bearer ${token}` } : undefined }),
+    [uri, isPrivate, token],
+  );
+  return (
+    <Image
+      aria-hidden
+      accessibilityLabel=""
+      {...image}
+      source={source}
+      cachePolicy={source.headers ? 'none' : 'memory-disk'}
+      recyclingKey={photoId}
+      onError={() => setRefusedId(photoId)}
+    />
+  );
 }

@@ -1,39 +1,54 @@
+import type { SignedIn } from '@sentier/core/api/accounts';
 import { pathOf, type Endpoint, type RequestOf, type ResponseOf } from '@sentier/core/api/endpoint';
-import { problemSchema, type Problem } from '@sentier/core/api/problem';
-import { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
-import { noteReach } from '../network/reach';
+import type { AxiosRequestConfig } from 'axios';
+import { expire, renew } from '../session/renew';
+import { currentSession } from '../session/store';
+import { exchange } from './exchange';
 import { ApiFailure } from './failure';
-import { http } from './http';
 import { SERVER_URL } from './serverUrl';
 
-/** What a proxy's or a captive portal's own page stands for. */
-const NOT_OURS: Problem = { code: 'unavailable', message: 'The answer did not come from Sentier' };
+interface CallOptions extends AxiosRequestConfig {
+  /** The call is not made unless this user is the one signed in. */
+  asUser?: string;
+}
 
-/** Calls an endpoint of `core`. Fails with an `ApiFailure`, unless it was cancelled. */
+const signedOut = (): ApiFailure =>
+  new ApiFailure(401, { code: 'unauthenticated', message: 'Not signed in' });
+const isTokenRefusal = (error: unknown): boolean =>
+  error instanceof ApiFailure && error.problem?.code === 'unauthenticated';
+
+/**
+ * Calls an endpoint of `core` as the signed-in user. A refused token is refreshed once; if that is refused too,
+ * the app returns to guest mode. Fails with an `ApiFailure`, unless it was cancelled.
+ */
 export async function callApi<E extends Endpoint>(
   endpoint: E,
   request: RequestOf<E>,
-  options?: AxiosRequestConfig,
+  { asUser, ...options }: CallOptions = {},
 ): Promise<ResponseOf<E>> {
-  const { params, query, body } = request as { params?: unknown; query?: unknown; body?: unknown };
+  const needsUser = endpoint.access !== 'guest' || asUser !== undefined;
+  function send(session: SignedIn | null): Promise<ResponseOf<E>> {
+    if (needsUser && !session) throw signedOut();
+    return exchange(endpoint, request, { ...options, accessToken: session?.accessToken });
+  }
+
+  const session = currentSession();
+  if (!session || (asUser && asUser !== session.user.id)) return send(null);
   try {
-    const url = pathOf(endpoint, params);
-    const { data } = await http.request({
-      method: endpoint.method,
-      url,
-      params: query,
-      data: body,
-      ...options,
-    });
-    if (endpoint.response && typeof data !== 'object') throw new ApiFailure(502, NOT_OURS);
-    noteReach(true);
-    return data;
+    return await send(session);
   } catch (error) {
-    if (!isAxiosError(error) || isCancel(error as unknown)) throw error;
-    const { response } = error;
-    noteReach(Boolean(response));
-    if (!response) throw new ApiFailure(null, null);
-    throw new ApiFailure(response.status, problemSchema.safeParse(response.data).data ?? NOT_OURS);
+    if (!isTokenRefusal(error)) throw error;
+  }
+
+  // What a guest may read does not wait on a refresh that the server cannot give now.
+  const renewed = await (needsUser ? renew(session) : renew(session).catch(() => null));
+  if (!renewed) return send(null);
+  try {
+    return await send(renewed);
+  } catch (error) {
+    if (!isTokenRefusal(error)) throw error;
+    await expire(renewed, 'session_ended');
+    return send(null);
   }
 }
 

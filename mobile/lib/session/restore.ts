@@ -1,1 +1,8 @@
-export async function restoreSession(): Promise<void> {}
+import { loadSession } from './saved';
+import { currentSession, useSession } from './store';
+
+/** Takes up the session of the last run. */
+export async function restoreSession(): Promise<void> {
+  const session = await loadSession();
+  if (!currentSession()) useSession.setState({ session });
+}

@@ -1,1 +1,50 @@
-export const account = {};
+import type { AccountProblem } from '@sentier/core/api/accounts';
+
+export const account = {
+  signIn: 'Sign in',
+  signUp: 'Create an account',
+  toSignIn: 'I already have an account',
+  toSignUp: 'New here? Create an account',
+  why: 'An account is free. It lets you keep favorites, write reviews, share routes and earn points.',
+  passwordHint: 'At least {{min}} characters.',
+  nameHint: 'Shown with your reviews and routes.',
+  showPassword: 'Show password',
+  forgotten: 'Forgotten your password? Whoever runs this Sentier server can give you a new one.',
+  guestTitle: 'You are walking as a guest',
+  needed: 'Sign in to continue',
+  moderator: 'Moderator',
+  waiting_one: '{{count}} change is waiting to be sent.',
+  waiting_other: '{{count}} changes are waiting to be sent.',
+  menu: {
+    outings: 'Outings',
+    history: 'Activity history',
+    downloads: 'Downloads',
+    loyalty: 'Loyalty points',
+    linked: 'Linked',
+    routes: 'Routes',
+    create: 'Create a route',
+    myRoutes: 'My routes',
+    moderation: 'Moderation',
+    account: 'Account',
+    beta: 'Beta tester',
+    signOut: 'Sign out',
+    delete: 'Delete account',
+  },
+  signOutQuestion: {
+    title: 'Sign out?',
+    hint: 'Your data is hidden on this device until you sign in again. Downloads stay.',
+    unsent: 'Some changes have not been sent. They will be when you next sign in on this device.',
+  },
+  deleteQuestion: {
+    title: 'Delete your account?',
+    hint: 'Your profile, favorites, reviews, photos, activities and unpublished routes are erased for good. Your published routes stay, without your name.',
+    confirm: 'Delete for good',
+  },
+  fields: { email: 'E-mail address', password: 'Password', displayName: 'Display name' },
+  problems: {
+    email_taken: 'This address already has an account. Sign in instead.',
+    wrong_credentials: 'Wrong e-mail address or password.',
+    session_ended: 'You have been signed out. Sign in again from Profile.',
+    account_deleted: 'Your account has been deleted.',
+  } satisfies Record<AccountProblem, string>,
+};

@@ -1,1 +1,7 @@
-export const favorites = {};
+export const favorites = {
+  add: 'Add to favorites',
+  remove: 'Remove from favorites',
+  empty: 'No favorites yet — tap the heart on a route.',
+  browse: 'Find a route',
+  refused: '“{{title}}” could not be changed in your favorites. {{reason}}',
+};

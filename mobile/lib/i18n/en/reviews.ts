@@ -1,1 +1,39 @@
-export const reviews = {};
+import type { ReviewProblem } from '@sentier/core/api/reviews';
+
+export const reviews = {
+  title: 'Reviews',
+  none: 'No reviews yet. Walked it? Tell others how it was.',
+  write: 'Write a review',
+  edit: 'Edit your review',
+  yours: 'Your review',
+  stars_one: '{{count}} star',
+  stars_other: '{{count}} stars',
+  starsNeeded: 'Choose a number of stars.',
+  characters: '{{used}} of {{max}} characters',
+  publish: 'Publish',
+  queuedToast: 'Your review is saved, and will be published once you are online.',
+  waiting: 'Waiting to be sent',
+  hidden: 'Hidden by moderation',
+  hiddenHint: 'Your review is hidden. If you change it, a moderator will look at it again.',
+  refused: 'Your review was not published',
+  refusedToast: 'Your review was not published. {{reason}} Tap to edit it.',
+  discard: 'Discard',
+  delete: 'Delete review',
+  deleteQuestion: 'Delete your review?',
+  flag: 'Flag',
+  flagLabel: 'Flag the review by {{name}}',
+  flagged: 'Flagged',
+  flagQuestion: {
+    title: 'Flag this review?',
+    hint: 'Flag a review that is abusive, off the subject or an advertisement. A moderator will look at it.',
+  },
+  flagThanks: 'Thank you. A moderator will look at it.',
+  fields: { stars: 'Rating', text: 'Your opinion (optional)', walkedIt: 'I walked it' },
+  problems: {
+    not_walked: 'Confirm that you walked or rode this route.',
+    newer_review: 'You have written a newer review of this route.',
+    own_review: 'You cannot flag your own review.',
+    review_hidden: 'A hidden review can be changed, but not deleted.',
+    review_settled: 'Another moderator has already decided on this review.',
+  } satisfies Record<ReviewProblem, string>,
+};

@@ -1,3 +1,52 @@
 import type { account as english } from '../en/account';
 
-export const account: typeof english = {};
+export const account: typeof english = {
+  signIn: 'Se connecter',
+  signUp: 'Créer un compte',
+  toSignIn: 'J’ai déjà un compte',
+  toSignUp: 'Première visite\u00a0? Créer un compte',
+  why: 'Le compte est gratuit. Il permet de garder des favoris, de laisser des avis, de partager des itinéraires et de gagner des points.',
+  passwordHint: 'Au moins {{min}} caractères.',
+  nameHint: 'Affiché avec vos avis et vos itinéraires.',
+  showPassword: 'Afficher le mot de passe',
+  forgotten:
+    'Mot de passe oublié\u00a0? La personne qui gère ce serveur Sentier peut vous en donner un nouveau.',
+  guestTitle: 'Vous marchez en invité',
+  needed: 'Connectez-vous pour continuer',
+  moderator: 'Modération',
+  waiting_one: '{{count}} modification attend d’être envoyée.',
+  waiting_other: '{{count}} modifications attendent d’être envoyées.',
+  menu: {
+    outings: 'Sorties',
+    history: 'Historique des activités',
+    downloads: 'Téléchargements',
+    loyalty: 'Points de fidélité',
+    linked: 'Associé',
+    routes: 'Itinéraires',
+    create: 'Créer un itinéraire',
+    myRoutes: 'Mes itinéraires',
+    moderation: 'Modération',
+    account: 'Compte',
+    beta: 'Bêta-testeur',
+    signOut: 'Se déconnecter',
+    delete: 'Supprimer le compte',
+  },
+  signOutQuestion: {
+    title: 'Se déconnecter\u00a0?',
+    hint: 'Vos données sont masquées sur cet appareil jusqu’à votre prochaine connexion. Les téléchargements restent.',
+    unsent:
+      'Des modifications n’ont pas été envoyées. Elles le seront à votre prochaine connexion sur cet appareil.',
+  },
+  deleteQuestion: {
+    title: 'Supprimer votre compte\u00a0?',
+    hint: 'Votre profil, vos favoris, avis, photos, activités et itinéraires non publiés sont effacés définitivement. Vos itinéraires publiés restent, sans votre nom.',
+    confirm: 'Supprimer définitivement',
+  },
+  fields: { email: 'Adresse e-mail', password: 'Mot de passe', displayName: 'Nom affiché' },
+  problems: {
+    email_taken: 'Cette adresse a déjà un compte. Connectez-vous plutôt.',
+    wrong_credentials: 'Adresse e-mail ou mot de passe incorrect.',
+    session_ended: 'Votre session a pris fin. Reconnectez-vous depuis Profil.',
+    account_deleted: 'Votre compte a été supprimé.',
+  },
+};

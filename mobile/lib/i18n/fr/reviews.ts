@@ -1,3 +1,39 @@
 import type { reviews as english } from '../en/reviews';
 
-export const reviews: typeof english = {};
+export const reviews: typeof english = {
+  title: 'Avis',
+  none: 'Pas encore d’avis. Vous l’avez fait\u00a0? Racontez-le aux autres.',
+  write: 'Donner mon avis',
+  edit: 'Modifier mon avis',
+  yours: 'Votre avis',
+  stars_one: '{{count}} étoile',
+  stars_other: '{{count}} étoiles',
+  starsNeeded: 'Choisissez un nombre d’étoiles.',
+  characters: '{{used}} caractères sur {{max}}',
+  publish: 'Publier',
+  queuedToast: 'Votre avis est enregistré et sera publié au retour du réseau.',
+  waiting: 'En attente d’envoi',
+  hidden: 'Masqué par la modération',
+  hiddenHint: 'Votre avis est masqué. Si vous le modifiez, la modération le relira.',
+  refused: 'Votre avis n’a pas été publié',
+  refusedToast: 'Votre avis n’a pas été publié. {{reason}} Touchez pour le modifier.',
+  discard: 'Abandonner',
+  delete: 'Supprimer l’avis',
+  deleteQuestion: 'Supprimer votre avis\u00a0?',
+  flag: 'Signaler',
+  flagLabel: 'Signaler l’avis de {{name}}',
+  flagged: 'Signalé',
+  flagQuestion: {
+    title: 'Signaler cet avis\u00a0?',
+    hint: 'Signalez un avis injurieux, hors sujet ou publicitaire. La modération le lira.',
+  },
+  flagThanks: 'Merci. La modération va le lire.',
+  fields: { stars: 'Note', text: 'Votre commentaire (facultatif)', walkedIt: 'J’ai fait cet itinéraire' },
+  problems: {
+    not_walked: 'Confirmez que vous avez fait cet itinéraire.',
+    newer_review: 'Vous avez écrit un avis plus récent sur cet itinéraire.',
+    own_review: 'Vous ne pouvez pas signaler votre propre avis.',
+    review_hidden: 'Un avis masqué peut être modifié, mais pas supprimé.',
+    review_settled: 'Une autre personne de la modération a déjà tranché pour cet avis.',
+  },
+};

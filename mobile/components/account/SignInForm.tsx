@@ -1,0 +1,83 @@
+import { MIN_PASSWORD_CHARS } from '@sentier/core/api/accounts';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSignInForm } from '../../lib/session/useSignInForm';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { FormField } from '../ui/Field';
+import { Page } from '../ui/Page';
+import { Pill, Wrap } from '../ui/Pill';
+
+export function SignInForm(): ReactElement {
+  const { t } = useTranslation();
+  const [isNew, setIsNew] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const { control, submit, clearErrors, busy, failure } = useSignInForm(isNew);
+  const title = t(isNew ? 'account.signUp' : 'account.signIn');
+  const verbatim = { autoCapitalize: 'none', autoCorrect: false, onSubmitEditing: submit } as const;
+
+  return (
+    <Page
+      title={title}
+      footer={
+        <>
+          {failure ? <Callout mood="danger" text={failure} /> : null}
+          <Button label={title} busy={busy} onPress={submit} />
+        </>
+      }
+    >
+      <AppText tone="muted">{t('account.why')}</AppText>
+      {isNew && (
+        <FormField
+          control={control}
+          name="displayName"
+          label={t('account.fields.displayName')}
+          hint={t('account.nameHint')}
+          autoComplete="nickname"
+          autoCapitalize="words"
+        />
+      )}
+      <FormField
+        {...verbatim}
+        control={control}
+        name="email"
+        label={t('account.fields.email')}
+        inputMode="email"
+        autoComplete="email"
+      />
+      <FormField
+        {...verbatim}
+        control={control}
+        name="password"
+        label={t('account.fields.password')}
+        hint={isNew ? t('account.passwordHint', { min: MIN_PASSWORD_CHARS }) : undefined}
+        secureTextEntry={!revealed}
+        autoComplete={isNew ? 'new-password' : 'current-password'}
+        enterKeyHint="go"
+      />
+      <Wrap>
+        <Pill
+          role="checkbox"
+          icon="eye-outline"
+          label={t('account.showPassword')}
+          selected={revealed}
+          onPress={() => setRevealed(!revealed)}
+        />
+      </Wrap>
+      <Button
+        kind="quiet"
+        label={t(isNew ? 'account.toSignIn' : 'account.toSignUp')}
+        onPress={() => {
+          clearErrors();
+          setIsNew(!isNew);
+        }}
+      />
+      {!isNew && (
+        <AppText variant="small" tone="muted" centred>
+          {t('account.forgotten')}
+        </AppText>
+      )}
+    </Page>
+  );
+}

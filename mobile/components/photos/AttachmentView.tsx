@@ -1,0 +1,32 @@
+import type { PhotoSize } from '@sentier/core/api/photos';
+import { useQuery } from '@tanstack/react-query';
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactElement } from 'react';
+import { shelf } from '../../lib/files/shelf';
+import type { Attachment } from '../../lib/photos/attachments';
+import { PhotoView } from './PhotoView';
+
+type Look = Pick<ImageProps, 'style' | 'contentFit'>;
+
+function ShelvedPhoto({ path, ...image }: Look & { path: string }): ReactElement {
+  const { data: uri } = useQuery({
+    queryKey: ['shelved', path],
+    queryFn: () => shelf.uriOf(path),
+    staleTime: Infinity,
+  });
+  return (
+    <Image aria-hidden accessibilityLabel="" {...image} source={uri ? { uri } : null} cachePolicy="none" />
+  );
+}
+
+export function AttachmentView({
+  photo,
+  size,
+  ...image
+}: Look & { photo: Attachment; size?: PhotoSize }): ReactElement {
+  return 'id' in photo ? (
+    <PhotoView photoId={photo.id} size={size} {...image} />
+  ) : (
+    <ShelvedPhoto path={photo.path} {...image} />
+  );
+}

@@ -1,0 +1,27 @@
+import { addFavorite, removeFavorite } from '@sentier/core/api/favorites';
+import { routeSummarySchema, type RouteSummary } from '@sentier/core/route/model';
+import { callApi } from '../api/callApi';
+import { i18n } from '../i18n';
+import { problemText } from '../i18n/explain';
+import { defineWrite } from '../outbox/outbox';
+import { showToast } from '../prompts/toast';
+import type { FavoriteChange } from './applyChange';
+import { confirmChange } from './copy';
+
+export const favoriteChanges = defineWrite<FavoriteChange>('favorite', {
+  async send(change, asUser) {
+    await callApi(
+      change.favorite ? addFavorite : removeFavorite,
+      { params: { id: change.route.id } },
+      { asUser },
+    );
+    await confirmChange(asUser, change);
+  },
+  refused: ({ route: { title } }, problem) =>
+    showToast({ text: i18n.t('favorites.refused', { title, reason: problemText(problem) }), danger: true }),
+});
+
+export function setFavorite(userId: string, route: RouteSummary, favorite: boolean): Promise<void> {
+  // Parsing leaves out the geometry of a route that comes from its detail.
+  return favoriteChanges.add(userId, route.id, { route: routeSummarySchema.parse(route), favorite });
+}

@@ -1,0 +1,34 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useUser } from '../session/store';
+import { createOutbox } from './createOutbox';
+import { phoneStore } from './phoneStore';
+import type { QueuedWrite, WriteKind } from './types';
+
+export const outbox = createOutbox(phoneStore);
+
+/** The signed-in user's writes that are still to be sent, oldest first. */
+export function useQueued(matches: (write: QueuedWrite) => boolean = () => true): QueuedWrite[] {
+  const userId = useUser()?.id;
+  return useStore(
+    outbox.writes,
+    useShallow((writes) => writes.filter((write) => write.userId === userId && matches(write))),
+  );
+}
+
+interface WriteQueue<Payload> {
+  /** Resolves once the write would survive a restart. The payload must be small, and JSON. */
+  add(userId: string, lane: string, payload: Payload): Promise<void>;
+  /** The signed-in user's, in one lane or in all. */
+  useWaiting(lane?: string): QueuedWrite<Payload>[];
+}
+
+/** Declares a kind of write. List its module in `kinds.ts`, so that it is sent after a restart. */
+export function defineWrite<Payload>(name: string, kind: WriteKind<Payload>): WriteQueue<Payload> {
+  outbox.define(name, kind);
+  return {
+    add: (userId, lane, payload) => outbox.add({ userId, kind: name, lane, payload }),
+    useWaiting: (lane) =>
+      useQueued((write) => write.kind === name && (!lane || write.lane === lane)) as QueuedWrite<Payload>[],
+  };
+}

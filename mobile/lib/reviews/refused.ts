@@ -1,0 +1,35 @@
+import type { Problem } from '@sentier/core/api/problem';
+import { queries } from '../api/queries';
+import { withDb } from '../storage/database';
+import type { ReviewValues } from './form';
+
+/** A review that the server turned down, kept so that its author can edit it again. */
+export interface RefusedReview {
+  userId: string;
+  routeId: string;
+  values: ReviewValues;
+  problem: Problem;
+}
+
+export const refusedKey = (userId?: string): unknown[] => ['refusedReviews', userId];
+
+export async function readRefused(userId: string): Promise<RefusedReview[]> {
+  const rows = await withDb((db) =>
+    db.getAllAsync<{ review: string }>('select review from refusedReviews where userId = ?', userId),
+  );
+  return rows.map(({ review }) => JSON.parse(review));
+}
+
+export async function keepRefused(review: RefusedReview): Promise<void> {
+  const { userId, routeId } = review;
+  const sql = 'insert or replace into refusedReviews (userId, routeId, review) values (?, ?, ?)';
+  await withDb((db) => db.runAsync(sql, userId, routeId, JSON.stringify(review)));
+  await queries.invalidateQueries({ queryKey: refusedKey(userId) });
+}
+
+export async function dropRefused(userId: string, routeId: string): Promise<void> {
+  await withDb((db) =>
+    db.runAsync('delete from refusedReviews where userId = ? and routeId = ?', userId, routeId),
+  );
+  await queries.invalidateQueries({ queryKey: refusedKey(userId) });
+}

@@ -1,0 +1,23 @@
+import { shelf } from '../files/shelf';
+import { inTransaction } from '../storage/database';
+import { forgetKept } from '../storage/kept';
+
+// A user's data on the phone is in rows with a `userId` column, under `ownKey`, or in `ownFolder`.
+
+/** A key for `keep`. */
+export const ownKey = (userId: string, name: string): string => `user/${userId}/${name}`;
+/** A folder of the file shelf. */
+export const ownFolder = (userId: string): string => `user-${userId}`;
+
+const TABLES_WITH_USERS = `select tables.name from sqlite_master tables, pragma_table_info(tables.name) columns
+  where tables.type = 'table' and columns.name = 'userId'`;
+
+export async function eraseOwnData(userId: string): Promise<void> {
+  await inTransaction(async (db) => {
+    for (const { name } of await db.getAllAsync<{ name: string }>(TABLES_WITH_USERS)) {
+      await db.runAsync(`delete from "${name}" where userId = ?`, userId);
+    }
+  });
+  await forgetKept(ownKey(userId, ''));
+  for (const path of await shelf.list(ownFolder(userId))) await shelf.remove(path);
+}

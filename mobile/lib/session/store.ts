@@ -1,0 +1,27 @@
+import type { Account, SignedIn } from '@sentier/core/api/accounts';
+import { create } from 'zustand';
+import { queries } from '../api/queries';
+import { saveSession } from './saved';
+
+export const useSession = create<{ session: SignedIn | null }>(() => ({ session: null }));
+
+export const currentSession = (): SignedIn | null => useSession.getState().session;
+/** Null for a guest. */
+export const currentUser = (): Account | null => currentSession()?.user ?? null;
+export const useUser = (): Account | null => useSession(({ session }) => session?.user ?? null);
+
+/** Tells of each sign-in and sign-out. Gives the function that unsubscribes. */
+export function onUserChange(listener: (user: Account | null) => void): () => void {
+  return useSession.subscribe((now, before) => {
+    if (now.session?.user.id !== before.session?.user.id) listener(currentUser());
+  });
+}
+
+/** Takes effect at once, and resolves when it would survive a restart. */
+export function setSession(session: SignedIn | null): Promise<void> {
+  const before = currentUser();
+  useSession.setState({ session });
+  if (before && before.id !== session?.user.id) void queries.resetQueries();
+  if (!before && session) void queries.invalidateQueries();
+  return saveSession(session);
+}
