@@ -40,7 +40,7 @@ export const LAND_LAYERS: LayerSpecification[] = [
     type: 'fill',
     ...fromLayer('landcover'),
     filter: classIn('wood'),
-    paint: { 'fill-color': '#C3DEA9' },
+    paint: { 'fill-color': '#C9E2B0' },
   },
   {
     id: 'glacier-edge',
@@ -57,7 +57,7 @@ export const LAND_LAYERS: LayerSpecification[] = [
     ...fromLayer(RELIEF_LAYERS.shade),
     paint: {
       'fill-color': '#27324A',
-      'fill-opacity': byZoom([13, 0.042], [16, 0.02]),
+      'fill-opacity': byZoom([12, 0.034], [14, 0.021], [16, 0.015]),
       'fill-antialias': false,
     },
   },
@@ -68,7 +68,7 @@ export const LAND_LAYERS: LayerSpecification[] = [
     layout: { 'line-join': 'round' },
     paint: {
       'line-color': MAP_INKS.contour,
-      'line-opacity': byZoom([11, ['case', isMajor, 0.4, 0.22]], [15, ['case', isMajor, 0.7, 0.42]]),
+      'line-opacity': byZoom([11, ['case', isMajor, 0.5, 0.28]], [15, ['case', isMajor, 0.7, 0.42]]),
       'line-width': byZoom([11, ['case', isMajor, 0.7, 0.5]], [16, ['case', isMajor, 1.3, 0.7]]),
     },
   },
