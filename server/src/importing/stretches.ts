@@ -91,7 +91,7 @@ function bridgesBetween(vertices: Vertex[], runs: number[][]): number[][] {
     vertices[to].neighbours.push(from);
     bridges.push([from, to]);
   }
-  const count = new Set([...ends].map((end) => pieces.find(end))).size;
+  const count = new Set(vertices.map((_, vertex) => pieces.find(vertex))).size;
   if (count > 1) {
     throw new Unusable(
       `Its parts cannot be joined: the line is in ${count} pieces, over ${MAX_GAP_M} m from one another`,

@@ -7,6 +7,8 @@ import type { Stretch } from './stretches';
 const LOOP_SHARE = 0.5;
 /** Walking more of the cycles twice means that the parts are a network of variants, not one route. */
 const MAX_REPEATED_SHARE = 0.3;
+/** Nobody draws once a way this long that is meant to be walked twice. */
+const MAX_REPEATED_M = 10_000;
 /** A dead end this long, on a loop, is the way in from the start. */
 const WAY_IN_M = 30;
 
@@ -125,7 +127,8 @@ export function tourOf(stretches: Stretch[]): Trace {
     repeated.push(by);
     flip(otherEnd(by, node));
   }
-  if (totalM(repeated.filter((stretch) => !spurs.has(stretch))) > MAX_REPEATED_SHARE * totalM(stretches)) {
+  const repeatedInCyclesM = totalM(repeated.filter((stretch) => !spurs.has(stretch)));
+  if (totalM(repeated) > MAX_REPEATED_M || repeatedInCyclesM > MAX_REPEATED_SHARE * totalM(stretches)) {
     throw new Unusable('Its parts cannot be joined: they branch into variants, with no one way through them');
   }
 

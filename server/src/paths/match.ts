@@ -12,7 +12,7 @@ interface SideEdge {
 
 interface Edge {
   use: string;
-  begin_shape_index: number;
+  roundabout?: boolean;
   end_shape_index: number;
   end_node?: { intersecting_edges?: SideEdge[] };
 }
@@ -31,9 +31,12 @@ export interface MatchAnswer {
   matched_points: MatchedPoint[];
 }
 
-/** A junction that the match passes. `atM` counts along the match, not along the trace. */
-export interface Visit extends Junction {
+/** A junction that the match passes. */
+export interface Visit extends Pick<Junction, 'back' | 'ahead' | 'others'> {
   place: Position;
+  /** Along the match, not along the trace. */
+  matchM: number;
+  goesRound: boolean;
 }
 
 /** The way that the network offers from one sample of a trace to the next. */
@@ -47,7 +50,7 @@ export interface Step {
 const ATTRIBUTES = [
   'shape',
   'edge.use',
-  'edge.begin_shape_index',
+  'edge.roundabout',
   'edge.end_shape_index',
   'node.intersecting_edge.begin_heading',
   'node.intersecting_edge.use',
@@ -107,7 +110,8 @@ export async function stepsAlong(network: Network, samples: Position[]): Promise
       step.way.push(place);
       if (sides[edge].length === 0) continue;
       const [back, ahead] = [branchAt(edge, -1), branchAt(edge, 1)];
-      step.visits.push({ atM: endM(edge), place, back, ahead, others: sides[edge] });
+      const goesRound = edges[edge + 1].roundabout === true;
+      step.visits.push({ matchM: endM(edge), goesRound, place, back, ahead, others: sides[edge] });
     }
     step.way.push({ lat: to.lat, lng: to.lon });
     steps.push(step);

@@ -1,7 +1,7 @@
 import { metresBetween, turnDeg, type Position } from '@sentier/core/geo/sphere';
 import { cumulativeM, nearestAlong, pointAt, type Trace } from '@sentier/core/geo/trace';
 import { cornersOf } from '@sentier/core/route/turns/corners';
-import type { Branch } from '@sentier/core/route/turns/junction';
+import type { Branch, Junction } from '@sentier/core/route/turns/junction';
 import type { Survey } from '@sentier/core/route/turns/turnLists';
 import { stepsAlong, type Visit } from './match';
 import type { Network } from './network';
@@ -13,26 +13,28 @@ const PIECE = { samples: 400, overlap: 8 };
 const ON_TRACE_M = 25;
 /** Junctions this close are one crossroads to someone who stands in it. */
 const CROSSROADS_M = 9;
+const ROUNDABOUT_M = 150;
 /** A match that is back at a junction within this distance only poked into a side path, after a stray sample. */
 const POKE_M = 70;
 const SAME_PLACE_M = 1;
+/** A trace that is near paths for no longer than this only crosses them. */
+const BRUSH_M = 100;
 /** At the place where the route turns back, "turn around" says it all. */
 const REVERSAL_M = 12;
 
-interface PlacedVisit extends Visit {
-  traceM: number;
+interface PlacedVisit extends Visit, Junction {
   sample: number;
 }
 
 const apartDeg = (a: Branch, b: Branch): number => Math.abs(turnDeg(a.headingDeg, b.headingDeg));
 
-/** Makes one junction of each crossroads, and of each that the match left only to come back. */
+/** Makes one junction of each crossroads and roundabout, and of each that the match left only to come back. */
 function mergeVisits(visits: PlacedVisit[]): PlacedVisit[] {
   const merged: PlacedVisit[] = [];
   for (const visit of visits) {
-    const { atM, place, ahead } = visit;
+    const { matchM, exitM, place, ahead, goesRound } = visit;
     const earlier = merged.findLastIndex(
-      (one) => atM - one.atM < POKE_M && metresBetween(one.place, place) < SAME_PLACE_M,
+      (one) => matchM - one.matchM < POKE_M && metresBetween(one.place, place) < SAME_PLACE_M,
     );
     const last = merged.at(-1);
     if (earlier >= 0) {
@@ -40,9 +42,15 @@ function mergeVisits(visits: PlacedVisit[]): PlacedVisit[] {
       const [, ...others] = [first.ahead, ...first.others].sort(
         (a, b) => apartDeg(a, ahead) - apartDeg(b, ahead),
       );
-      merged.push({ ...first, atM, ahead, others });
-    } else if (last && atM - last.atM < CROSSROADS_M) {
-      merged[merged.length - 1] = { ...last, ahead, others: [...last.others, ...visit.others] };
+      merged.push({ ...first, matchM, exitM, ahead, goesRound, others });
+    } else if (last && matchM - last.matchM < (last.goesRound ? ROUNDABOUT_M : CROSSROADS_M)) {
+      merged[merged.length - 1] = {
+        ...last,
+        exitM,
+        ahead,
+        goesRound,
+        others: [...last.others, ...visit.others],
+      };
     } else {
       merged.push(visit);
     }
@@ -87,14 +95,22 @@ export async function surveyTrace(network: Network, trace: Trace): Promise<Surve
         const sample = first + step.sample;
         if (step.way.some((place) => locate(place, sample).awayM > ON_TRACE_M)) continue;
         if (isOwn(sample)) cover(sampleM(sample), sampleM(sample + 1));
-        for (const visit of step.visits)
-          visits.push({ ...visit, sample, traceM: locate(visit.place, sample).atM });
+        for (const visit of step.visits) {
+          const { atM } = locate(visit.place, sample);
+          visits.push({ ...visit, sample, atM, exitM: atM });
+        }
       }
-      for (const { sample, traceM, back, ahead, others } of mergeVisits(visits)) {
-        if (!isOwn(sample) || traceM - startM < REVERSAL_M || endM - traceM < REVERSAL_M) continue;
+      for (const { sample, atM, exitM, back, ahead, others } of mergeVisits(visits)) {
+        if (!isOwn(sample) || exitM - startM < REVERSAL_M || endM - atM < REVERSAL_M) continue;
         // The network's order holds, also where the trace passes two junctions at one point.
-        const atM = Math.max(traceM, (survey.junctions.at(-1)?.atM ?? 0) + SAME_PLACE_M);
-        survey.junctions.push({ atM, back, ahead, others });
+        const afterM = (survey.junctions.at(-1)?.exitM ?? 0) + SAME_PLACE_M;
+        survey.junctions.push({
+          atM: Math.max(atM, afterM),
+          exitM: Math.max(atM, exitM, afterM),
+          back,
+          ahead,
+          others,
+        });
       }
     }
   }
@@ -105,5 +121,8 @@ export async function surveyTrace(network: Network, trace: Trace): Promise<Surve
     await surveyLeg(startM, endM);
     startM = endM;
   }
-  return survey;
+  const covered = survey.covered.filter(({ fromM, toM }) => toM - fromM > BRUSH_M);
+  const isCovered = ({ atM }: Junction): boolean =>
+    covered.some(({ fromM, toM }) => atM >= fromM - SAMPLE_STEP_M && atM <= toM + SAMPLE_STEP_M);
+  return { covered, junctions: survey.junctions.filter(isCovered) };
 }

@@ -42,7 +42,7 @@ export function valhallaConfig(tileDir: string): Record<string, unknown> {
       mode: 'pedestrian',
       customizable: ['search_radius'],
       default: {
-        sigma_z: 8,
+        sigma_z: 5,
         gps_accuracy: 5,
         beta: 3,
         max_route_distance_factor: 5,

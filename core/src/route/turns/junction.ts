@@ -10,7 +10,9 @@ export interface Branch {
 
 /** A place on the route where the walker has a choice. */
 export interface Junction {
+  /** Where the trace as drawn enters and leaves it. They differ for a wide crossroads or a roundabout. */
   atM: number;
+  exitM: number;
   /** Towards the start of the trace as drawn, and towards its end. */
   back: Branch;
   ahead: Branch;
@@ -24,6 +26,7 @@ const STRAIGHT_DEG = 30;
 const RIVAL_MARGIN_DEG = 25;
 /** Of two branches, one this close to dead ahead is "straight on" and the other is not. */
 const DEAD_AHEAD_DEG = 10;
+const SQUARE_DEG = 90;
 
 /** What to say on reaching a junction by `from` and leaving it by `to`, or null where the way on is obvious. */
 export function maneuverAt(from: Branch, to: Branch, others: Branch[]): Maneuver | null {
@@ -39,13 +42,16 @@ export function maneuverAt(from: Branch, to: Branch, others: Branch[]): Maneuver
     const otherDeg = turnDeg(inDeg, headingDeg);
     const withinDeg =
       leavesRoad && isRoad
-        ? 90
+        ? SQUARE_DEG
         : sizeDeg + (staysOnRoad && !isRoad ? -RIVAL_MARGIN_DEG / 2 : RIVAL_MARGIN_DEG);
     return Math.abs(otherDeg) <= withinDeg ? [otherDeg] : [];
   });
   if (rivalsDeg.length === 0) {
-    const crossesOver = others.some(({ headingDeg }) => Math.abs(turnDeg(inDeg, headingDeg)) < 90);
-    return sizeDeg > STRAIGHT_DEG && crossesOver && !staysOnRoad ? bearManeuver(angleDeg) : null;
+    // "Bear left" would mislead where another branch goes farther left.
+    const sidesDeg = others.map(({ headingDeg }) => Math.sign(angleDeg) * turnDeg(inDeg, headingDeg));
+    const isFork = sidesDeg.some((deg) => deg < 0 && deg > -SQUARE_DEG);
+    const isOutermost = !sidesDeg.some((deg) => deg > 0 && deg < SQUARE_DEG + STRAIGHT_DEG);
+    return sizeDeg > STRAIGHT_DEG && isFork && isOutermost && !staysOnRoad ? bearManeuver(angleDeg) : null;
   }
   const toLeft = rivalsDeg.some((otherDeg) => otherDeg < angleDeg);
   const toRight = rivalsDeg.some((otherDeg) => otherDeg >= angleDeg);

@@ -29,9 +29,9 @@ export function turnListsOf(trace: Trace, { junctions, covered }: Survey = NO_SU
       atM,
       maneuver: isReversal ? 'uturn' : turnManeuver(sign * angleDeg),
     }));
-    for (const { atM, back, ahead, others } of junctions) {
+    for (const { atM, exitM, back, ahead, others } of junctions) {
       const maneuver = sign > 0 ? maneuverAt(back, ahead, others) : maneuverAt(ahead, back, others);
-      if (maneuver) marks.push({ atM, maneuver });
+      if (maneuver) marks.push({ atM: sign > 0 ? atM : exitM, maneuver });
     }
     const arrival: Mark = { atM: sign > 0 ? lengthM : 0, maneuver: 'arrive' };
     return marks
