@@ -4,6 +4,7 @@ import { PlayfairDisplay_700Bold } from '@expo-google-fonts/playfair-display/700
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import './i18n/explain';
+import { restoreSearch } from './search/store';
 import { restoreSession } from './session/restore';
 import { withDb } from './storage/database';
 
@@ -15,5 +16,6 @@ export async function startUp(): Promise<void> {
       () => undefined,
     ),
     withDb(() => Promise.resolve()).then(restoreSession),
+    restoreSearch(),
   ]);
 }

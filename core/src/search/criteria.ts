@@ -33,3 +33,8 @@ export function activeFilters(choices: Choices): FilterName[] {
 export function chosenOptions(choices: Choices): FilterOption[] {
   return FILTER_NAMES.flatMap(optionsOf).filter((option) => isChosen(choices, option));
 }
+
+/** Whether anything differs from `ANY_ROUTE`. */
+export function differsFromDefault(criteria: Criteria): boolean {
+  return criteria.radiusKm !== DEFAULT_RADIUS_KM || activeFilters(criteria).length > 0;
+}

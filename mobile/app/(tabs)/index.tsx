@@ -1,12 +1,21 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Page } from '../../components/ui/Page';
+import { NoPosition } from '../../components/discover/NoPosition';
+import { ResultList } from '../../components/discover/ResultList';
+import { SearchHeader } from '../../components/discover/SearchHeader';
+import { useOrigin } from '../../lib/search/useOrigin';
+import { useSearchWhileInFront } from '../../lib/search/useResults';
 
-export default function Tab(): ReactElement {
-  const { t } = useTranslation();
+export default function Discover(): ReactElement {
+  const { place, criteria } = useSearchWhileInFront();
+  const { centre, device } = useOrigin(place);
   return (
-    <Page tab title={t('common.tabs.discover')}>
-      {null}
-    </Page>
+    <>
+      <SearchHeader place={place} device={device} criteria={criteria} hasPills={centre !== null} />
+      {centre ? (
+        <ResultList centre={centre} criteria={criteria} device={device} />
+      ) : (
+        <NoPosition status={device.status} />
+      )}
+    </>
   );
 }

@@ -1,0 +1,129 @@
+import { chosenOptions, differsFromDefault, type Criteria } from '@sentier/core/search/criteria';
+import { optionsOf, type FilterOption } from '@sentier/core/search/filters';
+import { DEFAULT_RADIUS_KM } from '@sentier/core/search/radius';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { changeCriteria, resetCriteria, type ChosenPlace } from '../../lib/search/store';
+import type { Origin } from '../../lib/search/useOrigin';
+import { optionText } from '../../lib/search/wording';
+import { corner, palette, space } from '../../lib/theme';
+import { optionIcon, toggleOption } from '../search/OptionPill';
+import { PlaceBar } from '../search/PlaceBar';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import type { IconName } from '../ui/Icon';
+import { Pill } from '../ui/Pill';
+import { RoundButton } from '../ui/RoundButton';
+
+/** The filters that most people want, one tap away. */
+const SHORTCUTS: FilterOption[] = [
+  ...optionsOf('activity'),
+  { name: 'difficulty', value: 'easy' },
+  ...optionsOf('loop'),
+];
+
+interface Props {
+  place: ChosenPlace | null;
+  device: Origin['device'];
+  criteria: Criteria;
+  /** Filters are of no use while there is nothing to search. */
+  hasPills: boolean;
+}
+
+/** The top of Home: the place, the way to the filters, and the active ones as removable pills. */
+export function SearchHeader({ place, device, criteria, hasPills }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const chosen = chosenOptions(criteria);
+  const hasOwnRadius = criteria.radiusKm !== DEFAULT_RADIUS_KM;
+  const count = chosen.length + Number(hasOwnRadius);
+
+  const removable = (label: string, icon: IconName | undefined, remove: () => void): ReactElement => (
+    <Pill
+      key={label}
+      selected
+      label={label}
+      icon={icon}
+      trailingIcon="close"
+      aria-label={t('search.remove', { filter: label })}
+      onPress={remove}
+    />
+  );
+
+  return (
+    <View style={[styles.header, { paddingTop: top + space.sm }]}>
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <PlaceBar place={place} device={device} onPress={() => router.push('/search?only=place')} />
+        </View>
+        <View>
+          <RoundButton
+            icon="options-outline"
+            label={count ? t('search.filtersActive', { count }) : t('search.filters')}
+            style={styles.filters}
+            onPress={() => router.push('/search')}
+          />
+          {count > 0 && (
+            <AppText aria-hidden variant="caption" strong centred tone="surface" style={styles.badge}>
+              {count}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {hasPills && (
+        <View style={styles.pillRow}>
+          <ScrollView
+            key={count}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.pills}
+          >
+            {hasOwnRadius &&
+              removable(t('search.radius.within', { km: criteria.radiusKm }), undefined, () =>
+                changeCriteria((now) => ({ ...now, radiusKm: DEFAULT_RADIUS_KM })),
+              )}
+            {chosen.map((option) =>
+              removable(optionText(option), option.name === 'gain' ? 'trending-up' : optionIcon(option), () =>
+                toggleOption(option),
+              ),
+            )}
+            {SHORTCUTS.filter(({ name }) => criteria[name].length === 0).map((option) => (
+              <Pill
+                key={option.value}
+                label={optionText(option)}
+                icon={optionIcon(option)}
+                onPress={() => toggleOption(option)}
+              />
+            ))}
+          </ScrollView>
+          {differsFromDefault(criteria) && (
+            <Button kind="quiet" label={t('search.reset')} onPress={resetCriteria} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm, paddingBottom: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.md },
+  fill: { flex: 1 },
+  filters: { width: 52, height: 52, borderWidth: 1, borderColor: palette.line },
+  badge: {
+    position: 'absolute',
+    top: -2,
+    right: -2,
+    minWidth: 20,
+    padding: 2,
+    borderRadius: corner.round,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    backgroundColor: palette.action,
+  },
+  pillRow: { flexDirection: 'row', alignItems: 'center' },
+  pills: { gap: space.sm, paddingHorizontal: space.md },
+});

@@ -1,0 +1,68 @@
+import { differsFromDefault } from '@sentier/core/search/criteria';
+import { FILTER_NAMES } from '@sentier/core/search/filters';
+import { tally, totalsByRadius } from '@sentier/core/search/tally';
+import { waysOut } from '@sentier/core/search/waysOut';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { explain } from '../../lib/i18n/explain';
+import { useOnline } from '../../lib/network/reach';
+import { useCensus } from '../../lib/search/requests';
+import { resetCriteria, useSearchStore } from '../../lib/search/store';
+import type { Origin } from '../../lib/search/useOrigin';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { Page } from '../ui/Page';
+import { FilterGroup } from './FilterGroup';
+import { NearestArea } from './NearestArea';
+import { PlaceBar } from './PlaceBar';
+import { RadiusControl } from './RadiusControl';
+import { ShowButton } from './ShowButton';
+import { WaysOut } from './WaysOut';
+
+/** Every count here is worked out while rendering, from the place's census: no tap waits for the server. */
+export function FilterForm({ origin, onEditPlace }: { origin: Origin; onEditPlace(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { place, criteria } = useSearchStore();
+  const { centre, device } = origin;
+  const isOnline = useOnline();
+  const { data: census, error, refetch } = useCensus(centre);
+  const counts = census && tally(census, criteria);
+
+  const footer =
+    !centre && device.status !== 'locating' ? (
+      <Button label={t('search.place.choose')} onPress={() => onEditPlace()} />
+    ) : census?.length === 0 ? (
+      <NearestArea centre={centre} />
+    ) : (
+      <>
+        {census && counts?.total === 0 && <WaysOut ways={waysOut(census, criteria)} />}
+        <ShowButton total={counts?.total} />
+      </>
+    );
+
+  return (
+    <Page
+      title={t('search.title')}
+      action={
+        differsFromDefault(criteria) && (
+          <Button kind="quiet" label={t('search.reset')} onPress={resetCriteria} />
+        )
+      }
+      footer={footer}
+    >
+      <PlaceBar place={place} device={device} onPress={onEditPlace} />
+      {!isOnline && (
+        <Callout icon="cloud-offline-outline" title={t('common.offline')} text={t('common.offlineHint')} />
+      )}
+      {isOnline && error && !census && (
+        <Callout mood="danger" text={explain(error)}>
+          <Button kind="plain" label={t('common.retry')} onPress={() => refetch()} />
+        </Callout>
+      )}
+      <RadiusControl radiusKm={criteria.radiusKm} totals={census && totalsByRadius(census, criteria)} />
+      {FILTER_NAMES.map((name) => (
+        <FilterGroup key={name} name={name} choices={criteria} counts={counts?.options[name]} />
+      ))}
+    </Page>
+  );
+}

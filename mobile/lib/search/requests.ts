@@ -1,0 +1,121 @@
+import { suggestPlaces, type SuggestedPlace } from '@sentier/core/api/places';
+import {
+  findRoutes,
+  getCensus,
+  getNearestArea,
+  getPins,
+  MAX_PAGE_SIZE,
+  toCriteriaQuery,
+  type FoundRoute,
+  type RouteArea,
+} from '@sentier/core/api/search';
+import type { ResponseOf } from '@sentier/core/api/endpoint';
+import { metresBetween, type Position } from '@sentier/core/geo/sphere';
+import type { Criteria } from '@sentier/core/search/criteria';
+import { decodePins, PIN_ROUNDING_M } from '@sentier/core/search/pins';
+import { isWithin } from '@sentier/core/search/radius';
+import type { Census } from '@sentier/core/search/tally';
+import {
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { callApi } from '../api/callApi';
+
+// Each answer is kept under its whole question, so a slow one can never take the place of a newer one.
+
+/** Begins the key of everything that changes with the catalog. */
+export const SEARCH_KEY = 'search';
+
+const FEW_ROUTES = 8;
+
+export type RoutePages = UseInfiniteQueryResult<InfiniteData<ResponseOf<typeof findRoutes>>>;
+
+const at = ({ lat, lng }: Position): Position => ({ lat, lng });
+const matchesQuery = (centre: Position, criteria: Criteria) => ({
+  ...at(centre),
+  ...toCriteriaQuery(criteria),
+});
+
+export function useCensus(centre: Position | null): UseQueryResult<Census> {
+  const query = centre && at(centre);
+  return useQuery({
+    queryKey: [SEARCH_KEY, 'census', query],
+    queryFn: query
+      ? async ({ signal }) => (await callApi(getCensus, { query }, { signal })).census
+      : skipToken,
+  });
+}
+
+export function useRoutePages(centre: Position | null, criteria: Criteria): RoutePages {
+  const query = centre && matchesQuery(centre, criteria);
+  return useInfiniteQuery({
+    queryKey: [SEARCH_KEY, 'pages', query],
+    queryFn: query
+      ? ({ pageParam: cursor, signal }) => callApi(findRoutes, { query: { ...query, cursor } }, { signal })
+      : skipToken,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+  });
+}
+
+export function usePins(centre: Position | null, criteria: Criteria): UseQueryResult<Position[]> {
+  const query = centre && matchesQuery(centre, criteria);
+  return useQuery({
+    queryKey: [SEARCH_KEY, 'pins', query],
+    queryFn: query
+      ? async ({ signal }) => decodePins((await callApi(getPins, { query }, { signal })).pins)
+      : skipToken,
+    structuralSharing: false,
+  });
+}
+
+/** The matches that start at a pin: the nearest to it. Trailheads are shared, so there may be several. */
+export function useRoutesAtPin(
+  pin: Position | null,
+  centre: Position | null,
+  criteria: Criteria,
+): UseQueryResult<FoundRoute[]> {
+  async function load(from: Position, middle: Position, signal: AbortSignal): Promise<FoundRoute[]> {
+    const routes: FoundRoute[] = [];
+    const isAtPin = ({ start }: FoundRoute): boolean => metresBetween(from, start) <= PIN_ROUNDING_M;
+    let cursor: string | undefined;
+    for (let limit = FEW_ROUTES; ; limit = MAX_PAGE_SIZE) {
+      const query = { ...matchesQuery(from, criteria), limit, cursor };
+      const { items, nextCursor } = await callApi(findRoutes, { query }, { signal });
+      routes.push(...items.filter(isAtPin));
+      if (!nextCursor || !items.every(isAtPin)) break;
+      cursor = nextCursor;
+    }
+    return routes
+      .map((route) => ({ ...route, awayM: metresBetween(middle, route.start) }))
+      .filter(({ awayM }) => isWithin(awayM, criteria.radiusKm));
+  }
+  return useQuery({
+    queryKey: [SEARCH_KEY, 'pin', pin, centre && matchesQuery(centre, criteria)],
+    queryFn: pin && centre ? ({ signal }) => load(pin, centre, signal) : skipToken,
+  });
+}
+
+export function useNearestArea(centre: Position | null): UseQueryResult<RouteArea | null> {
+  const query = centre ? at(centre) : {};
+  return useQuery({
+    queryKey: [SEARCH_KEY, 'nearest', query],
+    queryFn: async ({ signal }) => (await callApi(getNearestArea, { query }, { signal })).area,
+  });
+}
+
+export function usePlaceSuggestions(text: string, near: Position | null): UseQueryResult<SuggestedPlace[]> {
+  const query = { q: text.trim(), ...(near && at(near)) };
+  return useQuery({
+    queryKey: ['places', query],
+    queryFn: query.q
+      ? async ({ signal }) => (await callApi(suggestPlaces, { query }, { signal })).items
+      : skipToken,
+    // The last suggestions stay while the next letter's are on their way.
+    placeholderData: (previous) => (query.q ? previous : undefined),
+  });
+}

@@ -1,0 +1,36 @@
+import { boundsOf, type Band, type FilterOption } from '@sentier/core/search/filters';
+import type { WayOut } from '@sentier/core/search/waysOut';
+import { i18n } from '../i18n';
+
+const MIN_PER_HOUR = 60;
+
+function bandText(band: Band, unit: string, perUnit = 1): string {
+  const { from, to } = boundsOf(band);
+  const form = from === 0 ? 'under' : to === Infinity ? 'from' : 'between';
+  return i18n.t(`search.band.${form}`, { from: from / perUnit, to: to / perUnit, unit });
+}
+
+export function optionText(option: FilterOption): string {
+  switch (option.name) {
+    case 'activity':
+      return i18n.t(`route.activity.${option.value}`);
+    case 'difficulty':
+      return i18n.t(`route.difficulty.${option.value}`);
+    case 'length':
+      return bandText(option.value, 'km');
+    case 'duration':
+      return bandText(option.value, 'h', MIN_PER_HOUR);
+    case 'gain':
+      return bandText(option.value, 'm');
+    case 'loop':
+      return i18n.t('search.names.loop');
+  }
+}
+
+export function wayOutText({ dropped, isWider, criteria }: WayOut): string {
+  const filters = dropped
+    .map((name) => i18n.t('search.ways.filter', { name: i18n.t(`search.names.${name}`) }))
+    .join(', ');
+  const form = dropped.length === 0 ? 'wider' : isWider ? 'both' : 'drop';
+  return i18n.t(`search.ways.${form}`, { filters, km: criteria.radiusKm });
+}
