@@ -20,13 +20,25 @@ export async function askForLocation(): Promise<LocationAccess> {
   return readLocationAccess();
 }
 
-export async function askForBackgroundLocation(): Promise<LocationAccess> {
-  await receiver.askBackground();
-  return readLocationAccess();
-}
-
 export function canLocate(access: LocationAccess): boolean {
   return access.foreground === 'precise' || access.foreground === 'approximate';
+}
+
+/** What stands in the way of guidance, and that a prompt at Go would not remove. */
+export function guidanceObstacle(
+  access: LocationAccess | null,
+): 'denied' | 'switchedOff' | 'approximate' | null {
+  const foreground = access?.foreground ?? 'unasked';
+  return foreground === 'unasked' || foreground === 'precise' ? null : foreground;
+}
+
+/** Asks for whatever guidance needs that the user has not answered yet. True if guidance can start. */
+export async function askForGuidanceAccess(): Promise<boolean> {
+  let access = await readLocationAccess();
+  if (access.foreground === 'unasked') access = await askForLocation();
+  if (access.foreground !== 'precise') return false;
+  if (access.background === 'unasked') await receiver.askBackground();
+  return true;
 }
 
 /** The current access, or null until it is known. It is read again when the user comes back from the settings. */

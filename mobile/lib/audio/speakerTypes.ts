@@ -1,0 +1,7 @@
+/** Plays sound files, as the phone and the browser each do it. Files are named by their bundled asset. */
+export interface Speaker {
+  /** Gets ready to play these with no network, and with the screen off. */
+  prepare(assets: number[]): Promise<void>;
+  /** Starts a file and returns the function that cuts it short. `onEnd` is called when it is over or has failed. May throw. */
+  play(asset: number, onEnd: () => void): () => void;
+}
