@@ -1,0 +1,20 @@
+import type { ActivityKind, RouteDetail } from '@sentier/core/route/model';
+import { router } from 'expo-router';
+import { askForGuidanceAccess } from '../location/access';
+import { currentUser } from '../session/store';
+import { walkedRouteOf } from './plan';
+import { startWalk } from './session';
+
+export interface Outing {
+  activity: ActivityKind;
+  /** Null to record a route. */
+  route: RouteDetail | null;
+}
+
+/** What Go does. It stops short, on the same screen, if the user refuses location. */
+export async function setOff({ activity, route }: Outing, simulated: boolean): Promise<void> {
+  if (!simulated && !(await askForGuidanceAccess())) return;
+  const userId = simulated ? null : (currentUser()?.id ?? null);
+  await startWalk({ activity, route: route && walkedRouteOf(route), userId, simulated });
+  router.replace('/guidance');
+}
