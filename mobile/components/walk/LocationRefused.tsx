@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, Platform } from 'react-native';
+import { askForLocation, guidanceObstacle, useLocationAccess } from '../../lib/location/access';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+
+/** Why guidance cannot start, and the way to put it right. Nothing where it can. */
+export function LocationRefused(): ReactElement | null {
+  const { t } = useTranslation();
+  const obstacle = guidanceObstacle(useLocationAccess());
+  if (!obstacle) return null;
+  return (
+    <Callout
+      mood="danger"
+      icon="location-outline"
+      title={t(`walk.location.${obstacle}`)}
+      text={t(`walk.location.${obstacle}Hint`)}
+    >
+      {Platform.OS === 'web' ? (
+        <Button kind="plain" label={t('common.retry')} onPress={askForLocation} />
+      ) : (
+        <Button
+          kind="plain"
+          label={t('common.openSettings')}
+          onPress={() =>
+            Platform.OS === 'android' && obstacle === 'switchedOff'
+              ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+              : Linking.openSettings()
+          }
+        />
+      )}
+    </Callout>
+  );
+}

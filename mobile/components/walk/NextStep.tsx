@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { WalkSnapshot } from '../../lib/walk/store';
+import { compassText, glanceDistanceText } from '../../lib/walk/wording';
+import { Icon, type IconName } from '../ui/Icon';
+import { Arrow } from './Arrow';
+import { SIGN_PT, Signboard } from './Signboard';
+
+const iconSign = (name: IconName): ReactElement => <Icon name={name} size={44} tone="surface" />;
+
+/** The one thing that the walker most needs to know now. */
+export function NextStep({ walk: { view, feed } }: { walk: WalkSnapshot }): ReactElement {
+  const { t } = useTranslation();
+  const { next, wayBack } = view;
+  if (feed === null)
+    return (
+      <Signboard
+        sign={iconSign('refresh')}
+        headline={t('walk.interrupted.title')}
+        foot={t('walk.interrupted.hint')}
+      />
+    );
+  if (view.paused)
+    return (
+      <Signboard
+        sign={iconSign('pause')}
+        headline={t('walk.guidance.paused')}
+        foot={t('walk.guidance.pausedHint')}
+      />
+    );
+  if (!view.position)
+    return (
+      <Signboard
+        sign={iconSign('locate')}
+        headline={t('walk.guidance.locating')}
+        foot={t('walk.guidance.locatingHint')}
+      />
+    );
+  if (wayBack) {
+    return (
+      <Signboard
+        isAlert={view.offRoute}
+        ground={view.offRoute ? 'danger' : 'link'}
+        // The map is north up, so the arrow points as the line on the map does.
+        sign={<Arrow maneuver="straight" size={SIGN_PT} turnedDeg={Math.round(wayBack.bearingDeg)} />}
+        figure={glanceDistanceText(wayBack.distanceM)}
+        headline={t(view.offRoute ? 'walk.guidance.offRoute' : 'walk.guidance.joinRoute')}
+        foot={t('walk.guidance.routeLies', { direction: compassText(wayBack.bearingDeg) })}
+      />
+    );
+  }
+  if (view.arrived)
+    return (
+      <Signboard
+        isAlert
+        ground="success"
+        sign={<Arrow maneuver="arrive" size={SIGN_PT} />}
+        headline={t('walk.guidance.arrived')}
+      />
+    );
+  if (!next) return <Signboard sign={iconSign('radio-button-on')} headline={t('walk.recording')} />;
+  return (
+    <Signboard
+      sign={<Arrow maneuver={next.maneuver} size={SIGN_PT} />}
+      figure={glanceDistanceText(next.inM)}
+      headline={t(`walk.maneuver.${next.maneuver}`)}
+      footSign={next.then && <Arrow maneuver={next.then} size={26} />}
+      foot={next.then && t('walk.guidance.then', { order: t(`walk.maneuver.${next.then}`).toLowerCase() })}
+    />
+  );
+}
