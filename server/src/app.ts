@@ -12,6 +12,7 @@ import { adviceApi } from './advice/api';
 import { catalogApi } from './catalog/api';
 import { favoritesApi } from './favorites/api';
 import { loyaltyApi } from './loyalty/api';
+import { chooseProvider } from './loyalty/choose';
 import { mapsApi } from './maps/api';
 import { moderationApi } from './moderation/api';
 import { noticesApi } from './notices/api';
@@ -36,8 +37,6 @@ const FEATURES: Feature[] = [
   photosApi,
   favoritesApi,
   reviewsApi,
-  activitiesApi,
-  loyaltyApi,
   adviceApi,
   submissionsApi,
   moderationApi,
@@ -95,6 +94,9 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   });
   app.get('/api/openapi.json', { schema: { hide: true } }, () => app.swagger());
   for (const feature of FEATURES) await feature(api, services);
+  const provider = await chooseProvider(app, services);
+  await loyaltyApi(api, services, provider);
+  activitiesApi(api, services, provider);
   await serveWebApp(app);
   return app;
 }

@@ -5,6 +5,12 @@ const folder = z.string().transform((value) => path.resolve(value));
 const count = z.coerce.number().int().positive();
 const webAddress = z.url({ protocol: /^https?$/ });
 
+/** Secrets are sent there, so only this machine may be reached without TLS. */
+const secureAddress = webAddress.regex(
+  /^(https:|http:\/\/(127\.0\.0\.1|localhost)(:\d+)?(\/|$))/,
+  'Expected an https:// address',
+);
+
 const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
   HOST: z.string().default('127.0.0.1'),
@@ -20,10 +26,10 @@ const settingsSchema = z.object({
   SIGN_INS_PER_MINUTE: count.default(10),
   WRITES_PER_MINUTE: count.default(300),
   LOYALTY_DEMO: z.stringbool().optional(),
-  LOYALTY_ISSUER: webAddress.optional(),
+  LOYALTY_ISSUER: secureAddress.optional(),
   LOYALTY_CLIENT_ID: z.string().optional(),
   LOYALTY_CLIENT_SECRET: z.string().optional(),
-  LOYALTY_API_URL: webAddress.optional(),
+  LOYALTY_API_URL: secureAddress.optional(),
   LOYALTY_REWARDS_URL: webAddress.optional(),
 });
 
