@@ -1,10 +1,9 @@
-import { gzipSync } from 'node:zlib';
 import { tileExtent, type TileId } from '@sentier/core/map/tiles';
 import { openBasemap, type Basemap, type Coverage } from './basemap';
 import type { FolderCache } from './folderCache';
 import type { MapFiles } from './regionFiles';
 import type { Terrain } from './terrain/terrain';
-import { readCachedTile, tileName } from './tileCache';
+import { gzipTile, readCachedTile, tileName } from './tileCache';
 
 /** One edition of the region's archives, open in a worker thread. */
 export interface Atlas {
@@ -39,7 +38,7 @@ export async function openAtlas(files: MapFiles, cache: FolderCache): Promise<At
     const relief = terrain && (await drawRelief(terrain, tile, tile.z === coverage.maxZoom));
     // Two vector tiles end to end are one vector tile.
     const parts = [base, relief].filter((part) => part !== null);
-    return parts.length ? gzipSync(Buffer.concat(parts)) : null;
+    return parts.length ? gzipTile(Buffer.concat(parts)) : null;
   }
 
   return {

@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import type { Piscina } from 'piscina';
 import { Refusal } from '../http/refusal';
 import type { JobInput, JobName, JobResult, MapCaches, Outcome } from './maps.worker';
@@ -9,10 +8,13 @@ export interface MapWorkers {
   close(): Promise<void>;
 }
 
-/** Packs have a thread of their own, where they take turns, so that a long trail holds up no tile and no short route. */
+/**
+ * One thread each, as a busy thread holds about 70 MB. Packs take turns in theirs,
+ * so that a long trail holds up no tile and no short route.
+ */
 const POOLS = {
-  quick: { maxThreads: availableParallelism() > 2 ? 2 : 1, concurrentTasksPerWorker: 1, maxWaiting: 5_000 },
-  packs: { maxThreads: 1, concurrentTasksPerWorker: 8, maxWaiting: 500 },
+  quick: { concurrentTasksPerWorker: 4, maxWaiting: 5_000 },
+  packs: { concurrentTasksPerWorker: 8, maxWaiting: 500 },
 };
 const IDLE_THREAD_MS = 300_000;
 const HEAP_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 };
@@ -27,15 +29,16 @@ export function createMapWorkers(caches: MapCaches): MapWorkers {
       // sharp asks to be loaded by the main thread first, so that its libraries outlive any one worker.
       const [{ Piscina }] = await Promise.all([import('piscina'), files.terrain && import('sharp')]);
       const kind = name === 'pack' ? 'packs' : 'quick';
-      const { maxWaiting, ...threads } = POOLS[kind];
+      const { maxWaiting, concurrentTasksPerWorker } = POOLS[kind];
       let pool = pools.get(kind);
       if (closed || (pool?.queueSize ?? 0) >= maxWaiting)
         throw new Refusal(503, 'unavailable', 'The server has too many maps to draw: try again shortly');
       pool ??= new Piscina({
-        ...threads,
+        concurrentTasksPerWorker,
         filename: MAPS_WORKER,
         workerData: caches,
         minThreads: 0,
+        maxThreads: 1,
         idleTimeout: IDLE_THREAD_MS,
         resourceLimits: HEAP_LIMITS,
         atomics: 'disabled',

@@ -2,6 +2,9 @@ import sharp from 'sharp';
 import type { Config } from '../../config';
 import { RegionFault } from '../fault';
 
+// Decoded tiles are kept as heights, so the image library's own cache would only hold memory.
+sharp.cache(false);
+
 export type TerrainEncoding = Config['TERRAIN_ENCODING'];
 
 /** One terrain tile: `size` rows of `size` heights in metres, NaN where it has no data. */

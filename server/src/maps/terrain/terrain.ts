@@ -23,7 +23,7 @@ export interface Terrain {
 
 /** Pixels across the world at about 13 m each in France. Finer data would add noise and work, not a better map. */
 const FINEST_WORLD_PX = 2 ** 21;
-const CACHED_BYTES = 20_000_000;
+const CACHED_BYTES = 16_000_000;
 /** A map tile is not worth reading more terrain tiles than this for. */
 const MAX_IMAGES_PER_GRID = 36;
 
