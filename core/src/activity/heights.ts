@@ -36,6 +36,11 @@ const ROUGHNESS_READINGS = 10;
 const MAX_STEP_M = 15;
 const MAX_RISE_MPS = 1.5;
 
+/** Making up all of the lag would overshoot each summit; making up none would shave it. */
+const LAG_MADE_UP = 0.6;
+
+const heightOf = ({ smoothM, lagM }: Receiver): number => smoothM + LAG_MADE_UP * lagM;
+
 function smoothed(last: Receiver, eleM: number, { sec, coveredM }: HeightReading): Receiver {
   const strayM = Math.min(MAX_STEP_M, Math.abs(eleM - last.eleM - last.riseMps * sec));
   const roughM = last.roughM + (strayM - last.roughM) / ROUGHNESS_READINGS;
@@ -66,12 +71,12 @@ export function readHeight(altimeter: Altimeter, reading: HeightReading): Altime
     const heightM = profile.heightM + profileM - profile.eleM;
     return { heightM, profile: { eleM: profileM, heightM, isCurrent: true }, receiver };
   }
-  const heightM = altimeter.heightM + (before && receiver ? receiver.smoothM - before.smoothM : 0);
+  const heightM = altimeter.heightM + (before && receiver ? heightOf(receiver) - heightOf(before) : 0);
   if (profileM !== null) return { heightM, profile: { eleM: profileM, heightM, isCurrent: true }, receiver };
   return { heightM, profile: profile && { ...profile, isCurrent: false }, receiver };
 }
 
-/** The height now, with the lag of smoothing made up. */
+/** The height now, with all the lag of smoothing made up. */
 export function latestHeightM({ heightM, profile, receiver }: Altimeter): number {
-  return profile?.isCurrent || !receiver ? heightM : heightM + receiver.lagM;
+  return profile?.isCurrent || !receiver ? heightM : heightM + (1 - LAG_MADE_UP) * receiver.lagM;
 }

@@ -26,17 +26,20 @@ export interface JumpFilter {
   vy: number;
 }
 
-/** Beyond `brisk` a sudden move needs a second fix to confirm it. Beyond `utmost` it must also keep going. */
-const SPEED_MPS: Record<ActivityKind, { brisk: number; utmost: number }> = {
-  hike: { brisk: 2, utmost: 4 },
-  cycle: { brisk: 10, utmost: 22 },
+/**
+ * Beyond `brisk` a sudden move needs a second fix to confirm it. Beyond `utmost`, or `lasting` across a long gap,
+ * it must also keep going.
+ */
+const SPEED_MPS: Record<ActivityKind, { brisk: number; utmost: number; lasting: number }> = {
+  hike: { brisk: 1.5, utmost: 4, lasting: 1.8 },
+  cycle: { brisk: 10, utmost: 22, lasting: 11 },
 };
 const SLACK_M = 8;
 const VELOCITY_MEMORY_SEC = 8;
 /** A gap up to this long is bridged at the recent velocity when the fixes cannot tell the move. */
-export const BRIDGE_SEC = 60;
+export const LONG_GAP_SEC = 120;
 
-export function strideBetween(from: Reading, to: Reading): Stride {
+function strideBetween(from: Reading, to: Reading): Stride {
   const mPerDegLng = M_PER_DEG_LAT * Math.cos(((from.lat + to.lat) / 2) * RAD_PER_DEG);
   return {
     to,
@@ -49,16 +52,16 @@ export function strideBetween(from: Reading, to: Reading): Stride {
 export const lengthOf = (x: number, y: number): number => Math.sqrt(x * x + y * y);
 
 function isWithin(filter: JumpFilter, from: Reading, stride: Stride, speedMps: number): boolean {
-  const reachM = Math.max(speedMps, 2 * lengthOf(filter.vx, filter.vy)) * stride.sec;
+  const reachM = Math.max(speedMps, 1.5 * lengthOf(filter.vx, filter.vy)) * stride.sec;
   return lengthOf(stride.x, stride.y) <= reachM + SLACK_M + from.accuracyM + stride.to.accuracyM;
 }
 
 /** Whether the latest reading is one that nobody could have reached. */
 export function isJumping(filter: JumpFilter, activity: ActivityKind): boolean {
   const { last, suspect } = filter;
-  return (
-    suspect !== null && !isWithin(filter, last, strideBetween(last, suspect), SPEED_MPS[activity].utmost)
-  );
+  if (!suspect) return false;
+  const leap = strideBetween(last, suspect);
+  return !isWithin(filter, last, leap, SPEED_MPS[activity][leap.sec > LONG_GAP_SEC ? 'lasting' : 'utmost']);
 }
 
 /** Two strides at a like speed, the second not undoing the first. */
@@ -70,10 +73,16 @@ function keepsGoing(first: Stride, second: Stride): boolean {
   return ratio > 1 / 2 && ratio < 2 && netM > 0.7 * (firstM + secondM);
 }
 
+/** What to count for a reading that is still in doubt. */
+export function strideToSuspect(filter: JumpFilter, activity: ActivityKind): Stride | null {
+  const { last, suspect } = filter;
+  return suspect && (isJumping(filter, activity) ? bridged(filter, suspect) : strideBetween(last, suspect));
+}
+
 /** The move to `to` had the walker carried on as before. */
 export function bridged(filter: JumpFilter, to: Reading): Stride {
   const sec = to.sec - filter.last.sec;
-  const movingSec = sec <= BRIDGE_SEC ? sec : 0;
+  const movingSec = sec <= LONG_GAP_SEC ? sec : 0;
   return { to, sec, x: filter.vx * movingSec, y: filter.vy * movingSec };
 }
 
@@ -108,10 +117,11 @@ export function filterJumps(
   const onward = strideBetween(suspect, reading);
   if (keepsGoing(leap, onward))
     return { filter: accept(accept(filter, leap), onward), strides: [leap, onward] };
-  if (isNear && lengthOf(direct.x, direct.y) < lengthOf(onward.x, onward.y)) {
+  const isJump = isJumping(filter, activity);
+  if (isNear && (isJump || lengthOf(direct.x, direct.y) < lengthOf(onward.x, onward.y))) {
     return { filter: accept(filter, direct), strides: [direct] };
   }
-  const first = isJumping(filter, activity) ? bridged(filter, suspect) : leap;
+  const first = isJump ? bridged(filter, suspect) : leap;
   const next = filterJumps(accept(filter, first), activity, reading);
   return { filter: next.filter, strides: [first, ...next.strides] };
 }

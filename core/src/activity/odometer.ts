@@ -2,7 +2,15 @@ import type { Position } from '../geo/sphere';
 import { climbTo } from '../route/climb';
 import type { ActivityKind } from '../route/model';
 import { latestHeightM, NO_HEIGHT, readHeight, type Altimeter } from './heights';
-import { bridged, filterJumps, lengthOf, type JumpFilter, type Reading, type Stride } from './jumps';
+import {
+  bridged,
+  filterJumps,
+  lengthOf,
+  strideToSuspect,
+  type JumpFilter,
+  type Reading,
+  type Stride,
+} from './jumps';
 import { afterPress, fallsInPause, pausedMsBetween, type Pause } from './pauses';
 import { addStride, isAtRest, NO_SAMPLES, tallyOf, type Sampler } from './sampler';
 import type { Totals, UsableFix } from './track';
@@ -54,7 +62,7 @@ function withStrides(odometer: Odometer, lastMs: number, filter: JumpFilter, str
 /** Starts from a fix that is the first, or the first after a pause: the way to it was not part of the activity. */
 function setOff(odometer: Odometer, timeMs: number, reading: Reading): Odometer {
   const { activity, filter } = odometer;
-  let { sampler } = odometer;
+  let sampler = filter ? odometer.sampler : { ...odometer.sampler, accuracyM: reading.accuracyM };
   if (filter && reading.sec > filter.last.sec) {
     sampler = addStride(sampler, activity, bridged(filter, reading), sampler.point.z, speedOf(filter));
   }
@@ -91,9 +99,8 @@ export function countFix(odometer: Odometer, fix: UsableFix, profileM: number | 
 export function totalsOf(odometer: Odometer): Totals {
   const { activity, filter, altimeter } = odometer;
   let { sampler } = odometer;
-  if (filter?.suspect) {
-    sampler = addStride(sampler, activity, bridged(filter, filter.suspect), sampler.point.z, speedOf(filter));
-  }
+  const doubtful = filter && strideToSuspect(filter, activity);
+  if (doubtful) sampler = addStride(sampler, activity, doubtful, sampler.point.z, speedOf(filter));
   const { movingSec, distanceM, climb } = tallyOf(sampler, activity);
   const { gainM } = movingSec > 0 ? climbTo(climb, latestHeightM(altimeter)) : climb;
   return { movingSec: Math.round(movingSec), distanceM: Math.round(distanceM), gainM: Math.round(gainM) };

@@ -15,17 +15,20 @@ export interface Sampler {
   settled: Tally;
   accuracyM: number;
   roughM: number;
+  stepM: number;
 }
 
 const SAMPLE_SEC = 5;
 /** At speed, samples come sooner, or their means would cut corners. */
-const SAMPLE_M = 7;
+const SAMPLE_M = 6;
 const MAX_SAMPLES = 80;
 const SETTLE_AT_ONCE = 16;
 const MIN_DRIFT_M = 12;
 const DRIFT_PER_ACCURACY = 1.5;
 const ACCURACY_STRIDES = 20;
 const ROUGHNESS_SAMPLES = 16;
+const STEP_SPAN = 4;
+const SHORT_STEP_M = 12;
 
 const ORIGIN: Point = { sec: 0, x: 0, y: 0, z: 0 };
 export const NO_SAMPLES: Sampler = {
@@ -35,20 +38,26 @@ export const NO_SAMPLES: Sampler = {
   settled: NO_TALLY,
   accuracyM: 10,
   roughM: 0,
+  stepM: 0,
 };
 
 const driftOf = (accuracyM: number): number => Math.max(MIN_DRIFT_M, DRIFT_PER_ACCURACY * accuracyM);
 const toCm = (valueM: number): number => Math.round(valueM * 100) / 100 + 0;
 
-function conditionsOf({ accuracyM, roughM }: Sampler, activity: ActivityKind): Conditions {
-  return { activity, driftM: driftOf(accuracyM), roughM };
+function conditionsOf({ accuracyM, roughM, stepM }: Sampler, activity: ActivityKind): Conditions {
+  return { activity, driftM: driftOf(accuracyM), roughM, stepM };
 }
 
-/** Follows the median, so that real corners, which are few, do not pass for noise. */
+/**
+ * Follows the median, so that real corners, which are few, do not pass for noise. Between samples that are far apart,
+ * noise adds little distance and most of what strays is the path's own bends.
+ */
 function roughnessWith(roughM: number, [a, b, c]: Sample[]): number {
   const share = (b.sec - a.sec) / (c.sec - a.sec);
   const strayM = lengthOf(a.x + (c.x - a.x) * share - b.x, a.y + (c.y - a.y) * share - b.y);
-  return roughM + (Math.min(strayM, 2 * roughM + 0.5) - roughM) / ROUGHNESS_SAMPLES;
+  const stepM = (lengthOf(b.x - a.x, b.y - a.y) + lengthOf(c.x - b.x, c.y - b.y)) / 2;
+  const noiseM = stepM > SHORT_STEP_M ? strayM * (SHORT_STEP_M / stepM) ** 3 : strayM;
+  return roughM + (Math.min(noiseM, 2 * roughM + 0.5) - roughM) / ROUGHNESS_SAMPLES;
 }
 
 function takeSample(sampler: Sampler, activity: ActivityKind): Sampler {
@@ -62,15 +71,18 @@ function takeSample(sampler: Sampler, activity: ActivityKind): Sampler {
     rested: false,
   };
   let samples = markRest([...sampler.samples, sample], driftOf(sampler.accuracyM));
-  let { settled, roughM } = sampler;
-  if (samples.length > 2 && !samples[samples.length - 1].rested)
+  let { settled, roughM, stepM } = sampler;
+  if (samples.length > STEP_SPAN && !samples[samples.length - 1].rested) {
+    const earlier = samples[samples.length - 1 - STEP_SPAN];
     roughM = roughnessWith(roughM, samples.slice(-3));
+    stepM += (lengthOf(sample.x - earlier.x, sample.y - earlier.y) / STEP_SPAN - stepM) / ROUGHNESS_SAMPLES;
+  }
   if (samples.length > MAX_SAMPLES) {
     settled = addUp(settled, samples, SETTLE_AT_ONCE, conditionsOf(sampler, activity));
     samples = samples.slice(SETTLE_AT_ONCE);
   }
   const pending = { sec: 0, x: 0, y: 0, z: 0, count: 0, startSec: sampler.point.sec };
-  return { point: sampler.point, pending, samples, settled, accuracyM: sampler.accuracyM, roughM };
+  return { point: sampler.point, pending, samples, settled, accuracyM: sampler.accuracyM, roughM, stepM };
 }
 
 export function addStride(
@@ -89,6 +101,7 @@ export function addStride(
     settled,
     accuracyM,
     roughM,
+    stepM,
   } = stride.sec >= sampleSec ? takeSample(before, activity) : before;
   const point = { sec: from.sec + stride.sec, x: from.x + stride.x, y: from.y + stride.y, z: heightM };
   const sampler = {
@@ -105,6 +118,7 @@ export function addStride(
     settled,
     accuracyM: accuracyM + (stride.to.accuracyM - accuracyM) / ACCURACY_STRIDES,
     roughM,
+    stepM,
   };
   const spanSec = point.sec - sum.startSec;
   return spanSec >= sampleSec || spanSec * speedMps >= SAMPLE_M ? takeSample(sampler, activity) : sampler;

@@ -1,7 +1,7 @@
 import simplify from 'simplify-js';
 import { climbTo, NO_CLIMB, type Climb } from '../route/climb';
 import type { ActivityKind } from '../route/model';
-import { lengthOf } from './jumps';
+import { lengthOf, LONG_GAP_SEC } from './jumps';
 import type { Sample } from './rests';
 
 /** What a run of samples adds up to. */
@@ -10,6 +10,8 @@ export interface Tally {
   /** The distance as far as `corner`, the last point where the path really turned. */
   distanceM: number;
   corner: { x: number; y: number };
+  /** Where the smoothed path had got to. */
+  smooth: { x: number; y: number };
   climb: Climb;
   /** Whether the last sample counted was on the move. */
   underWay: boolean;
@@ -19,15 +21,18 @@ export const NO_TALLY: Tally = {
   movingSec: 0,
   distanceM: 0,
   corner: { x: 0, y: 0 },
+  smooth: { x: 0, y: 0 },
   climb: climbTo(NO_CLIMB, 0),
   underWay: false,
 };
 
 export const USUAL_PACE_MPS: Record<ActivityKind, number> = { hike: 1.1, cycle: 4.5 };
-const LONG_GAP_SEC = 120;
+
 /** A long gap crossed slower than this was mostly a rest. */
 const STEADY_MPS = 0.2;
-const TOLERANCE_PER_ROUGH_M = 7;
+const TOLERANCE_PER_ROUGH_M = 6;
+const SMOOTHING_PER_ROUGH_M = 2.3;
+const MAX_SMOOTHING_SEC = 30;
 const MIN_TOLERANCE_M = 0.3;
 
 /** For each sample, whether it was reached on the move. Drift that no rest has claimed yet does not get far. */
@@ -35,12 +40,12 @@ function movingFlags(samples: readonly Sample[], underWay: boolean, driftM: numb
   const flags = samples.map(() => false);
   for (let first = 1, end = 1; first < samples.length; first = ++end) {
     const { x, y } = samples[first - 1];
-    let counts = first === 1 && underWay;
+    let reachM = 0;
     for (; end < samples.length && !samples[end].rested; end++) {
-      counts ||= lengthOf(samples[end].x - x, samples[end].y - y) > 2 * driftM;
+      reachM = Math.max(reachM, lengthOf(samples[end].x - x, samples[end].y - y));
     }
     const isBetweenRests = samples[first - 1].rested && end < samples.length;
-    flags.fill(counts || isBetweenRests, first, end);
+    flags.fill((first === 1 && underWay) || reachM > (isBetweenRests ? 1 : 2) * driftM, first, end);
   }
   return flags;
 }
@@ -57,6 +62,8 @@ export interface Conditions {
   driftM: number;
   /** How far a sample typically lies from the line between its neighbours. */
   roughM: number;
+  /** How far apart samples typically are. */
+  stepM: number;
 }
 
 /**
@@ -69,23 +76,32 @@ export function addUp(
   count: number,
   conditions: Conditions,
 ): Tally {
-  const { activity, driftM, roughM } = conditions;
+  const { activity, driftM, roughM, stepM } = conditions;
   const moving = movingFlags(samples, tally.underWay, driftM);
-  let { movingSec, distanceM, corner, climb } = tally;
+  let { movingSec, distanceM, corner, smooth, climb } = tally;
+  let { x, y } = smooth;
+  // The slower the walk, the more of its samples can be averaged without cutting a corner.
+  const share = Math.min(1, (stepM / (SMOOTHING_PER_ROUGH_M * roughM)) ** 2 || 1);
   const path = [{ ...corner, sec: -Infinity }];
   for (let i = 1; i < samples.length; i++) {
     if (!moving[i]) continue;
-    path.push(samples[i]);
+    const weight = moving[i + 1]
+      ? Math.min(1, Math.max(share, (samples[i].sec - samples[i - 1].sec) / MAX_SMOOTHING_SEC))
+      : 1;
+    x += (samples[i].x - x) * weight;
+    y += (samples[i].y - y) * weight;
+    path.push({ x, y, sec: samples[i].sec });
     if (i > count) continue;
+    smooth = { x, y };
     movingSec += movingSecBetween(samples[i - 1], samples[i], activity);
     climb = climbTo(climb, samples[i].z);
   }
 
   const toleranceM = Math.min(driftM, MIN_TOLERANCE_M + TOLERANCE_PER_ROUGH_M * roughM);
-  for (const { x, y, sec } of simplify(path, toleranceM, true) as typeof path) {
-    if (sec > samples[count].sec) break;
-    distanceM += lengthOf(x - corner.x, y - corner.y);
-    corner = { x, y };
+  for (const point of simplify(path, toleranceM, true) as typeof path) {
+    if (point.sec > samples[count].sec) break;
+    distanceM += lengthOf(point.x - corner.x, point.y - corner.y);
+    corner = { x: point.x, y: point.y };
   }
-  return { movingSec, distanceM, corner, climb, underWay: moving[count] };
+  return { movingSec, distanceM, corner, smooth, climb, underWay: moving[count] };
 }

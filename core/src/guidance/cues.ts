@@ -11,6 +11,7 @@ const ARRIVAL_M = 20;
 const FAR_CUE_STALE_M = 60;
 /** Between sparse fixes a cue may come this much early, where the next fix would be too late for it. */
 const MAX_EARLY_M = 30;
+const NOISE_MARGIN_M = 12;
 /** Backing this far out of a cue's range begins a new approach. */
 const NEW_APPROACH_M = 60;
 /** Headway needed before an end of the route counts as the finish. A loop also passes its end on the way out. */
@@ -99,19 +100,26 @@ export function cueAt(
   const early = (lateM: number): number => Math.min(MAX_EARLY_M, Math.max(0, stepM - lateM));
   if (isSure && (mayFinish || !isFinish)) {
     const { maneuver, atM, then } = describeTurn(course, way, index);
-    if (aheadM <= NEAR_CUE_M + early(NEAR_CUE_M - 5)) {
+    if (aheadM <= NEAR_CUE_M + early(NEAR_CUE_M - NOISE_MARGIN_M)) {
       if (spentM !== NEAR_CUE_M && !isFinish) {
         events.push({ type: 'cue', maneuver, inM: NEAR_CUE_M, atM, ...(then && { then }) });
       }
       spentM = NEAR_CUE_M;
-    } else if (spentM === null && aheadM <= FAR_CUE_M + early(FAR_CUE_M - FAR_CUE_STALE_M - 5)) {
+    } else if (spentM === null && aheadM <= FAR_CUE_M + early(FAR_CUE_M - FAR_CUE_STALE_M - NOISE_MARGIN_M)) {
       if (aheadM >= FAR_CUE_STALE_M) events.push({ type: 'cue', maneuver, inM: FAR_CUE_M, atM });
       spentM = FAR_CUE_M;
     }
   }
 
   let arrived = memory.arrived && Math.min(leftM, progressM) < FAR_CUE_M + NEW_APPROACH_M;
-  if (!arrived && mayFinish && leftM <= ARRIVAL_M && (isFinish || spentM === NEAR_CUE_M)) {
+  const isAtEnd = leftM <= ARRIVAL_M && (isFinish || spentM === NEAR_CUE_M);
+  const sinceLastM = course.lengthM - (memory.progressM ?? 0) + progressM;
+  const hasLapped =
+    course.isLoop &&
+    guesses[0].runM > sinceLastM &&
+    sinceLastM < NEW_APPROACH_M + 2 * stepM &&
+    progressM < (memory.progressM ?? 0);
+  if (!arrived && mayFinish && (isAtEnd || hasLapped)) {
     events.push({ type: 'arrived' });
     arrived = true;
   }

@@ -8,6 +8,7 @@ import type { Pass } from './locate';
 export interface Guess {
   segment: number;
   spineM: number;
+  awayM: number;
   way: Way;
   /** The cost of the turn-backs and shortcuts that it needs. Never forgotten. */
   oddness: number;
@@ -35,19 +36,23 @@ export interface Move {
   isBroken: boolean;
 }
 
+const WAYS = [1, -1] as const;
 const TURN_BACK_COST = 6;
 /** A slip of this many times the noise costs as much as turning back. */
 const TURN_BACK_NOISES = 6;
 /** Drift at rest pushes the furthest point ahead, so it creeps back. */
 const SLIP_FADE_MPS = 0.1;
 const SKIP_M_PER_COST = 10;
-const LAP_COST = 2;
-const MISFIT_EVERY_M = 20;
-const MISFIT_MEMORY_M = 200;
+const LAP_COST = 3;
+const MISFIT_EVERY = { m: 20, sec: 8 };
+const MISFIT_MEMORY = 10;
 const PACE_MEMORY_SEC = 60;
+/** Over so short a time, nobody strays far from the chord. */
+const STRAIGHT_SEC = 2;
 const NEAR_END_M = 50;
 const BEAM = 18;
-const MAX_GUESSES = 16;
+const MAX_GUESSES = 12;
+const NEAREST_PASSES = 6;
 
 function slipCost(slipM: number, { noiseM }: Move): number {
   return TURN_BACK_COST * (slipM / (TURN_BACK_NOISES * noiseM)) ** 2;
@@ -56,13 +61,20 @@ function slipCost(slipM: number, { noiseM }: Move): number {
 /** Grows gently past the cost of turning back, so that turning back explains an out-and-back cut short. */
 function skipCost(skippedM: number): number {
   const cost = skippedM / SKIP_M_PER_COST;
-  return cost <= TURN_BACK_COST ? cost : TURN_BACK_COST + 0.5 * Math.log(1 + cost - TURN_BACK_COST);
+  return cost <= TURN_BACK_COST ? cost : TURN_BACK_COST + Math.log(1 + cost - TURN_BACK_COST);
 }
 
 /** The cost of covering `coveredM` of route in this move. Between sparse fixes, pace says more than the chord. */
-function strideCost(coveredM: number, paceMps: number, { sec, chordM, noiseM, isBroken }: Move): number {
-  const pacedM = paceMps * sec;
-  const skippedM = coveredM - 1.2 * Math.max(chordM, pacedM) - noiseM;
+function strideCost(
+  coveredM: number,
+  from: Guess,
+  pass: Pass,
+  { sec, chordM, noiseM, isBroken }: Move,
+): number {
+  const pacedM = Math.min(from.paceMps * sec, chordM + from.paceMps * Math.max(0, sec - STRAIGHT_SEC));
+  // On the inside of a corner, the nearest point leaps from one side of it to the other.
+  const cornerM = Math.min(from.awayM + pass.awayM, 3 * noiseM);
+  const skippedM = coveredM - 1.2 * Math.max(chordM, pacedM) - Math.max(noiseM, cornerM);
   const shortM = isBroken ? 0 : 0.9 * chordM - coveredM - 2 * noiseM;
   const offPace = Math.abs(coveredM - pacedM) / (4 * noiseM + 0.25 * pacedM);
   return skipCost(Math.max(0, skippedM, shortM)) + (pacedM > 2 * noiseM ? Math.min(2, offPace) : 0);
@@ -86,7 +98,7 @@ function extend(course: Course, from: Guess, pass: Pass, way: Way, move: Move): 
     aheadM += lapM;
     oddness += LAP_COST;
   }
-  oddness += strideCost(Math.abs(aheadM), from.paceMps, move);
+  oddness += strideCost(Math.abs(aheadM), from, pass, move);
 
   const reachM = move.chordM + 2 * move.noiseM;
   let slipM = Math.max(0, from.slipM - Math.max(aheadM, -reachM) - SLIP_FADE_MPS * move.sec);
@@ -100,14 +112,16 @@ function extend(course: Course, from: Guess, pass: Pass, way: Way, move: Move): 
     slipM = 0;
   }
 
-  const weight = Math.min(2, move.freshM / MISFIT_EVERY_M);
+  // An error lasts a while, so a cyclist's 20 m say less than a walker's.
+  const weight = Math.min(2, move.freshM / MISFIT_EVERY.m, move.sec / MISFIT_EVERY.sec);
   const paceMps = Math.min(Math.abs(aheadM), 2 * move.chordM + from.paceMps * move.sec) * Math.sign(aheadM);
   return {
     segment: pass.segment,
     spineM: pass.spineM,
+    awayM: pass.awayM,
     way,
     oddness,
-    misfit: from.misfit / (1 + move.freshM / MISFIT_MEMORY_M) + weight * misfitOf(pass.awayM, move.noiseM),
+    misfit: from.misfit / (1 + weight / MISFIT_MEMORY) + weight * misfitOf(pass.awayM, move.noiseM),
     slipM,
     runM,
     paceMps: Math.max(0, (from.paceMps * PACE_MEMORY_SEC + paceMps) / (PACE_MEMORY_SEC + move.sec)),
@@ -119,21 +133,33 @@ function extend(course: Course, from: Guess, pass: Pass, way: Way, move: Move): 
 export function firstGuesses(course: Course, passes: Pass[], paceMps: number, noiseM: number): Guess[] {
   const lapM = course.spineAlong[course.spineAlong.length - 1];
   return passes.flatMap(({ segment, spineM, awayM }) =>
-    ([1, -1] as const).map((way) => {
+    WAYS.map((way) => {
       const isAtItsStart = (way === 1 ? spineM : lapM - spineM) < NEAR_END_M;
       const isAtItsEnd = (way === 1 ? lapM - spineM : spineM) < NEAR_END_M;
       const oddness = (way === 1 ? 0 : 1) + (isAtItsStart ? 0 : isAtItsEnd ? 3 : 1.5);
       const misfit = misfitOf(awayM, noiseM);
-      return { segment, spineM, way, oddness, misfit, slipM: 0, runM: 0, paceMps, isHeir: false };
+      return { segment, spineM, awayM, way, oddness, misfit, slipM: 0, runM: 0, paceMps, isHeir: false };
     }),
   );
+}
+
+/** Where the route laps itself many times: the nearest passes, and those that the guesses are heading for. */
+function worthWeighing(passes: Pass[], guesses: Guess[], move: Move): Pass[] {
+  if (passes.length <= NEAREST_PASSES) return passes;
+  const chosen = new Set(passes.slice(0, NEAREST_PASSES));
+  for (const { spineM, way, paceMps } of guesses) {
+    const expectedM = spineM + way * Math.max(move.chordM, paceMps * move.sec);
+    const gapM = (pass: Pass): number => Math.abs(pass.spineM - expectedM) + pass.awayM;
+    chosen.add(passes.reduce((best, pass) => (gapM(pass) < gapM(best) ? pass : best)));
+  }
+  return [...chosen];
 }
 
 /** The best account of the walker reaching each pass, going each way. `guesses[0]` is the one that led. */
 export function nextGuesses(course: Course, guesses: Guess[], passes: Pass[], move: Move): Guess[] {
   const next: Guess[] = [];
-  for (const pass of passes) {
-    for (let way: Way = 1, round = 0; round < 2; way = -1, round++) {
+  for (const pass of worthWeighing(passes, guesses, move)) {
+    for (const way of WAYS) {
       let best = extend(course, guesses[0], pass, way, move);
       let least = costOf(best, move);
       best.isHeir = true;

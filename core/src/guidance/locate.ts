@@ -17,8 +17,6 @@ export interface Pass {
   awayM: number;
 }
 
-const MAX_PASSES = 12;
-
 export function probeAt({ lat, lng }: Position): Probe {
   return { lat, lng, mPerLat: M_PER_DEG_LAT, mPerLng: M_PER_DEG_LAT * Math.cos(lat * RAD_PER_DEG) };
 }
@@ -76,6 +74,5 @@ export function passesNear(course: Course, probe: Probe, radiusM: number): Pass[
     if (share === 1 && feet[i + 1]?.segment === segment + 1 && feet[i + 1].awayM < awayM - 1e-6) continue;
     passes.push({ segment, spineM: distanceAlong(spineAlong, feet[i]), awayM });
   }
-  if (passes.length > 1) passes.sort((a, b) => a.awayM - b.awayM || a.spineM - b.spineM);
-  return passes.length > MAX_PASSES ? passes.slice(0, MAX_PASSES) : passes;
+  return passes.sort((a, b) => a.awayM - b.awayM || a.spineM - b.spineM);
 }

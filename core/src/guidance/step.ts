@@ -1,6 +1,7 @@
 import { isJumping } from '../activity/jumps';
 import { countFix, pressOdometer, startOdometer, totalsOf, type Odometer } from '../activity/odometer';
 import { fallsInPause, isPaused } from '../activity/pauses';
+import { isAtRest } from '../activity/sampler';
 import { USUAL_PACE_MPS } from '../activity/tally';
 import {
   isUsable,
@@ -92,17 +93,25 @@ function afterFix(
   }
 
   const isOnRoute = course !== null && passes.length > 0 && awayM <= OFF_ROUTE_M && alerts.soundedMs === null;
-  const followed = isOnRoute ? follow(course, follower, fix, probe, passes, USUAL_PACE_MPS[activity]) : null;
-  const profileM =
-    course && followed ? pointAt(course.trace, course.along, followed.follower.alongM).ele : null;
+  const followed = isOnRoute
+    ? follow(course, follower, {
+        fix,
+        probe,
+        passes,
+        usualPaceMps: USUAL_PACE_MPS[activity],
+        isAtRest: isAtRest(state.odometer.sampler),
+        roughM: state.odometer.sampler.roughM,
+      })
+    : null;
+  const profileM = course && followed ? pointAt(course.trace, course.along, followed.alongM).ele : null;
   const odometer = countFix(state.odometer, fix, profileM ?? null);
   const hasJumped = !isSilent && odometer.filter !== null && isJumping(odometer.filter, activity);
   if (course && followed && !hasJumped) {
-    follower = followed.follower;
     if (!isSilent) {
-      if (followed.turned) events.push({ type: 'turned_around' });
-      cues = cueAt(course, cues, follower, events);
+      if (follower?.isSettled && followed.way !== follower.way) events.push({ type: 'turned_around' });
+      cues = cueAt(course, cues, followed, events);
     }
+    follower = followed;
   } else if (follower && !follower.isBroken) {
     follower = { ...follower, isBroken: true };
   }

@@ -1,0 +1,95 @@
+import { turnListsOf } from '../../route/turns/turnLists';
+import { prepareCourse, seenGoing } from '../course';
+import { turnsGoing } from '../cues';
+import { guide, startGuidance } from '../step';
+import { progressOf } from '../view';
+
+export const courseOf = (geometry, turns = turnListsOf(geometry)) => prepareCourse({ geometry, ...turns });
+
+/** Steps through fixes and other inputs. Each line and each event carries the `input` that gave it. */
+export function run(course, inputs, activity = 'hike', from = startGuidance(activity, inputs[0].timeMs)) {
+  let state = from;
+  const lines = inputs.map((input) => {
+    const result = guide(course, state, { type: 'fix', ...input });
+    state = result.state;
+    return { input, ...progressOf(state), events: result.events };
+  });
+  const events = lines.flatMap(({ input, events }, index) =>
+    events.map((event) => ({ ...event, input, index })),
+  );
+  return { state, lines, events, ofType: (type) => events.filter((event) => event.type === type) };
+}
+
+/** The share of fixes on the route, after the first `skip`, whose progress is over 50 m wrong. A loop's ends meet. */
+export function lostShare(course, fixes, alongMs, skip = 100) {
+  const errors = fixes.flatMap(({ truth }, i) => {
+    if (i < skip || !truth) return [];
+    const errorM = Math.abs((alongMs[i] ?? Infinity) - truth.alongM);
+    return course.isLoop ? Math.min(errorM, Math.abs(course.lengthM - errorM)) : errorM;
+  });
+  return errors.filter((errorM) => errorM > 50).length / errors.length;
+}
+
+/** The cues that are owed: each turn passed after an unbroken approach from beyond the cue's range. */
+function owedCues(course, fixes) {
+  const owed = [];
+  let from = null;
+  fixes.forEach(({ truth, timeMs }, i) => {
+    const last = fixes[i - 1];
+    const isUnbroken =
+      truth &&
+      last?.truth?.way === truth.way &&
+      timeMs - last.timeMs <= fixes[1].timeMs - fixes[0].timeMs &&
+      Math.abs(truth.alongM - last.truth.alongM) < 1 + fixes[i].walkedM - last.walkedM;
+    if (!isUnbroken) return (from = truth);
+    const [fromM, lastM, nowM] = [from, last.truth, truth].map(({ alongM }) =>
+      seenGoing(course, truth.way, alongM),
+    );
+    turnsGoing(course, truth.way).forEach(({ progressM, maneuver }, index, turns) => {
+      if (maneuver === 'arrive' || progressM <= lastM || progressM > nowM) return;
+      const atM = Math.round(seenGoing(course, truth.way, progressM));
+      const spacingM = progressM - (turns[index - 1]?.progressM ?? 0);
+      if (progressM - fromM > 140 && spacingM > 100) owed.push({ atM, maneuver, inM: 100 });
+      if (progressM - fromM > 80 && spacingM > 40) owed.push({ atM, maneuver, inM: 20 });
+    });
+  });
+  return owed;
+}
+
+/** All that went wrong with what was said, in words. `slackM` is how far from its mark a cue may come. */
+export function faultsOf(
+  course,
+  { turned = 0, alerts = 0, finishes },
+  fixes,
+  { events, ofType },
+  slackM = 30,
+) {
+  const faults = [];
+  const cues = ofType('cue');
+  const name = ({ maneuver, inM, atM }) => `${maneuver} ${inM} at ${atM}`;
+  const owed = owedCues(course, fixes).map(name);
+  const said = cues.map(name);
+  const count = (names, wanted) => names.filter((each) => each === wanted).length;
+  for (const cue of new Set([...owed, ...said])) {
+    if (count(said, cue) < count(owed, cue)) faults.push(`missed ${cue}`);
+    if (count(said, cue) > Math.max(1, count(owed, cue), turned)) faults.push(`repeated ${cue}`);
+  }
+  for (const cue of cues) {
+    const { truth } = cue.input;
+    const aheadM = truth && (cue.atM - truth.alongM) * truth.way;
+    if (truth && (aheadM > cue.inM + slackM || aheadM < Math.min(cue.inM - 20, 60) - slackM)) {
+      faults.push(`said ${name(cue)} from ${Math.round(truth.alongM)}`);
+    }
+  }
+  if (ofType('turned_around').length !== turned)
+    faults.push(`turned ${ofType('turned_around').length} times`);
+  if (ofType('back_on_route').length > alerts || (alerts === 0 && ofType('off_route').length > 0)) {
+    faults.push('false alert');
+  }
+  const arrivals = events.filter(({ type }) => type === 'arrived');
+  const isEarly = ({ input }) => !finishes && fixes.at(-1).walkedM - input.walkedM > 20 + slackM;
+  if (arrivals.length !== 1 || arrivals.some(isEarly)) {
+    faults.push(`arrived at [${arrivals.map(({ input }) => Math.round(input.walkedM))}]`);
+  }
+  return faults;
+}
