@@ -1,12 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '../../components/ui/Page';
+import { FavoriteCard } from '../../components/favorites/FavoriteCard';
+import { NoFavorites } from '../../components/favorites/NoFavorites';
+import { ListPage } from '../../components/ui/Page';
+import { Pending } from '../../components/ui/Pending';
+import { useFavoriteRoutes } from '../../lib/favorites/useFavoriteRoutes';
+import { useRefetchOnFocus } from '../../lib/navigation/useRefetchOnFocus';
+import { useOnline } from '../../lib/network/reach';
 
-export default function Tab(): ReactElement {
+export default function Favorites(): ReactElement {
   const { t } = useTranslation();
+  const online = useOnline();
+  const { routes, sync } = useFavoriteRoutes();
+  useRefetchOnFocus(sync.refetch, sync.isEnabled);
+  const mayHaveMore = online && sync.isEnabled && sync.data === undefined;
   return (
-    <Page tab title={t('common.tabs.favorites')}>
-      {null}
-    </Page>
+    <ListPage
+      tab
+      title={t('common.tabs.favorites')}
+      data={routes}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <FavoriteCard route={item} />}
+      ListEmptyComponent={mayHaveMore ? <Pending query={sync} height={230} /> : <NoFavorites />}
+    />
   );
 }

@@ -1,6 +1,63 @@
-import type { ReactElement } from 'react';
 import type { RouteSummary } from '@sentier/core/route/model';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { explain } from '../../lib/i18n/explain';
+import { useOnline } from '../../lib/network/reach';
+import { useOwnReview } from '../../lib/reviews/useOwnReview';
+import { useReviewPages } from '../../lib/reviews/useReviewPages';
+import { useUser } from '../../lib/session/store';
+import { Rating } from '../route/Rating';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { Card } from '../ui/Card';
+import { Pending } from '../ui/Pending';
+import { FlagControl } from './FlagControl';
+import { OwnReview } from './OwnReview';
+import { ReviewEntry } from './ReviewEntry';
 
-export function RouteReviews(_props: { route: RouteSummary }): ReactElement | null {
-  return null;
+function ReviewsCard({ route }: { route: RouteSummary }): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const userId = useUser()?.id;
+  const { queued, published } = useOwnReview(route.id);
+  const list = useReviewPages(route.id);
+  const pages = list.data?.pages;
+  const { ratingAvg, ratingCount } = pages?.[0] ?? route;
+  const others = pages?.flatMap(({ items }) => items).filter(({ authorId }) => authorId !== userId);
+
+  return (
+    <Card title={t('reviews.title')}>
+      <Rating ratingAvg={ratingAvg} ratingCount={ratingCount} />
+      {pages && ratingCount === 0 && !queued && !published && (
+        <AppText tone="muted">{t('reviews.none')}</AppText>
+      )}
+      <OwnReview routeId={route.id} />
+      {others?.map((review) => (
+        <ReviewEntry
+          key={review.id}
+          {...review}
+          photos={review.photoIds.map((id) => ({ id }))}
+          control={<FlagControl review={review} />}
+        />
+      ))}
+      {!online && (
+        <Callout icon="cloud-offline-outline" title={t('common.offline')} text={t('common.offlineHint')} />
+      )}
+      {online && !pages && <Pending query={list} height={64} />}
+      {online && list.isFetchNextPageError && <Callout mood="danger" text={explain(list.error)} />}
+      {online && list.hasNextPage && (
+        <Button
+          kind="quiet"
+          label={t('common.more')}
+          busy={list.isFetchingNextPage}
+          onPress={() => list.fetchNextPage()}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function RouteReviews({ route }: { route: RouteSummary }): ReactElement | null {
+  return route.status === 'published' ? <ReviewsCard route={route} /> : null;
 }

@@ -19,6 +19,8 @@ export function useQueued(matches: (write: QueuedWrite) => boolean = () => true)
 interface WriteQueue<Payload> {
   /** Resolves once the write would survive a restart. The payload must be small, and JSON. */
   add(userId: string, lane: string, payload: Payload): Promise<void>;
+  /** What is stored for a user, for code outside React. */
+  read(userId: string): Promise<Payload[]>;
   /** The signed-in user's, in one lane or in all. */
   useWaiting(lane?: string): QueuedWrite<Payload>[];
 }
@@ -28,6 +30,10 @@ export function defineWrite<Payload>(name: string, kind: WriteKind<Payload>): Wr
   outbox.define(name, kind);
   return {
     add: (userId, lane, payload) => outbox.add({ userId, kind: name, lane, payload }),
+    read: async (userId) =>
+      (await phoneStore.all())
+        .filter((write) => write.userId === userId && write.kind === name)
+        .map(({ payload }) => payload as Payload),
     useWaiting: (lane) =>
       useQueued((write) => write.kind === name && (!lane || write.lane === lane)) as QueuedWrite<Payload>[],
   };

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { onReachChange } from '../network/reach';
+import { tidyReviewPhotos } from '../reviews/tidy';
 import { useUser } from '../session/store';
 import './kinds';
 import { outbox } from './outbox';
@@ -11,6 +12,8 @@ export function useOutboxRunner(): void {
   useEffect(() => {
     const send = (): void => void outbox.sendFor(userId);
     send();
+    // What cannot be tidied now will be at the next start.
+    if (userId) tidyReviewPhotos(userId).catch(() => undefined);
     const stopReach = onReachChange((online) => online && send());
     const appState = AppState.addEventListener('change', (state) => state === 'active' && send());
     return () => {

@@ -8,7 +8,7 @@ import { defineWrite } from '../outbox/outbox';
 import { uploadPhotos } from '../photos/upload';
 import { showToast } from '../prompts/toast';
 import type { ReviewValues } from './form';
-import { ownReviewKey, refreshReviews } from './queries';
+import { ownReviewKey, refreshReviews } from './keys';
 import { dropRefused, keepRefused } from './refused';
 
 interface QueuedReview extends ReviewValues {

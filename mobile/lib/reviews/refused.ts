@@ -1,5 +1,7 @@
 import type { Problem } from '@sentier/core/api/problem';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { queries } from '../api/queries';
+import { useUser } from '../session/store';
 import { withDb } from '../storage/database';
 import type { ReviewValues } from './form';
 
@@ -11,7 +13,7 @@ export interface RefusedReview {
   problem: Problem;
 }
 
-export const refusedKey = (userId?: string): unknown[] => ['refusedReviews', userId];
+const refusedKey = (userId?: string): unknown[] => ['refusedReviews', userId];
 
 export async function readRefused(userId: string): Promise<RefusedReview[]> {
   const rows = await withDb((db) =>
@@ -32,4 +34,13 @@ export async function dropRefused(userId: string, routeId: string): Promise<void
     db.runAsync('delete from refusedReviews where userId = ? and routeId = ?', userId, routeId),
   );
   await queries.invalidateQueries({ queryKey: refusedKey(userId) });
+}
+
+export function useRefusedReviews(): RefusedReview[] {
+  const userId = useUser()?.id;
+  const { data } = useQuery({
+    queryKey: refusedKey(userId),
+    queryFn: userId ? () => readRefused(userId) : skipToken,
+  });
+  return data ?? [];
 }

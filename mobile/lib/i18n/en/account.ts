@@ -29,6 +29,7 @@ export const account = {
     beta: 'Beta tester',
     signOut: 'Sign out',
     delete: 'Delete account',
+    deleting: 'Deleting…',
   },
   signOutQuestion: {
     title: 'Sign out?',

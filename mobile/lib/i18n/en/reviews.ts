@@ -11,6 +11,7 @@ export const reviews = {
   starsNeeded: 'Choose a number of stars.',
   characters: '{{used}} of {{max}} characters',
   publish: 'Publish',
+  savedToast: 'Thank you for your review.',
   queuedToast: 'Your review is saved, and will be published once you are online.',
   waiting: 'Waiting to be sent',
   hidden: 'Hidden by moderation',

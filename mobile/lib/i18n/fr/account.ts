@@ -30,6 +30,7 @@ export const account: typeof english = {
     beta: 'Bêta-testeur',
     signOut: 'Se déconnecter',
     delete: 'Supprimer le compte',
+    deleting: 'Suppression…',
   },
   signOutQuestion: {
     title: 'Se déconnecter\u00a0?',

@@ -11,6 +11,7 @@ export const reviews: typeof english = {
   starsNeeded: 'Choisissez un nombre d’étoiles.',
   characters: '{{used}} caractères sur {{max}}',
   publish: 'Publier',
+  savedToast: 'Merci pour votre avis.',
   queuedToast: 'Votre avis est enregistré et sera publié au retour du réseau.',
   waiting: 'En attente d’envoi',
   hidden: 'Masqué par la modération',

@@ -1,0 +1,151 @@
+import { deleteAccount, getAccount, refreshSession, signOut } from '@sentier/core/api/accounts';
+import { addFavorite } from '@sentier/core/api/favorites';
+import { getHealth } from '@sentier/core/api/health';
+import { getItemAsync } from 'expo-secure-store';
+import { FakeRefusal, fakeRoute, installFakeApi } from '../../../__tests__/fakeApi';
+import { callApi } from '../../api/callApi';
+import { queries } from '../../api/queries';
+import { setFavorite } from '../../favorites/changes';
+import { confirmChange, readCopy } from '../../favorites/copy';
+import { shelf } from '../../files/shelf';
+import { phoneStore } from '../../outbox/phoneStore';
+import { shelvePhoto } from '../../photos/attachments';
+import { forgetKept, keep, readKept } from '../../storage/kept';
+import { closeAccount, leave } from '../actions';
+import { ownFolder, ownKey } from '../ownData';
+import { restoreSession } from '../restore';
+import { currentUser, setSession, useSession } from '../store';
+
+jest.mock('expo-secure-store', () => jest.requireActual('../../../__tests__/secureStoreStandIn'));
+jest.mock('../../files/shelf', () => jest.requireActual('../../../__tests__/shelfStandIn'));
+
+let server;
+beforeEach(async () => {
+  server = installFakeApi();
+  await setSession(server.sessionOf('lea'));
+});
+afterEach(() => queries.clear());
+
+const whoAmI = async () => (await callApi(getAccount, {})).id;
+async function restart() {
+  useSession.setState({ session: null });
+  await restoreSession();
+}
+
+describe('an expired token', () => {
+  beforeEach(() => server.expireAccessTokens());
+
+  test('causes one refresh, however many calls meet it, and the new one outlives a restart', async () => {
+    let delayMs = 0;
+    server.fault = ({ endpoint }) =>
+      new Promise((done) => setTimeout(done, endpoint === getAccount ? (delayMs += 2) : 5));
+    expect(await Promise.all(Array.from({ length: 10 }, whoAmI))).toEqual(Array(10).fill('lea'));
+    await restart();
+    expect(await whoAmI()).toBe('lea');
+    expect(server.callsTo(refreshSession)).toHaveLength(1);
+  });
+
+  test.each([
+    ['timeout', 'timeout'],
+    ['lost answer', 'lost'],
+    ['503', 503],
+    ['429', 429],
+    ["401 that is a proxy's", new FakeRefusal(401, 'proxy')],
+  ])('signs nobody out when its refresh meets a %s', async (_, fault) => {
+    server.failNext(refreshSession, fault);
+    await expect(whoAmI()).rejects.toThrow();
+    await restart();
+    expect(await whoAmI()).toBe('lea');
+  });
+
+  test('does not keep a member from what guests can read while refreshes fail', async () => {
+    server.failNext(refreshSession, 503);
+    expect(await callApi(getHealth, {})).toEqual({ status: 'ok' });
+    expect(currentUser().id).toBe('lea');
+  });
+
+  test('never lets a call go on as whoever signed in meanwhile', async () => {
+    server.fault = ({ endpoint }) =>
+      endpoint === refreshSession ? setSession(server.sessionOf('tom')) : undefined;
+    await expect(callApi(addFavorite, { params: { id: 'r' } })).rejects.toMatchObject({ status: 401 });
+    expect([currentUser().id, server.favoritesOf('tom').size]).toEqual(['tom', 0]);
+  });
+});
+
+test('an ended session returns to guest mode, where only reads reach the server', async () => {
+  server.endSessions();
+  const [member, guest] = await Promise.allSettled([whoAmI(), callApi(getHealth, {})]);
+  expect([member.reason.status, guest.value, currentUser()]).toEqual([401, { status: 'ok' }, null]);
+  expect(server.callsTo(refreshSession)).toHaveLength(1);
+  await expect(callApi(addFavorite, { params: { id: 'r' } })).rejects.toMatchObject({ status: 401 });
+  expect(server.callsTo(addFavorite)).toEqual([]);
+});
+
+test('a 401 that follows a refresh returns to guest mode, with no second refresh', async () => {
+  server.failNext(getAccount, 401, 401);
+  await expect(whoAmI()).rejects.toMatchObject({ status: 401 });
+  expect([currentUser(), server.callsTo(refreshSession).length]).toEqual([null, 1]);
+});
+
+test('a call for one user is not made while another is signed in', async () => {
+  await expect(callApi(getAccount, {}, { asUser: 'tom' })).rejects.toMatchObject({ status: 401 });
+  expect([server.calls, currentUser().id]).toEqual([[], 'lea']);
+});
+
+test('signing out works offline, and drops the tokens and what was cached', async () => {
+  queries.setQueryData(['history'], ['a walk']);
+  expect(await getItemAsync('sentier.tokens')).toContain('refreshToken');
+  server.failNext(signOut, 'timeout');
+  await leave();
+  await restart();
+  expect([currentUser(), await getItemAsync('sentier.tokens'), queries.getQueryData(['history'])]).toEqual([
+    null,
+    null,
+    undefined,
+  ]);
+});
+
+test('tokens left in the keychain by an earlier install sign nobody in', async () => {
+  await forgetKept('');
+  await restart();
+  expect(currentUser()).toBeNull();
+});
+
+describe('deleting the account', () => {
+  async function holdings(userId) {
+    return [
+      (await readCopy(userId)).length,
+      (await phoneStore.all()).filter((write) => write.userId === userId).length,
+      (await shelf.list(ownFolder(userId))).length,
+      (await readKept(ownKey(userId, 'stats'))) ?? 0,
+    ].map(Boolean);
+  }
+  beforeEach(async () => {
+    for (const userId of ['lea', 'tom']) {
+      await confirmChange(userId, { route: fakeRoute('a'), favorite: true });
+      await setFavorite(userId, fakeRoute('b'), true);
+      await shelvePhoto('file:///picked.jpg', userId, 'review');
+      await keep(ownKey(userId, 'stats'), 1);
+    }
+  });
+  const ALL = [true, true, true, true];
+  const NONE = [false, false, false, false];
+
+  test("erases the phone's copies of that user alone", async () => {
+    await closeAccount();
+    expect([currentUser(), await holdings('lea'), await holdings('tom')]).toEqual([null, NONE, ALL]);
+  });
+
+  test('erases nothing while the server has not done it', async () => {
+    server.failNext(deleteAccount, 'timeout');
+    await expect(closeAccount()).rejects.toThrow();
+    expect([currentUser().id, await holdings('lea')]).toEqual(['lea', ALL]);
+  });
+
+  test('is finished by the next call when its answer was lost', async () => {
+    server.failNext(deleteAccount, 'lost');
+    await expect(closeAccount()).rejects.toThrow();
+    await callApi(getHealth, {});
+    expect([currentUser(), await holdings('lea')]).toEqual([null, NONE]);
+  });
+});
