@@ -1,1 +1,32 @@
-export const detail = {};
+export const detail = {
+  title: 'Route',
+  start: 'Start',
+  startBlocked: 'Start needs your location, to guide you along the route.',
+  about: 'About this route',
+  photos: 'Photos',
+  author: 'Shared by {{name}}',
+  credit: 'Source: {{credit}}',
+  withdrawn: 'This route has been withdrawn',
+  withdrawnHint: 'It may be closed or unsafe. This is the copy saved on your device.',
+  findAnother: 'Find another route',
+  map: {
+    label: 'Map',
+    open: 'Open the map',
+    close: 'Close the map',
+    failed: 'The map cannot be drawn on this device.',
+  },
+  profile: {
+    title: 'Elevation profile',
+    none: 'There is no elevation profile for this route.',
+    range: 'Lowest {{lowest}} · highest {{highest}}',
+    label: 'Elevation profile over {{distance}}: lowest {{lowest}}, highest {{highest}}',
+  },
+  directions: {
+    open: 'Go to start',
+    choose: 'Which navigation app?',
+    chooseHint: 'Sentier will remember your choice.',
+    change: 'Use another navigation app',
+    appleMaps: 'Apple Maps',
+    failed: 'No navigation app could be opened. The start is at {{coordinates}}.',
+  },
+};

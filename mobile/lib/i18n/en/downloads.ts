@@ -1,1 +1,46 @@
-export const downloads = {};
+import type { MapsProblem } from '@sentier/core/api/maps';
+
+export const downloads = {
+  title: 'Downloads',
+  total_one: '{{count}} route · {{size}}',
+  total_other: '{{count}} routes · {{size}}',
+  empty: 'No downloads yet',
+  emptyHint: 'Tap Download on a route to use it with no network.',
+  findRoute: 'Find a route',
+  offer: { route: 'Download', map: 'Download the map', update: 'Update offline copy' },
+  large: 'This map weighs {{size}}',
+  preparing: 'Preparing the map…',
+  fetching: 'Downloading: {{percent}}% of {{size}}',
+  cancel: 'Cancel download',
+  ready: 'Available offline · {{size}}',
+  traceOnly: 'Saved without a map · {{size}}',
+  outdated: 'This route has changed since you downloaded it.',
+  reduced: 'To stay under {{cap}}, the map of this long route is less detailed: it stops at zoom {{zoom}}.',
+  gap: {
+    declined: 'The trace and spoken guidance work offline. The map needs a network.',
+    no_map: 'There is no map of this area. The trace and spoken guidance work without one.',
+    lost: 'The saved map is missing or damaged. The trace and spoken guidance still work.',
+  },
+  failed: 'The download failed',
+  failedButKept: 'The download failed. Your offline copy is unchanged.',
+  failedElsewhere: '“{{title}}” could not be downloaded.',
+  failure: {
+    interrupted: 'It stopped before the end. Check your connection, then try again.',
+    damaged: 'The map arrived damaged. Try again.',
+    over_cap: 'This map is over the limit of {{cap}}.',
+    no_space: 'Not enough space: {{needed}} is needed and {{free}} is free. Free some, then try again.',
+    storage: 'It could not be saved on this device. Free some space, then try again.',
+  },
+  remove: {
+    label: 'Delete {{title}}',
+    title: 'Delete this download?',
+    hint: 'The map of “{{title}}” will need a network again.',
+    hintWithdrawn: '“{{title}}” has been withdrawn, and cannot be downloaded again.',
+    failed: 'The download could not be deleted. Try again.',
+  },
+  problems: {
+    no_map: 'There is no map of this area.',
+    pack_changed: 'The map has just changed. Try again.',
+    map_damaged: 'The server cannot read its map. Try again later.',
+  } satisfies Record<MapsProblem, string>,
+};

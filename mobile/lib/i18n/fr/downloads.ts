@@ -1,3 +1,48 @@
 import type { downloads as english } from '../en/downloads';
 
-export const downloads: typeof english = {};
+export const downloads: typeof english = {
+  title: 'Téléchargements',
+  total_one: '{{count}} parcours · {{size}}',
+  total_other: '{{count}} parcours · {{size}}',
+  empty: 'Aucun téléchargement',
+  emptyHint: 'Touchez Télécharger sur un parcours pour l’utiliser sans réseau.',
+  findRoute: 'Trouver un parcours',
+  offer: { route: 'Télécharger', map: 'Télécharger la carte', update: 'Mettre à jour la copie hors ligne' },
+  large: 'Cette carte pèse {{size}}',
+  preparing: 'Préparation de la carte…',
+  fetching: 'Téléchargement\u00a0: {{percent}}\u00a0% de {{size}}',
+  cancel: 'Annuler le téléchargement',
+  ready: 'Disponible hors ligne · {{size}}',
+  traceOnly: 'Enregistré sans carte · {{size}}',
+  outdated: 'Ce parcours a changé depuis son téléchargement.',
+  reduced:
+    'Pour rester sous {{cap}}, la carte de ce long parcours est moins détaillée\u00a0: elle s’arrête au zoom {{zoom}}.',
+  gap: {
+    declined: 'Le tracé et le guidage vocal fonctionnent hors ligne. La carte demande du réseau.',
+    no_map: 'Il n’y a pas de carte de cette zone. Le tracé et le guidage vocal fonctionnent sans.',
+    lost: 'La carte enregistrée est absente ou abîmée. Le tracé et le guidage vocal fonctionnent toujours.',
+  },
+  failed: 'Le téléchargement a échoué',
+  failedButKept: 'Le téléchargement a échoué. Votre copie hors ligne est intacte.',
+  failedElsewhere: '«\u00a0{{title}}\u00a0» n’a pas pu être téléchargé.',
+  failure: {
+    interrupted: 'Il s’est arrêté avant la fin. Vérifiez votre connexion, puis réessayez.',
+    damaged: 'La carte est arrivée abîmée. Réessayez.',
+    over_cap: 'Cette carte dépasse la limite de {{cap}}.',
+    no_space:
+      'Espace insuffisant\u00a0: il faut {{needed}} et il reste {{free}}. Libérez-en, puis réessayez.',
+    storage: 'Impossible de l’enregistrer sur cet appareil. Libérez de l’espace, puis réessayez.',
+  },
+  remove: {
+    label: 'Supprimer {{title}}',
+    title: 'Supprimer ce téléchargement\u00a0?',
+    hint: 'La carte de «\u00a0{{title}}\u00a0» demandera de nouveau du réseau.',
+    hintWithdrawn: '«\u00a0{{title}}\u00a0» a été retiré et ne pourra plus être téléchargé.',
+    failed: 'Le téléchargement n’a pas pu être supprimé. Réessayez.',
+  },
+  problems: {
+    no_map: 'Il n’y a pas de carte de cette zone.',
+    pack_changed: 'La carte vient de changer. Réessayez.',
+    map_damaged: 'Le serveur ne peut pas lire sa carte. Réessayez plus tard.',
+  },
+};

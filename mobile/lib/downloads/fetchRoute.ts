@@ -1,0 +1,36 @@
+import { getRoute } from '@sentier/core/api/catalog';
+import type { RouteDetail } from '@sentier/core/route/model';
+import { callApi } from '../api/callApi';
+import { ApiFailure } from '../api/failure';
+import { reviseStored } from './store';
+import type { StoredRoute } from './types';
+
+/** By the code and not the status, which a captive portal or a proxy could also send. */
+export function isGone(error: unknown): error is ApiFailure {
+  return error instanceof ApiFailure && ['withdrawn', 'not_found'].includes(error.problem?.code ?? '');
+}
+
+async function note(
+  routeId: string,
+  news: Pick<StoredRoute, 'isWithdrawn'> & { latestVersion?: string },
+): Promise<void> {
+  await reviseStored(routeId, (current) => {
+    if (!current) return current;
+    const next = { ...current, ...news };
+    const isSame = next.isWithdrawn === current.isWithdrawn && next.latestVersion === current.latestVersion;
+    return isSame ? current : next;
+    // A full disk costs the note, not the answer.
+  }).catch(() => undefined);
+}
+
+/** Asks the server for a route, and notes on the phone's copy whether it has changed or been withdrawn. */
+export async function fetchRoute(routeId: string, signal?: AbortSignal): Promise<RouteDetail> {
+  try {
+    const route = await callApi(getRoute, { params: { id: routeId } }, { signal });
+    await note(routeId, { isWithdrawn: false, latestVersion: route.updatedAt });
+    return route;
+  } catch (error) {
+    if (isGone(error)) await note(routeId, { isWithdrawn: true });
+    throw error;
+  }
+}

@@ -1,0 +1,140 @@
+import { routeSummarySchema, type RouteDetail } from '@sentier/core/route/model';
+import { useMemo } from 'react';
+import { create } from 'zustand';
+import { shelf } from '../files/shelf';
+import { withDb } from '../storage/database';
+import type { Download, DownloadedRoute, StoredPack, StoredRoute } from './types';
+
+export const PACKS_FOLDER = 'packs';
+/** The native map aborts the app if a file goes while it is being opened, so it gets time to let go. */
+const PACK_RELEASE_MS = 1_000;
+
+export const useStoredRoutes = create<{ isLoaded: boolean; byId: Partial<Record<string, StoredRoute>> }>(
+  () => ({
+    isLoaded: false,
+    byId: {},
+  }),
+);
+
+export function packOf(stored: StoredRoute | null | undefined): StoredPack | null {
+  const map = stored?.download?.map;
+  return typeof map === 'object' ? map : null;
+}
+
+export const bytesOf = (stored: StoredRoute): number => stored.detailBytes + (packOf(stored)?.sizeBytes ?? 0);
+
+/** A backup restored without its files, or a power cut, leaves an entry whose map must not be opened. */
+async function withoutLostPack(stored: StoredRoute): Promise<StoredRoute> {
+  const pack = packOf(stored);
+  if (!pack || !stored.download || (await shelf.sizeBytes(pack.path)) === pack.sizeBytes) return stored;
+  return { ...stored, download: { ...stored.download, map: 'lost' } };
+}
+
+async function load(): Promise<void> {
+  const rows = await withDb((db) => db.getAllAsync<{ entry: string }>('select entry from stored_routes'));
+  const routes = await Promise.all(rows.map(({ entry }) => withoutLostPack(JSON.parse(entry))));
+  useStoredRoutes.setState({
+    isLoaded: true,
+    byId: Object.fromEntries(routes.map((stored) => [stored.summary.id, stored])),
+  });
+  // Every download waits for this, so a file that no entry names is what a killed one left behind.
+  const inUse = new Set(routes.map((stored) => packOf(stored)?.path));
+  const leftovers = (await shelf.list(PACKS_FOLDER)).filter((path) => !inUse.has(path));
+  await Promise.allSettled(leftovers.map((path) => shelf.remove(path)));
+}
+
+let loading: Promise<void> | undefined;
+
+export function loadStoredRoutes(): Promise<void> {
+  loading ??= load().catch((error) => {
+    loading = undefined;
+    throw error;
+  });
+  return loading;
+}
+
+export async function readStoredDetail(routeId: string): Promise<RouteDetail | null> {
+  const row = await withDb((db) =>
+    db.getFirstAsync<{ detail: string }>('select detail from stored_routes where route_id = ?', routeId),
+  );
+  return row && JSON.parse(row.detail);
+}
+
+/** The entry that replaces the current one: the same to leave it, or none to delete it. */
+type Revision = (current: StoredRoute | undefined) => StoredRoute | undefined;
+
+/** One statement makes each change, so an entry, its trace and its map's name always change together. */
+export async function reviseStored(routeId: string, revise: Revision, detailJson?: string): Promise<void> {
+  await loadStoredRoutes();
+  await withDb(async (db) => {
+    const { [routeId]: current, ...others } = useStoredRoutes.getState().byId;
+    const next = revise(current);
+    if (next === current) return;
+    const entry = JSON.stringify(next);
+    if (!next) await db.runAsync('delete from stored_routes where route_id = ?', routeId);
+    else if (detailJson)
+      await db.runAsync('insert or replace into stored_routes values (?, ?, ?)', routeId, entry, detailJson);
+    else await db.runAsync('update stored_routes set entry = ? where route_id = ?', entry, routeId);
+    useStoredRoutes.setState({ byId: next ? { ...others, [routeId]: next } : others });
+
+    const replaced = packOf(current)?.path;
+    if (!replaced || replaced === packOf(next)?.path) return;
+    // If this fails, the next start sweeps the file away.
+    setTimeout(() => shelf.remove(replaced).catch(() => undefined), PACK_RELEASE_MS);
+  });
+}
+
+/** Stores a route's trace and instructions. `downloadFor` returns undefined to leave what is stored alone. */
+export function storeRoute(
+  route: RouteDetail,
+  downloadFor: (current: StoredRoute | undefined) => Download | null | undefined,
+): Promise<void> {
+  const detailJson = JSON.stringify(route);
+  const summary = routeSummarySchema.parse(route);
+  return reviseStored(
+    route.id,
+    (current) => {
+      const download = downloadFor(current);
+      if (download === undefined) return current;
+      const latestVersion = [route.updatedAt, current?.latestVersion ?? ''].sort()[1];
+      const isWithdrawn = current?.isWithdrawn ?? false;
+      return { summary, detailBytes: detailJson.length, latestVersion, isWithdrawn, download };
+    },
+    detailJson,
+  );
+}
+
+/** Stores what guidance needs and no more. A map that is already on the phone stays, with its own version. */
+export function keepTrace(route: RouteDetail): Promise<void> {
+  return storeRoute(route, (current) => {
+    if (current?.download && current.summary.updatedAt >= route.updatedAt) return undefined;
+    if (current?.download && packOf(current)) return current.download;
+    const map = current?.download?.map ?? 'declined';
+    return { routeVersion: route.updatedAt, downloadedAt: new Date().toISOString(), map };
+  });
+}
+
+const isDownloaded = (stored: StoredRoute | undefined): stored is DownloadedRoute =>
+  Boolean(stored?.download);
+
+export function useDownload(routeId: string | undefined): DownloadedRoute | null {
+  const stored = useStoredRoutes(({ byId }) => (routeId === undefined ? undefined : byId[routeId]));
+  return isDownloaded(stored) ? stored : null;
+}
+
+/** Every downloaded route, the latest first. The summary of a withdrawn one has the status `hidden`. */
+export function useDownloads(): DownloadedRoute[] {
+  const byId = useStoredRoutes((state) => state.byId);
+  return useMemo(
+    () =>
+      Object.values(byId)
+        .filter(isDownloaded)
+        .map((stored) => ({ ...stored, summary: withStatus(stored.summary, stored.isWithdrawn) }))
+        .sort((a, b) => Date.parse(b.download.downloadedAt) - Date.parse(a.download.downloadedAt)),
+    [byId],
+  );
+}
+
+export function withStatus<Route extends StoredRoute['summary']>(route: Route, isWithdrawn: boolean): Route {
+  return { ...route, status: isWithdrawn ? 'hidden' : 'published' };
+}
