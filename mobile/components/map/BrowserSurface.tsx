@@ -1,0 +1,118 @@
+import { Layer, Map, Source, type LayerProps, type MapRef } from '@vis.gl/react-maplibre';
+import * as maplibre from 'maplibre-gl';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { useState, type ReactElement } from 'react';
+import { i18n } from '../../lib/i18n';
+import { readGlyphs, readPackTile } from '../../lib/map/browserSources';
+import {
+  CAMERA_MOVE_MS,
+  firstViewFor,
+  MAX_MAP_ZOOM,
+  useCameraMoves,
+  type CameraView,
+} from '../../lib/map/camera';
+import { isPressable, pressOverlay, TAP_REACH_PT } from '../../lib/map/press';
+import type { Overlay, SurfaceProps } from '../../lib/map/types';
+
+// The version keeps the service worker from pairing a new app with an old worker.
+maplibre.setWorkerUrl(`/maplibre/maplibre-gl-worker.mjs?v=${maplibre.getVersion()}`);
+maplibre.addProtocol('pack', readPackTile);
+maplibre.addProtocol('glyphs', readGlyphs);
+
+const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
+
+function moveCamera(map: maplibre.Map, view: CameraView, duration: number): void {
+  if ('center' in view) return void map.easeTo({ ...view, duration });
+  // `fitBounds` adds its padding to the one that following a position left behind.
+  map.setPadding(NO_PADDING);
+  map.fitBounds(view.bounds, { padding: view.padding, bearing: view.bearing, duration, linear: true });
+}
+
+/** The browser's renderer. */
+export default function BrowserSurface(props: SurfaceProps): ReactElement {
+  const { mapStyle, camera, padding, overlays, topOverlay, isInteractive, onPress, onUserPan } = props;
+  const [mapRef, setMapRef] = useState<MapRef | null>(null);
+  const [first] = useState(() => firstViewFor(camera, padding));
+  const [startFailure, setStartFailure] = useState<unknown>(null);
+  const map = mapRef?.getMap();
+  useCameraMoves(camera, padding, Boolean(map), (view) => map && moveCamera(map, view, CAMERA_MOVE_MS));
+
+  const attach = (ref: MapRef | null): void => {
+    if (!ref || ref === mapRef) return;
+    ref.getMap().touchZoomRotate.disableRotation();
+    // Scripts that drive the page, such as the browser tests, ask the renderer what it drew.
+    Object.assign(ref.getContainer(), { maplibre: ref.getMap() });
+    setMapRef(ref);
+  };
+
+  const handleClick = async ({ target, point, lngLat }: maplibre.MapMouseEvent): Promise<void> => {
+    const finger = { lat: lngLat.lat, lng: lngLat.lng };
+    const near = target.queryRenderedFeatures([
+      [point.x - TAP_REACH_PT, point.y - TAP_REACH_PT],
+      [point.x + TAP_REACH_PT, point.y + TAP_REACH_PT],
+    ]);
+    const overlay = overlays.findLast(
+      (one) => isPressable(one) && near.some(({ source }) => source === one.id),
+    );
+    if (!overlay) return onPress?.(finger);
+    const features = near.filter(({ source }) => source === overlay.id);
+    const group = pressOverlay(overlay, features, finger);
+    if (!group) return;
+    const zoom = await target
+      .getSource<maplibre.GeoJSONSource>(overlay.id)
+      ?.getClusterExpansionZoom(group.clusterId);
+    target.easeTo({ center: group.center, zoom, duration: CAMERA_MOVE_MS });
+  };
+
+  if (startFailure) throw startFailure;
+  return (
+    <Map
+      ref={attach}
+      mapLib={maplibre}
+      mapStyle={mapStyle}
+      initialViewState={
+        'center' in first
+          ? {
+              longitude: first.center[0],
+              latitude: first.center[1],
+              zoom: first.zoom,
+              bearing: first.bearing,
+              padding: first.padding,
+            }
+          : { bounds: first.bounds, fitBoundsOptions: { padding: first.padding } }
+      }
+      style={{ position: 'absolute', inset: 0 }}
+      attributionControl={false}
+      locale={{ 'Map.Title': i18n.t('detail.map.label') }}
+      interactive={isInteractive}
+      maxZoom={MAX_MAP_ZOOM}
+      maxPitch={0}
+      dragRotate={false}
+      // An error with a target is one tile or glyph range, which the map does without.
+      onError={({ target, error }) => target ?? setStartFailure(error)}
+      onClick={(event) => void handleClick(event)}
+      onMoveStart={({ originalEvent }) => originalEvent && onUserPan?.()}
+    >
+      <OverlaySource overlay={topOverlay} />
+      {overlays.map((overlay) => (
+        <OverlaySource key={overlay.id} overlay={overlay} beforeId={topOverlay.layers[0].id} />
+      ))}
+    </Map>
+  );
+}
+
+function OverlaySource({ overlay, beforeId }: { overlay: Overlay; beforeId?: string }): ReactElement {
+  const { id, data, layers, cluster } = overlay;
+  return (
+    <Source
+      id={id}
+      type="geojson"
+      data={data}
+      {...(cluster && { cluster: true, clusterRadius: cluster.radiusPt, clusterMaxZoom: cluster.maxZoom })}
+    >
+      {layers.map((layer) => (
+        <Layer key={layer.id} {...(layer as LayerProps)} beforeId={beforeId} />
+      ))}
+    </Source>
+  );
+}

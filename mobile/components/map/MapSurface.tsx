@@ -1,0 +1,107 @@
+import {
+  Camera,
+  GeoJSONSource,
+  Layer,
+  Map,
+  type CameraRef,
+  type GeoJSONSourceProps,
+  type GeoJSONSourceRef,
+  type LayerProps,
+  type StyleSpecification,
+  type ViewStateChangeEvent,
+} from '@maplibre/maplibre-react-native';
+import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { CAMERA_MOVE_MS, firstViewFor, MAX_MAP_ZOOM, useCameraMoves } from '../../lib/map/camera';
+import { isPressable, pressOverlay } from '../../lib/map/press';
+import type { Overlay, SurfaceProps } from '../../lib/map/types';
+
+/** Android also reports the app's own camera moves as user interaction, but those alone as animated. */
+function isGesture({ userInteraction, animated }: ViewStateChangeEvent): boolean {
+  return userInteraction && !(Platform.OS === 'android' && animated);
+}
+
+/** The phone's renderer. */
+export function MapSurface(props: SurfaceProps): ReactElement {
+  const { mapStyle, camera, padding, overlays, topOverlay, isInteractive, onPress, onUserPan } = props;
+  const cameraRef = useRef<CameraRef>(null);
+  const [firstView] = useState(() => firstViewFor(camera, padding));
+  // The camera throws, or ignores a move, until the style has loaded.
+  const [isReady, setReady] = useState(false);
+  useCameraMoves(camera, padding, isReady, (view) => {
+    void cameraRef.current?.setStop({ ...view, duration: CAMERA_MOVE_MS, easing: 'ease' });
+  });
+  const zoomInOn = useCallback((center: [number, number], zoom: number) => {
+    cameraRef.current?.easeTo({ center, zoom, duration: CAMERA_MOVE_MS });
+  }, []);
+
+  return (
+    <Map
+      // The library has its own, older copy of the style's types.
+      mapStyle={mapStyle as StyleSpecification}
+      // A SurfaceView ignores rounded corners and screen transitions.
+      androidView="texture"
+      attribution={false}
+      logo={false}
+      compass={false}
+      touchPitch={false}
+      touchRotate={false}
+      dragPan={isInteractive}
+      touchZoom={isInteractive}
+      doubleTapZoom={isInteractive}
+      doubleTapHoldZoom={isInteractive}
+      onDidFinishLoadingStyle={() => setReady(true)}
+      onPress={({ nativeEvent: { lngLat } }) => onPress?.({ lng: lngLat[0], lat: lngLat[1] })}
+      onRegionWillChange={({ nativeEvent }) => {
+        if (isGesture(nativeEvent)) onUserPan?.();
+      }}
+    >
+      <Camera ref={cameraRef} initialViewState={firstView} maxZoom={MAX_MAP_ZOOM} />
+      <OverlaySource overlay={topOverlay} zoomInOn={zoomInOn} />
+      {overlays.map((overlay) => (
+        <OverlaySource
+          key={overlay.id}
+          overlay={overlay}
+          beforeId={topOverlay.layers[0].id}
+          zoomInOn={zoomInOn}
+        />
+      ))}
+    </Map>
+  );
+}
+
+interface OverlaySourceProps {
+  overlay: Overlay;
+  beforeId?: string;
+  zoomInOn: (center: [number, number], zoom: number) => void;
+}
+
+// Memoised because `GeoJSONSource` serialises its data at each render, and guidance renders at each fix.
+const OverlaySource = memo(function OverlaySource({ overlay, beforeId, zoomInOn }: OverlaySourceProps) {
+  const sourceRef = useRef<GeoJSONSourceRef>(null);
+  const { id, data, layers, cluster } = overlay;
+
+  const handlePress: GeoJSONSourceProps['onPress'] = (event) => {
+    event.stopPropagation();
+    const { features, lngLat } = event.nativeEvent;
+    const group = pressOverlay(overlay, features, { lng: lngLat[0], lat: lngLat[1] });
+    if (!group) return;
+    void sourceRef.current
+      ?.getClusterExpansionZoom(group.clusterId)
+      .then((zoom) => zoomInOn(group.center, zoom));
+  };
+
+  return (
+    <GeoJSONSource
+      ref={sourceRef}
+      id={id}
+      data={data}
+      {...(cluster && { cluster: true, clusterRadius: cluster.radiusPt, clusterMaxZoom: cluster.maxZoom })}
+      onPress={isPressable(overlay) ? handlePress : undefined}
+    >
+      {layers.map((layer) => (
+        <Layer key={layer.id} {...(layer as LayerProps)} beforeId={beforeId} />
+      ))}
+    </GeoJSONSource>
+  );
+});

@@ -1,0 +1,44 @@
+import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import { getMapInfo, type TileSet } from '@sentier/core/api/maps';
+import { outdoorStyle, type TileSource } from '@sentier/core/map/style/outdoor';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { callApi } from '../api/callApi';
+import { SERVER_URL } from '../api/serverUrl';
+import { packOf, useStoredRoutes } from '../downloads/store';
+import { freshOrKept } from '../storage/kept';
+import { packSource, prepareGlyphs } from './localSources';
+
+const MAP_INFO_FRESH_MS = 600_000;
+
+export interface BaseMap {
+  /** Changes with the style. */
+  key: string;
+  style: StyleSpecification;
+}
+
+function serverSource({ path, minZoom, maxZoom, bounds }: TileSet): TileSource {
+  return { tiles: [SERVER_URL + path], minzoom: minZoom, maxzoom: maxZoom, bounds };
+}
+
+/**
+ * The route's pack wherever there is one, since a signal that comes and goes draws worse than none. Otherwise
+ * the server's tiles, and bare ground until the server has said where they are. Null until the phone's files are read.
+ */
+export function useBaseMap(routeId: string | undefined): BaseMap | null {
+  const isLoaded = useStoredRoutes((state) => state.isLoaded);
+  const pack = useStoredRoutes(({ byId }) => (routeId === undefined ? null : packOf(byId[routeId])));
+  const glyphsUrl = useQuery({ queryKey: ['glyphs'], queryFn: prepareGlyphs, staleTime: Infinity }).data;
+  const tiles = useQuery({
+    queryKey: ['map-info'],
+    queryFn: () => freshOrKept('map-info', () => callApi(getMapInfo, {})),
+    staleTime: MAP_INFO_FRESH_MS,
+  }).data?.tiles;
+
+  const online = pack ? null : tiles;
+  return useMemo(() => {
+    if (!isLoaded || !glyphsUrl) return null;
+    const source = pack ? packSource(pack) : online ? serverSource(online) : null;
+    return { key: JSON.stringify(source), style: outdoorStyle(source, glyphsUrl) };
+  }, [isLoaded, glyphsUrl, pack, online]);
+}
