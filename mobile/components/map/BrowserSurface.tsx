@@ -1,9 +1,9 @@
 import { Layer, Map, Source, type LayerProps, type MapRef } from '@vis.gl/react-maplibre';
-import * as maplibre from 'maplibre-gl';
+import type { GeoJSONSource, Map as GlMap, MapMouseEvent } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useState, type ReactElement } from 'react';
 import { i18n } from '../../lib/i18n';
-import { readGlyphs, readPackTile } from '../../lib/map/browserSources';
+import { loadMapLibre } from '../../lib/map/browserSources';
 import {
   CAMERA_MOVE_MS,
   firstViewFor,
@@ -14,14 +14,9 @@ import {
 import { isPressable, pressOverlay, TAP_REACH_PT } from '../../lib/map/press';
 import type { Overlay, SurfaceProps } from '../../lib/map/types';
 
-// The version keeps the service worker from pairing a new app with an old worker.
-maplibre.setWorkerUrl(`/maplibre/maplibre-gl-worker.mjs?v=${maplibre.getVersion()}`);
-maplibre.addProtocol('pack', readPackTile);
-maplibre.addProtocol('glyphs', readGlyphs);
-
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
-function moveCamera(map: maplibre.Map, view: CameraView, duration: number): void {
+function moveCamera(map: GlMap, view: CameraView, duration: number): void {
   if ('center' in view) return void map.easeTo({ ...view, duration });
   // `fitBounds` adds its padding to the one that following a position left behind.
   map.setPadding(NO_PADDING);
@@ -32,6 +27,7 @@ function moveCamera(map: maplibre.Map, view: CameraView, duration: number): void
 export default function BrowserSurface(props: SurfaceProps): ReactElement {
   const { mapStyle, camera, padding, overlays, topOverlay, isInteractive, onPress, onUserPan } = props;
   const [mapRef, setMapRef] = useState<MapRef | null>(null);
+  const [mapLib] = useState(loadMapLibre);
   const [first] = useState(() => firstViewFor(camera, padding));
   const [startFailure, setStartFailure] = useState<unknown>(null);
   const map = mapRef?.getMap();
@@ -45,7 +41,7 @@ export default function BrowserSurface(props: SurfaceProps): ReactElement {
     setMapRef(ref);
   };
 
-  const handleClick = async ({ target, point, lngLat }: maplibre.MapMouseEvent): Promise<void> => {
+  const handleClick = async ({ target, point, lngLat }: MapMouseEvent): Promise<void> => {
     const finger = { lat: lngLat.lat, lng: lngLat.lng };
     const near = target.queryRenderedFeatures([
       [point.x - TAP_REACH_PT, point.y - TAP_REACH_PT],
@@ -59,7 +55,7 @@ export default function BrowserSurface(props: SurfaceProps): ReactElement {
     const group = pressOverlay(overlay, features, finger);
     if (!group) return;
     const zoom = await target
-      .getSource<maplibre.GeoJSONSource>(overlay.id)
+      .getSource<GeoJSONSource>(overlay.id)
       ?.getClusterExpansionZoom(group.clusterId);
     target.easeTo({ center: group.center, zoom, duration: CAMERA_MOVE_MS });
   };
@@ -68,7 +64,7 @@ export default function BrowserSurface(props: SurfaceProps): ReactElement {
   return (
     <Map
       ref={attach}
-      mapLib={maplibre}
+      mapLib={mapLib}
       mapStyle={mapStyle}
       initialViewState={
         'center' in first

@@ -30,7 +30,7 @@ function openPack(path: string): Promise<SQLiteDatabase> {
 }
 
 /** Answers `pack://{z}/{x}/{y}/{path}` from the same MBTiles file that a phone would read. */
-export const readPackTile: AddProtocolAction = async ({ url }) => {
+const readPackTile: AddProtocolAction = async ({ url }) => {
   const [z, x, y, ...path] = afterProtocol(url).split('/');
   const database = await openPack(path.join('/'));
   const row = await database.getFirstAsync<{ tile_data: Uint8Array<ArrayBuffer> }>(
@@ -43,9 +43,19 @@ export const readPackTile: AddProtocolAction = async ({ url }) => {
 };
 
 /** Answers `glyphs://{fontstack}/{range}` from the app's assets. */
-export const readGlyphs: AddProtocolAction = async ({ url }) => {
+const readGlyphs: AddProtocolAction = async ({ url }) => {
   const module = GLYPH_ASSETS[afterProtocol(url)];
   if (module === undefined) return nothing();
   const response = await fetch(Asset.fromModule(module).uri);
   return { data: await response.arrayBuffer() };
 };
+
+/** A static import would put the library in the chunk that every page waits for. */
+export async function loadMapLibre(): Promise<typeof import('maplibre-gl')> {
+  const maplibre = await import('maplibre-gl');
+  // The version keeps the service worker from pairing a new app with an old worker.
+  maplibre.setWorkerUrl(`/maplibre/maplibre-gl-worker.mjs?v=${maplibre.getVersion()}`);
+  maplibre.addProtocol('pack', readPackTile);
+  maplibre.addProtocol('glyphs', readGlyphs);
+  return maplibre;
+}
