@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { distanceText, heightText, stopwatchText } from '../../lib/i18n/units';
 import { space } from '../../lib/theme';
-import { askToStop } from '../../lib/walk/askToStop';
+import { askToStop } from '../../lib/walk/leaving';
 import { pressPause, takeUpWalk } from '../../lib/walk/session';
 import type { WalkSnapshot } from '../../lib/walk/store';
 import { walkTitle } from '../../lib/walk/wording';

@@ -149,6 +149,7 @@ export function finishWalk(): Promise<PhoneActivity | null> {
   return inTurn(async () => {
     if (!walk) return null;
     walk.press('pause', running ? walk.nowMs() : walk.state.nowMs);
+    publish();
     if (!(await walk.flush())) throw new Error('The track could not be stored.');
     const activity = await finishedActivityOf(walk);
     if (walk.plan.simulated) useSimulatedActivity.setState(activity, true);

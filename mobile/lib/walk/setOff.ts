@@ -1,5 +1,6 @@
 import type { ActivityKind, RouteDetail } from '@sentier/core/route/model';
 import { router } from 'expo-router';
+import { keepTrace } from '../downloads/store';
 import { askForGuidanceAccess } from '../location/access';
 import { currentUser } from '../session/store';
 import { walkedRouteOf } from './plan';
@@ -14,6 +15,8 @@ export interface Outing {
 /** What Go does. It stops short, on the same screen, if the user refuses location. */
 export async function setOff({ activity, route }: Outing, simulated: boolean): Promise<void> {
   if (!simulated && !(await askForGuidanceAccess())) return;
+  // The walk has its own copy, so a full disk costs only the next one.
+  if (route && !simulated) await keepTrace(route).catch(() => undefined);
   const userId = simulated ? null : (currentUser()?.id ?? null);
   await startWalk({ activity, route: route && walkedRouteOf(route), userId, simulated });
   router.replace('/guidance');

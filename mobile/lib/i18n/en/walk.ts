@@ -9,7 +9,6 @@ export const walk = {
     simulate: 'Simulate this walk',
     withdrawn: 'This route has been withdrawn',
     withdrawnHint: 'A moderator has hidden it. It may be closed or unsafe.',
-    map: 'Offline map',
     mapHint: 'Download the map to see it with no network. The voice and the trace work without it.',
     voice: 'Voice',
     voiceHint: 'Turn the volume up: turns are spoken {{far}} m and {{near}} m ahead.',
@@ -58,6 +57,7 @@ export const walk = {
     nw: 'north-west',
   },
   guidance: {
+    title: 'Guidance',
     then: 'Then {{order}}',
     offRoute: 'Off route',
     joinRoute: 'Head for the route',

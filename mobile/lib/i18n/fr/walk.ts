@@ -12,7 +12,6 @@ export const walk: typeof english = {
     simulate: 'Simuler cette sortie',
     withdrawn: 'Cet itinéraire a été retiré',
     withdrawnHint: 'Un modérateur l’a masqué. Il est peut-être fermé ou dangereux.',
-    map: 'Carte hors ligne',
     mapHint: 'Téléchargez la carte pour la voir sans réseau. La voix et le tracé fonctionnent sans elle.',
     voice: 'Voix',
     voiceHint: 'Montez le volume : chaque virage est annoncé à {{far}} m puis à {{near}} m.',
@@ -64,6 +63,7 @@ export const walk: typeof english = {
     nw: 'au nord-ouest',
   },
   guidance: {
+    title: 'Guidage',
     then: 'Puis {{order}}',
     offRoute: 'Hors itinéraire',
     joinRoute: 'Rejoignez le tracé',

@@ -4,6 +4,7 @@ import { ask, confirmLoss } from '../prompts/ask';
 import { showToast } from '../prompts/toast';
 import type { WalkPlan } from './plan';
 import { discardWalk, finishWalk } from './session';
+import { useWalk } from './store';
 
 async function finish(): Promise<void> {
   const activity = await finishWalk();
@@ -41,4 +42,9 @@ export async function askToStop({ simulated }: WalkPlan): Promise<void> {
   } catch {
     showToast({ text: i18n.t(answer === 'finish' ? 'walk.stopping.failed' : 'common.failed'), danger: true });
   }
+}
+
+/** Back closes the screen and not the walk, and says so. */
+export function sayWalkGoesOn(): void {
+  if (useWalk.getState().walk?.feed) showToast({ text: i18n.t('walk.guidance.continues') });
 }
