@@ -31,7 +31,6 @@ export const routeWordingSchema = z.object({
     .default(null)
     .describe('Serves only where neither the terrain nor the line gives heights'),
 });
-export type RouteWording = z.infer<typeof routeWordingSchema>;
 
 export const submissionSchema = routeWordingSchema.extend({
   photoIds: z.array(idSchema).max(MAX_ROUTE_PHOTOS),

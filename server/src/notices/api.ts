@@ -10,6 +10,7 @@ export const noticesApi: Feature = (api, { db }) => {
       .select(['id', 'kind', 'routeId', 'routeTitle', 'reason'])
       .where('userId', '=', viewer.id)
       .orderBy('createdAt')
+      .orderBy('id')
       .limit(NOTICES_PER_CALL)
       .execute(),
   }));
