@@ -1,1 +1,39 @@
-export const moderation = {};
+import type { ModerationProblem } from '@sentier/core/api/moderation';
+
+export const moderation = {
+  title: 'Moderation',
+  closed: 'For moderators only',
+  closedHint: 'Sign in with a moderator’s account.',
+  queues: { submitted: 'Submitted', imported: 'Imported', reviews: 'Flagged reviews', hidden: 'Hidden' },
+  total_one: '{{total}} route',
+  total_other: '{{total}} routes',
+  empty: 'Nothing in this queue',
+  open: 'Moderate this route',
+  approve: 'Approve',
+  approved: 'Approved and published.',
+  reject: 'Reject',
+  rejectTitle: 'Reject this route',
+  reasonHint: 'The author reads this. Say what to change.',
+  confirmReject: 'Send rejection',
+  rejected: 'Rejected.',
+  hide: 'Hide the published route',
+  hidden: 'Route hidden.',
+  restore: 'Restore the published route',
+  restored: 'Route restored.',
+  professional: 'Professional badge',
+  professionalHint: 'The badge shows on all of this author’s routes.',
+  review: {
+    flags_one: '{{count}} flag',
+    flags_other: '{{count}} flags',
+    line: '{{name}} · {{stars}}/5 · {{when}}',
+    isHidden: 'Hidden by flags',
+    hide: 'Hide',
+    keep: 'Keep',
+    restore: 'Restore',
+  },
+  test: { fire: 'Show a test notice', title: 'Test route', reason: 'This is only a test.' },
+  fields: { reason: 'Reason' },
+  problems: {
+    already_decided: 'Another moderator acted first, or the author changed the route. Check it again.',
+  } satisfies Record<ModerationProblem, string>,
+};

@@ -1,3 +1,82 @@
 import type { create as english } from '../en/create';
 
-export const create: typeof english = {};
+export const create: typeof english = {
+  title: 'Créer un itinéraire',
+  signIn: 'Connectez-vous pour créer des itinéraires',
+  start: {
+    intro: 'Partagez un itinéraire que vous connaissez. Un modérateur le vérifie avant sa publication.',
+    draw: 'Tracer sur la carte',
+    drawHint: 'Touchez la carte au fil du trajet. Le tracé suit les chemins.',
+    record: 'Enregistrer en chemin',
+    recordHint: 'Fonctionne sans réseau et écran éteint.',
+  },
+  draw: {
+    title: 'Tracer',
+    first: 'Touchez la carte au point de départ.',
+    next: 'Touchez plus loin. Des points rapprochés gardent le tracé sur le bon chemin.',
+    searching: 'Recherche d’un chemin…',
+    straight_one: '{{count}} segment est en ligne droite\u00a0: aucun chemin connu, ou pas de réseau.',
+    straight_other: '{{count}} segments sont en ligne droite\u00a0: aucun chemin connu, ou pas de réseau.',
+    undo: 'Annuler',
+    done: 'Continuer',
+  },
+  form: {
+    title: 'Votre itinéraire',
+    editLine: 'Modifier le tracé',
+    figures: 'Le dénivelé et la durée sont calculés à l’envoi.',
+    descriptionHint: 'Parking, balisage, points d’eau et passages délicats.',
+    automatic: 'Automatique',
+    difficultyHint: 'Le choix automatique dépend de la distance et du dénivelé.',
+    ascentHint: 'Sert seulement là où la carte n’a pas d’altitudes pour ce tracé.',
+    save: 'Enregistrer le brouillon',
+    submit: 'Envoyer pour validation',
+    saved: 'Brouillon enregistré sur ce téléphone.',
+    notSaved: 'Le brouillon n’a pas pu être enregistré. Libérez de l’espace et gardez cet écran ouvert.',
+    submitted: 'Itinéraire envoyé. Vous recevrez un message après sa vérification.',
+    unchanged: 'Rien n’a changé\u00a0: l’itinéraire reste publié.',
+    notSent: 'Itinéraire non envoyé. Votre brouillon est conservé.',
+  },
+  gone: 'Ce brouillon n’est plus là',
+  mine: {
+    title: 'Mes itinéraires',
+    empty: 'Aucun itinéraire pour l’instant',
+    emptyHint: 'Tracez-en un ou enregistrez-le, puis partagez-le.',
+    drafts: 'Brouillons',
+    submitted: 'Envoyés',
+    untitled: 'Itinéraire sans titre',
+    discard: 'Supprimer le brouillon «\u00a0{{title}}\u00a0»',
+    discardTitle: 'Supprimer ce brouillon\u00a0?',
+    discardHint: 'Son tracé, son texte et ses photos seront perdus.',
+    edit: 'Modifier',
+    resubmit: 'Modifier et renvoyer',
+    resume: 'Reprendre le brouillon',
+    view: 'Voir l’itinéraire publié',
+  },
+  status: { pending: 'En attente', published: 'Publié', rejected: 'Refusé' },
+  version: {
+    reason: 'Motif du refus',
+    edit: 'Modification',
+    stillPublished:
+      'Ceci est une modification. La version publiée reste visible tant qu’aucune n’est validée.',
+    hidden:
+      'Un modérateur a masqué cet itinéraire. Il reviendra s’il est rétabli, ou si une modification est validée.',
+  },
+  notice: {
+    route_approved: '«\u00a0{{title}}\u00a0» est maintenant publié.',
+    route_rejected: '«\u00a0{{title}}\u00a0» a été refusé\u00a0: {{reason}}',
+  },
+  fields: {
+    title: 'Titre',
+    description: 'Description',
+    activity: 'Activité',
+    difficulty: 'Difficulté',
+    ascentM: 'Dénivelé positif (m)',
+    geometry: 'Tracé',
+  },
+  problems: {
+    route_too_short: 'Le tracé est trop court\u00a0: il faut deux points et au moins 500\u00a0m.',
+    route_too_long: 'Le tracé est trop long pour un seul itinéraire. Raccourcissez-le avec Annuler.',
+    outside_france: 'Le départ doit être en France métropolitaine ou dans un département d’outre-mer.',
+    no_elevation: 'La carte n’a pas d’altitudes pour ce tracé. Indiquez son dénivelé positif.',
+  },
+};

@@ -1,0 +1,47 @@
+import { routeWordingSchema, type VersionDetail } from '@sentier/core/api/submissions';
+import type { ActivityKind } from '@sentier/core/route/model';
+import { z } from 'zod';
+import type { Attachment } from '../photos/attachments';
+import { cutIntoLegs, type Leg } from './line';
+
+/** The server's rules, applied to the values that the form's controls hold. */
+export const draftFormSchema = routeWordingSchema.extend({
+  /** Null follows the line, until the author chooses. */
+  isLoop: z.boolean().nullable(),
+  ascentM: z
+    .string()
+    .transform((text) => text.replace(/\s/g, ''))
+    .refine((digits) => /^\d*$/.test(digits))
+    .transform((digits) => (digits ? Number(digits) : null))
+    .pipe(routeWordingSchema.shape.ascentM.unwrap()),
+  photos: z.custom<Attachment[]>(),
+});
+export type DraftForm = z.input<typeof draftFormSchema>;
+export type CheckedForm = z.output<typeof draftFormSchema>;
+
+/** A route in the making, complete or not. It stays on the phone until it is submitted. */
+export interface Draft {
+  /** The ID that the route has, or will have, on the server. */
+  id: string;
+  userId: string;
+  form: DraftForm;
+  legs: Leg[];
+}
+
+export function blankForm(activity: ActivityKind): DraftForm {
+  return { title: '', description: '', activity, difficulty: null, isLoop: null, ascentM: '', photos: [] };
+}
+
+export function draftOfVersion(version: VersionDetail, userId: string): Draft {
+  const { id, title, description, activity, isLoop, geometry } = version;
+  const form: DraftForm = {
+    title,
+    description,
+    activity,
+    isLoop,
+    difficulty: version.difficultyStated ? version.difficulty : null,
+    ascentM: geometry[0].ele === undefined ? String(version.gainM) : '',
+    photos: version.photoIds.map((photoId) => ({ id: photoId })),
+  };
+  return { id, userId, form, legs: cutIntoLegs(geometry, 'path') };
+}

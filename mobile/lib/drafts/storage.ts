@@ -1,0 +1,64 @@
+import { inTransaction, withDb } from '../storage/database';
+import type { Draft, DraftForm } from './draft';
+import { joinLegs, type Leg } from './line';
+
+export interface DraftSummary {
+  id: string;
+  form: DraftForm;
+  distanceM: number;
+  updatedAt: number;
+}
+
+/** The line that each draft has on disk, so that a change to the form alone does not write it again. */
+const storedLegs = new Map<string, Leg[]>();
+
+export async function writeDraft({ id, userId, form, legs }: Draft): Promise<void> {
+  try {
+    await inTransaction(async (db) => {
+      const { changes } = await db.runAsync('update drafts set form = ?, updatedAt = ? where id = ?', [
+        JSON.stringify(form),
+        Date.now(),
+        id,
+      ]);
+      if (changes > 0 && storedLegs.get(id) === legs) return;
+      await db.runAsync('insert or replace into drafts values (?, ?, ?, ?, ?)', [
+        id,
+        userId,
+        JSON.stringify(form),
+        joinLegs(legs).distanceM,
+        Date.now(),
+      ]);
+      await db.runAsync('insert or replace into draftLines values (?, ?)', [id, JSON.stringify(legs)]);
+      storedLegs.set(id, legs);
+    });
+  } catch (error) {
+    storedLegs.delete(id);
+    throw error;
+  }
+}
+
+export async function readDraft(userId: string, id: string): Promise<Draft | null> {
+  const row = await withDb((db) =>
+    db.getFirstAsync<{ form: string; legs: string }>(
+      'select form, legs from drafts join draftLines on draftId = id where id = ? and userId = ?',
+      [id, userId],
+    ),
+  );
+  return row && { id, userId, form: JSON.parse(row.form), legs: JSON.parse(row.legs) };
+}
+
+/** Last changed first. */
+export async function listDrafts(userId: string): Promise<DraftSummary[]> {
+  const rows = await withDb((db) =>
+    db.getAllAsync<Omit<DraftSummary, 'form'> & { form: string }>(
+      'select id, form, distanceM, updatedAt from drafts where userId = ? order by updatedAt desc',
+      userId,
+    ),
+  );
+  return rows.map((row) => ({ ...row, form: JSON.parse(row.form) }));
+}
+
+export async function deleteDraft(id: string): Promise<void> {
+  await withDb((db) => db.runAsync('delete from drafts where id = ?', id));
+  storedLegs.delete(id);
+}

@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { ApiFailure } from '../api/failure';
+import { i18n } from '../i18n';
+import { explain } from '../i18n/explain';
+import { showToast } from '../prompts/toast';
+import { draftFormSchema, type CheckedForm, type Draft, type DraftForm } from './draft';
+import { changeDraft, draftNow } from './store';
+import { submitDraft } from './submit';
+
+export type DraftControl = Control<DraftForm, unknown, CheckedForm>;
+
+interface DraftFormState {
+  control: DraftControl;
+  asksForAscent: boolean;
+  submitting: boolean;
+  /** Why the last submission failed. */
+  failure: string | null;
+  save(): void;
+  submit(): void;
+}
+
+function leave(text: string): void {
+  showToast({ text });
+  router.dismissTo('/my-routes');
+}
+
+/** The form of an open draft. Every change is written to the phone as it is made. */
+export function useDraftForm(draft: Draft): DraftFormState {
+  const { id } = draft;
+  const { control, handleSubmit, subscribe, setError } = useForm<DraftForm, unknown, CheckedForm>({
+    defaultValues: draft.form,
+    resolver: zodResolver(draftFormSchema),
+  });
+  const [asksForAscent, setAsksForAscent] = useState(draft.form.ascentM !== '');
+  const submission = useMutation({ mutationFn: submitDraft });
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          // Also called when only errors or focus change.
+          const isNew = JSON.stringify(values) !== JSON.stringify(draftNow(id)?.form);
+          if (isNew) void changeDraft(id, { form: { ...values } });
+        },
+      }),
+    [id, subscribe],
+  );
+
+  function onError(error: Error): void {
+    if (!(error instanceof ApiFailure) || error.problem?.code !== 'no_elevation') return;
+    setAsksForAscent(true);
+    setError('ascentM', { message: i18n.t('common.check.required') });
+  }
+
+  async function send(): Promise<void> {
+    await changeDraft(id);
+    const latest = draftNow(id);
+    if (!latest) return;
+    submission.mutate(latest, {
+      onSuccess: ({ status }) =>
+        leave(i18n.t(status === 'pending' ? 'create.form.submitted' : 'create.form.unchanged')),
+      onError,
+    });
+  }
+
+  return {
+    control,
+    asksForAscent,
+    submitting: submission.isPending,
+    failure: submission.error && explain(submission.error),
+    save: async () => (await changeDraft(id)) && leave(i18n.t('create.form.saved')),
+    submit: () => handleSubmit(send)(),
+  };
+}

@@ -1,0 +1,31 @@
+import type { Position } from '@sentier/core/geo/sphere';
+import { extentOf, type Extent } from '@sentier/core/geo/trace';
+import { useState } from 'react';
+import type { CameraAim } from '../map/types';
+import { useBaseMap } from '../map/useBaseMap';
+
+/** Wide enough for a few taps, and close enough to tell paths apart. */
+const DRAWING_ZOOM = 14;
+
+const covers = ([west, south, east, north]: Extent, { lat, lng }: Position): boolean =>
+  lng >= west && lng <= east && lat >= south && lat <= north;
+
+/**
+ * Opens on the line if there is one, else on the device if the map covers it, else on what the map covers.
+ * After `hold`, it never moves under the user's finger.
+ */
+export function useDrawingCamera(
+  trace: readonly Position[],
+  device: Position | null,
+): { camera: CameraAim | null; hold(): void } {
+  const [onLine] = useState(() => (trace.length > 0 ? { extent: extentOf(trace) } : null));
+  const [isHeld, setHeld] = useState(false);
+  const [center, setCenter] = useState(device);
+  if (device && !center) setCenter(device);
+
+  const sources = Object.values(useBaseMap(undefined)?.style.sources ?? {});
+  const coverage = sources.find((source) => source.type === 'vector')?.bounds;
+  const onDevice = center && (!coverage || covers(coverage, center)) ? { center, zoom: DRAWING_ZOOM } : null;
+  const opening = onDevice ?? (coverage ? { extent: coverage } : null);
+  return { camera: onLine ?? (isHeld ? null : opening), hold: () => setHeld(true) };
+}
