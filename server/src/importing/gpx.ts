@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
+import { pipeline } from 'node:stream';
 import type { TracePoint } from '@sentier/core/geo/trace';
 import { DecodeStream } from 'encoding-sniffer';
 import { SaxesParser } from 'saxes';
@@ -19,7 +19,7 @@ export interface GpxLine {
   segments: GpxPoint[][];
 }
 
-export const MAX_GPX_POINTS = 1_000_000;
+const MAX_GPX_POINTS = 1_000_000;
 const MAX_GPX_LINES = 50_000;
 const MAX_GPX_CHARS = 300_000_000;
 /** The parser holds one text, comment or tag whole, with all its attributes. */
@@ -104,16 +104,19 @@ export async function readGpx(file: string): Promise<GpxLine[]> {
   });
 
   const decoder = new DecodeStream({ defaultEncoding: 'utf-8' });
-  await pipeline(createReadStream(file), decoder, async (chunks: AsyncIterable<string>) => {
-    let chars = 0;
-    for await (const chunk of chunks) {
-      parser.write(chars === 0 ? chunk.trimStart() : chunk);
-      chars += chunk.length;
-      if (chars > MAX_GPX_CHARS) fail(`the file is over ${MAX_GPX_CHARS / 1e6} MB; split it`);
-      if (Math.max(chars - tagAt, text.length) > MAX_TOKEN_CHARS)
-        fail(`one text or tag is over ${MAX_TOKEN_CHARS / 1e6} MB`);
-    }
-  });
+  let chars = 0;
+  // An error on either side ends the loop, so the pipeline's own report of it is not needed.
+  for await (const chunk of pipeline(
+    createReadStream(file),
+    decoder,
+    () => undefined,
+  ) as AsyncIterable<string>) {
+    parser.write(chars === 0 ? chunk.trimStart() : chunk);
+    chars += chunk.length;
+    if (chars > MAX_GPX_CHARS) fail(`the file is over ${MAX_GPX_CHARS / 1e6} MB; split it`);
+    if (Math.max(chars - tagAt, text.length) > MAX_TOKEN_CHARS)
+      fail(`one text or tag is over ${MAX_TOKEN_CHARS / 1e6} MB`);
+  }
   parser.close();
 
   const drawn = lines.filter(({ segments }) => segments[0].length > 0);

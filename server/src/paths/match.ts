@@ -12,6 +12,8 @@ interface SideEdge {
 
 interface Edge {
   use: string;
+  names?: string[];
+  sac_scale?: number;
   roundabout?: boolean;
   end_shape_index: number;
   end_node?: { intersecting_edges?: SideEdge[] };
@@ -77,7 +79,7 @@ function branchesAfter({ end_node }: Edge): Branch[] {
 
 /** Follows samples of a trace along the network. Where two in a row are not joined by a path, there is no step. */
 export async function stepsAlong(network: Network, samples: Position[]): Promise<Step[]> {
-  const answer = await network.match(samples, ATTRIBUTES);
+  const answer = await network.match(samples, ATTRIBUTES, 'map_snap');
   if (!answer?.edges) return [];
   const { edges, matched_points: points } = answer;
   const shape = decodeShape(answer.shape);

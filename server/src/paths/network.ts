@@ -4,7 +4,6 @@ import path from 'node:path';
 import polyline from '@mapbox/polyline';
 import type { Position } from '@sentier/core/geo/sphere';
 import { extentOf } from '@sentier/core/geo/trace';
-import type { ActivityKind } from '@sentier/core/route/model';
 import pLimit from 'p-limit';
 import type { MatchAnswer } from './match';
 import { valhallaConfig } from './valhallaConfig';
@@ -26,24 +25,17 @@ export interface Valhalla {
 export interface Network {
   /** False where the graph surely has nothing near these points. */
   mayCover(points: readonly Position[]): boolean;
-  wayBetween(from: Position, to: Position, activity: ActivityKind): Promise<Position[] | null>;
-  match(points: readonly Position[], attributes: string[]): Promise<MatchAnswer | null>;
+  route(ends: [Position, Position], costing: object): Promise<Position[] | null>;
+  match(
+    points: readonly Position[],
+    attributes: string[],
+    how: 'map_snap' | 'walk_or_snap',
+  ): Promise<MatchAnswer | null>;
 }
 
 const PACKAGE = '@valhallajs/valhallajs';
 const PATH_LEVEL = 2;
 const SHAPE_DECIMALS = 6;
-/** On the SAC scale, T4 and above are alpine: they need hands, and often a rope. A via ferrata counts as T6. */
-const HARDEST_HIKING_GRADE = 3;
-const COSTINGS = {
-  hike: {
-    costing: 'pedestrian',
-    costing_options: {
-      pedestrian: { max_hiking_difficulty: HARDEST_HIKING_GRADE, use_ferry: 0, use_tracks: 1 },
-    },
-  },
-  cycle: { costing: 'bicycle', costing_options: { bicycle: { bicycle_type: 'hybrid', use_ferry: 0 } } },
-};
 /** A route is matched to the paths that it takes, whether or not Sentier would have chosen them. */
 const ANY_PATH = {
   costing: 'pedestrian',
@@ -100,15 +92,15 @@ export async function openNetwork(valhalla: Valhalla, folder: string): Promise<N
         .getTileIdsFromBbox(...extentOf(points), [PATH_LEVEL])
         .some((tile) => tileIds.has(tile.tileid())),
 
-    async wayBetween(from, to, activity) {
-      const query = { ...COSTINGS[activity], locations: toLocations([from, to]), directions_type: 'none' };
+    async route(ends, costing) {
+      const query = { ...costing, locations: toLocations(ends), directions_type: 'none' };
       const answer = await inTurn(() => actor.route(query)).catch(nullWithoutPath);
       return answer && decodeShape(answer.trip.legs[0].shape);
     },
 
-    match(points, attributes) {
+    match(points, attributes, how) {
       const filters = { action: 'include', attributes };
-      const query = { ...ANY_PATH, shape: toLocations(points), shape_match: 'map_snap', filters };
+      const query = { ...ANY_PATH, shape: toLocations(points), shape_match: how, filters };
       return inTurn(() => actor.traceAttributes(query)).catch(nullWithoutPath);
     },
   };

@@ -7,6 +7,7 @@ import type { Config } from '../config';
 import { Refusal } from '../http/refusal';
 import { ensureGraph, graphFolderFor } from './graphFolder';
 import { loadValhalla, openNetwork, type Network, type Valhalla } from './network';
+import { safeWay } from './safeWay';
 import { surveyTrace } from './survey';
 
 /** The region's path network. Everything here also works without one, and without Valhalla. */
@@ -75,7 +76,7 @@ export function openPaths(
       const known = await Promise.race([network(), sleep(DRAWING_WAIT_MS, null, { signal: waited.signal })])
         .catch(() => null)
         .finally(() => waited.abort());
-      return known && known.wayBetween(from, to, activity);
+      return known && safeWay(known, [from, to], activity);
     },
 
     async close() {

@@ -1,0 +1,128 @@
+import { onPlan, planLine } from '@sentier/core/__tests__/plan';
+import { metresBetween } from '@sentier/core/geo/sphere';
+import { resample, traceLengthM } from '@sentier/core/geo/trace';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { joinParts } from '../joinParts';
+import { Unusable } from '../sourceRoute';
+
+const join = (...parts) => joinParts(parts.map((corners) => planLine(...corners)));
+const SQUARE = [
+  [0, 0],
+  [0, 500],
+  [500, 500],
+  [500, 0],
+  [0, 0],
+];
+const dense = (from, to) => resample(planLine(from, to), 50);
+
+test('a line cut up, shuffled and partly reversed comes back whole, gaps or not', () => {
+  const zigzag = Array.from({ length: 25 }, (_, i) => [i * 200, (i % 2) * 150]);
+  const order = fc.shuffledSubarray([0, 1, 2, 3, 4, 5, 6, 7], { minLength: 8 });
+  fc.assert(
+    fc.property(
+      order,
+      fc.array(fc.boolean(), { minLength: 8, maxLength: 8 }),
+      fc.nat(30),
+      (indexes, flips, gapM) => {
+        const parts = indexes.map((i) => {
+          const [[east, north], ...rest] = zigzag.slice(3 * i, 3 * i + 4);
+          const part = [[east + (i && gapM), north], ...rest];
+          return flips[i] ? part.reverse() : part;
+        });
+        const eastwards = join(...parts).map(({ lng }) => lng);
+        if (eastwards[0] > eastwards[1]) eastwards.reverse();
+        expect(eastwards).toEqual(eastwards.toSorted((a, b) => a - b));
+        expect(eastwards).toHaveLength(gapM ? 32 : 25);
+      },
+    ),
+  );
+});
+
+test('any parts on a grid give a line over all of them that never leaves them, or a refusal', () => {
+  const step = fc.tuple(fc.nat(3), fc.nat(3), fc.boolean()).map(([x, y, east]) => [
+    [x * 300, y * 300],
+    [(x + +east) * 300, (y + +!east) * 300],
+  ]);
+  fc.assert(
+    fc.property(fc.array(step, { minLength: 2, maxLength: 14 }), (parts) => {
+      let line;
+      try {
+        line = join(...parts);
+      } catch (error) {
+        return void expect(error).toBeInstanceOf(Unusable);
+      }
+      const keyOf = (ends) =>
+        ends
+          .map((end) => JSON.stringify(end))
+          .sort()
+          .join();
+      const walked = line.slice(1).map((point, i) => keyOf([line[i], point]));
+      expect(new Set(walked)).toEqual(new Set(parts.map((part) => keyOf(part.map(onPlan)))));
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test('the direction that most of the line was drawn in is kept', () => {
+  expect(
+    join(
+      [
+        [0, 900],
+        [0, 800],
+      ],
+      [
+        [0, 0],
+        [0, 800],
+      ],
+    ),
+  ).toEqual(planLine([0, 0], [0, 800], [0, 900]));
+});
+
+test.each([
+  [
+    'first',
+    [
+      [
+        [0, -400],
+        [0, 0],
+      ],
+      SQUARE,
+    ],
+  ],
+  [
+    'last',
+    [
+      SQUARE,
+      [
+        [0, -400],
+        [0, 0],
+      ],
+    ],
+  ],
+])("a loop's stem, drawn once and %s, is walked out and back", (_, parts) => {
+  expect(join(...parts)).toEqual(planLine([0, -400], ...SQUARE, [0, -400]));
+});
+
+test('a spur that ends near the middle of a line is walked there and back', () => {
+  const line = join(
+    [
+      [0, 0],
+      [0, 500],
+      [0, 1000],
+    ],
+    [
+      [200, 500],
+      [5, 500],
+    ],
+  );
+  expect(traceLengthM(line)).toBeCloseTo(1400, 0);
+  expect(metresBetween(line[0], line.at(-1))).toBeCloseTo(1000, 0);
+});
+
+test('a GPS spike is dropped, a cable car is kept, and a jump across the country is refused', () => {
+  const [first, second] = [dense([0, 0], [0, 500]), dense([0, 510], [0, 1000])];
+  expect(traceLengthM(joinParts([[...first, onPlan([7000, 0]), ...second]]))).toBeCloseTo(1000, 0);
+  expect(traceLengthM(joinParts([[...first, ...dense([0, 3000], [0, 3500])]]))).toBeCloseTo(3500, 0);
+  expect(() => joinParts([[...first, ...dense([0, 30_500], [0, 31_000])]])).toThrow('jumps 30.0 km');
+});
