@@ -8,13 +8,14 @@ export const RING_COUNT = MAX_RADIUS_KM / RADIUS_STEP_KM;
 /** Keeps a start that is exactly on the radius in, whichever way the arithmetic rounds. */
 const ROUNDING_M = 1e-6;
 
-export function isWithin(awayM: number, radiusKm: number): boolean {
-  return awayM - ROUNDING_M <= radiusKm * 1000;
+/** The furthest that a start may be. */
+export function reachM(radiusKm: number): number {
+  return radiusKm * 1000 + ROUNDING_M;
 }
 
-/** The first step of the slider that reaches this far, counted from 0. */
-export function ringOf(awayM: number): number {
-  return Math.max(1, Math.ceil((awayM - ROUNDING_M) / (RADIUS_STEP_KM * 1000))) - 1;
+/** The ring that ends at a step of the slider, counted from 0. */
+export function ringOf(radiusKm: number): number {
+  return Math.ceil(radiusKm / RADIUS_STEP_KM) - 1;
 }
 
 export function radiusKmOf(ring: number): number {

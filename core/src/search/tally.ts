@@ -18,7 +18,7 @@ export interface Tally {
 /** Counts with no request. The radius must be a step of the slider. */
 export function tally(census: Census, criteria: Criteria): Tally {
   const ruledOut = ruledOutBy(criteria);
-  const lastColumn = ringOf(criteria.radiusKm * 1000) + 1;
+  const lastColumn = ringOf(criteria.radiusKm) + 1;
   const byBit = new Int32Array(PROFILE_BITS);
   let total = 0;
   for (const row of census) {

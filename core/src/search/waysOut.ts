@@ -18,7 +18,7 @@ function subsetsOf<T>(items: readonly T[]): T[][] {
 /** Drops these filters, then widens the radius no further than it takes to find a route. */
 function relax(census: Census, criteria: Criteria, dropped: FilterName[]): WayOut[] {
   const relaxed = withoutFilters(criteria, dropped);
-  const now = ringOf(criteria.radiusKm * 1000);
+  const now = ringOf(criteria.radiusKm);
   const totals = totalsByRadius(census, relaxed);
   const ring = totals.findIndex((total, at) => at >= now && total > 0);
   if (ring < 0) return [];

@@ -13,7 +13,7 @@ import type { ResponseOf } from '@sentier/core/api/endpoint';
 import { metresBetween, type Position } from '@sentier/core/geo/sphere';
 import type { Criteria } from '@sentier/core/search/criteria';
 import { decodePins, PIN_ROUNDING_M } from '@sentier/core/search/pins';
-import { isWithin } from '@sentier/core/search/radius';
+import { reachM } from '@sentier/core/search/radius';
 import type { Census } from '@sentier/core/search/tally';
 import {
   skipToken,
@@ -92,7 +92,7 @@ export function useRoutesAtPin(
     }
     return routes
       .map((route) => ({ ...route, awayM: metresBetween(middle, route.start) }))
-      .filter(({ awayM }) => isWithin(awayM, criteria.radiusKm));
+      .filter(({ awayM }) => awayM <= reachM(criteria.radiusKm));
   }
   return useQuery({
     queryKey: [SEARCH_KEY, 'pin', pin, centre && matchesQuery(centre, criteria)],

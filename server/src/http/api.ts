@@ -16,7 +16,7 @@ type Handler<E extends Endpoint> = (
   call: Call<E>,
 ) => Promise<ResponseOf<E> | FastifyReply> | ResponseOf<E> | FastifyReply;
 
-type ServeOptions = Pick<RouteShorthandOptions, 'bodyLimit' | 'config'>;
+type ServeOptions = Pick<RouteShorthandOptions, 'bodyLimit' | 'compress' | 'config'>;
 
 export interface Api {
   readonly app: FastifyInstance;

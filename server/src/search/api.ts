@@ -7,8 +7,11 @@ import { nearestCommuneName } from '../places/nearestCommune';
 import { readCursor } from './cursor';
 import { CatalogMirror } from './mirror';
 import { createPageWriter } from './pages';
+import { toMetres } from './span';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
+/** For answers of this size, setting up a compression stream costs several times the compression itself. */
+const QUICK_GZIP = { compress: { syncThreshold: 128 * 1024, zlibOptions: { level: 1 } } };
 
 export const searchApi: Feature = async (api, { db, region, report }) => {
   const mirror = new CatalogMirror(db, region.isSample);
@@ -17,22 +20,34 @@ export const searchApi: Feature = async (api, { db, region, report }) => {
   api.app.addHook('onClose', () => follower.stop());
   const writePage = createPageWriter(db, mirror, follower);
 
-  api.serve(findRoutes, async ({ query, reply }) => {
-    const after = query.cursor ? readCursor(query, query.cursor) : undefined;
-    return reply.type(JSON_TYPE).send(await writePage(query, query.limit, after));
-  });
+  api.serve(
+    findRoutes,
+    async ({ query, reply }) => {
+      const after = query.cursor ? readCursor(query, query.cursor) : undefined;
+      return reply.type(JSON_TYPE).send(await writePage(query, query.limit, after));
+    },
+    QUICK_GZIP,
+  );
 
-  api.serve(getCensus, async ({ query, reply }) => {
-    await follower.fresh();
-    // Checking thousands of numbers against the schema would take longer than counting them.
-    return reply.type(JSON_TYPE).send(JSON.stringify({ census: index.census(query) }));
-  });
+  api.serve(
+    getCensus,
+    async ({ query, reply }) => {
+      await follower.fresh();
+      // Checking thousands of numbers against the schema would take longer than counting them.
+      return reply.type(JSON_TYPE).send(JSON.stringify({ census: index.census(query) }));
+    },
+    QUICK_GZIP,
+  );
 
-  api.serve(getPins, async ({ query }) => {
-    await follower.fresh();
-    const starts = index.starts(query);
-    return { total: starts.length, pins: encodePins(starts) };
-  });
+  api.serve(
+    getPins,
+    async ({ query }) => {
+      await follower.fresh();
+      const starts = index.starts(query);
+      return { total: starts.length, pins: encodePins(starts) };
+    },
+    QUICK_GZIP,
+  );
 
   api.serve(getNearestArea, async ({ query }) => {
     await follower.fresh();
@@ -42,7 +57,12 @@ export const searchApi: Feature = async (api, { db, region, report }) => {
     if (!route) return { area: null };
     const name = route.isSample ? null : nearestCommuneName(route);
     return {
-      area: { name, lat: route.lat, lng: route.lng, awayM: nearest ? Math.round(nearest.awayM) : null },
+      area: {
+        name,
+        lat: route.lat,
+        lng: route.lng,
+        awayM: nearest ? Math.round(toMetres(nearest.span)) : null,
+      },
     };
   });
 };

@@ -1,4 +1,5 @@
 import { EARTH_RADIUS_M, RAD_PER_DEG, type Position } from '@sentier/core/geo/sphere';
+import { toUnitVector } from './span';
 
 const CELL_DEG = 0.125;
 const COLUMNS = 360 / CELL_DEG;
@@ -11,25 +12,6 @@ export const STRIDE = 4;
 export interface Cell<Item> {
   items: Item[];
   points: number[];
-}
-
-export type UnitVector = [number, number, number];
-
-export function toUnitVector({ lat, lng }: Position): UnitVector {
-  const cosLat = Math.cos(lat * RAD_PER_DEG);
-  return [
-    cosLat * Math.cos(lng * RAD_PER_DEG),
-    cosLat * Math.sin(lng * RAD_PER_DEG),
-    Math.sin(lat * RAD_PER_DEG),
-  ];
-}
-
-/** The great-circle distance in metres to the point at `offset`, with none of the sines that degrees would need. */
-export function metresTo(from: UnitVector, points: readonly number[], offset: number): number {
-  const x = points[offset] - from[0];
-  const y = points[offset + 1] - from[1];
-  const z = points[offset + 2] - from[2];
-  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(x * x + y * y + z * z) / 2));
 }
 
 const indexOf = (deg: number): number => Math.floor(deg / CELL_DEG);
@@ -60,7 +42,7 @@ export class Grid<Item extends Position> {
     return [...this.cells.values()];
   }
 
-  /** The cells that a circle's bounding box touches. */
+  /** The cells that a circle's bounding box touches, those around its centre first. */
   cellsAround({ lat, lng }: Position, radiusM: number): Cell<Item>[] {
     const arc = (radiusM + MARGIN_M) / EARTH_RADIUS_M;
     const spanLatDeg = arc / RAD_PER_DEG;
@@ -71,7 +53,9 @@ export class Grid<Item extends Position> {
     for (let row = indexOf(lat - spanLatDeg); row <= indexOf(lat + spanLatDeg); row++) {
       for (let column = indexOf(lng - spanLngDeg); column <= indexOf(lng + spanLngDeg); column++) {
         const cell = this.cells.get(keyOf(row, column));
-        if (cell) found.push(cell);
+        if (!cell) continue;
+        if (Math.abs(row - indexOf(lat)) <= 1 && Math.abs(column - indexOf(lng)) <= 1) found.unshift(cell);
+        else found.push(cell);
       }
     }
     return found;

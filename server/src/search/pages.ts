@@ -5,6 +5,7 @@ import type { Db } from '../db/tables';
 import { toCursor } from './cursor';
 import type { CatalogMirror } from './mirror';
 import type { Listed, Rank, Search } from './routeIndex';
+import { toMetres } from './span';
 
 const CACHE_BYTES = 64 * 2 ** 20;
 const MAX_ATTEMPTS = 3;
@@ -57,12 +58,12 @@ export function createPageWriter(db: Db, mirror: CatalogMirror, follower: Follow
       }
 
       const last = matches.at(-1);
-      const nextCursor = hasMore && last ? toCursor(search, { awayM: last.awayM, id: last.route.id }) : null;
+      const nextCursor = hasMore && last ? toCursor(search, { span: last.span, id: last.route.id }) : null;
       const items = matches
         .filter(({ route }) => found.has(route))
-        .flatMap(({ route, awayM }, i) => [
+        .flatMap(({ route, span }, i) => [
           found.get(route)!,
-          Buffer.from(`,"awayM":${Math.round(awayM)}}${i < found.size - 1 ? ',' : ''}`),
+          Buffer.from(`,"awayM":${Math.round(toMetres(span))}}${i < found.size - 1 ? ',' : ''}`),
         ]);
       const head = Buffer.from(`{"total":${total},"items":[`);
       return Buffer.concat([head, ...items, Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`)]);

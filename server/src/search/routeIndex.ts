@@ -1,10 +1,21 @@
-import type { Position } from '@sentier/core/geo/sphere';
+import { EARTH_RADIUS_M, type Position } from '@sentier/core/geo/sphere';
 import type { Criteria } from '@sentier/core/search/criteria';
 import type { RouteTraits } from '@sentier/core/search/filters';
 import { profileOf, ruledOutBy } from '@sentier/core/search/profile';
-import { isWithin, MAX_RADIUS_KM, RING_COUNT, ringOf } from '@sentier/core/search/radius';
+import { MAX_RADIUS_KM, RADIUS_STEP_KM, radiusKmOf, reachM, RING_COUNT } from '@sentier/core/search/radius';
 import type { Census } from '@sentier/core/search/tally';
-import { Grid, metresTo, STRIDE, toUnitVector } from './grid';
+import { Grid, STRIDE } from './grid';
+import { spanTo, toSpan, toUnitVector } from './span';
+
+const RING_SPANS = Float64Array.from({ length: RING_COUNT }, (_, ring) => toSpan(reachM(radiusKmOf(ring))));
+const RINGS_PER_CHORD = EARTH_RADIUS_M / (RADIUS_STEP_KM * 1000);
+
+/** The first ring that reaches this far, which must be within the last. */
+function ringAt(span: number): number {
+  // A chord is a few metres shorter than its arc at most, so it names this ring or the one before.
+  const ring = Math.floor(Math.sqrt(span) * RINGS_PER_CHORD);
+  return span > RING_SPANS[ring] ? ring + 1 : ring;
+}
 
 /** A listed route, at its start. */
 export interface Listed extends Position {
@@ -15,12 +26,12 @@ export interface Listed extends Position {
 
 export interface Match {
   route: Listed;
-  awayM: number;
+  span: number;
 }
 
 /** A place in the order of results: by distance, then by ID, since many routes share a start. */
 export interface Rank {
-  awayM: number;
+  span: number;
   id: string;
 }
 
@@ -51,21 +62,21 @@ export class RouteIndex {
 
   /** The first `limit` matches that rank behind `after`. */
   page(search: Search, limit: number, after?: Rank): { total: number; matches: Match[]; hasMore: boolean } {
-    const fromM = after?.awayM ?? -1;
+    const fromSpan = after?.span ?? -1;
     const matches: Match[] = [];
-    let worstM = Infinity;
+    let worstSpan = Infinity;
     let total = 0;
     let remaining = 0;
     // Sorting and cutting whenever the list has doubled keeps the cost linear in the matches.
     const cut = (): void => {
-      matches.sort((a, b) => a.awayM - b.awayM || (a.route.id < b.route.id ? -1 : 1)).splice(limit);
-      worstM = matches[limit - 1]?.awayM ?? Infinity;
+      matches.sort((a, b) => a.span - b.span || (a.route.id < b.route.id ? -1 : 1)).splice(limit);
+      worstSpan = matches[limit - 1]?.span ?? Infinity;
     };
-    this.eachMatch(search, (route, awayM) => {
+    this.eachMatch(search, (route, span) => {
       total++;
-      if (awayM < fromM || (awayM === fromM && after && route.id <= after.id)) return;
+      if (span < fromSpan || (span === fromSpan && after && route.id <= after.id)) return;
       remaining++;
-      if (awayM <= worstM && matches.push({ route, awayM }) === 2 * limit) cut();
+      if (span <= worstSpan && matches.push({ route, span }) === 2 * limit) cut();
     });
     cut();
     return { total, matches, hasMore: remaining > limit };
@@ -83,8 +94,9 @@ export class RouteIndex {
     const ringsUsed = new Uint8Array(this.profiles.length);
     for (const { points } of this.grid.cellsAround(centre, MAX_RADIUS_KM * 1000)) {
       for (let offset = 0; offset < points.length; offset += STRIDE) {
-        const ring = ringOf(metresTo(from, points, offset));
-        if (ring >= RING_COUNT) continue;
+        const span = spanTo(from, points, offset);
+        if (span > RING_SPANS[RING_COUNT - 1]) continue;
+        const ring = ringAt(span);
         const tag = points[offset + 3];
         counts[tag * RING_COUNT + ring]++;
         if (ring >= ringsUsed[tag]) ringsUsed[tag] = ring + 1;
@@ -105,8 +117,8 @@ export class RouteIndex {
     let best: Match | undefined;
     for (const { items, points } of this.grid.allCells()) {
       items.forEach((route, i) => {
-        const awayM = metresTo(from, points, i * STRIDE);
-        if (!best || awayM < best.awayM) best = { route, awayM };
+        const span = spanTo(from, points, i * STRIDE);
+        if (!best || span < best.span) best = { route, span };
       });
     }
     return best;
@@ -117,16 +129,17 @@ export class RouteIndex {
     return this.grid.allCells().sort((a, b) => b.items.length - a.items.length)[0]?.items[0];
   }
 
-  private eachMatch(search: Search, visit: (route: Listed, awayM: number) => void): void {
+  private eachMatch(search: Search, visit: (route: Listed, span: number) => void): void {
     const { profiles } = this;
     const { radiusKm } = search;
+    const maxSpan = toSpan(reachM(radiusKm));
     const from = toUnitVector(search);
     const ruledOut = ruledOutBy(search);
     for (const { items, points } of this.grid.cellsAround(search, radiusKm * 1000)) {
       for (let i = 0; i < items.length; i++) {
         if (profiles[points[i * STRIDE + 3]] & ruledOut) continue;
-        const awayM = metresTo(from, points, i * STRIDE);
-        if (isWithin(awayM, radiusKm)) visit(items[i], awayM);
+        const span = spanTo(from, points, i * STRIDE);
+        if (span <= maxSpan) visit(items[i], span);
       }
     }
   }

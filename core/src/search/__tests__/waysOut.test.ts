@@ -3,14 +3,14 @@ import { expect, test } from 'vitest';
 import { criteriaQuery, toCriteriaQuery } from '../../api/search';
 import { activeFilters, ANY_ROUTE, chosenOptions, withToggled } from '../criteria';
 import { profileOf } from '../profile';
-import { RING_COUNT, ringOf } from '../radius';
+import { ringOf } from '../radius';
 import { waysOut } from '../waysOut';
 import { anyCriteria, anyRoute, plainScan } from './plainScan';
 
 const censusOf = (routes) =>
   routes
-    .filter(({ awayM }) => ringOf(awayM) < RING_COUNT)
-    .map((route) => [profileOf(route), ...new Array(ringOf(route.awayM)).fill(0), 1]);
+    .filter(({ awayM }) => awayM <= 100_000)
+    .map((route) => [profileOf(route), ...new Array(Math.max(0, ringOf(route.awayM / 1000))).fill(0), 1]);
 
 test('every search with no result has a true way out, unless nothing lies within 100 km', () => {
   fc.assert(

@@ -4,6 +4,7 @@ import { tally } from '@sentier/core/search/tally';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { RouteIndex } from '../routeIndex';
+import { toMetres } from '../span';
 
 // The Alps, the edge of a cell, Greenwich, Réunion, French Guiana, the date line and the far north.
 const anyCentre = fc.constantFrom(
@@ -68,7 +69,7 @@ test('pages and pins hold the routes of a plain scan, once each, nearest first',
           const { total, matches, hasMore } = index.page(
             search,
             limit,
-            last && { awayM: last.awayM, id: last.route.id },
+            last && { span: last.span, id: last.route.id },
           );
           expect(total).toBe(expected.length);
           expect(matches.length).toBe(Math.min(limit, total - paged.length));
@@ -78,9 +79,9 @@ test('pages and pins hold the routes of a plain scan, once each, nearest first',
         const ids = (some) => some.map(({ id }) => id).sort();
         expect(ids(paged.map(({ route }) => route))).toEqual(ids(expected));
         expect(ids(index.starts(search))).toEqual(ids(expected));
-        paged.forEach(({ route, awayM }, i) => {
-          expect(awayM).toBeCloseTo(metresBetween(centre, route), 5);
-          expect(awayM).toBeGreaterThanOrEqual(paged[i - 1]?.awayM ?? 0);
+        paged.forEach(({ route, span }, i) => {
+          expect(toMetres(span)).toBeCloseTo(metresBetween(centre, route), 5);
+          expect(span).toBeGreaterThanOrEqual(paged[i - 1]?.span ?? 0);
         });
       },
     ),
