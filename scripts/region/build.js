@@ -1,5 +1,5 @@
 // Makes a region's base map and path network from OpenStreetMap extracts. See docs/regions.md.
-import { spawnSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -60,6 +60,19 @@ function runTool(program, ...args) {
     throw new Error(`${program} failed (${signal ?? `status ${status}`}). The region is unchanged.`);
 }
 
+/**
+ * tilemaker needs the box that an extract covers, which not every extract states.
+ * @param {string} extract
+ */
+function boxArguments(extract) {
+  const ask = (/** @type {string[]} */ ...args) =>
+    execFileSync('osmium', ['fileinfo', '--no-progress', ...args, extract], { encoding: 'utf8' }).replace(
+      /[()\s]/g,
+      '',
+    );
+  return ask('--get', 'header.boxes') ? [] : [`--bbox=${ask('--extended', '--get', 'data.bbox')}`];
+}
+
 function main() {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
@@ -88,6 +101,7 @@ function main() {
         'tilemaker',
         ...['--input', extract, '--output', inWork('basemap.mbtiles')],
         ...['--config', inWork('config.json'), '--process', path.join(import.meta.dirname, 'tags.lua')],
+        ...boxArguments(extract),
         ...(i > 0 ? ['--merge'] : []),
         ...(values['low-memory'] ? ['--store', inWork(`store-${i}`)] : []),
       ),
