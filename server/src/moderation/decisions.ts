@@ -1,10 +1,9 @@
 import type { ModerationProblem } from '@sentier/core/api/moderation';
-import { touchRoute, touchRoutes } from '../catalog/write';
+import { lockRoutes, touchRoute, touchRoutes } from '../catalog/write';
 import { toFlag } from '../db/columns';
 import type { Db } from '../db/tables';
 import { notFound, Refusal } from '../http/refusal';
 import { notifyAuthor } from '../notices/notifyAuthor';
-import { lockRoutes } from '../reviews/rating';
 
 function alreadyDecided(message: string): Refusal {
   return new Refusal(409, 'already_decided' satisfies ModerationProblem, message);
