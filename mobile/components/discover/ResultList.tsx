@@ -1,59 +1,83 @@
 import type { FoundRoute } from '@sentier/core/api/search';
 import type { Position } from '@sentier/core/geo/sphere';
 import type { Criteria } from '@sentier/core/search/criteria';
-import { memo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { LivePosition } from '../../lib/map/types';
 import { useRoutesAtPin } from '../../lib/search/requests';
-import type { Origin } from '../../lib/search/useOrigin';
-import { useResults } from '../../lib/search/useResults';
+import type { Results } from '../../lib/search/useResults';
 import { space } from '../../lib/theme';
 import { AdviceShelf } from '../advice/AdviceShelf';
-import { Heart } from '../favorites/Heart';
-import { RouteCard } from '../route/RouteCard';
-import { AppText } from '../ui/AppText';
-import { Heading } from '../ui/Heading';
 import { Pending } from '../ui/Pending';
+import { HomeCard } from './HomeCard';
 import { NoResults } from './NoResults';
+import { ResultMap } from './ResultMap';
+import { PinCount, ResultCount } from './ResultSummary';
 
-/** The list may have no end, so the advice comes after this many cards. */
+/** The list may have no end in sight, so the advice comes after this many cards. */
 const ADVICE_AFTER = 3;
 const CARD_HEIGHT_PT = 240;
-
-const FoundCard = memo(function FoundCard({ route }: { route: FoundRoute }): ReactElement {
-  return <RouteCard route={route} awayM={route.awayM} corner={<Heart route={route} />} />;
-});
+const SUMMARY_HEIGHT_PT = 56;
+const MAP_SHARE = { small: 0.27, large: 0.62 };
 
 interface Props {
   centre: Position;
   criteria: Criteria;
-  device: Origin['device'];
+  results: Results;
+  position: LivePosition | null;
+  /** Changes when the walker asks for something else, but not when the device moves. */
+  searchKey: string;
 }
 
-/** The map and the cards of one search. A tap on a pin narrows the cards to the routes that start there. */
-export function ResultList({ centre, criteria }: Props): ReactElement {
-  const { t } = useTranslation();
+/** The map and the cards of a search. A tap on a pin narrows the cards to the routes that start there. */
+export function ResultList({ centre, criteria, results, position, searchKey }: Props): ReactElement {
+  const { pages, routes, total, pins, census } = results;
   const list = useRef<FlatList<FoundRoute>>(null);
-  const { pages, routes, total, census } = useResults(centre, criteria);
-  const [pin] = useState<Position | null>(null);
+  const listHeightPt = useRef(0);
+  const [isLarge, setLarge] = useState(false);
+  const mapHeightPt = Math.round(useWindowDimensions().height * MAP_SHARE[isLarge ? 'large' : 'small']);
+
+  const [tapped, setTapped] = useState<{ pin: Position | null; searchKey: string } | null>(null);
+  if (tapped && tapped.searchKey !== searchKey) setTapped(null);
+  const pin = tapped?.searchKey === searchKey ? tapped.pin : null;
+  const onPin = useCallback((at: Position | null) => setTapped({ pin: at, searchKey }), [searchKey]);
   const atPin = useRoutesAtPin(pin, centre, criteria);
   const shown = pin ? (atPin.data ?? []) : routes;
-  const hasAdviceWithin = !pin && shown.length > ADVICE_AFTER;
 
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
+  useEffect(() => {
+    const hiddenPt = mapHeightPt + SUMMARY_HEIGHT_PT + CARD_HEIGHT_PT - listHeightPt.current;
+    if (atPin.data && hiddenPt > 0) list.current?.scrollToOffset({ offset: hiddenPt });
+  }, [atPin.data, mapHeightPt]);
+
+  const map = (
+    <ResultMap
+      {...{ centre, pins, position, isLarge, onPin }}
+      radiusKm={criteria.radiusKm}
+      picked={atPin.data}
+      heightPt={mapHeightPt}
+      onResize={() => setLarge(!isLarge)}
+    />
+  );
+  const isEmpty = total === 0 && !pin;
   const header = (
     <View style={styles.stack}>
-      {total !== 0 && (
-        <View style={styles.count}>
-          <Heading aria-live="polite">
-            {total === undefined ? ' ' : t('search.routes', { count: total })}
-          </Heading>
-          <AppText variant="small" tone="muted">
-            {t('search.home.order', { km: criteria.radiusKm })}
-          </AppText>
-        </View>
-      )}
+      {/* Above the map, so that the ways out are in view on a small phone. */}
+      {isEmpty && census.data && <NoResults centre={centre} criteria={criteria} census={census.data} />}
+      {isEmpty && !census.data && <Pending query={census} blocks={1} />}
+      {map}
+      {pin ? (
+        <PinCount count={atPin.data?.length} onShowAll={() => onPin(null)} />
+      ) : total ? (
+        <ResultCount
+          total={total}
+          radiusKm={criteria.radiusKm}
+          isSample={routes.some((route) => route.isSample)}
+        />
+      ) : null}
     </View>
   );
+  const isLoading = pin ? !atPin.data : !isEmpty && (!pages.data || pages.hasNextPage);
 
   return (
     <FlatList
@@ -62,26 +86,37 @@ export function ResultList({ centre, criteria }: Props): ReactElement {
       data={shown}
       renderItem={({ item, index }) => (
         <View style={styles.stack}>
-          <FoundCard route={item} />
-          {hasAdviceWithin && index === ADVICE_AFTER - 1 && <AdviceShelf />}
+          <HomeCard route={item} awayM={item.awayM} />
+          {index === ADVICE_AFTER - 1 && !pin && <AdviceShelf />}
         </View>
       )}
-      onEndReached={() => !pin && pages.hasNextPage && !pages.isFetching && pages.fetchNextPage()}
+      initialNumToRender={20}
+      windowSize={9}
+      // On Android a clipped map would be torn down each time that it scrolls out of view.
+      removeClippedSubviews={false}
+      onEndReachedThreshold={3}
+      onEndReached={() => {
+        if (!pin && pages.hasNextPage && !pages.isFetchingNextPage) void pages.fetchNextPage();
+      }}
+      onLayout={({ nativeEvent }) => (listHeightPt.current = nativeEvent.layout.height)}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        total === 0 && census ? (
-          <NoResults centre={centre} criteria={criteria} census={census} />
-        ) : (
-          <Pending query={pages} height={CARD_HEIGHT_PT} />
-        )
+      ListFooterComponent={
+        isLoading ? (
+          <Pending
+            query={pin ? atPin : { error: pages.error, refetch: pages.fetchNextPage }}
+            blocks={1}
+            height={CARD_HEIGHT_PT}
+          />
+        ) : !pin && shown.length < ADVICE_AFTER ? (
+          <AdviceShelf />
+        ) : null
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.md, paddingHorizontal: space.md, paddingBottom: space.md },
-  stack: { gap: space.md },
-  count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  content: { gap: 12, padding: space.md, paddingTop: 0 },
+  stack: { gap: 12 },
 });

@@ -1,4 +1,4 @@
-import { chosenOptions, differsFromDefault, type Criteria } from '@sentier/core/search/criteria';
+import { chosenOptions, differsFromDefault } from '@sentier/core/search/criteria';
 import { optionsOf, type FilterOption } from '@sentier/core/search/filters';
 import { DEFAULT_RADIUS_KM } from '@sentier/core/search/radius';
 import { router } from 'expo-router';
@@ -6,7 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { changeCriteria, resetCriteria, type ChosenPlace } from '../../lib/search/store';
+import { useOnline } from '../../lib/network/reach';
+import { changeCriteria, resetCriteria, type SearchState } from '../../lib/search/store';
 import type { Origin } from '../../lib/search/useOrigin';
 import { optionText } from '../../lib/search/wording';
 import { corner, palette, space } from '../../lib/theme';
@@ -26,17 +27,18 @@ const SHORTCUTS: FilterOption[] = [
 ];
 
 interface Props {
-  place: ChosenPlace | null;
-  device: Origin['device'];
-  criteria: Criteria;
-  /** Filters are of no use while there is nothing to search. */
-  hasPills: boolean;
+  search: SearchState;
+  origin: Origin;
 }
 
 /** The top of Home: the place, the way to the filters, and the active ones as removable pills. */
-export function SearchHeader({ place, device, criteria, hasPills }: Props): ReactElement {
+export function SearchHeader({
+  search: { place, criteria },
+  origin: { centre, device },
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const hasPills = useOnline() && centre !== null;
   const chosen = chosenOptions(criteria);
   const hasOwnRadius = criteria.radiusKm !== DEFAULT_RADIUS_KM;
   const count = chosen.length + Number(hasOwnRadius);

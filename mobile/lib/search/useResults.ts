@@ -2,7 +2,7 @@ import type { FoundRoute } from '@sentier/core/api/search';
 import type { Position } from '@sentier/core/geo/sphere';
 import type { Criteria } from '@sentier/core/search/criteria';
 import { tally, type Census } from '@sentier/core/search/tally';
-import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { useQueryClient, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { SEARCH_KEY, useCensus, usePins, useRoutePages, type RoutePages } from './requests';
@@ -10,6 +10,20 @@ import { useSearchStore, type SearchState } from './store';
 
 /** Reading a longer list again, page after page, would cost more than a changed rating is worth. */
 const MAX_PAGES_REFRESHED = 3;
+const SLOW_AFTER_MS = 3_000;
+
+function useLasting(isOn: boolean, delayMs: number): boolean {
+  const [hasLasted, setLasted] = useState(false);
+  useEffect(() => {
+    if (!isOn) return undefined;
+    const timer = setTimeout(() => setLasted(true), delayMs);
+    return () => {
+      clearTimeout(timer);
+      setLasted(false);
+    };
+  }, [isOn, delayMs]);
+  return hasLasted;
+}
 
 /** The search as it stood when the screen was last in front, so that each tap on a filter costs Home no request. */
 export function useSearchWhileInFront(): SearchState {
@@ -29,7 +43,9 @@ export interface Results {
   /** Undefined until it is known. */
   total?: number;
   pins?: Position[];
-  census?: Census;
+  census: UseQueryResult<Census>;
+  /** The first page has been awaited for longer than a working network takes. */
+  isSlow: boolean;
 }
 
 /** The list, the pins and the count of one search, read again when the screen comes back or when they disagree. */
@@ -72,5 +88,12 @@ export function useResults(centre: Position | null, criteria: Criteria): Results
     }, [client]),
   );
 
-  return { pages, routes, total: listed ?? counted, pins: pins.data, census: census.data };
+  return {
+    pages,
+    routes,
+    total: listed ?? counted,
+    pins: pins.data,
+    census,
+    isSlow: useLasting(pages.isLoading, SLOW_AFTER_MS),
+  };
 }
