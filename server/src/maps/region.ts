@@ -33,7 +33,8 @@ const BYTES_PER_MB = 1_000_000;
 /** Opens the region folder, and fails with a plain message if it is missing or one of its archives is unusable. */
 export async function openRegion(config: Config, report: (line: string) => void): Promise<Region> {
   const folder = config.REGION_DIR ?? packageFile('sample');
-  const encoding = config.REGION_DIR ? config.TERRAIN_ENCODING : 'mapbox';
+  const isSample = folder === packageFile('sample');
+  const encoding = isSample ? 'mapbox' : config.TERRAIN_ENCODING;
   checkFolder(folder);
   const cacheIn = (name: string, capMb: number) => ({
     folder: path.join(config.DATA_DIR, 'cache', name),
@@ -75,7 +76,7 @@ export async function openRegion(config: Config, report: (line: string) => void)
   });
 
   return {
-    isSample: folder === packageFile('sample'),
+    isSample,
     pathsFile: entryIn(folder, 'paths.osm.pbf'),
     routesDir: entryIn(folder, 'routes'),
     async heightsAt(points) {
