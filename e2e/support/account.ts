@@ -47,3 +47,9 @@ export async function signOut(page) {
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(button(page, 'Sign in')).toBeVisible();
 }
+
+/** The route of the sample valley whose start is nearest to its village. */
+export async function nearestSampleRoute(server) {
+  const response = await fetch(`${server.url}/api/routes?lat=45.4559&lng=1.9252&limit=1`);
+  return (await response.json()).items[0];
+}

@@ -17,11 +17,13 @@ export function onUserChange(listener: (user: Account | null) => void): () => vo
   });
 }
 
-/** Takes effect at once, and resolves when it would survive a restart. */
-export function setSession(session: SignedIn | null): Promise<void> {
+/** Resolves once the change would survive a restart. A sign-in shows only then; all else takes effect at once. */
+export async function setSession(session: SignedIn | null): Promise<void> {
   const before = currentUser();
+  const saved = saveSession(session);
+  if (!before) await saved;
   useSession.setState({ session });
   if (before && before.id !== session?.user.id) void queries.resetQueries();
   if (!before && session) void queries.invalidateQueries();
-  return saveSession(session);
+  await saved;
 }

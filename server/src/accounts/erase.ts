@@ -1,6 +1,6 @@
-import { touchRoutes } from '../catalog/write';
+import { lockRoutes, touchRoutes } from '../catalog/write';
 import { purgePhotos } from '../photos/cleanUp';
-import { lockRoutes, recountRatings, type RouteFilter } from '../reviews/rating';
+import { recountRatings, type RouteFilter } from '../reviews/rating';
 import type { Services } from '../services';
 
 /** Deletes a user with all that they own. What is not named here goes with the user's row, by cascade. */

@@ -1,17 +1,10 @@
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
-import { touchRoute } from '../catalog/write';
+import { lockRoutes, touchRoute } from '../catalog/write';
 import type { Db, Tables } from '../db/tables';
 
-export type RouteFilter = (eb: ExpressionBuilder<Tables, 'routes'>) => Expression<SqlBool>;
+export { lockRoutes };
 
-/** Holds back other changes to these routes' reviews until the transaction ends. */
-export async function lockRoutes(trx: Db, which: RouteFilter): Promise<void> {
-  await trx
-    .updateTable('routes')
-    .set((eb) => ({ ratingCount: eb.ref('ratingCount') }))
-    .where(which)
-    .execute();
-}
+export type RouteFilter = (eb: ExpressionBuilder<Tables, 'routes'>) => Expression<SqlBool>;
 
 /** Sets the rating of locked routes from their visible reviews. */
 export async function recountRatings(trx: Db, which: RouteFilter): Promise<void> {

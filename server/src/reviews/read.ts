@@ -36,7 +36,6 @@ export function findOwnReview(db: Db, authorId: string, routeId: string): Promis
 
 export async function hasActivityOn(db: Db, userId: string, routeId: string): Promise<boolean> {
   const activity = await db
-    .withTables<{ activities: { userId: string; routeId: string } }>()
     .selectFrom('activities')
     .select('routeId')
     .where('userId', '=', userId)

@@ -3,6 +3,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { seedRoute } from '../../__tests__/seedRoute';
 import { startTestServer } from '../../__tests__/testServer';
 import { storedFiles, uploadPicture } from '../../photos/__tests__/upload';
+import { shortTrack } from './shortTrack';
 
 let server, leaver, friend, tablet, ids;
 
@@ -45,10 +46,20 @@ beforeAll(async () => {
   await review(friend, ids.published, { stars: 4 });
   await leaver.put(`/api/reviews/${friends.body.id}/flag`);
   await leaver.put(`/api/favorites/${ids.others}`);
+  await leaver.put('/api/activities/leavers-walk', { routeId: ids.others, track: shortTrack() });
   await uploadPicture(leaver);
 
   expect(await tablesHolding(leaver.id)).toEqual(
-    expect.arrayContaining(['users', 'sessions', 'routes', 'photos', 'reviews', 'reviewFlags', 'favorites']),
+    expect.arrayContaining([
+      'users',
+      'sessions',
+      'routes',
+      'photos',
+      'reviews',
+      'reviewFlags',
+      'favorites',
+      'activities',
+    ]),
   );
   expect((await leaver.delete('/api/me')).status).toBe(204);
 });
@@ -60,6 +71,7 @@ test('no table keeps the user, their words or their unpublished routes', async (
     'leaver@',
     'Leaver',
     'Private words',
+    'leavers-walk',
     'Private plan',
     ids.pending,
     ids.rejected,

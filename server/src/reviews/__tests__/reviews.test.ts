@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { seedRoute } from '../../__tests__/seedRoute';
 import { startTestServer } from '../../__tests__/testServer';
+import { shortTrack } from '../../accounts/__tests__/shortTrack';
 import { uploadPicture } from '../../photos/__tests__/upload';
 import { flaggedReviews, settleReview } from '../flags';
 
@@ -42,6 +44,15 @@ describe('writing', () => {
     expect(await rating()).toEqual([1, 1]);
     await remove(members[0]);
     expect(await rating()).toEqual([0, 0]);
+  });
+
+  test("one's own activity on that very route stands in for the confirmation", async () => {
+    const walk = (member, onRouteId) =>
+      member.put(`/api/activities/${randomUUID()}`, { routeId: onRouteId, track: shortTrack() });
+    await walk(members[0], routeId);
+    await walk(members[1], await seedRoute(server.db));
+    expect((await write(members[0], { stars: 4, walkedIt: false })).status).toBe(200);
+    expect((await write(members[1], { stars: 4, walkedIt: false })).body.code).toBe('not_walked');
   });
 
   test('sending the same review again changes nothing', async () => {

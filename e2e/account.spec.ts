@@ -1,0 +1,93 @@
+import { shortTrack } from '../server/src/accounts/__tests__/shortTrack';
+import { createAccount, nearestSampleRoute, signInAs, submitSignIn } from './support/account';
+import { button, expect, shown, test } from './support/test';
+
+const field = (page, label) => page.getByLabel(label, { exact: true });
+
+async function fillSignUp(page, { email, password }) {
+  await button(page, 'Sign in').click();
+  await button(page, 'New here? Create an account').click();
+  await field(page, 'Display name').fill('Zoé');
+  await field(page, 'E-mail address').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Create an account').click();
+}
+
+test('signing up names what is wrong and keeps what was typed; the session outlives a restart', async ({
+  page,
+  server,
+}) => {
+  const taken = await createAccount(server);
+  await page.goto('/profile');
+  await fillSignUp(page, { email: 'zoe', password: 'short' });
+  await expect(page.getByRole('alert')).toHaveText([/Enter an e-mail address/, 'At least 8 characters.']);
+  await field(page, 'E-mail address').fill(taken.email);
+  await field(page, 'Password').fill('long enough');
+  await button(page, 'Create an account').click();
+  await expect(page.getByRole('alert')).toHaveText(/already has an account/);
+  await field(page, 'E-mail address').fill('Zoe@example.org ');
+  await button(page, 'Create an account').click();
+
+  await expect(page.getByRole('heading', { name: 'Zoé' })).toBeVisible();
+  const saved = page.waitForResponse((response) => response.request().method() === 'PATCH');
+  await page.getByRole('switch', { name: 'Beta tester' }).click();
+  await saved;
+  await page.reload();
+  await expect(shown(page, 'zoe@example.org')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Beta tester' })).toBeChecked();
+});
+
+test('a refresh whose answer is lost signs nobody out; a password reset does', async ({ page, server }) => {
+  const account = await createAccount(server);
+  await signInAs(page, account);
+  await page.evaluate(() => {
+    const tokens = JSON.parse(localStorage.getItem('sentier.tokens'));
+    localStorage.setItem('sentier.tokens', JSON.stringify({ ...tokens, accessToken: 'expired' }));
+  });
+  let lost = 0;
+  const loseAnswer = async (route) => {
+    lost += Number((await route.fetch()).ok());
+    await route.abort('timedout');
+  };
+  await page.route('**/api/auth/refresh', loseAnswer, { times: 1 });
+  const served = page.waitForResponse((response) => response.url().endsWith('/api/me') && response.ok());
+  await page.goto('/profile');
+  await served;
+  expect(lost).toBe(1);
+  await expect(shown(page, account.email)).toBeVisible();
+
+  const { stdout } = await server.sentier('reset-password', account.email);
+  await page.reload();
+  await expect(shown(page, /You have been signed out/)).toBeVisible();
+  await button(page, 'Sign in').click();
+  await submitSignIn(page, { ...account, password: stdout.trim() });
+  await expect(shown(page, account.email)).toBeVisible();
+});
+
+test('acceptance 12: deleting the account removes its review and its statistics', async ({
+  page,
+  server,
+}) => {
+  const [account, route] = [await createAccount(server), await nearestSampleRoute(server)];
+  await account.call('PUT', '/api/activities/first-walk', { routeId: route.id, track: shortTrack() });
+  await account.call('PUT', `/api/routes/${route.id}/review`, { stars: 5, text: 'A fine morning' });
+  await signInAs(page, account);
+  await page.goto(`/route/${route.id}`);
+  await expect(shown(page, 'A fine morning')).toBeVisible();
+  await page.goto('/profile');
+  const distance = page.getByRole('group', { name: /Distance.*2\skm/ });
+  await expect(distance).toBeVisible();
+
+  await button(page, 'Delete account').click();
+  await button(page, 'Delete for good').click();
+  await expect(shown(page, 'Your account has been deleted.')).toBeVisible();
+  await expect(distance).toHaveCount(0);
+  await page.goto(`/route/${route.id}`);
+  await expect(shown(page, /^No reviews yet/)).toBeVisible();
+  await expect(page.getByText('A fine morning')).toHaveCount(0);
+
+  await page.goto('/profile');
+  await fillSignUp(page, account);
+  await expect(page.getByRole('heading', { name: 'Zoé' })).toBeVisible();
+  await expect(shown(page, 'Your stats start with your first hike.')).toBeVisible();
+});

@@ -1,0 +1,77 @@
+import { createAccount, nearestSampleRoute, signInAs, signOut, submitSignIn } from './support/account';
+import { button, cutNetwork, expect, openTab, shown, standAt, test } from './support/test';
+
+const EMPTY = 'No favorites yet — tap the heart on a route.';
+const cards = (page) => page.getByRole('link').getByTestId('route-title');
+const onServer = async (account) => (await account.call('GET', '/api/favorites')).items.map(({ id }) => id);
+
+test('acceptance 10: a favorite appears in its tab, and stays after a restart offline', async ({
+  page,
+  server,
+}) => {
+  const [account, route] = [await createAccount(server), await nearestSampleRoute(server)];
+  await standAt(page, route.start);
+  await signInAs(page, account);
+  await openTab(page, 'Favorites');
+  await expect(shown(page, EMPTY)).toBeVisible();
+
+  await openTab(page, 'Discover');
+  await cards(page).filter({ hasText: route.title }).click();
+  await expect(button(page, 'Start')).toBeVisible();
+  await button(page, 'Add to favorites').click();
+  await button(page, 'Back').click();
+  await openTab(page, 'Favorites');
+  await expect(cards(page)).toHaveText([route.title]);
+  await expect.poll(() => onServer(account)).toEqual([route.id]);
+
+  await cutNetwork(page);
+  await page.reload();
+  await expect(cards(page)).toHaveText([route.title]);
+});
+
+test("a guest's heart goes through sign-in, and the download shows as a badge", async ({ page, server }) => {
+  const [account, route] = [await createAccount(server), await nearestSampleRoute(server)];
+  await page.goto(`/route/${route.id}`);
+  await button(page, 'Add to favorites').click();
+  await submitSignIn(page, account);
+  await expect(button(page, 'Remove from favorites')).toBeVisible();
+  await expect.poll(() => onServer(account)).toEqual([route.id]);
+
+  await button(page, /^Download/).click();
+  await button(page, 'Back').click();
+  await openTab(page, 'Favorites');
+  await expect(page.getByRole('link').getByText('Offline', { exact: true })).toBeVisible();
+});
+
+test('a change made offline survives a restart, and is sent only for the user who made it', async ({
+  page,
+  server,
+}) => {
+  const [first, second] = [await createAccount(server), await createAccount(server)];
+  const route = await nearestSampleRoute(server);
+  for (const account of [first, second]) await account.call('PUT', `/api/favorites/${route.id}`);
+  await signInAs(page, first);
+  await openTab(page, 'Favorites');
+  await expect(cards(page)).toHaveText([route.title]);
+
+  const reconnect = await cutNetwork(page);
+  await button(page, 'Remove from favorites').click();
+  await expect(shown(page, EMPTY)).toBeVisible();
+  await page.reload();
+  await openTab(page, 'Profile');
+  await expect(shown(page, '1 change is waiting to be sent.')).toBeVisible();
+  await signOut(page);
+
+  await reconnect();
+  await signInAs(page, second);
+  await openTab(page, 'Favorites');
+  await expect(cards(page)).toHaveText([route.title]);
+  await signOut(page);
+  await openTab(page, 'Favorites');
+  await expect(shown(page, EMPTY)).toBeVisible();
+  expect([await onServer(first), await onServer(second)]).toEqual([[route.id], [route.id]]);
+
+  await signInAs(page, first);
+  await expect.poll(() => onServer(first)).toEqual([]);
+  expect(await onServer(second)).toEqual([route.id]);
+});
