@@ -40,7 +40,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { LSApplicationQueriesSchemes: ['comgooglemaps', 'waze'] },
+    infoPlist: { LSApplicationQueriesSchemes: ['maps', 'comgooglemaps', 'waze', 'om', 'osmandmaps'] },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],

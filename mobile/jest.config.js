@@ -1,11 +1,7 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
-
 module.exports = {
   preset: 'jest-expo',
   testMatch: ['**/__tests__/**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/setup.ts'],
-  // `marked` ships only as an ES module.
-  transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(marked|')),
   moduleNameMapper: { '\\.(pbf|mp3|m4a|wav)$': '<rootDir>/__tests__/asset.ts' },
   testTimeout: 120_000,
 };

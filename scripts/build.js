@@ -48,23 +48,18 @@ export async function buildData() {
 
 export function buildWeb() {
   const app = ['app', 'components', 'lib', 'assets', 'index.ts', 'app.config.ts', 'metro.config.js'];
-  const inputs = [
-    'core/src',
-    'package-lock.json',
-    'scripts/build.js',
-    ...app.map((entry) => `mobile/${entry}`),
-  ];
-  return whenStale(
-    { doing: 'Building the web app (up to two minutes)', stamp: 'dist/web/.stamp', inputs },
-    () => {
-      run('expo', ['export', '--platform', 'web', '--output-dir', '../dist/web'], { cwd: 'mobile' });
-      // MapLibre starts its worker from a URL, so the bundler never sees these files.
-      for (const file of ['maplibre-gl-worker.mjs', 'maplibre-gl-shared.mjs']) {
-        cpSync(
-          path.join(ROOT, 'node_modules/maplibre-gl/dist', file),
-          path.join(ROOT, 'dist/web/maplibre', file),
-        );
-      }
-    },
-  );
+  const tools = ['package-lock.json', 'scripts/build.js', 'scripts/serviceWorker.js'];
+  const inputs = ['core/src', ...tools, ...app.map((entry) => `mobile/${entry}`)];
+  const doing = 'Building the web app (up to two minutes)';
+  return whenStale({ doing, stamp: 'dist/web/.stamp', inputs }, async () => {
+    run('expo', ['export', '--platform', 'web', '--output-dir', '../dist/web'], { cwd: 'mobile' });
+    // MapLibre starts its worker from a URL, so the bundler never sees this file.
+    const worker = 'maplibre-gl-worker.mjs';
+    cpSync(
+      path.join(ROOT, 'node_modules/maplibre-gl/dist', worker),
+      path.join(ROOT, 'dist/web/maplibre', worker),
+    );
+    const { writeServiceWorker } = await import('./serviceWorker.js');
+    await writeServiceWorker(path.join(ROOT, 'dist/web'));
+  });
 }

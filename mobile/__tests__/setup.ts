@@ -8,6 +8,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-sqlite', () => jest.requireActual('./sqliteStandIn'));
+jest.mock('expo-secure-store', () => jest.requireActual('./secureStoreStandIn'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);

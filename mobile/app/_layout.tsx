@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -16,6 +17,8 @@ export { Breakdown as ErrorBoundary } from '../components/shell/Breakdown';
 export const unstable_settings = { anchor: '(tabs)' };
 
 void preventAutoHideAsync();
+// On the web, the loyalty provider's sign-in ends by loading the app in its own window, which reports back here.
+maybeCompleteAuthSession();
 
 export default function Root(): ReactElement {
   return (

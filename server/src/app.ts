@@ -4,7 +4,7 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { getHealth } from '@sentier/core/api/health';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import { version } from '../../package.json';
 import { accountsApi } from './accounts/api';
 import { activitiesApi } from './activities/api';
@@ -24,6 +24,7 @@ import { searchApi } from './search/api';
 import { submissionsApi } from './submissions/api';
 import { createApi, type Feature } from './http/api';
 import { sendProblem } from './http/errors';
+import { checkInput } from './http/input';
 import { serveWebApp } from './http/webApp';
 import type { Services } from './services';
 
@@ -53,7 +54,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendProblem,
   });
-  app.setValidatorCompiler(validatorCompiler);
+  checkInput(app);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendProblem);
   await app.register(helmet, {

@@ -1,5 +1,35 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStats } from '../../lib/activities/stats';
+import { countText, distanceText, durationText, heightText } from '../../lib/i18n/units';
+import { useRefetchOnFocus } from '../../lib/navigation/useRefetchOnFocus';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Figures } from '../ui/Figures';
+import { Pending } from '../ui/Pending';
 
-export function ProfileStats(): ReactElement | null {
-  return null;
+export function ProfileStats(): ReactElement {
+  const { t } = useTranslation();
+  const query = useStats();
+  useRefetchOnFocus(query.refetch, true);
+  const stats = query.data;
+  if (!stats) return <Pending query={query} blocks={1} />;
+  return (
+    <Card title={t('activities.stats')}>
+      {stats.activityCount === 0 ? (
+        <AppText tone="muted">{t('activities.none')}</AppText>
+      ) : (
+        <Figures
+          columns={3}
+          figures={[
+            { label: t('route.distance'), value: distanceText(stats.distanceM) },
+            { label: t('activities.movingTime'), value: durationText(stats.movingSec / 60) },
+            { label: t('route.gain'), value: heightText(stats.gainM) },
+            { label: t('activities.count'), value: countText(stats.activityCount) },
+            { label: t('activities.pointsEarned'), value: countText(stats.points) },
+          ]}
+        />
+      )}
+    </Card>
+  );
 }

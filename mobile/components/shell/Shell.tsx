@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { useActivityUploads } from '../../lib/activities/upload';
 import { useDownloadUpkeep } from '../../lib/downloads/useDownloadUpkeep';
 import { watchNetwork } from '../../lib/network/watchNetwork';
 import { useNotices } from '../../lib/notices/useNotices';
@@ -12,6 +13,7 @@ import { Toast } from '../ui/Toast';
 export function Shell(): ReactElement {
   useEffect(() => watchNetwork(), []);
   useOutboxRunner();
+  useActivityUploads();
   useDownloadUpkeep();
   useNotices();
   return (

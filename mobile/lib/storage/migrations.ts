@@ -1,3 +1,4 @@
+import { ACTIVITIES_TABLES } from '../activities/schema';
 import { DOWNLOADS_TABLES } from '../downloads/schema';
 import { DRAFTS_TABLES } from '../drafts/schema';
 import { FAVORITES_TABLES } from '../favorites/schema';
@@ -8,5 +9,13 @@ const KEPT_TABLE = 'create table kept (key text primary key, value text not null
 
 /** Entry n takes the phone's database from `user_version` n to n + 1. A released entry never changes: add another. */
 export const PHONE_MIGRATIONS: string[] = [
-  [KEPT_TABLE, DOWNLOADS_TABLES, WALK_TABLES, OUTBOX_TABLES, FAVORITES_TABLES, DRAFTS_TABLES].join('\n'),
+  [
+    KEPT_TABLE,
+    DOWNLOADS_TABLES,
+    WALK_TABLES,
+    ACTIVITIES_TABLES,
+    OUTBOX_TABLES,
+    FAVORITES_TABLES,
+    DRAFTS_TABLES,
+  ].join('\n'),
 ];

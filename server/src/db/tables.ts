@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
 import type { ActivityTables } from '../activities/tables';
+import type { AdviceTables } from '../advice/tables';
 import type { CatalogTables } from '../catalog/tables';
 import type { FavoriteTables } from '../favorites/tables';
 import type { NoticeTables } from '../notices/tables';
@@ -15,6 +16,7 @@ export type Tables = AccountTables &
   FavoriteTables &
   ReviewTables &
   ActivityTables &
+  AdviceTables &
   NoticeTables;
 
 /** The database, or a transaction on it. SQLite has one connection: inside a transaction, query only through it. */

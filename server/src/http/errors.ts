@@ -1,6 +1,6 @@
 import type { CommonProblem, Problem } from '@sentier/core/api/problem';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { invalid, Refusal } from './refusal';
+import { Refusal } from './refusal';
 
 const CODE_BY_STATUS: Record<number, CommonProblem> = {
   403: 'forbidden',
@@ -17,11 +17,6 @@ const OUTAGE_MESSAGE = /Connection terminated|connection error|timeout exceeded 
 
 function toRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
-  const [issue] = error.validation ?? [];
-  if (issue) {
-    const field = issue.instancePath.slice(1).replaceAll('/', '.') || (error.validationContext ?? 'body');
-    return invalid(field, issue.message ?? 'Invalid value');
-  }
   const status = error.statusCode ?? 500;
   if (status < 500) return new Refusal(status, CODE_BY_STATUS[status] ?? 'invalid', error.message);
   if (OUTAGE_CODE.test(error.code ?? '') || OUTAGE_MESSAGE.test(error.message)) {

@@ -1,1 +1,1 @@
-export const advice = {};
+export const advice = { shelf: 'Ideas and advice' };

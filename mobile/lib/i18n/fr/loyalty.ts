@@ -1,3 +1,22 @@
 import type { loyalty as english } from '../en/loyalty';
 
-export const loyalty: typeof english = {};
+export const loyalty: typeof english = {
+  title: 'Points de fidélité',
+  link: 'Associer un compte fidélité',
+  pitch: 'Gagnez des points en bougeant',
+  rule: 'Une heure de sport rapporte {{perHour}} points, jusqu’à {{cap}} par jour. Échangez-les contre des récompenses sur le site du programme.',
+  demo: 'Programme de démonstration',
+  demoHint: 'Aucune enseigne n’est derrière, et ses points ne valent rien.',
+  member: 'Numéro de membre {{memberId}}',
+  noBalance: 'Solde indisponible pour le moment',
+  rewards: 'Voir les récompenses',
+  unlink: 'Dissocier',
+  unlinkTitle: 'Dissocier votre compte fidélité ?',
+  unlinkHint: 'Vous gardez vos points. Les activités envoyées ensuite n’en rapporteront plus.',
+  problems: {
+    loyalty_unavailable: 'L’association est indisponible sur ce serveur.',
+    provider_down: 'Le programme de fidélité ne répond pas. Réessayez plus tard.',
+    link_failed: 'Le programme de fidélité n’a pas confirmé votre connexion. Réessayez.',
+    member_taken: 'Ce compte fidélité est déjà associé à un autre compte Sentier.',
+  },
+};

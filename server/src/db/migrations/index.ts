@@ -7,6 +7,7 @@ import * as reviews from './0005-reviews';
 import * as activities from './0006-activities';
 import * as notices from './0007-notices';
 import * as places from './0008-places';
+import * as advice from './0009-advice';
 
 /** A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0006-activities': activities,
   '0007-notices': notices,
   '0008-places': places,
+  '0009-advice': advice,
 };

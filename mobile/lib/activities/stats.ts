@@ -1,0 +1,42 @@
+import { getStats, type Stats } from '@sentier/core/api/activities';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { callApi } from '../api/callApi';
+import { isUnanswered } from '../api/failure';
+import { ownKey } from '../session/ownData';
+import { useUser } from '../session/store';
+import { freshOrKept } from '../storage/kept';
+import { PHONE_ACTIVITIES } from '../walk/activities';
+import { listOnPhone } from './answers';
+
+const NO_STATS: Stats = { activityCount: 0, movingSec: 0, distanceM: 0, gainM: 0, points: 0 };
+
+/** Null offline, until the server's totals have been seen once. */
+export function loadServerStats(userId: string): Promise<Stats | null> {
+  return freshOrKept(ownKey(userId, 'stats'), () => callApi(getStats, {}, { asUser: userId })).catch(
+    (error) => {
+      if (isUnanswered(error)) return null;
+      throw error;
+    },
+  );
+}
+
+/** The server's totals, plus the activities that only this phone holds. */
+export async function loadStats(userId: string | null): Promise<Stats> {
+  const server = userId ? await loadServerStats(userId) : null;
+  const phoneOnly = (await listOnPhone(userId)).filter(({ award }) => !award || !server);
+  return phoneOnly.reduce(
+    (sum, activity) => ({
+      ...sum,
+      activityCount: sum.activityCount + 1,
+      movingSec: sum.movingSec + activity.movingSec,
+      distanceM: sum.distanceM + activity.distanceM,
+      gainM: sum.gainM + activity.gainM,
+    }),
+    server ?? NO_STATS,
+  );
+}
+
+export function useStats(): UseQueryResult<Stats> {
+  const userId = useUser()?.id ?? null;
+  return useQuery({ queryKey: [PHONE_ACTIVITIES, 'stats', userId], queryFn: () => loadStats(userId) });
+}

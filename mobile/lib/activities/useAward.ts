@@ -1,0 +1,37 @@
+import { firstAward, type Award } from '@sentier/core/activity/award';
+import { pointsFor } from '@sentier/core/activity/points';
+import { getActivity } from '@sentier/core/api/activities';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { callApi } from '../api/callApi';
+import { queries } from '../api/queries';
+import { useUser } from '../session/store';
+import { PHONE_ACTIVITIES } from '../walk/activities';
+import { readAnswered, storeAnswer, type AnsweredActivity } from './answers';
+
+const PENDING_POLL_MS = 5_000;
+
+/** An activity with its points: the server's word once it has spoken, and until then what the same rule gives here. */
+export function useAward(id: string): { activity: AnsweredActivity; award: Award } | null {
+  const user = useUser();
+  const { data: activity } = useQuery({
+    queryKey: [PHONE_ACTIVITIES, 'answered', id],
+    queryFn: () => readAnswered(id),
+  });
+  const { data: latest } = useQuery({
+    queryKey: ['award', id],
+    queryFn: () => callApi(getActivity, { params: { id } }),
+    enabled: activity?.award?.pointsStatus === 'pending',
+    refetchInterval: PENDING_POLL_MS,
+  });
+  useEffect(() => {
+    if (!latest || latest.pointsStatus === 'pending') return;
+    void storeAnswer(id, { award: latest }).then(() =>
+      queries.invalidateQueries({ queryKey: [PHONE_ACTIVITIES] }),
+    );
+  }, [id, latest]);
+
+  if (!activity) return null;
+  const isLinked = activity.userId === user?.id && user.loyaltyMemberId !== null;
+  return { activity, award: activity.award ?? firstAward(pointsFor(activity.activity, activity), isLinked) };
+}
