@@ -43,12 +43,14 @@ function installRig() {
   const play = HTMLMediaElement.prototype.play;
   HTMLMediaElement.prototype.play = function () {
     const [, language, name] = /voice\/(\w+)\/(\w+)/.exec(this.src) ?? [];
+    this.playbackRate = window.walkRig.clipRate;
     // Only a clip that the browser has decoded and started counts as heard.
     return play.call(this).then(() => void clips.push(`${language}/${name}`));
   };
 
   window.walkRig = {
     clips,
+    clipRate: 1,
     guidedAt: () => [...watchers.values()].find(({ guiding }) => guiding)?.last,
     setClock(timeMs) {
       aheadMs = timeMs - RealDate.now();
@@ -116,9 +118,19 @@ export async function createWalker(page: Page, start: Position) {
       await page.context().setGeolocation({ latitude, longitude, accuracy: ACCURACY_M });
     },
 
+    /** Plays clips at eight times their speed, for a walk with many turns. */
+    hurryClips: () => page.evaluate(() => (window.walkRig.clipRate = 8)),
+
     /** The clips played since the page loaded, such as `en/left_100`. */
     heard: (): Promise<string[]> => page.evaluate(() => window.walkRig.clips),
   };
+}
+
+/** The published route near a place whose title holds these words, with its geometry and instructions. */
+export async function routeNamed(server, words: string, { lat, lng }: Position) {
+  const read = async (path) => (await fetch(server.url + path)).json();
+  const { items } = await read(`/api/routes?lat=${lat}&lng=${lng}&limit=100`);
+  return read(`/api/routes/${items.find(({ title }) => title.includes(words)).id}`);
 }
 
 /** Taps Go on Pre-start, and waits for guidance. */

@@ -1,6 +1,6 @@
 import type { Maneuver } from '@sentier/core/route/model';
 import { memo, type ReactElement } from 'react';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { palette } from '../../lib/theme';
 
 const RIGHT = 'M14 58V32q0 -10 10 -10H54M40 8L54 22L40 36';
@@ -18,25 +18,25 @@ const SHAPES: Record<Maneuver, { d: string; transform?: string }> = {
 };
 
 /** A turn, drawn with a stroke thick enough for sunlight. Decoration only: the words beside it say the same. */
-export const Arrow = memo(function Arrow(props: {
+export const Arrow = memo(function Arrow({
+  maneuver,
+  size,
+}: {
   maneuver: Maneuver;
   size: number;
-  turnedDeg?: number;
 }): ReactElement {
-  const { maneuver, size, turnedDeg = 0 } = props;
   const { d, transform } = SHAPES[maneuver];
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 64 64">
-      <G transform={transform ?? `rotate(${turnedDeg} 32 32)`}>
-        <Path
-          d={d}
-          fill="none"
-          stroke={palette.surface}
-          strokeWidth={9}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </G>
+      <Path
+        d={d}
+        transform={transform}
+        fill="none"
+        stroke={palette.surface}
+        strokeWidth={9}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
     </Svg>
   );
 });

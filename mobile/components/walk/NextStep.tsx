@@ -4,6 +4,7 @@ import type { WalkSnapshot } from '../../lib/walk/store';
 import { compassText, glanceDistanceText } from '../../lib/walk/wording';
 import { Icon, type IconName } from '../ui/Icon';
 import { Arrow } from './Arrow';
+import { CompassRose } from './CompassRose';
 import { SIGN_PT, Signboard } from './Signboard';
 
 const iconSign = (name: IconName): ReactElement => <Icon name={name} size={44} tone="surface" />;
@@ -41,8 +42,7 @@ export function NextStep({ walk: { view, feed } }: { walk: WalkSnapshot }): Reac
       <Signboard
         isAlert={view.offRoute}
         ground={view.offRoute ? 'danger' : 'link'}
-        // The map is north up, so the arrow points as the line on the map does.
-        sign={<Arrow maneuver="straight" size={SIGN_PT} turnedDeg={Math.round(wayBack.bearingDeg)} />}
+        sign={<CompassRose size={SIGN_PT} bearingDeg={Math.round(wayBack.bearingDeg)} />}
         figure={glanceDistanceText(wayBack.distanceM)}
         headline={t(view.offRoute ? 'walk.guidance.offRoute' : 'walk.guidance.joinRoute')}
         foot={t('walk.guidance.routeLies', { direction: compassText(wayBack.bearingDeg) })}

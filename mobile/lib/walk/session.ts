@@ -81,8 +81,8 @@ async function end(): Promise<void> {
   running?.stop();
   walk = running = null;
   hushVoice();
-  publish();
   await closeFeed();
+  publish();
 }
 
 /** Looks, once, for a walk that an earlier run of the app left open. */

@@ -11,6 +11,7 @@ import type { WalkSnapshot } from './store';
 /** Arrows stop here, or they would point both ways wherever the route comes back on itself. */
 const ARROWS_AHEAD_M = 800;
 const ARROWS_STEP_M = 50;
+const BOLDER_ARROWS = { 'symbol-spacing': 56, 'text-size': 22 };
 const NOWHERE: Position[] = [];
 
 const LINE_PAINTS = {
@@ -40,7 +41,14 @@ function linesOverlay(id: string, lines: Lines): Overlay {
 /** The marks of a route's overlay without its line. */
 function marksOverlay(id: string, trace: readonly Position[], type: 'symbol' | 'circle'): Overlay {
   const { data, layers } = traceOverlay(trace);
-  return { id, data, layers: layers.filter((layer) => layer.type === type) };
+  const marks = layers.filter((layer) => layer.type === type);
+  return {
+    id,
+    data,
+    layers: marks.map((layer) =>
+      layer.type === 'symbol' ? { ...layer, layout: { ...layer.layout, ...BOLDER_ARROWS } } : layer,
+    ),
+  };
 }
 
 /** Done and remaining trace with its arrows and the way back to it, or else the line being recorded. */

@@ -44,7 +44,7 @@ export const walk = {
     slight_right: 'Bear right',
     straight: 'Straight on',
     uturn: 'Turn back',
-    arrive: 'Finish',
+    arrive: 'The finish',
   },
   compass: {
     n: 'north',

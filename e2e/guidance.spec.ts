@@ -1,0 +1,231 @@
+import { bearingDeg, travel } from '@sentier/core/geo/sphere';
+import { cumulativeM, pointAt } from '@sentier/core/geo/trace';
+import { hasRealData, realData } from '../core/src/__tests__/realData';
+import { baseMapOrigin, cameraOf, drawnIn, expectDrawn, mapOf } from './support/map';
+import { button, cutNetwork, expect, shown, test } from './support/test';
+import { createWalker, routeNamed, stopWalk, tapGo } from './support/walk';
+
+const VILLAGE = { lat: 45.4559, lng: 1.9252 };
+const LANES = 'Ruelles de Saint-Exemple';
+
+const signboard = (page) => page.getByTestId('signboard');
+const figure = (page, label) =>
+  page.getByRole('group', { name: new RegExp(`^${label}:`) }).filter({ visible: true });
+const numberIn = async (locator) => Number((await locator.innerText()).split('\n')[0].replace(/[^\d.]/g, ''));
+const openCard = (page, title) => page.getByTestId('route-title').filter({ hasText: title }).first().click();
+const placeOn = ({ geometry }, atM) => pointAt(geometry, cumulativeM(geometry), atM);
+
+async function download(page, route) {
+  await page.goto(`/route/${route.id}`);
+  await button(page, /^Download/).click();
+  await expect(shown(page, /Available offline/)).toBeVisible();
+}
+
+async function startFromHome(page, route) {
+  await page.goto('/');
+  await openCard(page, route.title);
+  await button(page, 'Start').click();
+  await tapGo(page);
+}
+
+async function setOffOnLanes(page, server) {
+  const route = await routeNamed(server, LANES, VILLAGE);
+  const walker = await createWalker(page, route.start);
+  await page.goto(`/prestart/${route.id}`);
+  await tapGo(page);
+  return { route, walker };
+}
+
+test('acceptance 3: offline, the map comes from the pack and the first turn is spoken 100 m ahead', async ({
+  page,
+  server,
+}) => {
+  const route = await routeNamed(server, LANES, VILLAGE);
+  const walker = await createWalker(page, route.start);
+  await download(page, route);
+
+  await cutNetwork(page);
+  const answered = [];
+  page.on('response', (response) => response.url().includes('/api/') && answered.push(response.url()));
+  await startFromHome(page, route);
+  await expectDrawn(page, 'contours', 'village-label', 'near-ahead', 'trace-arrows', 'position-dot');
+  expect(await baseMapOrigin(page)).toBe('pack');
+  await expect(shown(page, /^Offline$/)).toBeVisible();
+
+  const [{ maneuver, distanceFromStartM: turnM }] = route.instructions;
+  await walker.walk(route.geometry, { toM: turnM - 120 });
+  await walker.stepTo(placeOn(route, turnM - 112));
+  await expect(signboard(page)).toContainText(/110\sm/);
+  expect(await walker.heard()).toEqual(['en/started']);
+  await walker.stepTo(placeOn(route, turnM - 105));
+  await walker.stepTo(placeOn(route, turnM - 98));
+  await expect.poll(walker.heard).toEqual(['en/started', `en/${maneuver}_100`]);
+  await expect(signboard(page)).toContainText(new RegExp(`100\\sm.*${maneuver.split('_').pop()}`));
+
+  await walker.walk(route.geometry, { fromM: turnM - 98, toM: turnM - 18 });
+  await expect.poll(walker.heard).toEqual(['en/started', `en/${maneuver}_100`, `en/${maneuver}_20`]);
+  await expectDrawn(page, 'path', 'near-done', 'far-ahead');
+  expect(answered).toEqual([]);
+});
+
+test('acceptance 4: three fixes 60 m off raise the banner and the sound, and 25 m clears it', async ({
+  page,
+  server,
+}) => {
+  const { route, walker } = await setOffOnLanes(page, server);
+  await walker.walk(route.geometry, { toM: 250 });
+  const heading = bearingDeg(placeOn(route, 220), placeOn(route, 280));
+  const aside = (metres) => travel(placeOn(route, 250), heading - 90, metres);
+  const banner = page.getByRole('alert').filter({ hasText: 'Off route' });
+
+  await walker.stepTo(aside(60), { afterSec: 20 });
+  await walker.stepTo(aside(61));
+  await expect(signboard(page)).not.toContainText('Off route');
+  await walker.stepTo(aside(60));
+  await expect(banner).toContainText(/60\sm.*The route lies north$/);
+  await expect.poll(walker.heard).toContain('en/off_route');
+  await expectDrawn(page, 'back-wayBack');
+
+  await walker.stepTo(aside(30), { afterSec: 20 });
+  await expect(banner).toContainText(/30\sm/);
+  await walker.stepTo(aside(22));
+  await expect(banner).toBeHidden();
+  await expect
+    .poll(async () => (await walker.heard()).slice(-2))
+    .toEqual(['en/off_route', 'en/back_on_route']);
+});
+
+test('acceptance 5: a card, Start and Go are the three taps from Home to guidance', async ({
+  page,
+  server,
+}) => {
+  const route = await routeNamed(server, LANES, VILLAGE);
+  const walker = await createWalker(page, route.start);
+  await download(page, route);
+  await startFromHome(page, route);
+  await expect(signboard(page)).toContainText('Turn right');
+  await walker.walk(route.geometry, { toM: 200 });
+  await expect.poll(() => numberIn(figure(page, 'Distance'))).toBeGreaterThan(190);
+});
+
+test('after a reload the walk resumes with its totals, and ends in a saved summary', async ({
+  page,
+  server,
+}) => {
+  const { route, walker } = await setOffOnLanes(page, server);
+  await walker.walk(route.geometry, { toM: 900 });
+  await button(page, 'Pause').click();
+  await expect(signboard(page)).toContainText('Paused');
+  const totals = () =>
+    Promise.all(['Time', 'Distance', 'Climbed'].map((name) => figure(page, name).innerText()));
+  const before = await totals();
+
+  await button(page, 'Leave this screen').click();
+  await expect(shown(page, 'Your outing goes on')).toBeVisible();
+  await page.goto('/');
+  await button(page, /Outing interrupted.*Resume/).click();
+  await expect(signboard(page)).toContainText('Paused');
+  expect(await totals()).toEqual(before);
+
+  await button(page, 'Resume').click();
+  await button(page, 'Stop').click();
+  await button(page, 'Keep going').click();
+  await walker.walk(route.geometry, { fromM: 900 });
+  await expect(signboard(page)).toContainText('You have arrived');
+  await stopWalk(page);
+  await expect(shown(page, 'Saved on this phone')).toBeVisible();
+  await page.reload();
+  expect(await numberIn(figure(page, 'Distance'))).toBeCloseTo(route.distanceM / 1000, 0);
+  await expect(button(page, 'Leave a review')).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(button(page, /Outing/)).toBeHidden();
+});
+
+test('the map follows the walker until it is panned, and again once recentred', async ({ page, server }) => {
+  const { route, walker } = await setOffOnLanes(page, server);
+  const cameraLat = async () => (await cameraOf(page)).lat;
+  await walker.walk(route.geometry, { toM: 200 });
+  await expect.poll(cameraLat).toBeCloseTo(placeOn(route, 200).lat, 4);
+
+  await mapOf(page).dragTo(mapOf(page), {
+    sourcePosition: { x: 200, y: 420 },
+    targetPosition: { x: 200, y: 300 },
+    steps: 5,
+  });
+  await expect(button(page, 'Recentre')).toBeVisible();
+  await walker.walk(route.geometry, { fromM: 200, toM: 400 });
+  await expect.poll(async () => (await drawnIn(page, 'far-done')).length).toBeGreaterThan(0);
+  expect(await cameraLat()).toBeLessThan(placeOn(route, 200).lat);
+  await button(page, 'Recentre').click();
+  await expect.poll(cameraLat).toBeCloseTo(placeOn(route, 400).lat, 4);
+
+  await walker.wait(31);
+  await expect(shown(page, 'Weak GPS signal')).toBeVisible();
+  await expect.poll(walker.heard).toContain('en/weak_gps');
+});
+
+test.describe('in French', () => {
+  test.use({ locale: 'fr-FR' });
+
+  test('a simulated walk needs no location, strays on request, and is not saved', async ({
+    page,
+    server,
+  }) => {
+    const route = await routeNamed(server, LANES, VILLAGE);
+    const walker = await createWalker(page, route.start);
+    await page.context().clearPermissions();
+    await page.goto(`/prestart/${route.id}`);
+    await button(page, 'Simuler cette sortie').click();
+    await expect(signboard(page)).toContainText('À droite');
+    await page.getByRole('radio', { name: '20×' }).click();
+    await page.getByRole('checkbox', { name: 'Dévier' }).click();
+    await expect(signboard(page)).toContainText('Hors itinéraire');
+    await expect.poll(walker.heard).toContain('fr/off_route');
+    await button(page, 'Arrêter').click();
+    await button(page, 'Terminer la simulation').click();
+    await expect(shown(page, 'Cette sortie était simulée')).toBeVisible();
+    await page.reload();
+    await expect(shown(page, 'Cette sortie n’est pas sur ce téléphone')).toBeVisible();
+  });
+});
+
+test.describe('in Chamonix', () => {
+  test.skip(!hasRealData, 'The real test data is absent');
+  test.use({ settings: { REGION_DIR: realData('chamonix') } });
+
+  test('Grand Balcon Sud is walked from start to finish offline, with every turn spoken', async ({
+    page,
+    server,
+  }) => {
+    const route = await routeNamed(server, 'Grand Balcon Sud', { lat: 45.9237, lng: 6.8694 });
+    const walker = await createWalker(page, route.start);
+    await download(page, route);
+    await cutNetwork(page);
+    await startFromHome(page, route);
+    await expectDrawn(page, 'path', 'contours', 'position-dot');
+    expect(await baseMapOrigin(page)).toBe('pack');
+
+    await walker.hurryClips();
+    let fromM = 0;
+    for (const { maneuver, distanceFromStartM } of route.instructions.slice(0, -1)) {
+      const heardBefore = (await walker.heard()).length;
+      const toM = Math.max(fromM + 1, distanceFromStartM - 3);
+      await walker.walk(route.geometry, { fromM, toM });
+      await expect.poll(async () => (await walker.heard()).slice(heardBefore)).toContain(`en/${maneuver}_20`);
+      fromM = toM;
+    }
+    await walker.walk(route.geometry, { fromM });
+    await expect(signboard(page)).toContainText('You have arrived');
+    await expect.poll(walker.heard).toContain('en/arrived');
+    expect((await walker.heard()).filter((clip) => /off_route|turned_around/.test(clip))).toEqual([]);
+
+    await stopWalk(page);
+    await expect(shown(page, 'Saved on this phone')).toBeVisible();
+    expect(Math.abs((await numberIn(figure(page, 'Distance'))) * 1000 - route.distanceM)).toBeLessThan(
+      route.distanceM * 0.03,
+    );
+    expect(Math.abs((await numberIn(figure(page, 'Elevation gain'))) - route.gainM)).toBeLessThan(
+      route.gainM * 0.05,
+    );
+  });
+});
