@@ -19,7 +19,18 @@ const settingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   PHOTO_DIR: folder.optional(),
   PUBLIC_URL: webAddress.optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((address) => address.trim()))
+    .pipe(
+      z.array(
+        z.union(
+          [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+          'Expected the addresses or ranges of your proxies',
+        ),
+      ),
+    )
+    .optional(),
   TERRAIN_ENCODING: z.enum(['mapbox', 'terrarium']).default('mapbox'),
   TILE_CACHE_MB: count.default(500),
   PACK_CACHE_MB: count.default(2000),
@@ -41,5 +52,7 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
     Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
   );
   if (result.success) return result.data;
-  throw new Error(result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('\n'));
+  throw new Error(
+    result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`).join('\n'),
+  );
 }

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { Command } from 'commander';
 import { withServices } from './context';
 
+const STOP_GRACE_MS = 5_000;
 const SETTINGS = `
 Settings, from the environment:
   PORT          port to listen on (8080)
@@ -28,6 +29,8 @@ export const serveCommand = new Command('serve')
         console.log(`Sentier is at ${address} (data in ${DATA_DIR})`);
         await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
       } finally {
+        // Requests under way get a moment to finish. Their connections would otherwise stay open for over a minute.
+        setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS).unref();
         await app.close();
       }
     }),

@@ -17,5 +17,8 @@ export async function openDatabase({ DATA_DIR, DATABASE_URL }: Config): Promise<
   const { error } = await migrator.migrateToLatest();
   if (!error) return db;
   await db.destroy();
-  throw error;
+  const { message, code } = error as NodeJS.ErrnoException;
+  throw new Error(
+    `The database ${DATABASE_URL ? 'at DATABASE_URL' : `in ${DATA_DIR}`} cannot be opened: ${message || code}`,
+  );
 }

@@ -12,8 +12,9 @@ const CODE_BY_STATUS: Record<number, CommonProblem> = {
 /** Network errors, PostgreSQL's classes for lost connections and shutdowns, and SQLite's for a locked or full file. */
 const OUTAGE_CODE =
   /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|ENOSPC|08|53|57P|40|SQLITE_(BUSY|FULL|IOERR))/;
-/** `pg` gives these no code. */
-const OUTAGE_MESSAGE = /Connection terminated|connection error|timeout exceeded when trying to connect/;
+/** A socket that cannot be opened, and what `pg` gives no code. */
+const OUTAGE_MESSAGE =
+  /^connect |Connection terminated|connection error|timeout exceeded when trying to connect/;
 
 function toRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
