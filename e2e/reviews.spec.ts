@@ -104,3 +104,26 @@ test('the third flag takes a review off the page', async ({ page, server }) => {
   await expect(shown(page, /^No reviews yet/)).toBeVisible();
   await expect(page.getByTestId('review')).toHaveCount(0);
 });
+
+test('the author of a hidden review still sees it, with its photo, which is now private', async ({
+  page,
+  server,
+}) => {
+  const route = await nearestSampleRoute(server);
+  const [author, ...others] = await Promise.all([1, 2, 3, 4].map(() => createAccount(server)));
+  const body = new FormData();
+  body.append('photo', new Blob([await picture(300, 200).jpeg().toBuffer()]), 'photo.jpg');
+  const headers = { authorization: `Bearer ${author.accessToken}` };
+  const photo = await (await fetch(`${server.url}/api/photos`, { method: 'POST', headers, body })).json();
+  const review = await author.call('PUT', `/api/routes/${route.id}/review`, {
+    stars: 1,
+    photoIds: [photo.id],
+    walkedIt: true,
+  });
+  for (const account of others) await account.call('PUT', `/api/reviews/${review.id}/flag`);
+
+  await signInAs(page, author);
+  await page.goto(`/route/${route.id}`);
+  await shown(page, 'Hidden by moderation').scrollIntoViewIfNeeded();
+  await expect(button(page, 'Open photo 1').locator('img')).toHaveJSProperty('naturalWidth', 300);
+});

@@ -28,16 +28,6 @@ export function SignInForm(): ReactElement {
       }
     >
       <AppText tone="muted">{t('account.why')}</AppText>
-      {isNew && (
-        <FormField
-          control={control}
-          name="displayName"
-          label={t('account.fields.displayName')}
-          hint={t('account.nameHint')}
-          autoComplete="nickname"
-          autoCapitalize="words"
-        />
-      )}
       <FormField
         {...verbatim}
         control={control}
@@ -65,6 +55,17 @@ export function SignInForm(): ReactElement {
           onPress={() => setRevealed(!revealed)}
         />
       </Wrap>
+      {isNew && (
+        <FormField
+          control={control}
+          name="displayName"
+          label={t('account.fields.displayName')}
+          hint={t('account.nameHint')}
+          autoComplete="nickname"
+          autoCapitalize="words"
+          onSubmitEditing={submit}
+        />
+      )}
       <Button
         kind="quiet"
         label={t(isNew ? 'account.toSignIn' : 'account.toSignUp')}

@@ -32,6 +32,8 @@ export function PhotoView({ photoId, size = 'card', ...image }: Props): ReactEle
   );
   return (
     <Image
+      // An image that has failed tries again only as a new element.
+      key={refusedId === photoId ? `${online}/${token}` : undefined}
       aria-hidden
       accessibilityLabel=""
       {...image}

@@ -38,9 +38,7 @@ export function OwnReview({ routeId }: { routeId: string }): ReactElement {
           authorName={authorName}
           photos={published.photoIds.map((id) => ({ id }))}
           control={
-            published.hidden ? (
-              <Tag icon="eye-off-outline" mood="warning" label={t('reviews.hidden')} />
-            ) : (
+            !published.hidden && (
               <RoundButton
                 icon="trash-outline"
                 tone="muted"
@@ -49,7 +47,13 @@ export function OwnReview({ routeId }: { routeId: string }): ReactElement {
               />
             )
           }
-        />
+        >
+          {published.hidden && (
+            <Wrap>
+              <Tag icon="eye-off-outline" mood="warning" label={t('reviews.hidden')} />
+            </Wrap>
+          )}
+        </ReviewEntry>
       )}
       <Button
         kind="plain"

@@ -2,8 +2,6 @@ import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { lockRoutes, touchRoute } from '../catalog/write';
 import type { Db, Tables } from '../db/tables';
 
-export { lockRoutes };
-
 export type RouteFilter = (eb: ExpressionBuilder<Tables, 'routes'>) => Expression<SqlBool>;
 
 /** Sets the rating of locked routes from their visible reviews. */
