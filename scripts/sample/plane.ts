@@ -8,7 +8,7 @@ export type Spot = readonly [number, number];
 /** The valley fills this tile, which in the real world is the west of the Millevaches plateau. */
 export const HOME_TILE: TileId = { z: 10, x: 517, y: 366 };
 const TILES_ACROSS = 2 ** HOME_TILE.z;
-export const SIDE_KM = worldWidthM((HOME_TILE.y + 0.5) / TILES_ACROSS) / TILES_ACROSS / 1000;
+const SIDE_KM = worldWidthM((HOME_TILE.y + 0.5) / TILES_ACROSS) / TILES_ACROSS / 1000;
 
 /** The valley is laid out straight, then bent by these two shifts, which can be undone one after the other. */
 const northShiftKm = (eastKm: number): number => 0.22 * eastKm + 0.85 * Math.sin(eastKm / 2.1);

@@ -27,7 +27,7 @@ export type JobName = keyof typeof JOBS;
 export type JobInput<N extends JobName> = Parameters<(typeof JOBS)[N]>[1];
 export type JobResult<N extends JobName> = Awaited<ReturnType<(typeof JOBS)[N]>>;
 
-export interface Job {
+interface Job {
   name: JobName;
   files: MapFiles;
   input: never;
