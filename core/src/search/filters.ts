@@ -39,10 +39,10 @@ function bands<const Value extends Band>(
 export const FILTERS = {
   activity: oneOf(ACTIVITY_KINDS, (route) => route.activity),
   difficulty: oneOf(DIFFICULTIES, (route) => route.difficulty),
+  loop: oneOf(['true'], (route) => String(route.isLoop)),
   length: bands(['0-5', '5-10', '10-15', '15-25', '25-50', '50-'], (route) => route.distanceM / 1000),
   duration: bands(['0-60', '60-120', '120-240', '240-360', '360-'], (route) => route.durationMin),
   gain: bands(['0-100', '100-300', '300-600', '600-900', '900-'], (route) => route.gainM),
-  loop: oneOf(['true'], (route) => String(route.isLoop)),
 };
 
 export type FilterName = keyof typeof FILTERS;

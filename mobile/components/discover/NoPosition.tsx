@@ -20,7 +20,7 @@ export function NoPosition({ status }: { status: DevicePosition['status'] }): Re
       <Button
         kind="plain"
         icon="search"
-        label={t('search.place.prompt')}
+        label={t('search.place.choose')}
         onPress={() => router.push('/search?only=place')}
       />
     </EmptyState>

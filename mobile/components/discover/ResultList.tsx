@@ -90,8 +90,7 @@ export function ResultList({ centre, criteria, results, position, searchKey }: P
           {index === ADVICE_AFTER - 1 && !pin && <AdviceShelf />}
         </View>
       )}
-      initialNumToRender={20}
-      windowSize={9}
+      initialNumToRender={4}
       // On Android a clipped map would be torn down each time that it scrolls out of view.
       removeClippedSubviews={false}
       onEndReachedThreshold={3}
@@ -117,6 +116,7 @@ export function ResultList({ centre, criteria, results, position, searchKey }: P
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 12, padding: space.md, paddingTop: 0 },
-  stack: { gap: 12 },
+  content: { paddingHorizontal: space.md, paddingBottom: space.xs },
+  // Padding on each row, because the list does not count its container's gap when it replaces rows with blank space.
+  stack: { gap: 12, paddingBottom: 12 },
 });

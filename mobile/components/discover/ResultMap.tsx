@@ -58,6 +58,7 @@ export function ResultMap({
       {hasHadPins && (
         <TrailMap
           camera={pins ? camera : null}
+          inset={{ right: space.xl }}
           overlays={[radius, traces, dots]}
           position={position}
           onPress={() => onPin(null)}

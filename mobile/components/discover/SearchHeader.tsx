@@ -1,20 +1,20 @@
-import { chosenOptions, differsFromDefault } from '@sentier/core/search/criteria';
-import { optionsOf, type FilterOption } from '@sentier/core/search/filters';
+import { chosenOptions } from '@sentier/core/search/criteria';
+import { optionsOf, type FilterName, type FilterOption } from '@sentier/core/search/filters';
 import { DEFAULT_RADIUS_KM } from '@sentier/core/search/radius';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../../lib/network/reach';
-import { changeCriteria, resetCriteria, type SearchState } from '../../lib/search/store';
+import { changeCriteria, resetCriteria, toggleOption, type SearchState } from '../../lib/search/store';
 import type { Origin } from '../../lib/search/useOrigin';
 import { optionText } from '../../lib/search/wording';
 import { corner, palette, space } from '../../lib/theme';
-import { optionIcon, toggleOption } from '../search/OptionPill';
+import { ACTIVITY_ICONS } from '../route/RouteTags';
 import { PlaceBar } from '../search/PlaceBar';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
+import { Heading } from '../ui/Heading';
 import type { IconName } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
 import { RoundButton } from '../ui/RoundButton';
@@ -25,6 +25,18 @@ const SHORTCUTS: FilterOption[] = [
   { name: 'difficulty', value: 'easy' },
   ...optionsOf('loop'),
 ];
+
+const ICONS: Partial<Record<FilterName, IconName>> = {
+  loop: 'sync',
+  length: 'swap-horizontal',
+  duration: 'time-outline',
+  gain: 'trending-up',
+};
+/** On a shorter screen the title is left to screen readers, so that the first card is in view. */
+const TITLE_FROM_HEIGHT_PT = 760;
+
+const optionIcon = (option: FilterOption): IconName | undefined =>
+  option.name === 'activity' ? ACTIVITY_ICONS[option.value] : ICONS[option.name];
 
 interface Props {
   search: SearchState;
@@ -37,6 +49,7 @@ export function SearchHeader({
   origin: { centre, device },
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const hasPills = useOnline() && centre !== null;
   const chosen = chosenOptions(criteria);
@@ -57,6 +70,9 @@ export function SearchHeader({
 
   return (
     <View style={[styles.header, { paddingTop: top + space.sm }]}>
+      <Heading level={1} style={height >= TITLE_FROM_HEIGHT_PT ? styles.title : styles.unseen}>
+        {t('common.tabs.discover')}
+      </Heading>
       <View style={styles.row}>
         <View style={styles.fill}>
           <PlaceBar place={place} device={device} onPress={() => router.push('/search?only=place')} />
@@ -76,35 +92,29 @@ export function SearchHeader({
         </View>
       </View>
       {hasPills && (
-        <View style={styles.pillRow}>
-          <ScrollView
-            key={count}
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.pills}
-          >
-            {hasOwnRadius &&
-              removable(t('search.radius.within', { km: criteria.radiusKm }), undefined, () =>
-                changeCriteria((now) => ({ ...now, radiusKm: DEFAULT_RADIUS_KM })),
-              )}
-            {chosen.map((option) =>
-              removable(optionText(option), option.name === 'gain' ? 'trending-up' : optionIcon(option), () =>
-                toggleOption(option),
-              ),
+        <ScrollView
+          key={count}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.pills}
+        >
+          {count > 0 && <Pill label={t('search.reset')} onPress={resetCriteria} />}
+          {hasOwnRadius &&
+            removable(t('search.radius.within', { km: criteria.radiusKm }), undefined, () =>
+              changeCriteria((now) => ({ ...now, radiusKm: DEFAULT_RADIUS_KM })),
             )}
-            {SHORTCUTS.filter(({ name }) => criteria[name].length === 0).map((option) => (
-              <Pill
-                key={option.value}
-                label={optionText(option)}
-                icon={optionIcon(option)}
-                onPress={() => toggleOption(option)}
-              />
-            ))}
-          </ScrollView>
-          {differsFromDefault(criteria) && (
-            <Button kind="quiet" label={t('search.reset')} onPress={resetCriteria} />
+          {chosen.map((option) =>
+            removable(optionText(option), optionIcon(option), () => toggleOption(option)),
           )}
-        </View>
+          {SHORTCUTS.filter(({ name }) => criteria[name].length === 0).map((option) => (
+            <Pill
+              key={option.value}
+              label={optionText(option)}
+              icon={optionIcon(option)}
+              onPress={() => toggleOption(option)}
+            />
+          ))}
+        </ScrollView>
       )}
     </View>
   );
@@ -126,6 +136,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
     backgroundColor: palette.action,
   },
-  pillRow: { flexDirection: 'row', alignItems: 'center' },
+  title: { paddingTop: space.sm, paddingHorizontal: space.md },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   pills: { gap: space.sm, paddingHorizontal: space.md },
 });

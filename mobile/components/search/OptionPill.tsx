@@ -1,21 +1,11 @@
-import { withToggled } from '@sentier/core/search/criteria';
 import type { FilterOption } from '@sentier/core/search/filters';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countText } from '../../lib/i18n/units';
-import { changeCriteria } from '../../lib/search/store';
+import { StyleSheet } from 'react-native';
+import { toggleOption } from '../../lib/search/store';
 import { optionText } from '../../lib/search/wording';
-import { ACTIVITY_ICONS } from '../route/RouteTags';
-import type { IconName } from '../ui/Icon';
+import { space } from '../../lib/theme';
 import { Pill } from '../ui/Pill';
-
-export function optionIcon(option: FilterOption): IconName | undefined {
-  if (option.name === 'activity') return ACTIVITY_ICONS[option.value];
-  return option.name === 'loop' ? 'sync' : undefined;
-}
-
-export const toggleOption = (option: FilterOption): void =>
-  changeCriteria((criteria) => withToggled(criteria, option));
 
 type Props = FilterOption & {
   selected: boolean;
@@ -25,17 +15,30 @@ type Props = FilterOption & {
 
 export const OptionPill = memo(function OptionPill({ selected, count, ...option }: Props): ReactElement {
   const { t } = useTranslation();
-  const label = optionText(option);
+  const routes = count === undefined ? undefined : t('search.routes', { count });
   return (
     <Pill
       role="checkbox"
-      label={label}
-      aria-label={count === undefined ? label : `${label}, ${t('search.routes', { count })}`}
-      icon={optionIcon(option)}
-      note={count === undefined ? undefined : countText(count)}
+      label={optionText(option, 'shortBand')}
+      aria-label={routes ? `${optionText(option)}, ${routes}` : optionText(option)}
+      note={routes}
       selected={selected}
       dimmed={count === 0}
+      style={styles.pill}
       onPress={() => toggleOption(option)}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  pill: {
+    flexGrow: 1,
+    minHeight: 52,
+    flexDirection: 'column',
+    justifyContent: 'center',
+    gap: 0,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.xs,
+    borderRadius: 26,
+  },
 });

@@ -1,6 +1,7 @@
 import { criteriaQuery, toCriteriaQuery } from '@sentier/core/api/search';
 import type { Position } from '@sentier/core/geo/sphere';
-import { ANY_ROUTE, type Criteria } from '@sentier/core/search/criteria';
+import { ANY_ROUTE, withToggled, type Criteria } from '@sentier/core/search/criteria';
+import type { FilterOption } from '@sentier/core/search/filters';
 import { create } from 'zustand';
 import { keep, readKept } from '../storage/kept';
 
@@ -42,6 +43,7 @@ export function changeCriteria(update: (criteria: Criteria) => Criteria): void {
   change({ criteria: update(useSearchStore.getState().criteria) });
 }
 
+export const toggleOption = (option: FilterOption): void => changeCriteria((now) => withToggled(now, option));
 export const resetCriteria = (): void => change({ criteria: ANY_ROUTE });
 
 export function choosePlace(place: ChosenPlace | null): void {

@@ -4,24 +4,27 @@ import { i18n } from '../i18n';
 
 const MIN_PER_HOUR = 60;
 
-function bandText(band: Band, unit: string, perUnit = 1): string {
+/** `shortBand` uses signs, for where there is no room for words. */
+type BandStyle = 'band' | 'shortBand';
+
+function bandText(band: Band, style: BandStyle, unit: string, perUnit = 1): string {
   const { from, to } = boundsOf(band);
   const form = from === 0 ? 'under' : to === Infinity ? 'from' : 'between';
-  return i18n.t(`search.band.${form}`, { from: from / perUnit, to: to / perUnit, unit });
+  return i18n.t(`search.${style}.${form}`, { from: from / perUnit, to: to / perUnit, unit });
 }
 
-export function optionText(option: FilterOption): string {
+export function optionText(option: FilterOption, style: BandStyle = 'band'): string {
   switch (option.name) {
     case 'activity':
       return i18n.t(`route.activity.${option.value}`);
     case 'difficulty':
       return i18n.t(`route.difficulty.${option.value}`);
     case 'length':
-      return bandText(option.value, 'km');
+      return bandText(option.value, style, 'km');
     case 'duration':
-      return bandText(option.value, 'h', MIN_PER_HOUR);
+      return bandText(option.value, style, 'h', MIN_PER_HOUR);
     case 'gain':
-      return bandText(option.value, 'm');
+      return bandText(option.value, style, 'm');
     case 'loop':
       return i18n.t('search.names.loop');
   }

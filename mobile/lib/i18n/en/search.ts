@@ -21,12 +21,12 @@ export const search = {
     gain: 'Elevation gain',
     loop: 'Loop only',
   } satisfies Record<FilterName, string>,
-  shape: 'Shape',
   band: {
     under: 'Under {{to}} {{unit}}',
     between: '{{from}}–{{to}} {{unit}}',
     from: '{{from}} {{unit}} or more',
   },
+  shortBand: { under: '< {{to}} {{unit}}', between: '{{from}}–{{to}} {{unit}}', from: '{{from}} {{unit}} +' },
   radius: { title: 'Radius', within: 'Within {{km}} km', less: 'Smaller radius', more: 'Larger radius' },
   place: {
     label: 'Place or postal code',

@@ -2,7 +2,7 @@ import type { search as english } from '../en/search';
 
 export const search: typeof english = {
   title: 'Rechercher',
-  reset: 'Réinitialiser',
+  reset: 'Effacer',
   filters: 'Filtres',
   filtersActive_one: 'Filtres, {{count}} actif',
   filtersActive_other: 'Filtres, {{count}} actifs',
@@ -21,12 +21,12 @@ export const search: typeof english = {
     gain: 'Dénivelé',
     loop: 'Boucles seulement',
   },
-  shape: 'Forme',
   band: {
     under: 'Moins de {{to}} {{unit}}',
     between: '{{from}}–{{to}} {{unit}}',
     from: '{{from}} {{unit}} et plus',
   },
+  shortBand: { under: '< {{to}} {{unit}}', between: '{{from}}–{{to}} {{unit}}', from: '{{from}} {{unit}} +' },
   radius: {
     title: 'Rayon',
     within: 'À {{km}} km ou moins',

@@ -1,0 +1,157 @@
+import { metresBetween, travel } from '@sentier/core/geo/sphere';
+import { DENSEST_PLACE, seedCatalog } from '../bench/lib/catalog';
+import { seedRoute } from '../server/src/__tests__/seedRoute';
+import { drawnIn, expectDrawn, tapMapAt } from './support/map';
+import { cardTitles, expectTotal, heading, inDatabase, overlayData } from './support/search';
+import { button, cutNetwork, expect, shown, standAt, test } from './support/test';
+
+const HERE = { lat: 44.32, lng: 3.59 };
+const SAMPLE_VILLAGE = { lat: 45.4559, lng: 1.9252 };
+
+const seedAround = (server, routes) =>
+  inDatabase(server, async (db) => {
+    for (const [title, bearing, awayM] of routes)
+      await seedRoute(db, { title, start: travel(HERE, bearing, awayM) });
+  });
+
+test('acceptance 1: Home lists the three routes within 30 km by distance', async ({ page, server }) => {
+  await seedAround(server, [
+    ['Second', 90, 12_000],
+    ['Too far', 0, 30_500],
+    ['Third', 200, 29_500],
+    ['First', 10, 2_000],
+  ]);
+  await standAt(page, HERE);
+  await page.goto('/');
+  await expect(cardTitles(page)).toHaveText(['First', 'Second', 'Third']);
+  await expect(shown(page, /km away/)).toHaveText([/^.?2\skm away/, /^.?12\skm away/, /^.?29.5\skm away/]);
+  await expectTotal(page, 3);
+  await expectDrawn(page, 'pins-dot', 'position-dot');
+  await expect(shown(page, /OpenStreetMap/)).toBeVisible();
+  const [circle] = (await overlayData(page, 'radius')).geometry.coordinates;
+  for (const [lng, lat] of circle) expect(metresBetween(HERE, { lat, lng })).toBeCloseTo(30_000, 0);
+
+  await test.step('the list follows the device', async () => {
+    await standAt(page, travel(HERE, 0, 25_000));
+    await expect(cardTitles(page)).toHaveText(['Too far', 'First', 'Second']);
+  });
+});
+
+test('a pin leads to the cards that start there, and a card to its route', async ({ page, server }) => {
+  await seedAround(server, [
+    ['Near', 0, 1_000],
+    ['Alone', 90, 15_000],
+    ['Twin', 270, 15_000],
+    ['Twin', 270, 15_000],
+  ]);
+  await standAt(page, HERE);
+  await page.goto('/');
+  await expectDrawn(page, 'pins-count');
+  await tapMapAt(page, travel(HERE, 90, 15_000));
+  await expect(heading(page, '1 route starts here')).toBeVisible();
+  await expect(cardTitles(page)).toHaveText(['Alone']);
+  await expect(cardTitles(page)).toBeInViewport();
+  await expect(shown(page, /15\skm away/)).toBeVisible();
+  await expectDrawn(page, 'picked-line');
+  await button(page, 'Show all').click();
+  await expect(cardTitles(page)).toHaveCount(4);
+
+  await tapMapAt(page, travel(HERE, 270, 15_000));
+  await expect
+    .poll(async () => (await drawnIn(page, 'pins-dot'))[0]?.properties)
+    .toMatchObject({ sharing: 2 });
+  await tapMapAt(page, travel(HERE, 270, 15_000));
+  await expect(cardTitles(page)).toHaveText(['Twin', 'Twin']);
+  await cardTitles(page).first().click();
+  await expect(button(page, 'Start')).toBeVisible();
+});
+
+test('with location denied, the sample is one tap away and says that it is made up', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions([]);
+  await page.goto('/');
+  await expect(heading(page, 'Location is off')).toBeVisible();
+  await button(page, 'Explore the sample valley').click();
+  await expect(shown(page, 'Sample valley: these routes are made up.')).toBeVisible();
+  await expectTotal(page, 13);
+});
+
+test('with nothing in range, Home offers a wider radius and the nearest route’s area', async ({
+  page,
+  server,
+}) => {
+  await seedAround(server, [['Causse', 0, 0]]);
+  await standAt(page, travel(HERE, 180, 42_000));
+  await page.goto('/');
+  await expect(heading(page, 'No routes within 30 km')).toBeVisible();
+  await button(page, 'Widen to 45 km, 1 route').click();
+  await expect(cardTitles(page)).toHaveText(['Causse']);
+
+  await standAt(page, { lat: 42.7, lng: 2.9 });
+  await expect(shown(page, /The nearest route is 189\skm away/)).toBeVisible();
+  await button(page, /^See routes around Florac/).click();
+  await expect(cardTitles(page)).toHaveText(['Causse']);
+});
+
+test('offline, Home says so, reaches a download from anywhere, and recovers by itself', async ({ page }) => {
+  await standAt(page, SAMPLE_VILLAGE);
+  await page.goto('/');
+  await shown(page, 'Ruelles de Saint-Exemple').click();
+  await button(page, /^Download/).click();
+  await expect(shown(page, /Available offline/)).toBeVisible();
+  await page.goBack();
+  await button(page, 'Cycling').click();
+  await expectTotal(page, 4);
+
+  const reconnect = await cutNetwork(page);
+  await page.reload();
+  await expect(shown(page, "You're offline")).toBeVisible();
+  await expect(cardTitles(page)).toHaveText(['Ruelles de Saint-Exemple']);
+  await cardTitles(page).click();
+  await expect(button(page, 'Start')).toBeEnabled();
+  await page.goBack();
+
+  await reconnect();
+  await expectTotal(page, 4);
+  await expect(shown(page, "You're offline")).toHaveCount(0);
+
+  await test.step('a signal that carries nothing does not hold the downloads back', async () => {
+    await page.route('**/api/**', () => undefined);
+    await page.reload();
+    await expect(heading(page, 'On this phone')).toBeVisible();
+    await expect(shown(page, "You're offline")).toHaveCount(0);
+  });
+});
+
+test('thousands of routes: every one is a pin, and the list pages on in order', async ({
+  page,
+  server,
+  request,
+}) => {
+  await inDatabase(server, (db) => seedCatalog(db, 12_000, { pointsPerTrace: 9 }));
+  const { lat, lng } = DENSEST_PLACE;
+  const { total, items } = await (
+    await request.get(`/api/routes?lat=${lat}&lng=${lng}&radiusKm=100&limit=100`)
+  ).json();
+  expect(total).toBeGreaterThan(2_000);
+
+  await standAt(page, DENSEST_PLACE);
+  await page.goto('/search');
+  for (let km = 30; km < 100; km += 5) await button(page, 'Larger radius').click();
+  await button(page, `Show ${total.toLocaleString('en')} routes`).click();
+  await expectTotal(page, total);
+  await expectDrawn(page, 'pins-count', 'radius-line');
+
+  const titles = items.map(({ title }) => title);
+  await cardTitles(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2_000);
+    expect(await cardTitles(page).allTextContents()).toContain(titles.at(-1));
+  }).toPass({ intervals: [200], timeout: 120_000 });
+  const ranks = (await cardTitles(page).allTextContents()).map((title) => titles.indexOf(title)).filter((rank) => rank >= 0);
+  expect(ranks).toEqual([...new Set(ranks)].sort((a, b) => a - b));
+  // Cards that have scrolled far away are let go.
+  expect(ranks.length).toBeLessThan(titles.length);
+});
