@@ -3,35 +3,38 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { distanceText, durationText, heightText } from '../../lib/i18n/units';
 import { useLocationAccess } from '../../lib/location/access';
 import { useOnline } from '../../lib/network/reach';
 import { palette, space, TOUCH_PT } from '../../lib/theme';
 import { DownloadControl } from '../downloads/DownloadControl';
+import { ModerateLink } from '../moderation/ModerateLink';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { RouteReviews } from '../reviews/RouteReviews';
 import { Rating } from '../route/Rating';
 import { RouteTags } from '../route/RouteTags';
 import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
-import { Figures } from '../ui/Figures';
 import { Heading } from '../ui/Heading';
 import { Tag } from '../ui/Tag';
 import { LocationRefused } from '../walk/LocationRefused';
 import { DetailBar } from './DetailBar';
 import { ElevationChart } from './ElevationChart';
 import { GoToStart } from './GoToStart';
+import { RouteFigures } from './RouteFigures';
 import { RouteHero } from './RouteHero';
 import { RouteStory } from './RouteStory';
 import { StartFooter } from './StartFooter';
 
 const HERO_SHARE = 0.36;
+const SHORT_SCREEN_PT = 700;
 const LONG_TITLE_CHARS = 32;
 
 export function RouteView({ route }: { route: RouteDetail }): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const heroPt = Math.round(useWindowDimensions().height * HERO_SHARE);
+  const { height } = useWindowDimensions();
+  const heroPt = Math.round(height * HERO_SHARE);
+  const isCramped = height < SHORT_SCREEN_PT || route.title.length > LONG_TITLE_CHARS;
   const [isPastHero, setPastHero] = useState(false);
   const isOnline = useOnline();
   const isLocationDenied = useLocationAccess()?.foreground === 'denied';
@@ -50,7 +53,7 @@ export function RouteView({ route }: { route: RouteDetail }): ReactElement {
         <RouteHero route={route} heightPt={heroPt + top} />
         <View style={styles.content}>
           <View style={styles.stack}>
-            <Heading level={1} variant={route.title.length > LONG_TITLE_CHARS ? 'title' : 'display'}>
+            <Heading level={1} variant={isCramped ? 'title' : 'display'}>
               {route.title}
             </Heading>
             <Rating ratingAvg={route.ratingAvg} ratingCount={route.ratingCount} />
@@ -61,17 +64,7 @@ export function RouteView({ route }: { route: RouteDetail }): ReactElement {
           {isWithdrawn && (
             <Callout mood="danger" title={t('detail.withdrawn')} text={t('detail.withdrawnHint')} />
           )}
-          <Card style={styles.figures}>
-            <Figures
-              columns={2}
-              figures={[
-                { label: t('route.distance'), value: distanceText(route.distanceM) },
-                { label: t('route.duration'), value: durationText(route.durationMin) },
-                { label: t('route.gain'), value: heightText(route.gainM) },
-                { label: t('route.loss'), value: heightText(route.lossM) },
-              ]}
-            />
-          </Card>
+          <RouteFigures route={route} />
           <View style={styles.stack}>
             <DownloadControl route={route} />
             <GoToStart start={route.start} />
@@ -87,6 +80,7 @@ export function RouteView({ route }: { route: RouteDetail }): ReactElement {
             </Card>
           )}
           {!isWithdrawn && <RouteReviews route={route} />}
+          <ModerateLink routeId={route.id} />
         </View>
       </ScrollView>
       <StartFooter routeId={route.id} isBlocked={isLocationDenied} />
@@ -98,5 +92,4 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palette.canvas },
   content: { padding: space.md, gap: space.md },
   stack: { gap: space.sm },
-  figures: { paddingHorizontal: space.sm },
 });

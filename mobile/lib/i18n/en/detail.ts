@@ -2,6 +2,8 @@ export const detail = {
   title: 'Route',
   start: 'Start',
   startBlocked: 'Start needs your location, to guide you along the route.',
+  up: 'Ascent',
+  down: 'Descent',
   about: 'About this route',
   photos: 'Photos',
   author: 'Shared by {{name}}',

@@ -4,6 +4,8 @@ export const detail: typeof english = {
   title: 'Parcours',
   start: 'Démarrer',
   startBlocked: 'Pour démarrer, Sentier a besoin de votre position.',
+  up: 'Montée',
+  down: 'Descente',
   about: 'À propos de ce parcours',
   photos: 'Photos',
   author: 'Partagé par {{name}}',
