@@ -1,0 +1,198 @@
+import { File, Paths } from 'expo-file-system';
+import { describeMap, newPhone, packFiles, packTexts, restart, routeOn, server } from './phone';
+
+let app;
+const stored = () => app.useStoredRoutes.getState().byId.lake;
+const transfer = () => app.useTransfers.getState().lake;
+const storedTitle = async () => (await app.readStoredDetail('lake'))?.title;
+const download = (accepts) => app.downloadRoute(server.route, accepts);
+const { signal } = new AbortController();
+
+/** Sends four bytes, then nothing. Resolves once they are on the phone. */
+const hangMidway = () =>
+  new Promise((reached) => {
+    server.send = (file, options) => {
+      file.write('seco');
+      options.onProgress({ bytesWritten: 4 });
+      reached();
+      return new Promise((_, reject) =>
+        options.signal.addEventListener('abort', () => reject(new Error('Aborted'))),
+      );
+    };
+  });
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  app = newPhone();
+});
+afterEach(() => jest.restoreAllMocks());
+
+test('a download outlives a restart, and deleting it frees its files', async () => {
+  expect(await Promise.all([download(), download()])).toEqual(['saved', 'saved']);
+  expect(File.downloadFileAsync).toHaveBeenCalledTimes(1);
+  app = restart();
+  await app.loadStoredRoutes();
+  expect(await app.readStoredDetail('lake')).toEqual(routeOn(1));
+  expect(new File(Paths.document, app.packOf(stored()).path).textSync()).toBe('first map');
+
+  await app.deleteDownload('lake');
+  await app.dropUnwanted([]);
+  await jest.runAllTimersAsync();
+  expect([packTexts(), stored(), await storedTitle()]).toEqual([[], undefined, undefined]);
+});
+
+test('nothing is fetched with less than twice the size free, over the cap, or when the size is refused', async () => {
+  const free = jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(17);
+  await download();
+  expect(transfer().error.trouble).toEqual({ reason: 'no_space', neededBytes: 18, freeBytes: 17 });
+
+  free.mockReturnValue(1e9);
+  expect(await download(async () => false)).toBe('cancelled');
+  server.info = () => ({ ...describeMap(''), sizeBytes: 60_000_001 });
+  await download();
+  expect(transfer().error.trouble).toEqual({ reason: 'over_cap' });
+  expect(File.downloadFileAsync).not.toHaveBeenCalled();
+  expect(stored()).toBeUndefined();
+});
+
+test('a pack that is still being cut is waited for, and a region with no map gives the trace alone', async () => {
+  const answers = [{ state: 'cutting' }, { state: 'cutting' }, { state: 'no_map' }];
+  server.info = () => answers.shift();
+  expect(await download()).toBe('saved');
+  expect([stored().download.map, await storedTitle()]).toEqual(['no_map', 'Lake, day 1']);
+});
+
+describe('with a good copy on the phone and a newer route on the server', () => {
+  beforeEach(async () => {
+    await download();
+    Object.assign(server, { route: routeOn(2), map: 'second map' });
+  });
+
+  async function expectFirstCopy() {
+    await jest.runAllTimersAsync();
+    expect(packTexts()).toEqual(['first map']);
+    expect(stored().download.routeVersion).toBe(routeOn(1).updatedAt);
+    expect(await storedTitle()).toBe('Lake, day 1');
+  }
+
+  test('an update replaces it, under a new file name', async () => {
+    const oldPath = app.packOf(stored()).path;
+    await download();
+    await jest.runAllTimersAsync();
+    expect([packTexts(), await storedTitle()]).toEqual([['second map'], 'Lake, day 2']);
+    expect(app.packOf(stored()).path).not.toBe(oldPath);
+  });
+
+  test.each([
+    ['is unchanged', () => describeMap('first map')],
+    ['has gone from the region', () => ({ state: 'no_map' })],
+  ])('a map that %s is kept', async (_, info) => {
+    server.info = info;
+    await download();
+    await jest.runAllTimersAsync();
+    expect([packTexts(), await storedTitle()]).toEqual([['first map'], 'Lake, day 2']);
+    expect(File.downloadFileAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['short', 'second'],
+    ['altered', 'second mop'],
+  ])('a file that arrives %s leaves it alone', async (_, text) => {
+    server.send = async (file) => file.write(text);
+    expect(await download()).toBe('failed');
+    expect(transfer().error.trouble.reason).toBe('damaged');
+    await expectFirstCopy();
+  });
+
+  test('a connection that falls silent is given up', async () => {
+    const midway = hangMidway();
+    const outcome = download();
+    await midway;
+    expect(transfer()).toMatchObject({ phase: 'fetching', receivedBytes: 4, sizeBytes: 10 });
+    await jest.advanceTimersByTimeAsync(30_000);
+    expect(await outcome).toBe('failed');
+    await expectFirstCopy();
+  });
+
+  test('cancelling leaves it alone', async () => {
+    const midway = hangMidway();
+    const outcome = download();
+    await midway;
+    app.cancelDownload('lake');
+    expect([await outcome, transfer()]).toEqual(['cancelled', undefined]);
+    await expectFirstCopy();
+  });
+
+  test('deleting it as the last byte arrives does not bring it back', async () => {
+    server.send = async (file) => {
+      file.write(server.map);
+      await app.deleteDownload('lake');
+    };
+    expect(await download()).toBe('cancelled');
+    await jest.runAllTimersAsync();
+    expect([packTexts(), stored().download]).toEqual([[], null]);
+  });
+
+  test('a database that cannot be written leaves it alone', async () => {
+    globalThis.phoneDatabases['sentier.db'].pragma('query_only = on');
+    expect(await download()).toBe('failed');
+    await expectFirstCopy();
+  });
+
+  test('what a killed download left is swept at the next start', async () => {
+    const midway = hangMidway();
+    void download();
+    await midway;
+    jest.clearAllTimers();
+    expect(packTexts()).toHaveLength(2);
+    app = restart();
+    await app.loadStoredRoutes();
+    await expectFirstCopy();
+  });
+
+  test('a pack truncated on disk is never handed to the map, and the trace stays', async () => {
+    packFiles()[0].write('first');
+    app = restart();
+    await app.loadStoredRoutes();
+    expect([stored().download.map, packTexts(), await storedTitle()]).toEqual(['lost', [], 'Lake, day 1']);
+  });
+
+  test('Go stores the new trace, and keeps the old map with its old version', async () => {
+    await app.keepTrace(routeOn(2));
+    await app.keepTrace(routeOn(1));
+    expect(await storedTitle()).toBe('Lake, day 2');
+    expect(stored().download).toMatchObject({ routeVersion: routeOn(1).updatedAt, map: { sizeBytes: 9 } });
+  });
+
+  test('the upkeep notes the new version without touching the copy, even of a favorite', async () => {
+    await app.checkDownloads(signal);
+    await app.storeFavorites([routeOn(2)], signal);
+    expect(stored().latestVersion).toBe(routeOn(2).updatedAt);
+    await expectFirstCopy();
+  });
+
+  test.each([
+    [410, 'withdrawn', true],
+    [404, 'not_found', true],
+    [404, 'unavailable', false],
+    [null, undefined, false],
+  ])('an answer of %s %s marks it withdrawn: %s', async (status, code, isWithdrawn) => {
+    server.refusal = { status, problem: code ? { code, message: '' } : null };
+    await app.checkDownloads(signal);
+    app = restart();
+    await app.loadStoredRoutes();
+    expect(stored().isWithdrawn).toBe(isWithdrawn);
+    await expectFirstCopy();
+  });
+});
+
+test("a favorite's trace is kept, follows the server, and goes with the heart", async () => {
+  await app.storeFavorites([routeOn(1)], signal);
+  expect([stored().download, await storedTitle()]).toEqual([null, 'Lake, day 1']);
+  server.route = routeOn(2);
+  await app.storeFavorites([routeOn(2)], signal);
+  await app.dropUnwanted([routeOn(2)]);
+  expect(await storedTitle()).toBe('Lake, day 2');
+  await app.dropUnwanted([]);
+  expect(await storedTitle()).toBeUndefined();
+});
