@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { shelf } from '../files/shelf';
 import { inTransaction } from '../storage/database';
 import { forgetKept } from '../storage/kept';
@@ -20,4 +21,6 @@ export async function eraseOwnData(userId: string): Promise<void> {
   });
   await forgetKept(ownKey(userId, ''));
   for (const path of await shelf.list(ownFolder(userId))) await shelf.remove(path);
+  // It may hold the user's published photos, and cannot be searched.
+  await Image.clearDiskCache();
 }

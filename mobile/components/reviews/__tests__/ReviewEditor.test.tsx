@@ -13,7 +13,6 @@ import { setSession } from '../../../lib/session/store';
 import { publishReview } from '../../../lib/reviews/publish';
 import { ReviewEditor } from '../ReviewEditor';
 
-jest.mock('expo-secure-store', () => jest.requireActual('../../../__tests__/secureStoreStandIn'));
 jest.mock('../../../lib/files/shelf', () => jest.requireActual('../../../__tests__/shelfStandIn'));
 jest.mock('expo-router', () => ({ router: { canGoBack: () => true, back: jest.fn() } }));
 jest.mock('../../../lib/navigation/useLeaveGuard', () => ({ useLeaveGuard: jest.fn() }));

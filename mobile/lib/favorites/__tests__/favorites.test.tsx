@@ -7,8 +7,6 @@ import { outbox } from '../../outbox/outbox';
 import { setSession } from '../../session/store';
 import { confirmChange, readCopy, syncCopy } from '../copy';
 
-jest.mock('expo-secure-store', () => jest.requireActual('../../../__tests__/secureStoreStandIn'));
-
 configure({ asyncUtilTimeout: 30_000 });
 
 let server, userId;

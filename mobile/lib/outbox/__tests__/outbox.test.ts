@@ -8,8 +8,6 @@ import { setSession } from '../../session/store';
 import { createOutbox } from '../createOutbox';
 import { phoneStore } from '../phoneStore';
 
-jest.mock('expo-secure-store', () => jest.requireActual('../../../__tests__/secureStoreStandIn'));
-
 const never = () => new Promise(() => undefined);
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 const sleep = (ms) => new Promise((done) => setTimeout(done, ms));

@@ -16,7 +16,6 @@ import { ownFolder, ownKey } from '../ownData';
 import { restoreSession } from '../restore';
 import { currentUser, setSession, useSession } from '../store';
 
-jest.mock('expo-secure-store', () => jest.requireActual('../../../__tests__/secureStoreStandIn'));
 jest.mock('../../files/shelf', () => jest.requireActual('../../../__tests__/shelfStandIn'));
 
 let server;
