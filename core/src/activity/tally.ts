@@ -33,6 +33,8 @@ const STEADY_MPS = 0.2;
 const TOLERANCE_PER_ROUGH_M = 6;
 const SMOOTHING_PER_ROUGH_M = 2.3;
 const MAX_SMOOTHING_SEC = 30;
+/** A winding path is itself nearly this rough. */
+const BENDS_ROUGH_M = 1.5;
 const MIN_TOLERANCE_M = 0.3;
 
 /** For each sample, whether it was reached on the move. Drift that no rest has claimed yet does not get far. */
@@ -97,7 +99,8 @@ export function addUp(
     climb = climbTo(climb, samples[i].z);
   }
 
-  const toleranceM = Math.min(driftM, MIN_TOLERANCE_M + TOLERANCE_PER_ROUGH_M * roughM);
+  const noiseM = roughM * Math.min(1, (roughM / BENDS_ROUGH_M) ** 2);
+  const toleranceM = Math.min(driftM, MIN_TOLERANCE_M + TOLERANCE_PER_ROUGH_M * noiseM);
   for (const point of simplify(path, toleranceM, true) as typeof path) {
     if (point.sec > samples[count].sec) break;
     distanceM += lengthOf(point.x - corner.x, point.y - corner.y);

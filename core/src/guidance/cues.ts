@@ -73,7 +73,8 @@ export function cueAt(
   follower: Follower,
   events: GuidanceEvent[],
 ): CueMemory {
-  const { way, isSure, headwayM, intervalSec, guesses } = follower;
+  const { intervalSec, guesses } = follower;
+  const { way, isSure, headwayM } = follower.heading;
   if (guesses[0].way !== way) return memory;
   const progressM = seenGoing(course, way, follower.alongM);
   const turns = turnsGoing(course, way);

@@ -12,15 +12,13 @@ export interface Guess {
   way: Way;
   /** The cost of the turn-backs and shortcuts that it needs. Never forgotten. */
   oddness: number;
-  /** The cost of the fixes lying away from it. Fades with distance, since a trace can be drawn beside its path. */
+  /** The cost of the fixes straying from it. Fades with distance, since a trace can be drawn beside its path. */
   misfit: number;
   /** How far it has slipped back from the furthest point reached. */
   slipM: number;
   /** Headway since it last changed its way. */
   runM: number;
   paceMps: number;
-  /** Whether it carries on from the guess that led before. */
-  isHeir: boolean;
 }
 
 /** What is known of the walker's move from one fix to the next. */
@@ -43,9 +41,13 @@ const TURN_BACK_NOISES = 6;
 /** Drift at rest pushes the furthest point ahead, so it creeps back. */
 const SLIP_FADE_MPS = 0.1;
 const SKIP_M_PER_COST = 10;
+/** Standing still on the route while the fixes move on counts against a guess. */
+const STALL_SLACK_M = 1.5;
 const LAP_COST = 3;
 const MISFIT_EVERY = { m: 20, sec: 8 };
 const MISFIT_MEMORY = 10;
+/** The latest fix counts at once, before the walker has covered any ground from it. */
+const LATEST_FIX_WEIGHT = 0.3;
 const PACE_MEMORY_SEC = 60;
 /** Over so short a time, nobody strays far from the chord. */
 const STRAIGHT_SEC = 2;
@@ -86,7 +88,12 @@ function misfitOf(awayM: number, noiseM: number): number {
 }
 
 export function costOf(guess: Guess, move: Move): number {
-  return guess.oddness + guess.misfit + slipCost(guess.slipM, move);
+  return (
+    guess.oddness +
+    guess.misfit +
+    slipCost(guess.slipM, move) +
+    LATEST_FIX_WEIGHT * misfitOf(guess.awayM, move.noiseM)
+  );
 }
 
 /** `from`, carried on to `pass` going `way`. */
@@ -114,6 +121,8 @@ function extend(course: Course, from: Guess, pass: Pass, way: Way, move: Move): 
 
   // An error lasts a while, so a cyclist's 20 m say less than a walker's.
   const weight = Math.min(2, move.freshM / MISFIT_EVERY.m, move.sec / MISFIT_EVERY.sec);
+  const stalledM = 0.9 * Math.min(move.freshM, move.chordM) - Math.abs(aheadM) - STALL_SLACK_M;
+  const stallCost = move.isBroken ? 0 : Math.max(0, Math.min(1, stalledM / SKIP_M_PER_COST));
   const paceMps = Math.min(Math.abs(aheadM), 2 * move.chordM + from.paceMps * move.sec) * Math.sign(aheadM);
   return {
     segment: pass.segment,
@@ -121,11 +130,11 @@ function extend(course: Course, from: Guess, pass: Pass, way: Way, move: Move): 
     awayM: pass.awayM,
     way,
     oddness,
-    misfit: from.misfit / (1 + weight / MISFIT_MEMORY) + weight * misfitOf(pass.awayM, move.noiseM),
+    misfit:
+      from.misfit / (1 + weight / MISFIT_MEMORY) + weight * misfitOf(pass.awayM, move.noiseM) + stallCost,
     slipM,
     runM,
     paceMps: Math.max(0, (from.paceMps * PACE_MEMORY_SEC + paceMps) / (PACE_MEMORY_SEC + move.sec)),
-    isHeir: false,
   };
 }
 
@@ -138,7 +147,7 @@ export function firstGuesses(course: Course, passes: Pass[], paceMps: number, no
       const isAtItsEnd = (way === 1 ? lapM - spineM : spineM) < NEAR_END_M;
       const oddness = (way === 1 ? 0 : 1) + (isAtItsStart ? 0 : isAtItsEnd ? 3 : 1.5);
       const misfit = misfitOf(awayM, noiseM);
-      return { segment, spineM, awayM, way, oddness, misfit, slipM: 0, runM: 0, paceMps, isHeir: false };
+      return { segment, spineM, awayM, way, oddness, misfit, slipM: 0, runM: 0, paceMps };
     }),
   );
 }
@@ -155,14 +164,14 @@ function worthWeighing(passes: Pass[], guesses: Guess[], move: Move): Pass[] {
   return [...chosen];
 }
 
-/** The best account of the walker reaching each pass, going each way. `guesses[0]` is the one that led. */
+/** The best account of the walker reaching each pass, going each way. */
 export function nextGuesses(course: Course, guesses: Guess[], passes: Pass[], move: Move): Guess[] {
   const next: Guess[] = [];
   for (const pass of worthWeighing(passes, guesses, move)) {
     for (const way of WAYS) {
       let best = extend(course, guesses[0], pass, way, move);
       let least = costOf(best, move);
-      best.isHeir = true;
+
       for (let i = 1; i < guesses.length; i++) {
         if (guesses[i].oddness >= least) continue;
         const guess = extend(course, guesses[i], pass, way, move);

@@ -108,7 +108,8 @@ function afterFix(
   const hasJumped = !isSilent && odometer.filter !== null && isJumping(odometer.filter, activity);
   if (course && followed && !hasJumped) {
     if (!isSilent) {
-      if (follower?.isSettled && followed.way !== follower.way) events.push({ type: 'turned_around' });
+      if (follower?.heading.isSettled && followed.heading.way !== follower.heading.way)
+        events.push({ type: 'turned_around' });
       cues = cueAt(course, cues, followed, events);
     }
     follower = followed;

@@ -1,4 +1,4 @@
-import { countedPosition, totalsOf } from '../activity/odometer';
+import { totalsOf } from '../activity/odometer';
 import { isPaused } from '../activity/pauses';
 import type { Fix, Totals } from '../activity/track';
 import { bearingDeg, metresBetween, type Position } from '../geo/sphere';
@@ -21,8 +21,7 @@ export interface WayBack {
 /** All that a screen shows of a state. Distances are whole metres. */
 export interface GuidanceView {
   position: Fix | null;
-  /** The last position that was neither a jump nor drift at rest, for drawing a recording. Null at rest. */
-  counted: Position | null;
+
   paused: boolean;
   weakGps: boolean;
   offRoute: boolean;
@@ -30,8 +29,7 @@ export interface GuidanceView {
   /** From the start of the trace as drawn. Null until the walker is on the route; held while they are off it. */
   alongM: number | null;
   direction: 'forward' | 'reverse';
-  /** The `alongM` at which the walker joined the route, or last changed direction. */
-  joinedAtM: number | null;
+
   remainingM: number | null;
   next: NextTurn | null;
   /** Before the walker first reaches the route, and whenever they are off it. */
@@ -49,11 +47,11 @@ export function progressOf({ follower, alerts }: GuidanceState): Pick<GuidanceVi
 
 function nextTurnOf(course: Course, { follower }: GuidanceState): NextTurn | null {
   if (!follower) return null;
-  const progressM = seenGoing(course, follower.way, follower.alongM);
-  const turns = turnsGoing(course, follower.way);
+  const progressM = seenGoing(course, follower.heading.way, follower.alongM);
+  const turns = turnsGoing(course, follower.heading.way);
   const index = nextTurnIndex(turns, progressM);
   return {
-    ...describeTurn(course, follower.way, index),
+    ...describeTurn(course, follower.heading.way, index),
     inM: Math.round(turns[index].progressM - progressM),
   };
 }
@@ -70,16 +68,18 @@ export function viewOf(course: Course | null, state: GuidanceState): GuidanceVie
   const { alongM, offRoute } = progressOf(state);
   return {
     position,
-    counted: countedPosition(odometer),
+
     paused: isPaused(odometer.pauses),
     weakGps: state.alerts.weakGps,
     offRoute,
     arrived: state.cues.arrived,
     alongM,
-    direction: follower?.way === -1 ? 'reverse' : 'forward',
-    joinedAtM: follower && Math.round(follower.joinedAtM),
+    direction: follower?.heading.way === -1 ? 'reverse' : 'forward',
+
     remainingM:
-      course && follower && Math.round(course.lengthM - seenGoing(course, follower.way, follower.alongM)),
+      course &&
+      follower &&
+      Math.round(course.lengthM - seenGoing(course, follower.heading.way, follower.alongM)),
     next: course && nextTurnOf(course, state),
     wayBack: course && position && (offRoute || !follower) ? wayBackFrom(course, position) : null,
     totals: totalsOf(odometer),
