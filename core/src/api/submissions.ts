@@ -61,7 +61,7 @@ export const versionDetailSchema = routeDetailSchema.extend({
 });
 export type VersionDetail = z.infer<typeof versionDetailSchema>;
 
-export const versionPageSchema = pageSchema(versionSummarySchema).extend({ total: z.int() });
+export const versionPageSchema = pageSchema(versionSummarySchema);
 export type VersionPage = z.infer<typeof versionPageSchema>;
 
 export const submitRoute = {

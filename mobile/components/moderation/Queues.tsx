@@ -2,14 +2,11 @@ import type { RouteQueue } from '@sentier/core/api/moderation';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ListRenderItem } from 'react-native';
+import type { ListRenderItem } from 'react-native';
 import type { Pages } from '../../lib/api/usePages';
-import { countText } from '../../lib/i18n/units';
 import { useFlaggedReviews, useRouteQueue } from '../../lib/moderation/queues';
 import { localChannel } from '../../lib/notices/pushChannel';
-import { space } from '../../lib/theme';
 import { VersionCard } from '../create/VersionCard';
-import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 import { ListPage } from '../ui/Page';
 import { PagesFooter } from '../ui/PagesFooter';
@@ -72,7 +69,6 @@ function QueueList<Item extends { id: string }>({
   renderItem,
 }: ListProps<Item>): ReactElement {
   const { t } = useTranslation();
-  const total = pages.query.data?.pages[0].total;
   const fireTestNotice = (): void =>
     localChannel.fire({
       id: 'test',
@@ -94,16 +90,7 @@ function QueueList<Item extends { id: string }>({
       data={pages.items}
       renderItem={renderItem}
       onEndReached={pages.loadMore}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {picker}
-          {total ? (
-            <AppText variant="small" tone="muted">
-              {t('moderation.total', { count: total, total: countText(total) })}
-            </AppText>
-          ) : null}
-        </View>
-      }
+      ListHeaderComponent={picker}
       ListEmptyComponent={
         pages.items ? <EmptyState icon="checkmark-done" title={t('moderation.empty')} /> : null
       }
@@ -111,7 +98,3 @@ function QueueList<Item extends { id: string }>({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: space.md },
-});

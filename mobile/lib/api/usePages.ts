@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 export interface Pages<Item> {
-  query: UseInfiniteQueryResult<InfiniteData<Page<Item> & { total?: number }>>;
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
   /** Undefined until the first page has come. */
   items: Item[] | undefined;
   /** For a list's `onEndReached`. */
@@ -17,7 +17,7 @@ export interface Pages<Item> {
 /** A list that the server gives a page at a time. */
 export function usePages<Item>(
   queryKey: QueryKey,
-  fetchPage: (cursor: string | undefined) => Promise<Page<Item> & { total?: number }>,
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
 ): Pages<Item> {
   const query = useInfiniteQuery({
     queryKey,

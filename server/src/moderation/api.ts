@@ -20,9 +20,22 @@ import { approve, reject, setHidden, setProfessional } from './decisions';
 const MOST_URGENT_FIRST = ['pending', 'published', 'rejected'];
 
 function selectQueue(db: Db, queue?: RouteQueue): VersionQuery {
-  if (queue === 'hidden') return selectLive(db).where('hidden', '=', 1);
+  // The two short queues start from their routes. Written plainly, SQLite reads every version to find them.
+  if (queue === 'hidden') {
+    return selectLive(db).where(
+      'routes.id',
+      'in',
+      db.selectFrom('routes').select('id').where('hidden', '=', 1),
+    );
+  }
+  if (queue === 'submitted') {
+    return selectVersions(db)
+      .where('authorId', 'in', db.selectFrom('users').select('id'))
+      .where('slot', '=', 'work')
+      .where('status', '!=', 'rejected');
+  }
   const pending = selectVersions(db).where('status', '=', 'pending');
-  return queue ? pending.where('origin', queue === 'submitted' ? '=' : '!=', 'user') : pending;
+  return queue ? pending.where('origin', '!=', 'user') : pending;
 }
 
 export const moderationApi: Feature = (api, { db }) => {

@@ -1,6 +1,5 @@
 import type { PageQuery } from '@sentier/core/api/page';
 import type { VersionDetail, VersionPage, VersionSummary } from '@sentier/core/api/submissions';
-import { sql } from 'kysely';
 import { loadDetail, toSummary, type VersionQuery, type VersionRow } from '../catalog/read';
 import { newestFirst } from '../db/newestFirst';
 import type { Db } from '../db/tables';
@@ -30,11 +29,7 @@ export async function loadVersion(db: Db, row: VersionRow): Promise<VersionDetai
 
 export async function pageVersions(db: Db, versions: VersionQuery, query: PageQuery): Promise<VersionPage> {
   const { items, nextCursor } = await newestFirst(versions, ['updatedAt', 'routeVersions.id'], query);
-  const { total } = await versions
-    .clearSelect()
-    .select(sql<number>`count(*)`.as('total'))
-    .executeTakeFirstOrThrow();
-  return { total, items: await summarizeVersions(db, items), nextCursor };
+  return { items: await summarizeVersions(db, items), nextCursor };
 }
 
 /** Of one route's versions, the working one if there is one, else the published one. */

@@ -5,8 +5,6 @@ export const moderation = {
   closed: 'For moderators only',
   closedHint: 'Sign in with a moderator’s account.',
   queues: { submitted: 'Submitted', imported: 'Imported', reviews: 'Flagged reviews', hidden: 'Hidden' },
-  total_one: '{{total}} route',
-  total_other: '{{total}} routes',
   empty: 'Nothing in this queue',
   open: 'Moderate this route',
   approve: 'Approve',

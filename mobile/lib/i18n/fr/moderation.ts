@@ -5,8 +5,6 @@ export const moderation: typeof english = {
   closed: 'Réservé aux modérateurs',
   closedHint: 'Connectez-vous avec un compte de modérateur.',
   queues: { submitted: 'Envoyés', imported: 'Importés', reviews: 'Avis signalés', hidden: 'Masqués' },
-  total_one: '{{total}} itinéraire',
-  total_other: '{{total}} itinéraires',
   empty: 'Rien dans cette file',
   open: 'Modérer cet itinéraire',
   approve: 'Valider',

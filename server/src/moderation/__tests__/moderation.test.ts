@@ -33,11 +33,11 @@ async function publish(changes, by = author) {
 
 test('an approved route leaves the queue, enters search and is told to its author alone', async () => {
   const version = await submit(author);
-  expect(await queue()).toMatchObject({ total: 1, items: [version] });
+  expect(await queue()).toEqual({ items: [version], nextCursor: null });
   expect((await moderator.get(`/api/moderation/routes/${version.id}`)).body.geometry).toHaveLength(21);
 
   await approve(moderator, version);
-  expect((await queue()).total).toBe(0);
+  expect((await queue()).items).toHaveLength(0);
   await found().toMatchObject([{ id: version.id, status: 'published' }]);
   expect(await noticesOf(author)).toMatchObject([
     { kind: 'route_approved', routeId: version.id, routeTitle: 'Up the valley', reason: null },
@@ -54,6 +54,7 @@ test('a rejection needs a reason, which its author reads before resubmitting', a
   ]);
   expect(await noticesOf(author)).toMatchObject([{ kind: 'route_rejected', reason: 'Crosses private land' }]);
   expect((await detail(version)).status).toBe(404);
+  expect((await queue('queue=submitted')).items).toEqual([]);
   expect(await submit(author, {}, version.id)).toMatchObject({ status: 'pending', rejectReason: null });
 });
 
@@ -90,7 +91,7 @@ test('an approved edit keeps reviews and favorites, and is newer even if the clo
   expect(after).toMatchObject({ title: 'Further up', distanceM: 3000, ratingAvg: 4, ratingCount: 1 });
   expect(Date.parse(after.updatedAt)).toBeGreaterThan(Date.parse(before.updatedAt));
   expect((await fan.get('/api/favorites')).body.items).toMatchObject([{ title: 'Further up' }]);
-  expect((await author.get('/api/my-routes')).body.total).toBe(1);
+  expect((await author.get('/api/my-routes')).body.items).toHaveLength(1);
 });
 
 test('a version that its author replaced can no longer be decided', async () => {
@@ -184,7 +185,7 @@ test('the queue pages through routes imported in one instant, while they are bei
   const submitted = await submit(author);
   const ids = [];
   for (let i = 0; i < 25; i++) ids.push(await seedRoute(server.db, { status: 'pending' }));
-  expect((await queue()).total).toBe(26);
+  expect((await queue('limit=100')).items).toHaveLength(26);
   expect((await queue('queue=submitted')).items).toEqual([submitted]);
   const seen = [];
   for (let cursor = ''; cursor !== null;) {

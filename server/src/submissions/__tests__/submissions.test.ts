@@ -33,7 +33,7 @@ test('a submission is pending, with figures that the server worked out', async (
     gainM: 100,
     durationMin: 34,
   });
-  expect(await mine()).toEqual({ total: 1, items: [version], nextCursor: null });
+  expect(await mine()).toEqual({ items: [version], nextCursor: null });
 });
 
 test('a blank difficulty follows the rule, and is still blank when the route is edited', async () => {
@@ -75,7 +75,7 @@ test('a repeated submission makes no second route or version, even at once or af
   expect(repeats).toEqual([first, first, first]);
   expect((await approve(moderator, first)).status).toBe(204);
   expect(await submit(author, {}, id)).toMatchObject({ versionId: first.versionId, status: 'published' });
-  expect((await mine()).total).toBe(1);
+  expect((await mine()).items).toHaveLength(1);
 });
 
 test.each([
