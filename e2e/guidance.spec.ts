@@ -122,6 +122,7 @@ test('after a reload the walk resumes with its totals, and ends in a saved summa
 
   await button(page, 'Leave this screen').click();
   await expect(shown(page, 'Your outing goes on')).toBeVisible();
+  await walker.stored();
   await page.goto('/');
   await button(page, /Outing interrupted.*Resume/).click();
   await expect(signboard(page)).toContainText('Paused');
@@ -207,12 +208,15 @@ test.describe('in Chamonix', () => {
 
     await walker.hurryClips();
     let fromM = 0;
-    for (const { maneuver, distanceFromStartM } of route.instructions.slice(0, -1)) {
+    async function hear(clip, toM) {
       const heardBefore = (await walker.heard()).length;
-      const toM = Math.max(fromM + 1, distanceFromStartM - 3);
       await walker.walk(route.geometry, { fromM, toM });
-      await expect.poll(async () => (await walker.heard()).slice(heardBefore)).toContain(`en/${maneuver}_20`);
+      await expect.poll(async () => (await walker.heard()).slice(heardBefore), `at ${toM} m`).toContain(clip);
       fromM = toM;
+    }
+    for (const { maneuver, distanceFromStartM: turnM } of route.instructions.slice(0, -1)) {
+      if (turnM - fromM > 110) await hear(`en/${maneuver}_100`, turnM - 90);
+      await hear(`en/${maneuver}_20`, turnM - 5);
     }
     await walker.walk(route.geometry, { fromM });
     await expect(signboard(page)).toContainText('You have arrived');

@@ -48,7 +48,21 @@ function installRig() {
     return play.call(this).then(() => void clips.push(`${language}/${name}`));
   };
 
+  // expo-sqlite talks to its worker in requests and answers that share an ID.
+  const storage = { pending: new Set(), onRequest: null };
+  const postMessage = Worker.prototype.postMessage;
+  const noteAnswer = ({ data }) => storage.pending.delete(data.id);
+  Worker.prototype.postMessage = function (message, ...rest) {
+    if (message?.isSync === false) {
+      storage.pending.add(message.id);
+      storage.onRequest?.(message);
+      this.addEventListener('message', noteAnswer);
+    }
+    postMessage.call(this, message, ...rest);
+  };
+
   window.walkRig = {
+    storage,
     clips,
     clipRate: 1,
     guidedAt: () => [...watchers.values()].find(({ guiding }) => guiding)?.last,
@@ -117,6 +131,9 @@ export async function createWalker(page: Page, start: Position) {
       const { latitude, longitude } = fixes[strides];
       await page.context().setGeolocation({ latitude, longitude, accuracy: ACCURACY_M });
     },
+
+    /** Waits until the database has answered every write, which a busy machine can delay. */
+    stored: () => page.waitForFunction(() => window.walkRig.storage.pending.size === 0),
 
     /** Plays clips at eight times their speed, for a walk with many turns. */
     hurryClips: () => page.evaluate(() => (window.walkRig.clipRate = 8)),

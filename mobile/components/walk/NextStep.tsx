@@ -1,3 +1,5 @@
+import { FAR_CUE_M } from '@sentier/core/guidance/events';
+import type { Maneuver } from '@sentier/core/route/model';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WalkSnapshot } from '../../lib/walk/store';
@@ -13,6 +15,10 @@ const iconSign = (name: IconName): ReactElement => <Icon name={name} size={44} t
 export function NextStep({ walk: { view, feed } }: { walk: WalkSnapshot }): ReactElement {
   const { t } = useTranslation();
   const { next, wayBack } = view;
+  const thenFoot = (maneuver: Maneuver): { footSign: ReactElement; foot: string } => ({
+    footSign: <Arrow maneuver={maneuver} size={26} />,
+    foot: t('walk.guidance.then', { order: t(`walk.maneuver.${maneuver}`).toLowerCase() }),
+  });
   if (feed === null)
     return (
       <Signboard
@@ -56,6 +62,8 @@ export function NextStep({ walk: { view, feed } }: { walk: WalkSnapshot }): Reac
         ground="success"
         sign={<Arrow maneuver="arrive" size={SIGN_PT} />}
         headline={t('walk.guidance.arrived')}
+        // Someone who joined a loop halfway walks on through its finish.
+        {...(next && next.maneuver !== 'arrive' && next.inM <= FAR_CUE_M && thenFoot(next.maneuver))}
       />
     );
   if (!next) return <Signboard sign={iconSign('radio-button-on')} headline={t('walk.recording')} />;
@@ -64,8 +72,7 @@ export function NextStep({ walk: { view, feed } }: { walk: WalkSnapshot }): Reac
       sign={<Arrow maneuver={next.maneuver} size={SIGN_PT} />}
       figure={glanceDistanceText(next.inM)}
       headline={t(`walk.maneuver.${next.maneuver}`)}
-      footSign={next.then && <Arrow maneuver={next.then} size={26} />}
-      foot={next.then && t('walk.guidance.then', { order: t(`walk.maneuver.${next.then}`).toLowerCase() })}
+      {...(next.then && thenFoot(next.then))}
     />
   );
 }

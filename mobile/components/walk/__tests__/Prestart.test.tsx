@@ -1,0 +1,85 @@
+import { DOGLEG, phone, resetPhone } from '../../../lib/walk/__tests__/phone';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { AppState } from 'react-native';
+import { renderInApp } from '../../../__tests__/renderInApp';
+import { keepTrace } from '../../../lib/downloads/store';
+import { discardWalk } from '../../../lib/walk/session';
+import { useWalk } from '../../../lib/walk/store';
+import { Prestart } from '../Prestart';
+
+jest.mock('expo-router', () => ({ router: { replace: jest.fn() } }));
+jest.mock('../../downloads/DownloadControl', () => ({ DownloadControl: () => null }));
+jest.mock('../../../lib/downloads/store', () => ({
+  useDownload: () => null,
+  packOf: () => null,
+  keepTrace: jest.fn(),
+}));
+
+const ROUTE = { ...DOGLEG, status: 'published', distanceM: 900, durationMin: 11, gainM: 0 };
+const UNASKED = { status: 'undetermined', granted: false };
+const DENIED = { status: 'denied', granted: false };
+const go = () => screen.getByRole('button', { name: 'Go' });
+
+beforeEach(() => {
+  resetPhone();
+  jest.clearAllMocks();
+  keepTrace.mockResolvedValue(undefined);
+  AppState.addEventListener.mockReturnValue({ remove() {} });
+});
+afterEach(() => act(discardWalk));
+
+async function setOff() {
+  fireEvent.press(go());
+  await waitFor(() => expect(router.replace).toHaveBeenCalledWith('/guidance'));
+  return useWalk.getState().walk;
+}
+
+test.each([
+  ['Location is not allowed', { foreground: DENIED }],
+  ['Location is switched off', { switchedOn: false }],
+  ['Location is only approximate', { foreground: { status: 'granted', ios: { accuracy: 'reduced' } } }],
+  ['Location is only approximate', { foreground: { status: 'granted', android: { accuracy: 'coarse' } } }],
+])('"%s" disables Go until the settings are changed', async (reason, settings) => {
+  Object.assign(phone, settings);
+  renderInApp(<Prestart route={ROUTE} />);
+  expect(await screen.findByText(reason)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  expect(go()).toBeDisabled();
+
+  Object.assign(phone, { foreground: { status: 'granted' }, switchedOn: true });
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  expect(go()).toBeEnabled();
+});
+
+test('Go asks for both permissions, stores the trace and guides from the pocket', async () => {
+  Object.assign(phone, { foreground: UNASKED, background: UNASKED });
+  renderInApp(<Prestart route={ROUTE} />);
+  await screen.findByText(/uses your position in the background/);
+  expect((await setOff()).feed).toBe('pocket');
+  expect(keepTrace).toHaveBeenCalledWith(ROUTE);
+});
+
+test('refusing the prompt starts nothing, and says why', async () => {
+  Object.assign(phone, { foreground: UNASKED, answers: { foreground: DENIED } });
+  renderInApp(<Prestart route={ROUTE} />);
+  fireEvent.press(go());
+  expect(await screen.findByText('Location is not allowed')).toBeVisible();
+  expect([useWalk.getState().walk, router.replace.mock.calls]).toEqual([null, []]);
+});
+
+test('with background location denied and a full disk, it warns and still starts', async () => {
+  phone.background = DENIED;
+  keepTrace.mockRejectedValue(new Error('database or disk is full'));
+  renderInApp(<Prestart route={ROUTE} />);
+  expect(await screen.findByText('Keep Sentier on screen')).toBeVisible();
+  expect((await setOff()).feed).toBe('screen');
+});
+
+test('a withdrawn route is warned about, and an open walk is never replaced', async () => {
+  renderInApp(<Prestart route={{ ...ROUTE, status: 'hidden' }} />);
+  expect(await screen.findByText('This route has been withdrawn')).toBeVisible();
+  await setOff();
+  expect(await screen.findByRole('button', { name: 'Back to my outing' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Go' })).toBeNull();
+});
