@@ -12,8 +12,9 @@ const PROFILE_STEP_M = 100;
 const POSSIBLE_HEIGHT_M = { least: -400, most: 5000 };
 /** A height of exactly 0 beside one above this means "no data". */
 const SHORE_M = 50;
-/** Heights may be missing over this share of a line, not counting gaps too short to hide a climb. */
-const MISSING = { share: 0.2, harmlessM: 200 };
+/** A gap in the heights that is no longer than this cannot hide a climb. */
+const HARMLESS_GAP_M = 200;
+const MAX_MISSING_SHARE = 1 / 3;
 
 export function withoutHeights(line: Trace): TracePoint[] {
   return line.map(({ lat, lng }) => ({ lat, lng }));
@@ -38,8 +39,8 @@ function believableIndexes(line: Trace): number[] {
   return believable;
 }
 
-/** The line with its own heights on every point, small gaps filled in, or null where too many are missing. */
-export function withOwnHeights(line: Trace): Trace | null {
+/** The line with its own heights on every point, gaps filled in, or null where too much of it has none. */
+export function withOwnHeights(line: Trace, maxMissingShare = MAX_MISSING_SHARE): Trace | null {
   const known = believableIndexes(line);
   if (known.length === line.length) return line;
   if (known.length < 2) return null;
@@ -50,9 +51,9 @@ export function withOwnHeights(line: Trace): Trace | null {
   for (let k = 0; k <= known.length; k++) {
     const [from, to] = [known[k - 1] ?? -1, known[k] ?? line.length];
     const gapM = along[Math.min(to, line.length - 1)] - along[Math.max(from, 0)];
-    if (to - from > 1 && gapM > MISSING.harmlessM) missingM += gapM;
+    if (to - from > 1 && gapM > HARMLESS_GAP_M) missingM += gapM;
   }
-  if (missingM > MISSING.share * along[line.length - 1]) return null;
+  if (missingM > maxMissingShare * along[line.length - 1]) return null;
   return line.map(({ lat, lng }, i) => ({ lat, lng, ele: pointAt(knownLine, knownAlong, along[i]).ele }));
 }
 

@@ -62,11 +62,12 @@ function checkLine(line: Trace, lengthM: number): void {
 }
 
 async function profileOf(line: Trace, raw: RawRoute, region: Services['region']): Promise<Trace | null> {
-  const own = withOwnHeights(line);
-  const level = own !== null && isLevel(own);
-  if (own && !level && !raw.recorded) return own;
+  const complete = raw.recorded ? null : withOwnHeights(line, 0);
+  if (complete && !isLevel(complete)) return complete;
   const draped = await withTerrainHeights(line, (points) => region.heightsAt(points));
-  if (draped || !level) return draped ?? own;
+  if (draped) return draped;
+  const own = withOwnHeights(line);
+  if (!own || !isLevel(own)) return own;
   const levelM = own[0].ele ?? 0;
   return levelM > 0 && levelM < LOWLAND_M && !raw.statedAscentM ? own : null;
 }

@@ -61,6 +61,8 @@ export interface CatalogTables {
     startLng: number;
     distanceM: number;
     contentHash: string;
+    /** An import gives the badge once, so that a moderator can take it away. */
+    gaveBadge: Generated<Flag>;
   };
   /** One row, which imports lock to take turns. `regionStamp` names the region files whose routes are loaded. */
   importState: { regionStamp: string };

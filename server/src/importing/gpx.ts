@@ -21,10 +21,10 @@ export interface GpxLine {
 
 const MAX_GPX_POINTS = 1_000_000;
 const MAX_GPX_LINES = 50_000;
-const MAX_GPX_CHARS = 300_000_000;
+const MAX_GPX_CHARS = 200_000_000;
 /** The parser holds one text, comment or tag whole, with all its attributes. */
-const MAX_TOKEN_CHARS = 2_000_000;
-const MAX_DEPTH = 64;
+const MAX_TOKEN_CHARS = 1_000_000;
+const MAX_DEPTH = 32;
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const ZONELESS_TIME = /^\d{4}-\d\d-\d\d[T ][\d:.]+$/;
 

@@ -1,8 +1,9 @@
 import { M_PER_DEG_LAT, metresBetween } from '@sentier/core/geo/sphere';
+import type { Selectable } from 'kysely';
 import type { Db, Tables } from '../db/tables';
 
-export type Source = Tables['routeSources'];
-export type Identity = Omit<Source, 'routeId'>;
+export type Source = Selectable<Tables['routeSources']>;
+export type Identity = Omit<Source, 'routeId' | 'gaveBadge'>;
 
 const SAME_START_M = 100;
 const SAME_AREA_M = 20_000;
@@ -53,8 +54,8 @@ export async function candidatesFor(trx: Db, identities: Identity[], isSample: b
 /** The stored routes that this one may be, likeliest first. */
 export function matchesOf(identity: Identity, candidates: Source[]): Source[] {
   const unlikeness = (source: Source): number[] => [
-    Number(source.sourceId !== identity.sourceId),
     Number(source.contentHash !== identity.contentHash),
+    Number(source.sourceId !== identity.sourceId),
     Number(source.fileName !== identity.fileName),
     apartM(source, identity) + Math.abs(source.distanceM - identity.distanceM),
   ];

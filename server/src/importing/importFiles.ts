@@ -22,7 +22,8 @@ export interface ImportOptions extends StoreOptions {
 export type Tally = Record<Outcome | 'refused' | 'unreadFiles', number>;
 
 /** A batch is one transaction, short enough for a running server's writes not to notice the wait. */
-const BATCH = { routes: 100, points: 100_000 };
+const BATCH = { routes: 100, bytes: 10_000_000 };
+const BYTES_PER_POINT = 100;
 const PROGRESS_EVERY_MS = 2000;
 const MAX_KEY_CHARS = 200;
 const OUTCOME_WORDS: Record<Outcome | 'refused', string> = {
@@ -44,6 +45,14 @@ export function describeTally({ unreadFiles, ...routes }: Tally): string {
     ? `; ${unreadFiles} ${unreadFiles === 1 ? 'file' : 'files'} could not be read`
     : '';
   return `Routes: ${counts.join(', ') || 'none'}${files}`;
+}
+
+function bytesOf({ parts, ...wording }: SourceRoute): number {
+  const texts = Object.values(wording).flat().map(String);
+  return (
+    parts.reduce((sum, part) => sum + part.length * BYTES_PER_POINT, 0) +
+    texts.reduce((sum, text) => sum + text.length, 0)
+  );
 }
 
 const keyOf = (text: string): string => folded(plainLine(text.slice(0, MAX_KEY_CHARS)));
@@ -101,13 +110,14 @@ export async function importFiles(
   };
   const store = new RouteStore(db, options);
   const unknownDifficulties = new Set<string>();
+  const idsInFile = new Set<string>();
   let batch: Promise<ImportedRoute | null | Error>[] = [];
-  let batchPoints = 0;
+  let batchBytes = 0;
   let progressAtMs = 0;
 
   async function flush(): Promise<void> {
     const settled = await Promise.all(batch);
-    [batch, batchPoints] = [[], 0];
+    [batch, batchBytes] = [[], 0];
     const routes = settled.flatMap((one) => {
       if (one instanceof Error) throw one;
       return one ?? [];
@@ -124,7 +134,11 @@ export async function importFiles(
     try {
       const source = entry.read();
       title = source.title ||= fallbackTitle;
-      for (const part of source.parts) batchPoints += part.length;
+      batchBytes += bytesOf(source);
+      // An ID that a file gives to several routes identifies none but the first.
+      const scopedId = JSON.stringify([keyOf(source.producer), source.id.slice(0, MAX_KEY_CHARS)]);
+      if (idsInFile.has(scopedId)) source.id = '';
+      idsInFile.add(scopedId);
       const route = await prepared(services, source, file, options);
       if (
         source.difficulty &&
@@ -154,11 +168,12 @@ export async function importFiles(
       report(`Cannot read ${file}: ${error.message}`);
     });
     if (!source) continue;
+    idsInFile.clear();
     let done = 0;
     for await (const entry of source.entries) {
       batch.push(take(file, entry, source.isNamedByFile ? path.parse(file).name : ''));
       done++;
-      if (batch.length >= BATCH.routes || batchPoints >= BATCH.points) await flush();
+      if (batch.length >= BATCH.routes || batchBytes >= BATCH.bytes) await flush();
       if (performance.now() >= progressAtMs) {
         report(`Importing ${file} (file ${index + 1} of ${files.length}): route ${done} of ${source.count}`);
         progressAtMs = performance.now() + PROGRESS_EVERY_MS;

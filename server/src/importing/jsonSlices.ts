@@ -17,13 +17,13 @@ export interface SlicedJson {
 
 export const MAX_FEATURE_MB = 24;
 const MAX_FEATURE_BYTES = MAX_FEATURE_MB * 1e6;
-/** Each array or object costs far more memory than its two bytes. The longest route allowed has a quarter of this. */
+/** Each array, object and key costs far more memory than its few bytes. The longest route allowed has a quarter of this. */
 const MAX_FEATURE_NESTS = 400_000;
 const MAX_FEATURES = 500_000;
 const MAX_DEPTH = 64;
 const READ_BYTES = 1 << 20;
-const [QUOTE, BACKSLASH, COMMA, NEWLINE, SPACE, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] =
-  Buffer.from('"\\,\n []{}');
+const [QUOTE, BACKSLASH, COMMA, COLON, NEWLINE, SPACE, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] =
+  Buffer.from('"\\,:\n []{}');
 const FEATURES_KEY = Buffer.from('features');
 
 /**
@@ -78,6 +78,9 @@ export async function sliceFeatures(file: string): Promise<SlicedJson> {
       }
       if (closes) {
         depth--;
+      } else if (byte === COLON) {
+        if (listDepth) nests++;
+        else restNests++;
       } else if (byte === QUOTE) {
         [inString, spelt] = [true, 0];
       } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {

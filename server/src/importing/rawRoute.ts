@@ -43,14 +43,17 @@ function descriptionOf({ description, advice }: SourceRoute, title: string): str
 /** Turns a source's words into Sentier's, and its parts into one line. Throws an `Unusable`. */
 export function rawRouteOf(source: SourceRoute, fallbackActivity?: ActivityKind): RawRoute {
   const activity = activityOf(source, fallbackActivity);
-  const tooLong = (): Unusable =>
-    new Unusable(`Its description is over the limit of ${MAX_DESCRIPTION_CHARS} characters`);
   const texts = [source.title, source.advice, source.credit, ...source.description];
-  if (texts.some((text) => text.length > MAX_MARKUP_CHARS)) throw tooLong();
+  if (texts.some((text) => text.length > MAX_MARKUP_CHARS))
+    throw new Unusable(`One of its texts is over ${MAX_MARKUP_CHARS} characters`);
   const title = plainLine(source.title);
   if (!title) throw new Unusable('It has no title; name the property that holds it with --field title=NAME');
   const description = descriptionOf(source, title);
-  if (description.length > MAX_DESCRIPTION_CHARS) throw tooLong();
+  if (description.length > MAX_DESCRIPTION_CHARS) {
+    throw new Unusable(
+      `With its advice, its description is over the limit of ${MAX_DESCRIPTION_CHARS} characters`,
+    );
+  }
   return {
     line: joinParts(source.parts),
     recorded: source.recorded,

@@ -16,7 +16,37 @@ export interface StoreOptions {
   professional: boolean;
 }
 
-type Placed = ImportedRoute & { routeId: string; source?: Source };
+/** A route with its row of `routeSources` as it will be, and as it was unless the route is new. */
+interface Placed {
+  content: RouteContent;
+  source: Source;
+  before?: Source;
+}
+
+const idsOf = (placed: Placed[]): string[] => placed.map(({ source }) => source.routeId);
+
+async function writeSources(trx: Db, placed: Placed[]): Promise<void> {
+  const changed = placed.filter(({ source, before }) =>
+    Object.entries(source).some(([column, value]) => before?.[column as keyof Source] !== value),
+  );
+  if (changed.length === 0) return;
+  await trx.deleteFrom('routeSources').where('routeId', 'in', idsOf(changed)).execute();
+  await trx
+    .insertInto('routeSources')
+    .values(changed.map(({ source }) => source))
+    .execute();
+}
+
+/** The lock keeps a moderator from deciding between this read and the write. */
+async function lockVersions(trx: Db, routeIds: string[]) {
+  if (routeIds.length === 0) return [];
+  await lockRoutes(trx, (eb) => eb('id', 'in', routeIds));
+  return trx
+    .selectFrom('routeVersions')
+    .select(['id', 'routeId', 'slot', 'status', 'contentHash', 'rejectReason'])
+    .where('routeId', 'in', routeIds)
+    .execute();
+}
 
 /** Stores the routes of one import, batch after batch. */
 export class RouteStore {
@@ -31,6 +61,7 @@ export class RouteStore {
   /** Stores a batch in one transaction, and gives the outcomes, in no set order. */
   store(routes: ImportedRoute[]): Promise<Outcome[]> {
     return this.db.transaction().execute(async (trx) => {
+      // Imports take turns, or two could each find a route missing and both add it.
       await trx
         .updateTable('importState')
         .set((eb) => ({ regionStamp: eb.ref('regionStamp') }))
@@ -41,108 +72,58 @@ export class RouteStore {
     });
   }
 
+  /** Finds each route's place in the catalog, and leaves out those that this import has given already. */
   private async place(trx: Db, routes: ImportedRoute[]): Promise<Placed[]> {
     const identities = routes.map(({ identity }) => identity);
-    const candidates = await candidatesFor(trx, identities, this.options.origin === 'sample');
-    return routes.flatMap((route) => {
-      const matches = matchesOf(route.identity, candidates);
-      const isRepeat = matches.some(
-        ({ routeId, contentHash }) => this.claimed.has(routeId) && contentHash === route.identity.contentHash,
-      );
-      if (isRepeat) return [];
-      const source = matches.find(({ routeId }) => !this.claimed.has(routeId));
-      const routeId = source?.routeId ?? randomUUID();
-      this.claimed.add(routeId);
-      candidates.push({ ...route.identity, routeId });
-      return { ...route, routeId, source };
+    const stored = await candidatesFor(trx, identities, this.options.origin === 'sample');
+    const candidates = new Map(stored.map((source) => [source.routeId, source]));
+    return routes.flatMap(({ identity, content }) => {
+      const matches = matchesOf(identity, [...candidates.values()]);
+      const isClaimed = ({ routeId }: Source): boolean => this.claimed.has(routeId);
+      if (matches.some((match) => isClaimed(match) && match.contentHash === identity.contentHash)) return [];
+      const before = matches.find((match) => !isClaimed(match));
+      const source = {
+        ...identity,
+        routeId: before?.routeId ?? randomUUID(),
+        sourceId: identity.sourceId ?? before?.sourceId ?? null,
+        gaveBadge: toFlag(this.options.professional || before?.gaveBadge === 1),
+      };
+      this.claimed.add(source.routeId);
+      candidates.set(source.routeId, source);
+      return { content, source, before };
     });
   }
 
   private async write(trx: Db, placed: Placed[]): Promise<Outcome[]> {
-    const { origin, publish, professional } = this.options;
-    const stored = await this.lockAndRead(
-      trx,
-      placed.flatMap(({ source }) => source?.routeId ?? []),
-    );
+    const { origin, publish } = this.options;
+    const stored = await lockVersions(trx, idsOf(placed.filter(({ before }) => before)));
+    const badged = idsOf(placed.filter(({ source, before }) => source.gaveBadge && !before?.gaveBadge));
     const versions: NewVersion[] = [];
     const dropped: string[] = [];
-    const touched: string[] = [];
-    const outcomes = placed.map(({ routeId, source, content, identity }): Outcome => {
-      if (!source) {
-        versions.push({ routeId, status: publish ? 'published' : 'pending', content });
-        touched.push(routeId);
-        return 'added';
-      }
+    const outcomes = placed.map(({ content, source: { routeId, contentHash }, before }): Outcome => {
       const [live, work] = ['live', 'work'].map((slot) =>
         stored.find((row) => row.routeId === routeId && row.slot === slot),
       );
-      const { outcome, put, dropsWork } = decide({ live, work }, identity.contentHash, publish);
+      const { outcome, put, dropsWork } = decide({ live, work }, contentHash, publish);
       if (put) versions.push({ routeId, status: put, content, rejectReason: work?.rejectReason });
       if (dropsWork && work) dropped.push(work.id);
-      const getsBadge = professional && !(live ?? work)?.professional;
-      if (put || getsBadge) touched.push(routeId);
-      return getsBadge && outcome === 'unchanged' ? 'updated' : outcome;
+      if (!before) return 'added';
+      return outcome === 'unchanged' && badged.includes(routeId) ? 'updated' : outcome;
     });
 
-    const added = placed.filter(({ source }) => !source);
-    if (added.length > 0) {
-      const rows = added.map(({ routeId }) => ({
-        id: routeId,
-        origin,
-        professional: toFlag(professional),
-        createdAt: Date.now(),
-      }));
-      await trx.insertInto('routes').values(rows).execute();
-    }
-    await this.writeSources(trx, placed);
+    const added = idsOf(placed.filter(({ before }) => !before)).map((id) => ({
+      id,
+      origin,
+      createdAt: Date.now(),
+    }));
+    if (added.length > 0) await trx.insertInto('routes').values(added).execute();
+    await writeSources(trx, placed);
     if (dropped.length > 0) await trx.deleteFrom('routeVersions').where('id', 'in', dropped).execute();
-    if (touched.length === 0) return outcomes;
     await putVersions(trx, versions);
-    if (professional)
-      await trx.updateTable('routes').set({ professional: 1 }).where('id', 'in', touched).execute();
-    await touchRoutes(trx, (eb) => eb('id', 'in', touched));
+    if (badged.length > 0)
+      await trx.updateTable('routes').set({ professional: 1 }).where('id', 'in', badged).execute();
+    const touched = [...badged, ...versions.map(({ routeId }) => routeId)];
+    if (touched.length > 0) await touchRoutes(trx, (eb) => eb('id', 'in', touched));
     return outcomes;
-  }
-
-  /** The lock keeps a moderator from deciding between this read and the write. */
-  private async lockAndRead(trx: Db, routeIds: string[]) {
-    if (routeIds.length === 0) return [];
-    await lockRoutes(trx, (eb) => eb('id', 'in', routeIds));
-    return trx
-      .selectFrom('routeVersions')
-      .innerJoin('routes', 'routes.id', 'routeId')
-      .select([
-        'routeVersions.id',
-        'routeId',
-        'slot',
-        'status',
-        'contentHash',
-        'rejectReason',
-        'professional',
-      ])
-      .where('routeId', 'in', routeIds)
-      .execute();
-  }
-
-  private async writeSources(trx: Db, placed: Placed[]): Promise<void> {
-    const rows = placed
-      .filter(({ identity, source }) =>
-        Object.entries(identity).some(([key, value]) => source?.[key as keyof Identity] !== value),
-      )
-      .map(({ identity, routeId, source }) => ({
-        ...identity,
-        routeId,
-        sourceId: identity.sourceId ?? source?.sourceId ?? null,
-      }));
-    if (rows.length === 0) return;
-    await trx
-      .deleteFrom('routeSources')
-      .where(
-        'routeId',
-        'in',
-        rows.map(({ routeId }) => routeId),
-      )
-      .execute();
-    await trx.insertInto('routeSources').values(rows).execute();
   }
 }

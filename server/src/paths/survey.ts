@@ -2,7 +2,7 @@ import { metresBetween, turnDeg, type Position } from '@sentier/core/geo/sphere'
 import { cumulativeM, nearestAlong, pointAt, type Trace } from '@sentier/core/geo/trace';
 import { cornersOf } from '@sentier/core/route/turns/corners';
 import type { Branch, Junction } from '@sentier/core/route/turns/junction';
-import type { Survey } from '@sentier/core/route/turns/turnLists';
+import { isCovered, type Survey } from '@sentier/core/route/turns/turnLists';
 import { stepsAlong, type Visit } from './match';
 import type { Network } from './network';
 
@@ -122,7 +122,5 @@ export async function surveyTrace(network: Network, trace: Trace): Promise<Surve
     startM = endM;
   }
   const covered = survey.covered.filter(({ fromM, toM }) => toM - fromM > BRUSH_M);
-  const isCovered = ({ atM }: Junction): boolean =>
-    covered.some(({ fromM, toM }) => atM >= fromM - SAMPLE_STEP_M && atM <= toM + SAMPLE_STEP_M);
-  return { covered, junctions: survey.junctions.filter(isCovered) };
+  return { covered, junctions: survey.junctions.filter(({ atM }) => isCovered(covered, atM, SAMPLE_STEP_M)) };
 }

@@ -17,6 +17,7 @@ export function valhallaConfig(tileDir: string): Record<string, unknown> {
       tile_dir: tileDir,
       hierarchy: false,
       shortcuts: false,
+      use_simple_mem_cache: true,
       max_cache_size: TILE_CACHE_BYTES,
     },
     loki: {

@@ -7,7 +7,7 @@ import { turnManeuver, type Mark } from './maneuver';
 /** What a path network knows of a trace. */
 export interface Survey {
   junctions: Junction[];
-  /** The stretches that follow a known path, as distances from the start. */
+  /** The stretches that follow a known path, in order, as distances from the start. */
   covered: { fromM: number; toM: number }[];
 }
 
@@ -16,12 +16,22 @@ const NO_SURVEY: Survey = { junctions: [], covered: [] };
 const END_M = 10;
 const DEG_DECIMALS = 7;
 
+export function isCovered(covered: Survey['covered'], atM: number, slackM = 0): boolean {
+  let [low, high] = [0, covered.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (covered[middle].toM + slackM < atM) low = middle + 1;
+    else high = middle;
+  }
+  return low < covered.length && covered[low].fromM - slackM <= atM;
+}
+
 /** The turns for both directions: at junctions where the survey covers the trace, else at its clear corners. */
 export function turnListsOf(trace: Trace, { junctions, covered }: Survey = NO_SURVEY): TurnLists {
   const along = cumulativeM(trace);
   const lengthM = along[along.length - 1];
   const corners = cornersOf(trace, along).filter(
-    ({ atM, isReversal }) => isReversal || !covered.some(({ fromM, toM }) => fromM <= atM && atM <= toM),
+    ({ atM, isReversal }) => isReversal || !isCovered(covered, atM),
   );
 
   function listFor(sign: 1 | -1): Turn[] {

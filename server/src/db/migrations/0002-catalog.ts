@@ -67,6 +67,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('startLng', 'double precision', required)
     .addColumn('distanceM', 'integer', required)
     .addColumn('contentHash', 'text', required)
+    .addColumn('gaveBadge', 'integer', fromZero)
     .execute();
   await schema.createIndex('routeSources_id').on('routeSources').column('sourceId').execute();
   await schema.createIndex('routeSources_title').on('routeSources').columns(['title', 'startLat']).execute();

@@ -179,6 +179,15 @@ describe('importing again', () => {
     expect(await versions()).toMatchObject([{ hidden: 1, professional: 1, description: 'two' }]);
   });
 
+  test('a badge that a moderator took away does not come back', async () => {
+    await loadText('one');
+    expect(await loadText('one', { professional: true })).toBe('1 updated');
+    expect(await versions()).toMatchObject([{ professional: 1 }]);
+    await server.db.updateTable('routes').set({ professional: 0 }).execute();
+    await loadText('two', { professional: true });
+    expect(await versions()).toMatchObject([{ professional: 0, description: 'two' }]);
+  });
+
   test.each([
     ['its ID, renamed and moved', { id: 7 }, { id: 7, name: 'New' }, 5000, 'routes.geojson', 1],
     [
