@@ -14,9 +14,19 @@ const SIDE_KM = worldWidthM((HOME_TILE.y + 0.5) / TILES_ACROSS) / TILES_ACROSS /
 const northShiftKm = (eastKm: number): number => 0.22 * eastKm + 0.85 * Math.sin(eastKm / 2.1);
 const eastShiftKm = (northKm: number): number => 0.45 * Math.sin(northKm / 1.3 + 2);
 
-export function toPosition([upKm, acrossKm]: Spot): Position {
+/** True kilometres east and north. */
+export function bend([upKm, acrossKm]: Spot): Spot {
   const northKm = acrossKm + northShiftKm(upKm);
-  const eastKm = upKm + eastShiftKm(northKm);
+  return [upKm + eastShiftKm(northKm), northKm];
+}
+
+export function unbend([eastKm, northKm]: Spot): Spot {
+  const upKm = eastKm - eastShiftKm(northKm);
+  return [upKm, northKm - northShiftKm(upKm)];
+}
+
+export function toPosition(spot: Spot): Position {
+  const [eastKm, northKm] = bend(spot);
   const { lat, lng } = fromWorld({
     x: (HOME_TILE.x + 0.5 + eastKm / SIDE_KM) / TILES_ACROSS,
     y: (HOME_TILE.y + 0.5 - northKm / SIDE_KM) / TILES_ACROSS,
@@ -26,9 +36,7 @@ export function toPosition([upKm, acrossKm]: Spot): Position {
 
 /** The spot at a column and row of a grid of `size` × `size` over the valley. Cell centres are at halves. */
 export function gridSpot(column: number, row: number, size: number): Spot {
-  const northKm = (0.5 - row / size) * SIDE_KM;
-  const upKm = (column / size - 0.5) * SIDE_KM - eastShiftKm(northKm);
-  return [upKm, northKm - northShiftKm(upKm)];
+  return unbend([(column / size - 0.5) * SIDE_KM, (0.5 - row / size) * SIDE_KM]);
 }
 
 export const kmBetween = (a: Spot, b: Spot): number => Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2);

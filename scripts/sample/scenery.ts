@@ -2,7 +2,7 @@ import { contours } from 'd3-contour';
 import { groundM, lakeRadius, RIVERS } from './land';
 import { JUNCTIONS, STRETCHES, type JunctionName } from './network';
 import { OsmText, type Tags } from './osm';
-import { along, gridSpot, kmBetween, noise, ramp, random, type Spot } from './plane';
+import { along, bend, gridSpot, kmBetween, noise, ramp, random, unbend, type Spot } from './plane';
 
 const LANDMARKS: [JunctionName, Tags][] = [
   ['square', { place: 'village', name: 'Saint-Exemple' }],
@@ -84,10 +84,12 @@ function addHouses(osm: OsmText): void {
         const isNear = (other: Spot): boolean => kmBetween(other, centre) < 0.021;
         if (houses.some(isNear) || streets.some(isNear)) continue;
         houses.push(centre);
-        const ahead: Spot = [centre[0] + to[0] - line[i][0], centre[1] + to[1] - line[i][1]];
-        const length = (0.005 + 0.004 * random()) / kmBetween(centre, ahead);
+        // Drawn on the bent valley, so that its corners stay square.
+        const middle = bend(centre);
+        const ahead = bend([centre[0] + to[0] - line[i][0], centre[1] + to[1] - line[i][1]]);
+        const length = (0.005 + 0.004 * random()) / kmBetween(middle, ahead);
         const corners = [[1, 1], [-1, 1], [-1, -1], [1, -1]];
-        osm.area([corners.map(([u, v]) => along(centre, ahead, u * length, v * 0.005))], { building: 'yes' });
+        osm.area([corners.map(([u, v]) => unbend(along(middle, ahead, u * length, v * 0.005)))], { building: 'yes' });
       }
     });
   }
