@@ -7,6 +7,7 @@ import { queries } from '../lib/api/queries';
 // Nothing is left waiting on a timer once a test ends.
 queries.setDefaultOptions({
   queries: { ...queries.getDefaultOptions().queries, gcTime: Infinity, retry: false },
+  mutations: { ...queries.getDefaultOptions().mutations, gcTime: Infinity },
 });
 
 export function renderInApp(view) {

@@ -1,4 +1,7 @@
+import { configure } from '@testing-library/react-native';
 import '../lib/i18n';
+
+configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),

@@ -17,7 +17,13 @@ function AdviceCard({ id, title, hasCover }: ArticleCard): ReactElement {
     <Tappable role="link" aria-label={title} style={styles.card} onPress={() => router.push(`/advice/${id}`)}>
       <View aria-hidden style={styles.cover}>
         <Icon name="book-outline" size={32} tone="action" />
-        {hasCover && <Image source={urlOf(getArticleCover, { id })} alt="" style={StyleSheet.absoluteFill} />}
+        {hasCover && (
+          <Image
+            source={urlOf(getArticleCover, { id })}
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </View>
       <AppText variant="small" strong numberOfLines={3} style={styles.title}>
         {title}

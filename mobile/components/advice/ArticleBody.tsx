@@ -23,7 +23,8 @@ function Block({ block }: { block: ArticleBlock }): ReactElement {
     return (
       <Image
         source={block.dataUrl}
-        alt={block.alt}
+        accessible
+        accessibilityLabel={block.alt}
         style={[styles.image, { aspectRatio: block.width / block.height }]}
       />
     );
