@@ -3,7 +3,7 @@ import { cumulativeM, pointAt, resample, type Trace, type TracePoint } from '../
 import { MAX_ROUTE_POINTS } from './model';
 
 /** Raw terrain heights, one for each point, or null unless the terrain covers them all. */
-export type HeightSource = (points: readonly Position[]) => Promise<number[] | null>;
+type HeightSource = (points: readonly Position[]) => Promise<number[] | null>;
 
 const TERRAIN_STEP_M = 20;
 const TERRAIN_SMOOTHING_M = 200;

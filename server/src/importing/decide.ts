@@ -1,6 +1,6 @@
 import type { VersionStatus } from '../catalog/tables';
 
-export interface StoredVersion {
+interface StoredVersion {
   status: VersionStatus;
   contentHash: string | null;
   rejectReason: string | null;
@@ -8,7 +8,7 @@ export interface StoredVersion {
 
 export type Outcome = 'added' | 'updated' | 'unchanged' | 'repeated' | 'awaiting' | 'rejected';
 
-export interface Decision {
+interface Decision {
   outcome: Outcome;
   /** The status to store the imported content with, if it is to be stored. */
   put?: VersionStatus;

@@ -4,7 +4,7 @@ import type { TracePoint } from '@sentier/core/geo/trace';
 import { DecodeStream } from 'encoding-sniffer';
 import { SaxesParser } from 'saxes';
 
-export interface GpxPoint extends TracePoint {
+interface GpxPoint extends TracePoint {
   timeMs?: number;
 }
 

@@ -13,7 +13,7 @@ import { Unusable, type FieldNames, type SourceEntry, type SourceRoute } from '.
 import { RouteStore, type ImportedRoute, type StoreOptions } from './store';
 import { folded } from './wording';
 
-export interface ImportOptions extends StoreOptions {
+interface ImportOptions extends StoreOptions {
   fields?: FieldNames;
   /** The activity of a file's routes that name none. */
   activityFor(file: string): ActivityKind | undefined;

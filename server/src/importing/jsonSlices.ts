@@ -9,7 +9,7 @@ export interface Slice {
   isOversized: boolean;
 }
 
-export interface SlicedJson {
+interface SlicedJson {
   /** The document with its list of features emptied. */
   rest: Buffer;
   features: Slice[];

@@ -7,7 +7,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { valhallaConfig } from './valhallaConfig';
 
-export interface GraphBuild {
+interface GraphBuild {
   pathsFile: string;
   /** Valhalla's `valhalla_build_tiles`. */
   program: string;
