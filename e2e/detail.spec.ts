@@ -1,7 +1,7 @@
 import { createAccount, signInAs } from './support/account';
 import { baseMapOrigin, cameraOf, expectDrawn, mapOf } from './support/map';
 import { listedRoute, publishRoute } from './support/routes';
-import { button, cutNetwork, expect, shown, standAt, test } from './support/test';
+import { button, cutNetwork, expect, openTab, shown, standAt, test } from './support/test';
 
 const LAKE = 'Tour du lac des Mirages';
 
@@ -100,18 +100,24 @@ test('a favorite that was never opened on this device opens offline', async ({ p
   const { id } = await listedRoute(server, LAKE);
   const account = await createAccount(server);
   await account.call('PUT', `/api/favorites/${id}`);
+  const fetched = page.waitForEvent('requestfinished', (request) =>
+    request.url().endsWith(`/api/routes/${id}`),
+  );
   await signInAs(page, account);
-  // Nothing on screen says when the trace has been stored.
-  await expect(async () => {
-    await page.goto('/downloads');
-    await expect(shown(page, 'No downloads yet')).toBeVisible();
-    await page.waitForLoadState('networkidle');
-    const reconnect = await cutNetwork(page);
-    await page.goto(`/route/${id}`);
-    await expect(page.getByRole('heading', { name: LAKE }))
-      .toBeVisible({ timeout: 10_000 })
-      .finally(reconnect);
-  }).toPass({ timeout: 90_000 });
+  await fetched;
+  const reconnect = await cutNetwork(page);
+  await openTab(page, 'Favorites');
+  await shown(page, LAKE).last().click();
+  await expect(button(page, 'Go to start')).toBeVisible();
+
+  // A start with the network tidies the phone's copies, and must keep this one.
+  await reconnect();
+  await page.goto('/favorites');
+  await expect(shown(page, LAKE)).toBeVisible();
+  await cutNetwork(page);
+  await page.goto(`/route/${id}`);
+  await expect(page.getByRole('heading', { name: LAKE })).toBeVisible();
+  await expectDrawn(page, 'trace-line');
 });
 
 test('a route that is not on the device waits for the network, and an unknown one leads home', async ({
@@ -128,6 +134,21 @@ test('a route that is not on the device waits for the network, and an unknown on
   await page.goto('/route/nothing');
   await button(page, 'Find another route').click();
   await expect(page).toHaveURL('/');
+});
+
+test('tiles that failed are drawn once the network is back', async ({ page, context, server }) => {
+  const { id } = await listedRoute(server, LAKE);
+  await context.route('**/api/tiles/**', (route) => route.abort());
+  const tileFailed = page.context().waitForEvent('requestfailed');
+  await page.goto(`/route/${id}`);
+  await tileFailed;
+  await expectDrawn(page, 'trace-line');
+  await context.setOffline(true);
+  await expect(shown(page, "You're offline").first()).toBeVisible();
+
+  await context.unrouteAll();
+  await context.setOffline(false);
+  await expectDrawn(page, 'contours');
 });
 
 test('a browser that cannot draw the map still shows the route', async ({ page, server }) => {

@@ -1,7 +1,8 @@
+import { MAP_SOURCE } from '@sentier/core/map/style/parts';
 import { Layer, Map, Source, type LayerProps, type MapRef } from '@vis.gl/react-maplibre';
 import type { GeoJSONSource, Map as GlMap, MapMouseEvent } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { i18n } from '../../lib/i18n';
 import { loadMapLibre } from '../../lib/map/browserSources';
 import {
@@ -13,6 +14,7 @@ import {
 } from '../../lib/map/camera';
 import { isPressable, pressOverlay, TAP_REACH_PT } from '../../lib/map/press';
 import type { Overlay, SurfaceProps } from '../../lib/map/types';
+import { onReachChange } from '../../lib/network/reach';
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
@@ -32,6 +34,15 @@ export default function BrowserSurface(props: SurfaceProps): ReactElement {
   const [startFailure, setStartFailure] = useState<unknown>(null);
   const map = mapRef?.getMap();
   useCameraMoves(camera, padding, Boolean(map), (view) => map && moveCamera(map, view, CAMERA_MOVE_MS));
+
+  // Unlike the native map, this one never asks again for a tile that failed.
+  useEffect(
+    () =>
+      onReachChange((isOnline) => {
+        if (isOnline && map?.getSource(MAP_SOURCE)?.type === 'vector') map.refreshTiles(MAP_SOURCE);
+      }),
+    [map],
+  );
 
   const attach = (ref: MapRef | null): void => {
     if (!ref || ref === mapRef) return;
@@ -54,9 +65,7 @@ export default function BrowserSurface(props: SurfaceProps): ReactElement {
     const features = near.filter(({ source }) => source === overlay.id);
     const group = pressOverlay(overlay, features, finger);
     if (!group) return;
-    const zoom = await target
-      .getSource<GeoJSONSource>(overlay.id)
-      ?.getClusterExpansionZoom(group.clusterId);
+    const zoom = await target.getSource<GeoJSONSource>(overlay.id)?.getClusterExpansionZoom(group.clusterId);
     target.easeTo({ center: group.center, zoom, duration: CAMERA_MOVE_MS });
   };
 

@@ -47,6 +47,7 @@ export function traceOverlay(trace: readonly Position[]): Overlay {
           'text-size': 16,
           'text-offset': [0, -0.05],
           'text-keep-upright': false,
+          'text-max-angle': 180,
           'text-allow-overlap': true,
           'text-ignore-placement': true,
         },

@@ -2,7 +2,7 @@ import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { getMapInfo, type TileSet } from '@sentier/core/api/maps';
 import { outdoorStyle, type TileSource } from '@sentier/core/map/style/outdoor';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { callApi } from '../api/callApi';
 import { SERVER_URL } from '../api/serverUrl';
 import { packOf, useStoredRoutes } from '../downloads/store';
@@ -10,6 +10,8 @@ import { freshOrKept } from '../storage/kept';
 import { packSource, prepareGlyphs } from './localSources';
 
 const MAP_INFO_FRESH_MS = 600_000;
+/** How long a map waits to learn where its tiles are, so that it is seldom built twice. */
+const PATIENCE_MS = 1_500;
 
 export interface BaseMap {
   /** Changes with the style. */
@@ -29,16 +31,22 @@ export function useBaseMap(routeId: string | undefined): BaseMap | null {
   const isLoaded = useStoredRoutes((state) => state.isLoaded);
   const pack = useStoredRoutes(({ byId }) => (routeId === undefined ? null : packOf(byId[routeId])));
   const glyphsUrl = useQuery({ queryKey: ['glyphs'], queryFn: prepareGlyphs, staleTime: Infinity }).data;
-  const tiles = useQuery({
+  const info = useQuery({
     queryKey: ['map-info'],
     queryFn: () => freshOrKept('map-info', () => callApi(getMapInfo, {})),
     staleTime: MAP_INFO_FRESH_MS,
-  }).data?.tiles;
+  });
+  const [isPatient, setPatient] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setPatient(false), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
-  const online = pack ? null : tiles;
+  const online = pack ? null : info.data?.tiles;
+  const isWaiting = !isLoaded || (!pack && !info.isFetched && isPatient);
   return useMemo(() => {
-    if (!isLoaded || !glyphsUrl) return null;
+    if (isWaiting || !glyphsUrl) return null;
     const source = pack ? packSource(pack) : online ? serverSource(online) : null;
     return { key: JSON.stringify(source), style: outdoorStyle(source, glyphsUrl) };
-  }, [isLoaded, glyphsUrl, pack, online]);
+  }, [isWaiting, glyphsUrl, pack, online]);
 }
