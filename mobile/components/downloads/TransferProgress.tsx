@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +15,8 @@ interface Props {
 
 export function TransferProgress({ step, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
+  // iOS suspends the app, and its download, when the screen locks.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const isFetching = step.phase === 'fetching';
   const percent = isFetching ? Math.floor((step.receivedBytes / step.sizeBytes) * 100) : 0;
   const text = isFetching

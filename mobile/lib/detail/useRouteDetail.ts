@@ -6,7 +6,7 @@ import { queries } from '../api/queries';
 import { fetchRoute, isGone } from '../downloads/fetchRoute';
 import { readStoredDetail, useStoredRoutes, withStatus } from '../downloads/store';
 
-export const routeQueryKey = (routeId: string): string[] => ['route', routeId];
+const routeQueryKey = (routeId: string): string[] => ['route', routeId];
 
 export interface RouteLookup {
   /** The server's route, else the phone's copy. A withdrawn one has the status `hidden`. */

@@ -1,3 +1,4 @@
+import { isOutdated } from '@sentier/core/download/rules';
 import { routeSummarySchema, type RouteDetail } from '@sentier/core/route/model';
 import { useMemo } from 'react';
 import { create } from 'zustand';
@@ -39,8 +40,8 @@ async function load(): Promise<void> {
   });
   // Every download waits for this, so a file that no entry names is what a killed one left behind.
   const inUse = new Set(routes.map((stored) => packOf(stored)?.path));
-  const leftovers = (await shelf.list(PACKS_FOLDER)).filter((path) => !inUse.has(path));
-  await Promise.allSettled(leftovers.map((path) => shelf.remove(path)));
+  const files = await shelf.list(PACKS_FOLDER).catch(() => []);
+  await Promise.allSettled(files.filter((path) => !inUse.has(path)).map((path) => shelf.remove(path)));
 }
 
 let loading: Promise<void> | undefined;
@@ -96,7 +97,8 @@ export function storeRoute(
     (current) => {
       const download = downloadFor(current);
       if (download === undefined) return current;
-      const latestVersion = [route.updatedAt, current?.latestVersion ?? ''].sort()[1];
+      const isBehind = current && isOutdated(route.updatedAt, current.latestVersion);
+      const latestVersion = isBehind ? current.latestVersion : route.updatedAt;
       const isWithdrawn = current?.isWithdrawn ?? false;
       return { summary, detailBytes: detailJson.length, latestVersion, isWithdrawn, download };
     },
@@ -107,7 +109,7 @@ export function storeRoute(
 /** Stores what guidance needs and no more. A map that is already on the phone stays, with its own version. */
 export function keepTrace(route: RouteDetail): Promise<void> {
   return storeRoute(route, (current) => {
-    if (current?.download && current.summary.updatedAt >= route.updatedAt) return undefined;
+    if (current?.download && !isOutdated(current.summary.updatedAt, route.updatedAt)) return undefined;
     if (current?.download && packOf(current)) return current.download;
     const map = current?.download?.map ?? 'declined';
     return { routeVersion: route.updatedAt, downloadedAt: new Date().toISOString(), map };
