@@ -1,0 +1,108 @@
+// The library's own components run here; only its native views and modules are stood in for.
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform, TurboModuleRegistry } from 'react-native';
+import { positionOverlay, traceOverlay } from '../../../lib/map/overlays';
+
+const native = { setStop: jest.fn(), getClusterExpansionZoom: jest.fn(async () => 13) };
+const realModule = TurboModuleRegistry.getEnforcing;
+jest
+  .spyOn(TurboModuleRegistry, 'getEnforcing')
+  .mockImplementation((name) =>
+    name.startsWith('MLRN')
+      ? new Proxy(native, { get: (known, key) => known[key] ?? (() => ({ remove() {} })) })
+      : realModule(name),
+  );
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererProxy'),
+  findNodeHandle: (view) => (view ? 1 : null),
+}));
+const { MapSurface } = jest.requireActual('../MapSurface');
+
+const HERE = { lat: 45.92, lng: 6.87 };
+const PADDING = { top: 24, right: 24, bottom: 200, left: 24 };
+const BASE = {
+  mapStyle: { version: 8, sources: {}, layers: [] },
+  camera: { center: HERE },
+  padding: PADDING,
+  overlays: [],
+  topOverlay: positionOverlay(null),
+  isInteractive: true,
+};
+const nativeViews = (name) =>
+  screen.root.findAll(({ type }) => typeof type === 'string' && type.includes(name));
+const emit = (view, handler, nativeEvent) =>
+  act(async () => view.props[handler]({ nativeEvent, stopPropagation() {} }));
+
+function show(props) {
+  render(<MapSurface {...BASE} {...props} />);
+  fireEvent(screen.root, 'layout');
+  return (changed) => screen.rerender(<MapSurface {...BASE} {...props} {...changed} />);
+}
+
+beforeEach(() => native.setStop.mockClear());
+
+test('the camera moves once the style has loaded, and then only when its aim changes', async () => {
+  const change = show({});
+  expect(nativeViews('Camera')[0].props.initialViewState).toMatchObject({ center: [6.87, 45.92], zoom: 15 });
+  const there = () => ({ camera: { center: { lat: 46, lng: 7 } }, padding: { ...PADDING } });
+  change(there());
+  expect(native.setStop).not.toHaveBeenCalled();
+
+  await emit(nativeViews('MapView')[0], 'onDidFinishLoadingStyle');
+  change(there());
+  expect(native.setStop.mock.calls).toStrictEqual([
+    [1, { center: [7, 46], bearing: 0, padding: PADDING, duration: 500, easing: 'ease' }],
+  ]);
+
+  change({ camera: null });
+  change(there());
+  expect(native.setStop).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  ['android', { userInteraction: true, animated: false }, 1],
+  ['android', { userInteraction: true, animated: true }, 0],
+  ['ios', { userInteraction: true, animated: true }, 1],
+  ['ios', { userInteraction: false, animated: true }, 0],
+])('on %s, a move of %j counts as %i pan', async (system, event, pans) => {
+  jest.replaceProperty(Platform, 'OS', system);
+  const onUserPan = jest.fn();
+  show({ onUserPan });
+  await emit(nativeViews('MapView')[0], 'onRegionWillChange', event);
+  expect(onUserPan).toHaveBeenCalledTimes(pans);
+});
+
+test('a trace goes under the live position, and a new fix does not serialise it again', () => {
+  const trace = traceOverlay([HERE, { lat: 45.93, lng: 6.88 }]);
+  const toJSON = jest.fn(() => trace.data);
+  const change = show({ overlays: [{ ...trace, data: { toJSON } }] });
+  change({ topOverlay: positionOverlay({ ...HERE, accuracyM: 12 }) });
+  expect(toJSON).toHaveBeenCalledTimes(1);
+  const layers = nativeViews('Layer').map(({ props }) => props);
+  expect(layers.find(({ id }) => id === 'trace-line')).toMatchObject({
+    source: 'trace',
+    beforeId: 'position-halo',
+  });
+  expect(JSON.parse(nativeViews('GeoJSONSource')[0].props.data).features).toHaveLength(2);
+});
+
+test('a tap goes to the nearest pin, or opens a group', async () => {
+  const pin = (lng, properties) => ({
+    type: 'Feature',
+    properties,
+    geometry: { type: 'Point', coordinates: [lng, 45] },
+  });
+  const features = [pin(6, { id: 'west' }), pin(6.01, { id: 'east' }), pin(6.02, { cluster_id: 7 })];
+  const onPress = jest.fn();
+  show({
+    overlays: [
+      { id: 'pins', data: features[0], layers: [], cluster: { radiusPt: 40, maxZoom: 14 }, onPress },
+    ],
+  });
+  const source = nativeViews('GeoJSONSource')[1];
+
+  await emit(source, 'onPress', { features, lngLat: [6.009, 45] });
+  await emit(source, 'onPress', { features, lngLat: [6.019, 45] });
+  expect(onPress.mock.calls).toEqual([[features[1]]]);
+  expect(native.setStop).toHaveBeenCalledWith(1, expect.objectContaining({ center: [6.02, 45], zoom: 13 }));
+});
