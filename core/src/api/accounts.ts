@@ -2,16 +2,16 @@ import { z } from 'zod';
 import { typedText, type Endpoint } from './endpoint';
 
 export const MIN_PASSWORD_CHARS = 8;
-export const MAX_PASSWORD_CHARS = 200;
-export const MAX_DISPLAY_NAME_CHARS = 40;
+const MAX_PASSWORD_CHARS = 200;
+const MAX_DISPLAY_NAME_CHARS = 40;
 const MAX_EMAIL_CHARS = 254;
 
 export type AccountProblem = 'email_taken' | 'wrong_credentials' | 'session_ended' | 'account_deleted';
 
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_CHARS).check(z.email());
-export const passwordSchema = z.string().min(MIN_PASSWORD_CHARS).max(MAX_PASSWORD_CHARS);
+const passwordSchema = z.string().min(MIN_PASSWORD_CHARS).max(MAX_PASSWORD_CHARS);
 
-export const accountSchema = z.object({
+const accountSchema = z.object({
   id: z.string(),
   email: z.string(),
   displayName: z.string(),
@@ -26,7 +26,7 @@ export type Account = z.infer<typeof accountSchema>;
 const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokensSchema>;
 
-export const signedInSchema = tokensSchema.extend({ user: accountSchema });
+const signedInSchema = tokensSchema.extend({ user: accountSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
 const refreshTokenBody = z.object({ refreshToken: z.string().regex(/^[\w.-]{1,200}$/, 'Expected a token') });

@@ -9,7 +9,7 @@ export const FLAGS_TO_HIDE = 3;
 
 export type ReviewProblem = 'not_walked' | 'newer_review' | 'own_review' | 'review_hidden' | 'review_settled';
 
-export const reviewSchema = z.object({
+const reviewSchema = z.object({
   id: z.string(),
   routeId: z.string(),
   authorId: z.string(),

@@ -15,7 +15,7 @@ interface Setback {
   serverFault: boolean;
 }
 
-export interface Outbox {
+interface Outbox {
   /** Every user's, oldest first. */
   writes: StoreApi<QueuedWrite[]>;
   define<Payload>(name: string, kind: WriteKind<Payload>): void;

@@ -5,7 +5,7 @@ import { shelvePhoto, type Album, type Attachment } from './attachments';
 
 const JPEG_QUALITY = 0.8;
 
-export interface Picked {
+interface Picked {
   photos: Attachment[];
   trouble?: 'denied' | 'unreadable' | 'tooMany';
 }

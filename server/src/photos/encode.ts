@@ -16,7 +16,7 @@ sharp.cache(false);
 // One at a time, so that memory does not grow with the number of uploads.
 const inTurn = pLimit(1);
 
-export interface EncodedPhoto {
+interface EncodedPhoto {
   sizes: Record<PhotoSize, Buffer>;
   width: number;
   height: number;

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { PhotoSize } from '@sentier/core/api/photos';
 import type { Config } from '../config';
 
-export type PhotoFiles = Record<PhotoSize | 'upload', string>;
+type PhotoFiles = Record<PhotoSize | 'upload', string>;
 
 export function photoFiles({ PHOTO_DIR, DATA_DIR }: Config, storagePath: string): PhotoFiles {
   const stem = path.join(PHOTO_DIR ?? path.join(DATA_DIR, 'photos'), storagePath);
