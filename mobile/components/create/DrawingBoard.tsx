@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Draft } from '../../lib/drafts/draft';
-import { useDrawing } from '../../lib/drafts/drawing';
+import { useDrawing, useGainM } from '../../lib/drafts/drawing';
 import { joinLegs } from '../../lib/drafts/line';
 import { useDrawingCamera } from '../../lib/drafts/useDrawingCamera';
 import { tick } from '../../lib/haptics';
@@ -20,12 +20,14 @@ import { UnsavedWarning } from './DraftScreen';
 
 export function DrawingBoard({ draft: { id, legs } }: { draft: Draft }): ReactElement {
   const { t } = useTranslation();
-  const { trace, distanceM, gainM } = useMemo(() => joinLegs(legs), [legs]);
+  const line = useMemo(() => joinLegs(legs), [legs]);
+  const { trace, distanceM } = line;
+  const gainM = useGainM(id, line);
   const { position } = useDevicePosition();
   const { camera, hold } = useDrawingCamera(trace, position);
   const { busy, stroke } = useDrawing(id);
   // The first tap makes a point, not a segment.
-  const straightCount = legs.slice(1).filter(({ kind }) => kind === 'straight').length;
+  const straightCount = legs.slice(1).filter(({ straight }) => straight).length;
 
   const footer = (
     <>

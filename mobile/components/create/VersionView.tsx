@@ -2,16 +2,15 @@ import type { VersionDetail } from '@sentier/core/api/submissions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { distanceText, durationText, heightText } from '../../lib/i18n/units';
 import { corner } from '../../lib/theme';
 import { ElevationChart } from '../detail/ElevationChart';
+import { RouteFigures } from '../detail/RouteFigures';
 import { RouteStory } from '../detail/RouteStory';
 import { RouteMap } from '../map/RouteMap';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { RouteTags } from '../route/RouteTags';
 import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
-import { Figures } from '../ui/Figures';
 import { Heading } from '../ui/Heading';
 import { isEdit, RejectReason, StatusTags } from './VersionCard';
 
@@ -32,17 +31,7 @@ export function VersionView({ version }: { version: VersionDetail }): ReactEleme
       )}
       {/* By the version's ID, because a pack downloaded for the route may not cover its edit. */}
       <RouteMap route={{ id: version.versionId, geometry: version.geometry }} style={styles.map} />
-      <Card>
-        <Figures
-          columns={2}
-          figures={[
-            { label: t('route.distance'), value: distanceText(version.distanceM) },
-            { label: t('route.duration'), value: durationText(version.durationMin) },
-            { label: t('route.gain'), value: heightText(version.gainM) },
-            { label: t('route.loss'), value: heightText(version.lossM) },
-          ]}
-        />
-      </Card>
+      <RouteFigures route={version} />
       <Card title={t('detail.profile.title')}>
         <ElevationChart trace={version.geometry} />
       </Card>

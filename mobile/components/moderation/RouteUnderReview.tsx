@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRouteToModerate } from '../../lib/moderation/queues';
 import { useVerdicts } from '../../lib/moderation/useVerdicts';
+import { useLeaveGuard } from '../../lib/navigation/useLeaveGuard';
 import { space } from '../../lib/theme';
 import { VersionView } from '../create/VersionView';
 import { AppText } from '../ui/AppText';
@@ -36,6 +37,7 @@ function Loaded({ version, reload }: { version: VersionDetail; reload(): void })
     reload();
   });
   const { busy, professional } = verdicts;
+  useLeaveGuard(rejection.formState.isDirty && version.status === 'pending' && !verdicts.concluded);
   const isHidden = version.liveStatus === 'hidden';
 
   const footer = version.status === 'pending' && (

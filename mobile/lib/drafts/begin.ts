@@ -28,7 +28,7 @@ export async function draftRecording(userId: string, id: string): Promise<boolea
   // A receiver that gives no heights measures no climb, which must not pass for a flat route.
   const ascentM = recording.gainM > 0 ? String(Math.round(recording.gainM)) : '';
   const form = { ...blankForm(recording.activity), ascentM };
-  await openDraft(userId, id, { id, userId, form, legs: cutIntoLegs(await readCrumbs(id), 'recorded') });
+  await openDraft(userId, id, { id, userId, form, legs: cutIntoLegs(await readCrumbs(id)) });
   await changeDraft(id);
   return true;
 }

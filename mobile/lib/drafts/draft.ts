@@ -43,5 +43,5 @@ export function draftOfVersion(version: VersionDetail, userId: string): Draft {
     ascentM: geometry[0].ele === undefined ? String(version.gainM) : '',
     photos: version.photoIds.map((photoId) => ({ id: photoId })),
   };
-  return { id, userId, form, legs: cutIntoLegs(geometry, 'path') };
+  return { id, userId, form, legs: cutIntoLegs(geometry) };
 }

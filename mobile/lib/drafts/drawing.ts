@@ -1,21 +1,21 @@
 import { snapSegment } from '@sentier/core/api/paths';
 import type { Position } from '@sentier/core/geo/sphere';
 import type { ActivityKind } from '@sentier/core/route/model';
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { keepPreviousData, useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { callApi } from '../api/callApi';
 import { ApiFailure } from '../api/failure';
 import { isOnline } from '../network/reach';
-import type { Leg } from './line';
+import { estimateGainM, type Leg, type Line } from './line';
 import { changeDraft, draftNow } from './store';
 
 /** The way along paths, or a straight line wherever the server has none or does not answer. */
 async function legBetween(from: Position, to: Position, activity: ActivityKind): Promise<Leg> {
-  const straight: Leg = { kind: 'straight', points: [to] };
+  const straight: Leg = { straight: true, points: [to] };
   if (!isOnline()) return straight;
   const query = { activity, fromLat: from.lat, fromLng: from.lng, toLat: to.lat, toLng: to.lng };
   try {
     const { points, snapped } = await callApi(snapSegment, { query });
-    return { kind: snapped ? 'path' : 'straight', points };
+    return { straight: !snapped, points };
   } catch (error) {
     if (error instanceof ApiFailure) return straight;
     throw error;
@@ -40,4 +40,14 @@ export function useDrawing(id: string): { busy: boolean; stroke(stroke: Position
     mutationFn: (stroke: Position | 'undo') => applyStroke(id, stroke),
   });
   return { busy: useIsMutating({ mutationKey }) > 0, stroke: mutate };
+}
+
+export function useGainM(id: string, { trace, distanceM }: Line): number | null {
+  const { data } = useQuery({
+    queryKey: ['drawnGain', id, trace.length, distanceM],
+    queryFn: () => estimateGainM(trace),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  return data ?? null;
 }

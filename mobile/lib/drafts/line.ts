@@ -1,37 +1,47 @@
 import { metresBetween } from '@sentier/core/geo/sphere';
 import { traceLengthM, withoutRepeats, type Trace, type TracePoint } from '@sentier/core/geo/trace';
 import { climbOf } from '@sentier/core/route/climb';
+import { withTerrainHeights } from '@sentier/core/route/heights';
 
 /** What one tap adds, and what one Undo takes away. */
 export interface Leg {
-  kind: 'path' | 'straight' | 'recorded';
+  /** True where no path was found for it. */
+  straight: boolean;
   points: TracePoint[];
 }
 
 export interface Line {
   trace: TracePoint[];
   distanceM: number;
-  /** Null until the server has the line: a part has no heights, or only a receiver's. */
-  gainM: number | null;
 }
 
 const UNDO_STEP_M = 200;
 
 export function joinLegs(legs: readonly Leg[]): Line {
   const trace = withoutRepeats(legs.flatMap((leg) => leg.points));
-  const hasHeights = legs.every(
-    ({ kind, points }) => kind !== 'recorded' && points.every(({ ele }) => ele !== undefined),
+  return { trace, distanceM: traceLengthM(trace) };
+}
+
+/**
+ * The line's climb, or null where a part of it has no heights. Each leg was smoothed alone, which leaves the
+ * terrain's noise at every tap, so the whole is smoothed again as the server will do.
+ */
+export async function estimateGainM(trace: Trace): Promise<number | null> {
+  if (trace.length < 2) return 0;
+  if (trace.some(({ ele }) => ele === undefined)) return null;
+  const smoothed = await withTerrainHeights(trace, async (points) =>
+    points.map(({ ele = 0 }: TracePoint) => ele),
   );
-  return { trace, distanceM: traceLengthM(trace), gainM: hasHeights ? climbOf(trace).gainM : null };
+  return smoothed && climbOf(smoothed).gainM;
 }
 
 /** Cuts a finished line into short legs, so that Undo trims its end instead of erasing it. */
-export function cutIntoLegs(trace: Trace, kind: Leg['kind']): Leg[] {
+export function cutIntoLegs(trace: Trace): Leg[] {
   const legs: Leg[] = [];
   let legM = Infinity;
   trace.forEach((point, i) => {
     if (legM >= UNDO_STEP_M) {
-      legs.push({ kind, points: [] });
+      legs.push({ straight: false, points: [] });
       legM = 0;
     }
     legs[legs.length - 1].points.push(point);

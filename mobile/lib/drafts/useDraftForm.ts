@@ -17,7 +17,7 @@ interface DraftFormState {
   control: DraftControl;
   asksForAscent: boolean;
   submitting: boolean;
-  /** Why the last submission failed. */
+  /** Why the last submission failed, until the draft changes. */
   failure: string | null;
   save(): void;
   submit(): void;
@@ -72,7 +72,7 @@ export function useDraftForm(draft: Draft): DraftFormState {
     control,
     asksForAscent,
     submitting: submission.isPending,
-    failure: submission.error && explain(submission.error),
+    failure: submission.error && submission.variables === draft ? explain(submission.error) : null,
     save: async () => (await changeDraft(id)) && leave(i18n.t('create.form.saved')),
     submit: () => handleSubmit(send)(),
   };

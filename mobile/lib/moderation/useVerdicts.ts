@@ -6,7 +6,7 @@ import {
 } from '@sentier/core/api/moderation';
 import type { VersionDetail } from '@sentier/core/api/submissions';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { callApi } from '../api/callApi';
 import { i18n } from '../i18n';
 import { showToast } from '../prompts/toast';
@@ -14,6 +14,7 @@ import { isOvertaken, useDecision } from './useDecision';
 
 export interface Verdicts {
   busy: boolean;
+  concluded: boolean;
   /** Why the last verdict failed. */
   error: Error | null;
   professional: boolean;
@@ -27,6 +28,11 @@ export interface Verdicts {
 export function useVerdicts({ id, versionId, source }: VersionDetail, reload: () => void): Verdicts {
   const { mutate, isPending, error } = useDecision();
   const [professional, showProfessional] = useState(source === 'professional');
+  const [concluded, setConcluded] = useState(false);
+  // After a render, so that the screen has stopped guarding the reason that was typed.
+  useEffect(() => {
+    if (concluded) router.dismissTo('/moderation');
+  }, [concluded]);
 
   function conclude(
     outcome: 'approved' | 'rejected' | 'hidden' | 'restored',
@@ -35,7 +41,7 @@ export function useVerdicts({ id, versionId, source }: VersionDetail, reload: ()
     mutate(send, {
       onSuccess() {
         showToast({ text: i18n.t(`moderation.${outcome}`) });
-        router.dismissTo('/moderation');
+        setConcluded(true);
       },
       onError: (failure) => isOvertaken(failure) && reload(),
     });
@@ -43,6 +49,7 @@ export function useVerdicts({ id, versionId, source }: VersionDetail, reload: ()
 
   return {
     busy: isPending,
+    concluded,
     error,
     professional,
     approve: () => conclude('approved', () => callApi(approveVersion, { params: { id: versionId } })),
