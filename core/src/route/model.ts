@@ -63,7 +63,7 @@ export const routeSummarySchema = z.object({
   ratingCount: z.int(),
   photoIds: z.array(z.string()),
   updatedAt: z.iso.datetime(),
-  outline: z.string().describe('A coarse trace, as an encoded polyline with 4 decimals'),
+  outline: z.string().describe('A coarse trace, as an encoded polyline with 5 decimals'),
   isSample: z.boolean().describe('True for a route of the made-up sample valley'),
 });
 export type RouteSummary = z.infer<typeof routeSummarySchema>;

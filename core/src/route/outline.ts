@@ -3,7 +3,7 @@ import type { Position } from '../geo/sphere';
 import { resample, type Trace } from '../geo/trace';
 
 const OUTLINE_POINTS = 64;
-const OUTLINE_DECIMALS = 4;
+const OUTLINE_DECIMALS = 5;
 
 /** A coarse copy of a trace as an encoded polyline, small enough for every card of a list to draw. */
 export function encodeOutline(trace: Trace): string {
