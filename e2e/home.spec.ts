@@ -150,7 +150,9 @@ test('thousands of routes: every one is a pin, and the list pages on in order', 
     await page.mouse.wheel(0, 2_000);
     expect(await cardTitles(page).allTextContents()).toContain(titles.at(-1));
   }).toPass({ intervals: [200], timeout: 120_000 });
-  const ranks = (await cardTitles(page).allTextContents()).map((title) => titles.indexOf(title)).filter((rank) => rank >= 0);
+  const ranks = (await cardTitles(page).allTextContents())
+    .map((title) => titles.indexOf(title))
+    .filter((rank) => rank >= 0);
   expect(ranks).toEqual([...new Set(ranks)].sort((a, b) => a - b));
   // Cards that have scrolled far away are let go.
   expect(ranks.length).toBeLessThan(titles.length);

@@ -21,26 +21,37 @@ describe.skipIf(!hasRealData)('the published routes of the Cévennes and of Gren
     execFileSync('tar', ['-xzf', realData('routes/grenoble-club-gpx.tar.gz'), '-C', folder]);
     const tracks = readdirSync(folder, { recursive: true }).filter((name) => name.endsWith('.gpx'));
     await server.sandbox.sentier('import', '--publish', realData('routes/cevennes-2021.geojson'));
-    await server.sandbox.sentier('import', '--publish', '--activity', 'hike', ...tracks.map((name) => path.join(folder, name)));
+    await server.sandbox.sentier(
+      'import',
+      '--publish',
+      '--activity',
+      'hike',
+      ...tracks.map((name) => path.join(folder, name)),
+    );
     catalog = (await selectLive(server.db).execute()).map(toSummary);
   });
   afterAll(() => server.close());
 
-  test.each(['florac', 'grenoble'])('are counted and listed around %s as a plain scan gives', async (name) => {
-    const [{ lat, lng }] = (await server.guest.get(`/api/places?q=${name}`)).body.items;
-    const routes = catalog.map((route) => ({ ...route, awayM: metresBetween({ lat, lng }, route.start) }));
-    expect(routes.filter(({ awayM }) => awayM < 100_000).length).toBeGreaterThan(150);
-    const { census } = (await server.guest.get(`/api/routes/counts?lat=${lat}&lng=${lng}`)).body;
+  test.each(['florac', 'grenoble'])(
+    'are counted and listed around %s as a plain scan gives',
+    async (name) => {
+      const [{ lat, lng }] = (await server.guest.get(`/api/places?q=${name}`)).body.items;
+      const routes = catalog.map((route) => ({ ...route, awayM: metresBetween({ lat, lng }, route.start) }));
+      expect(routes.filter(({ awayM }) => awayM < 100_000).length).toBeGreaterThan(150);
+      const { census } = (await server.guest.get(`/api/routes/counts?lat=${lat}&lng=${lng}`)).body;
 
-    await fc.assert(
-      fc.asyncProperty(anyCriteria, async (criteria) => {
-        expect(tally(census, criteria)).toEqual(plainTally(routes, criteria));
-        const query = new URLSearchParams({ lat, lng, limit: 100, ...toCriteriaQuery(criteria) });
-        const expected = plainScan(routes, criteria).sort((a, b) => a.awayM - b.awayM || (a.id < b.id ? -1 : 1));
-        const { total, items } = (await server.guest.get(`/api/routes?${query}`)).body;
-        expect(total).toBe(expected.length);
-        expect(items.map(({ id }) => id)).toEqual(expected.slice(0, 100).map(({ id }) => id));
-      }),
-    );
-  });
+      await fc.assert(
+        fc.asyncProperty(anyCriteria, async (criteria) => {
+          expect(tally(census, criteria)).toEqual(plainTally(routes, criteria));
+          const query = new URLSearchParams({ lat, lng, limit: 100, ...toCriteriaQuery(criteria) });
+          const expected = plainScan(routes, criteria).sort(
+            (a, b) => a.awayM - b.awayM || (a.id < b.id ? -1 : 1),
+          );
+          const { total, items } = (await server.guest.get(`/api/routes?${query}`)).body;
+          expect(total).toBe(expected.length);
+          expect(items.map(({ id }) => id)).toEqual(expected.slice(0, 100).map(({ id }) => id));
+        }),
+      );
+    },
+  );
 });
