@@ -28,7 +28,7 @@ test('acceptance 1: Home lists the three routes within 30 km by distance', async
   await expectTotal(page, 3);
   await expectDrawn(page, 'pins-dot', 'position-dot');
   await expect(shown(page, /OpenStreetMap/)).toBeVisible();
-  const [circle] = (await overlayData(page, 'radius')).geometry.coordinates;
+  const [circle] = (await overlayData(page, 'radius')).features[0].geometry.coordinates;
   for (const [lng, lat] of circle) expect(metresBetween(HERE, { lat, lng })).toBeCloseTo(30_000, 0);
 
   await test.step('the list follows the device', async () => {
@@ -55,6 +55,7 @@ test('a pin leads to the cards that start there, and a card to its route', async
   await expectDrawn(page, 'picked-line');
   await button(page, 'Show all').click();
   await expect(cardTitles(page)).toHaveCount(4);
+  await expectDrawn(page, 'pins-count');
 
   await tapMapAt(page, travel(HERE, 270, 15_000));
   await expect

@@ -18,6 +18,7 @@ import { PinCount, ResultCount } from './ResultSummary';
 const ADVICE_AFTER = 3;
 const CARD_HEIGHT_PT = 240;
 const SUMMARY_HEIGHT_PT = 56;
+const LEAST_MAP_PT = 160;
 const MAP_SHARE = { small: 0.27, large: 0.62 };
 
 interface Props {
@@ -33,7 +34,7 @@ interface Props {
 export function ResultList({ centre, criteria, results, position, searchKey }: Props): ReactElement {
   const { pages, routes, total, pins, census } = results;
   const list = useRef<FlatList<FoundRoute>>(null);
-  const listHeightPt = useRef(0);
+  const [listHeightPt, setListHeightPt] = useState(0);
   const [isLarge, setLarge] = useState(false);
   const mapHeightPt = Math.round(useWindowDimensions().height * MAP_SHARE[isLarge ? 'large' : 'small']);
 
@@ -45,14 +46,17 @@ export function ResultList({ centre, criteria, results, position, searchKey }: P
   const shown = pin ? (atPin.data ?? []) : routes;
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
+  // The list scrolls just enough to show a pin's first card, and always leaves some map.
+  const overflowPt = mapHeightPt + SUMMARY_HEIGHT_PT + CARD_HEIGHT_PT - listHeightPt;
+  const coveredPt = atPin.data ? Math.max(0, Math.min(overflowPt, mapHeightPt - LEAST_MAP_PT)) : 0;
   useEffect(() => {
-    const hiddenPt = mapHeightPt + SUMMARY_HEIGHT_PT + CARD_HEIGHT_PT - listHeightPt.current;
-    if (atPin.data && hiddenPt > 0) list.current?.scrollToOffset({ offset: hiddenPt });
-  }, [atPin.data, mapHeightPt]);
+    if (coveredPt > 0) list.current?.scrollToOffset({ offset: coveredPt });
+  }, [atPin.data, coveredPt]);
 
   const map = (
     <ResultMap
-      {...{ centre, pins, position, isLarge, onPin }}
+      {...{ centre, pins, position, coveredPt, isLarge, onPin }}
+      hasPin={pin !== null}
       radiusKm={criteria.radiusKm}
       picked={atPin.data}
       heightPt={mapHeightPt}
@@ -65,7 +69,7 @@ export function ResultList({ centre, criteria, results, position, searchKey }: P
       {/* Above the map, so that the ways out are in view on a small phone. */}
       {isEmpty && census.data && <NoResults centre={centre} criteria={criteria} census={census.data} />}
       {isEmpty && !census.data && <Pending query={census} blocks={1} />}
-      {map}
+      {census.data?.length !== 0 && map}
       {pin ? (
         <PinCount count={atPin.data?.length} onShowAll={() => onPin(null)} />
       ) : total ? (
@@ -97,7 +101,7 @@ export function ResultList({ centre, criteria, results, position, searchKey }: P
       onEndReached={() => {
         if (!pin && pages.hasNextPage && !pages.isFetchingNextPage) void pages.fetchNextPage();
       }}
-      onLayout={({ nativeEvent }) => (listHeightPt.current = nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => setListHeightPt(nativeEvent.layout.height)}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListFooterComponent={

@@ -1,8 +1,6 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { travel, type Position } from '@sentier/core/geo/sphere';
 import { MAP_FONTS } from '@sentier/core/map/style/parts';
-import type { RouteSummary } from '@sentier/core/route/model';
-import { decodeOutline } from '@sentier/core/route/outline';
 import type { Feature, Geometry } from 'geojson';
 import { lngLatOf } from '../map/overlays';
 import type { Overlay } from '../map/types';
@@ -20,10 +18,13 @@ export function circleAround(centre: Position, radiusKm: number): Position[] {
   );
 }
 
-export function radiusOverlay(circle: Position[]): Overlay {
+export function radiusOverlay(centre: Position, circle: Position[]): Overlay {
   return {
     id: 'radius',
-    data: feature({ type: 'Polygon', coordinates: [circle.map(lngLatOf)] }),
+    data: {
+      type: 'FeatureCollection',
+      features: [feature({ type: 'Polygon', coordinates: [circle.map(lngLatOf)] }), feature(point(centre))],
+    },
     layers: [
       { id: 'radius-area', type: 'fill', paint: { 'fill-color': palette.action, 'fill-opacity': 0.04 } },
       {
@@ -31,13 +32,24 @@ export function radiusOverlay(circle: Position[]): Overlay {
         type: 'line',
         paint: { 'line-color': palette.action, 'line-width': 1.5, 'line-dasharray': [3, 2] },
       },
+      {
+        id: 'radius-centre',
+        type: 'circle',
+        filter: ['==', ['geometry-type'], 'Point'],
+        paint: {
+          'circle-radius': 3,
+          'circle-color': palette.surface,
+          'circle-stroke-color': palette.ink,
+          'circle-stroke-width': 2.5,
+        },
+      },
     ],
   };
 }
 
 /** The routes of the pin that was tapped. */
-export function pickedOverlay(routes: readonly RouteSummary[]): Overlay {
-  const lines = routes.map(({ outline }) => decodeOutline(outline).map(lngLatOf));
+export function pickedOverlay(outlines: readonly Position[][]): Overlay {
+  const lines = outlines.map((outline) => outline.map(lngLatOf));
   const layout = { 'line-cap': 'round', 'line-join': 'round' } as const;
   return {
     id: 'picked',

@@ -100,7 +100,7 @@ export async function readLaPoste(
   function add(cell: (column: Column) => string): void {
     const code = readCode(cell('code'), /^\d[\dAB]\d{3}$/, 'the INSEE code of a commune');
     const postalCode = readCode(cell('postalCode'), /^\d{5}$/, 'a postal code');
-    if (wordsOf(cell('name')).length === 0) throw new Error('the commune has no name');
+    if (wordsOf(cell('name')).length === 0) throw new Error('the commune has no name in Latin letters');
     const nearby = inDepartment.get(departmentCodeOf(code));
     if (!nearby) return void outside++;
     const commune = (table[code] ??= { name: cell('name'), postalCodes: [], localities: [] });
