@@ -13,6 +13,30 @@ const MAX_ATTEMPTS = 3;
 /** Gives the JSON of a page of results. */
 export type PageWriter = (search: Search, limit: number, after?: Rank) => Promise<Buffer>;
 
+/** More than the JSON around one item, or around the page less its cursor, can take. */
+const FRAME_BYTES = 64;
+
+function joinPage(
+  total: number,
+  items: { json: Buffer; awayM: number }[],
+  nextCursor: string | null,
+): Buffer {
+  const page = Buffer.allocUnsafe(
+    items.reduce(
+      (bytes, { json }) => bytes + json.length + FRAME_BYTES,
+      FRAME_BYTES + (nextCursor?.length ?? 0),
+    ),
+  );
+  let end = page.write(`{"total":${total},"items":[`);
+  items.forEach(({ json, awayM }, i) => {
+    page.set(json, end);
+    end += json.length;
+    end += page.write(`,"awayM":${awayM}}${i < items.length - 1 ? ',' : ''}`, end);
+  });
+  end += page.write(`],"nextCursor":${JSON.stringify(nextCursor)}}`, end);
+  return page.subarray(0, end);
+}
+
 /** Titles and descriptions are too large for the index: they are read on first use, and kept as JSON. */
 export function createPageWriter(db: Db, mirror: CatalogMirror, follower: Follower): PageWriter {
   // Each value lacks its closing brace, for `awayM` to follow. A changed route is a new key.
@@ -59,14 +83,11 @@ export function createPageWriter(db: Db, mirror: CatalogMirror, follower: Follow
 
       const last = matches.at(-1);
       const nextCursor = hasMore && last ? toCursor(search, { span: last.span, id: last.route.id }) : null;
-      const items = matches
-        .filter(({ route }) => found.has(route))
-        .flatMap(({ route, span }, i) => [
-          found.get(route)!,
-          Buffer.from(`,"awayM":${Math.round(toMetres(span))}}${i < found.size - 1 ? ',' : ''}`),
-        ]);
-      const head = Buffer.from(`{"total":${total},"items":[`);
-      return Buffer.concat([head, ...items, Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`)]);
+      const items = matches.flatMap(({ route, span }) => {
+        const json = found.get(route);
+        return json ? { json, awayM: Math.round(toMetres(span)) } : [];
+      });
+      return joinPage(total, items, nextCursor);
     }
   };
 }

@@ -37,6 +37,18 @@ export interface Rank {
 
 export type Search = Position & Criteria;
 
+const BEFORE_ALL: Rank = { span: -1, id: '' };
+
+function insertInOrder(matches: Match[], match: Match, limit: number): void {
+  let at = matches.length;
+  for (; at > 0; at--) {
+    const other = matches[at - 1];
+    if (other.span < match.span || (other.span === match.span && other.route.id < match.route.id)) break;
+    if (at < limit) matches[at] = other;
+  }
+  if (at < limit) matches[at] = match;
+}
+
 /** The listed routes, with just what it takes to filter, count and sort them. */
 export class RouteIndex {
   private readonly grid = new Grid<Listed>();
@@ -61,31 +73,47 @@ export class RouteIndex {
   }
 
   /** The first `limit` matches that rank behind `after`. */
-  page(search: Search, limit: number, after?: Rank): { total: number; matches: Match[]; hasMore: boolean } {
-    const fromSpan = after?.span ?? -1;
+  page(
+    search: Search,
+    limit: number,
+    after: Rank = BEFORE_ALL,
+  ): { total: number; matches: Match[]; hasMore: boolean } {
+    const { profiles } = this;
+    const from = toUnitVector(search);
+    const ruledOut = ruledOutBy(search);
+    const maxSpan = toSpan(reachM(search.radiusKm));
     const matches: Match[] = [];
     let worstSpan = Infinity;
     let total = 0;
     let remaining = 0;
-    // Sorting and cutting whenever the list has doubled keeps the cost linear in the matches.
-    const cut = (): void => {
-      matches.sort((a, b) => a.span - b.span || (a.route.id < b.route.id ? -1 : 1)).splice(limit);
-      worstSpan = matches[limit - 1]?.span ?? Infinity;
-    };
-    this.eachMatch(search, (route, span) => {
-      total++;
-      if (span < fromSpan || (span === fromSpan && after && route.id <= after.id)) return;
-      remaining++;
-      if (span <= worstSpan && matches.push({ route, span }) === 2 * limit) cut();
-    });
-    cut();
+    for (const { items, points } of this.grid.cellsAround(search, search.radiusKm * 1000)) {
+      for (let i = 0; i < items.length; i++) {
+        const span = spanTo(from, points, i * STRIDE);
+        if (span > maxSpan || profiles[points[i * STRIDE + 3]] & ruledOut) continue;
+        total++;
+        if (span < after.span || (span === after.span && items[i].id <= after.id)) continue;
+        remaining++;
+        if (span > worstSpan) continue;
+        insertInOrder(matches, { route: items[i], span }, limit);
+        if (matches.length === limit) worstSpan = matches[limit - 1].span;
+      }
+    }
     return { total, matches, hasMore: remaining > limit };
   }
 
   starts(search: Search): Position[] {
-    const starts: Position[] = [];
-    this.eachMatch(search, (route) => starts.push(route));
-    return starts;
+    const from = toUnitVector(search);
+    const ruledOut = ruledOutBy(search);
+    const maxSpan = toSpan(reachM(search.radiusKm));
+    return this.grid
+      .cellsAround(search, search.radiusKm * 1000)
+      .flatMap(({ items, points }) =>
+        items.filter(
+          (_, i) =>
+            spanTo(from, points, i * STRIDE) <= maxSpan &&
+            !(this.profiles[points[i * STRIDE + 3]] & ruledOut),
+        ),
+      );
   }
 
   census(centre: Position): Census {
@@ -127,20 +155,5 @@ export class RouteIndex {
   /** A route of the area that has the most. */
   inBusiestArea(): Listed | undefined {
     return this.grid.allCells().sort((a, b) => b.items.length - a.items.length)[0]?.items[0];
-  }
-
-  private eachMatch(search: Search, visit: (route: Listed, span: number) => void): void {
-    const { profiles } = this;
-    const { radiusKm } = search;
-    const maxSpan = toSpan(reachM(radiusKm));
-    const from = toUnitVector(search);
-    const ruledOut = ruledOutBy(search);
-    for (const { items, points } of this.grid.cellsAround(search, radiusKm * 1000)) {
-      for (let i = 0; i < items.length; i++) {
-        if (profiles[points[i * STRIDE + 3]] & ruledOut) continue;
-        const span = spanTo(from, points, i * STRIDE);
-        if (span <= maxSpan) visit(items[i], span);
-      }
-    }
   }
 }
