@@ -70,7 +70,8 @@ function keepsGoing(first: Stride, second: Stride): boolean {
   const secondM = lengthOf(second.x, second.y);
   const ratio = secondM / second.sec / (firstM / first.sec);
   const netM = lengthOf(first.x + second.x, first.y + second.y);
-  return ratio > 1 / 2 && ratio < 2 && netM > 0.7 * (firstM + secondM);
+  const likeness = first.sec > LONG_GAP_SEC ? 0.75 : 0.5;
+  return ratio > likeness && ratio < 2 && netM > 0.7 * (firstM + secondM);
 }
 
 /** What to count for a reading that is still in doubt. */

@@ -14,7 +14,6 @@ const REST_MPS = 0.15;
 /** Points spread evenly along a line lie this share of its length from their middle (root mean square). */
 const SPREAD_PER_LENGTH = 1 / Math.sqrt(12);
 const TRIM_ROUNDS = 4;
-const TRIM_SLACK_M = 0.2;
 
 /** Sums over a stretch of samples, weighted by time. */
 class Spread {
@@ -77,9 +76,11 @@ export function markRest(samples: Sample[], driftM: number): Sample[] {
   for (let round = 0; round < TRIM_ROUNDS && first < last; round++) {
     const spread = new Spread(samples[last]);
     for (let i = first; i < last; i++) spread.add(samples[i], samples[i + 1]);
-    const radiusM = spread.radiusM() + TRIM_SLACK_M;
-    while (first < last && spread.fromMiddleM(samples[first]) > radiusM) first++;
-    while (first < last && spread.fromMiddleM(samples[last]) > radiusM) last--;
+    const radiusM = spread.radiusM();
+    const isOutside = (end: Sample, inner: Sample): boolean =>
+      spread.fromMiddleM(end) > radiusM + REST_MPS * Math.abs(end.sec - inner.sec);
+    while (first < last && isOutside(samples[first], samples[first + 1])) first++;
+    while (first < last && isOutside(samples[last], samples[last - 1])) last--;
   }
   if (samples[last].sec - samples[first].sec < MIN_REST_SEC / 2) return samples;
   const start = first;

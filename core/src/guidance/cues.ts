@@ -89,7 +89,7 @@ export function cueAt(
     // The turn became the next one as the last was passed, which was a moment before this fix.
     const sinceM = Math.max(
       index > 0 ? turns[index - 1].progressM : 0,
-      progressM - stepM,
+      progressM - 2 * stepM,
       memory.progressM ?? progressM,
     );
     if (turns[index].progressM - Math.min(sinceM, progressM) < FAR_CUE_FLOOR_M) spentM = FAR_CUE_M;

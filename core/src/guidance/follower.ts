@@ -36,9 +36,11 @@ export interface Sighting {
 
 const MIN_NOISE_M = 5;
 const NOISE_PER_ACCURACY = 0.5;
-const NOISE_PER_ROUGH_M = 1.5;
+/** Roughness is measured on means of several fixes, where they come fast enough. */
+const NOISE_PER_ROUGH_M = { averaged: 2.5, single: 1.2 };
+const AVERAGED_SEC = 2;
 const LEASH_NOISES = 1.5;
-const REST_NOISES = 5;
+const REST_NOISES = 7;
 /** Between fixes this close in time, a hop this short along the route is spread over a few of them. */
 const HOP = { sec: 5, m: 45, slackM: 6 };
 
@@ -47,7 +49,8 @@ function metresTo(probe: Probe, { lat, lng }: Position): number {
 }
 
 function moveSince(before: Follower | null, { fix, probe, roughM }: Sighting): Move {
-  const noiseM = Math.max(MIN_NOISE_M, NOISE_PER_ACCURACY * fix.accuracyM, NOISE_PER_ROUGH_M * roughM);
+  const perRoughM = NOISE_PER_ROUGH_M[before && before.intervalSec <= AVERAGED_SEC ? 'averaged' : 'single'];
+  const noiseM = Math.max(MIN_NOISE_M, NOISE_PER_ACCURACY * fix.accuracyM, perRoughM * roughM);
   if (!before) return { sec: 0, chordM: 0, freshM: 0, noiseM, isBroken: false };
   return {
     sec: (fix.timeMs - before.last.timeMs) / 1000,
@@ -88,11 +91,18 @@ export function follow(course: Course, before: Follower | null, sighting: Sighti
       )
     : rank(firstGuesses(course, passes, sighting.usualPaceMps, move.noiseM), move);
 
+  const trailing = dragged(before?.trailing ?? fix, fix, move);
+
   // An hour of drift would in the end fit some other story, so a rest teaches the guesses nothing.
   if (before && sighting.isAtRest && !move.isBroken && move.chordM < REST_NOISES * move.noiseM) {
     const held = before.guesses.find(({ way }) => way === before.heading.way);
     const heir = held && ranked.find((guess) => carriesOn(guess, held, move));
-    return { ...before, alongM: heir ? alongOf(heir) : before.alongM, last: { ...before.last, timeMs } };
+    return {
+      ...before,
+      alongM: heir ? alongOf(heir) : before.alongM,
+      last: { ...before.last, timeMs },
+      trailing,
+    };
   }
 
   const [leader] = ranked;
@@ -103,7 +113,7 @@ export function follow(course: Course, before: Follower | null, sighting: Sighti
     heading,
     last: { lat, lng, timeMs },
     intervalSec: Math.min(move.sec, before?.intervalSec ? 2 * before.intervalSec : Infinity),
-    trailing: dragged(before?.trailing ?? fix, fix, move),
+    trailing,
     isBroken: false,
   };
 }

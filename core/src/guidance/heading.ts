@@ -23,6 +23,7 @@ const OLD_STORY_M = 100;
 const LEAD = { slight: 0.5, mirror: 1, clear: 2, loyal: 3, decisive: 5 };
 
 const ELSEWHERE_M = 60;
+const MIN_LAP_M = 300;
 
 function isOldStory({ runM }: Guess, { contraryM }: Heading, { chordM }: Move): boolean {
   return runM > OLD_STORY_M + contraryM + 2 * chordM;
@@ -53,25 +54,44 @@ export function carriesOn(guess: Guess, earlier: Guess, move: Move): boolean {
   return guess.way === earlier.way && !isElsewhere(guess, earlier, move);
 }
 
-/** Going out along an out-and-back looks just like coming back along it in reverse. The heading keeps the tie. */
-export function withLeaderFirst(ranked: Guess[], led: Guess, heading: Heading, move: Move): Guess[] {
-  const [best] = ranked;
-  if (!heading.isSettled) return withForwardTwinFirst(ranked, move);
-  const isTurningBack = !isOldStory(best, heading, move) && !isElsewhere(best, led, move);
-  if (best.way === heading.way || isTurningBack) return ranked;
-  const heir = ranked.find(({ way }) => way === heading.way);
-  if (!heir) return ranked;
-  if (costOf(heir, move) > costOf(best, move) + LEAD.loyal) return ranked;
+function favouring(ranked: Guess[], heir: Guess | undefined, move: Move): Guess[] {
+  if (!heir || costOf(heir, move) > costOf(ranked[0], move) + LEAD.loyal) return ranked;
   return [heir, ...ranked.filter((guess) => guess !== heir)];
 }
 
-/** Over kilometres of shared path, chance alone would hand such a mirror image the lead. */
+const isAnotherLap = (a: Guess, b: Guess): boolean =>
+  a.way === b.way && Math.abs(a.spineM - b.spineM) > MIN_LAP_M;
+
+function withSameLapFirst(ranked: Guess[], led: Guess, move: Move): Guess[] {
+  if (!isAnotherLap(ranked[0], led)) return ranked;
+  const heir = ranked.find((guess) => carriesOn(guess, led, move));
+  return heir && heir.awayM < ranked[0].awayM + 2 * move.noiseM && heir.slipM < 2 * move.noiseM
+    ? favouring(ranked, heir, move)
+    : ranked;
+}
+
+/** Going out along an out-and-back looks just like coming back along it in reverse. The heading keeps the tie. */
+export function withLeaderFirst(ranked: Guess[], led: Guess, heading: Heading, move: Move): Guess[] {
+  const [best] = ranked;
+  if (best.way === heading.way) return withSameLapFirst(ranked, led, move);
+  if (!heading.isSettled) return withForwardTwinFirst(ranked, move);
+  const isTurningBack = !isOldStory(best, heading, move) && !isElsewhere(best, led, move);
+  return isTurningBack
+    ? ranked
+    : favouring(
+        ranked,
+        ranked.find(({ way }) => way === heading.way),
+        move,
+      );
+}
+
+/** Over kilometres of shared path, chance alone would hand a mirror image or another lap the lead. */
 function withMirrorsBehind(guesses: Guess[], move: Move): Guess[] {
   const [leader] = guesses;
   const oddness = leader.oddness + LEAD.mirror;
   return guesses.map((guess) =>
     guess.oddness < oddness &&
-    guess.way !== leader.way &&
+    (guess.way !== leader.way || isAnotherLap(guess, leader)) &&
     guess.runM > OLD_STORY_M &&
     overlap(guess, leader, move)
       ? { ...guess, oddness }
@@ -91,7 +111,7 @@ function hasChangedWay(guesses: Guess[], heading: Heading, move: Move): boolean 
   const [leader] = guesses;
   if (leader.way === way) return false;
   if (!isSettled) return true;
-  if (leader.runM < SURE_RUN_M.anywhere) return false;
+  if (leader.runM < SURE_RUN_M.anywhere || contraryM + move.freshM < 2 * move.noiseM) return false;
   // The walker may only have cut across to the next leg of a switchback.
   const mayHaveCut = guesses.some(
     (guess) => guess.way === way && guess.awayM < leader.awayM - move.noiseM / 2,

@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
+import { pipeline } from 'node:stream';
 import { fixSchema, MAX_TRACK_FIXES, type Fix } from '@sentier/core/activity/track';
 import { DecodeStream } from 'encoding-sniffer';
 import { readGpx } from '../importing/gpx';
@@ -52,19 +52,19 @@ async function readJsonFixes(file: string): Promise<Fix[]> {
     if (line.trim() && fixes.push(fixIn(line, lineNumber)) > MAX_TRACK_FIXES) throw new Error(TOO_LONG);
   };
   const decoder = new DecodeStream({ defaultEncoding: 'utf-8' });
-  await pipeline(createReadStream(file), decoder, async (chunks: AsyncIterable<string>) => {
-    let unfinished = '';
-    for await (const chunk of chunks) {
-      // A carriage return at the end waits for the line feed that may follow it.
-      const lines = (unfinished + chunk).split(/\r?\n|\r(?!$)/);
-      unfinished = lines.pop() ?? '';
-      lines.forEach(take);
-      if (unfinished.length > MAX_LINE_CHARS) {
-        throw new Error(`Line ${lineNumber + 1}: over ${MAX_LINE_CHARS} characters; expected ${FIX_FORM}`);
-      }
+  // A failure to read destroys the decoder, and so surfaces in the loop.
+  const chunks: AsyncIterable<string> = pipeline(createReadStream(file), decoder, () => {});
+  let unfinished = '';
+  for await (const chunk of chunks) {
+    // A carriage return at the end waits for the line feed that may follow it.
+    const lines = (unfinished + chunk).split(/\r?\n|\r(?!$)/);
+    unfinished = lines.pop() ?? '';
+    lines.forEach(take);
+    if (unfinished.length > MAX_LINE_CHARS) {
+      throw new Error(`Line ${lineNumber + 1}: over ${MAX_LINE_CHARS} characters; expected ${FIX_FORM}`);
     }
-    take(unfinished);
-  });
+  }
+  take(unfinished);
   if (fixes.length === 0) throw new Error(`there is no fix; expected ${FIX_FORM}`);
   return fixes;
 }

@@ -1,15 +1,13 @@
 import { once } from 'node:events';
 import type { Writable } from 'node:stream';
 import type { Fix } from '@sentier/core/activity/track';
-import type { Trace } from '@sentier/core/geo/trace';
 import { prepareCourse } from '@sentier/core/guidance/course';
-import type { ActivityKind, TurnLists } from '@sentier/core/route/model';
+import type { ActivityKind } from '@sentier/core/route/model';
 import type { Config } from '../config';
 import { readRouteLine } from '../importing/routeLine';
-import { openRegion } from '../maps/region';
-import { openPaths } from '../paths/paths';
 import { readRecording } from './recording';
 import { replayLines } from './replayLines';
+import { turnsOf } from './turns';
 
 type Report = (line: string) => void;
 
@@ -22,12 +20,6 @@ async function readNamed<T>(file: string, read: (file: string) => Promise<T>): P
     const { code, message } = cause as NodeJS.ErrnoException;
     throw new Error(`${file}: ${code === 'ENOENT' ? 'no such file' : message}`, { cause });
   }
-}
-
-async function turnsOf(trace: Trace, config: Config, report: Report): Promise<TurnLists> {
-  const region = await openRegion(config, report);
-  const paths = openPaths(region.pathsFile, config, report);
-  return paths.turnsAlong(trace).finally(() => Promise.all([paths.close(), region.close()]));
 }
 
 function countLate(fixes: Fix[]): number {
