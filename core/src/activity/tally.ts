@@ -1,6 +1,6 @@
-import simplify from 'simplify-js';
 import { climbTo, NO_CLIMB, type Climb } from '../route/climb';
 import type { ActivityKind } from '../route/model';
+import { cornerIndexes } from './corners';
 import { lengthOf, LONG_GAP_SEC } from './jumps';
 import type { Sample } from './rests';
 
@@ -101,7 +101,8 @@ export function addUp(
 
   const noiseM = roughM * Math.min(1, (roughM / BENDS_ROUGH_M) ** 2);
   const toleranceM = Math.min(driftM, MIN_TOLERANCE_M + TOLERANCE_PER_ROUGH_M * noiseM);
-  for (const point of simplify(path, toleranceM, true) as typeof path) {
+  for (const index of cornerIndexes(path, toleranceM)) {
+    const point = path[index];
     if (point.sec > samples[count].sec) break;
     distanceM += lengthOf(point.x - corner.x, point.y - corner.y);
     corner = { x: point.x, y: point.y };

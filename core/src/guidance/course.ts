@@ -1,4 +1,4 @@
-import simplify from 'simplify-js';
+import { cornerIndexes } from '../activity/corners';
 import { M_PER_DEG_LAT, RAD_PER_DEG } from '../geo/sphere';
 import { cumulativeM, type Trace } from '../geo/trace';
 import { endsAtStart } from '../route/figures';
@@ -41,9 +41,8 @@ function spineIndexes(trace: Trace): number[] {
     const mPerLng = M_PER_DEG_LAT * Math.cos(trace[first].lat * RAD_PER_DEG);
     const points = trace
       .slice(first, first + MAX_POINTS_PER_SEGMENT + 1)
-      .map(({ lat, lng }, i) => ({ x: lng * mPerLng, y: lat * M_PER_DEG_LAT, index: first + i }));
-    const kept = simplify(points, SPINE_TOLERANCE_M, true) as typeof points;
-    for (let i = 1; i < kept.length; i++) indexes.push(kept[i].index);
+      .map(({ lat, lng }) => ({ x: lng * mPerLng, y: lat * M_PER_DEG_LAT }));
+    for (const index of cornerIndexes(points, SPINE_TOLERANCE_M).slice(1)) indexes.push(first + index);
   }
   return indexes;
 }

@@ -63,7 +63,7 @@ const isAnotherLap = (a: Guess, b: Guess): boolean =>
   a.way === b.way && Math.abs(a.spineM - b.spineM) > MIN_LAP_M;
 
 function withSameLapFirst(ranked: Guess[], led: Guess, move: Move): Guess[] {
-  if (!isAnotherLap(ranked[0], led)) return ranked;
+  if (!isAnotherLap(ranked[0], led) || led.paceMps * move.sec > MIN_LAP_M / 3) return ranked;
   const heir = ranked.find((guess) => carriesOn(guess, led, move));
   return heir && heir.awayM < ranked[0].awayM + 2 * move.noiseM && heir.slipM < 2 * move.noiseM
     ? favouring(ranked, heir, move)
@@ -74,7 +74,8 @@ function withSameLapFirst(ranked: Guess[], led: Guess, move: Move): Guess[] {
 export function withLeaderFirst(ranked: Guess[], led: Guess, heading: Heading, move: Move): Guess[] {
   const [best] = ranked;
   if (best.way === heading.way) return withSameLapFirst(ranked, led, move);
-  if (!heading.isSettled) return withForwardTwinFirst(ranked, move);
+  const promoted = heading.isSettled ? ranked : withForwardTwinFirst(ranked, move);
+  if (promoted !== ranked || (!heading.isSettled && heading.headwayM < SETTLED_RUN_M)) return promoted;
   const isTurningBack = !isOldStory(best, heading, move) && !isElsewhere(best, led, move);
   return isTurningBack
     ? ranked

@@ -83,6 +83,12 @@ test('filtering leaves switchbacks their length', () => {
     expectWithin(count(simulateWalk(trace, { noiseM: 5, seed })).distanceM, traceLengthM(trace), 0.06);
 });
 
+test('going back and forth along one line counts in full', () => {
+  const path = draw('0,0 200,0 120,0 300,0 220,0 600,0');
+  expectWithin(count(simulateWalk(path)).distanceM, 920, 0.02);
+  expectWithin(count(simulateWalk(path, { noiseM: 5 })).distanceM, 920, 0.08);
+});
+
 test('a gap counts when the walker moved across it, and not when they rested or were carried off', () => {
   expect(count(simulateWalk(LINE).filter((_, sec) => sec < 600 || sec > 1800))).toMatchObject({
     movingSec: 2700,
