@@ -33,8 +33,8 @@ const STEADY_MPS = 0.2;
 const TOLERANCE_PER_ROUGH_M = 6;
 const SMOOTHING_PER_ROUGH_M = 2.3;
 const MAX_SMOOTHING_SEC = 30;
-/** A winding path is itself nearly this rough. */
-const BENDS_ROUGH_M = 1.5;
+/** A winding path is itself nearly this rough, and less so where samples are close together. */
+const BENDS_ROUGH = { m: 1.5, perStep: 0.25 };
 const MIN_TOLERANCE_M = 0.3;
 
 /** For each sample, whether it was reached on the move. Drift that no rest has claimed yet does not get far. */
@@ -99,7 +99,8 @@ export function addUp(
     climb = climbTo(climb, samples[i].z);
   }
 
-  const noiseM = roughM * Math.min(1, (roughM / BENDS_ROUGH_M) ** 2);
+  const bendsM = Math.min(BENDS_ROUGH.m, BENDS_ROUGH.perStep * stepM);
+  const noiseM = roughM < bendsM ? roughM * (roughM / bendsM) ** 2 : roughM;
   const toleranceM = Math.min(driftM, MIN_TOLERANCE_M + TOLERANCE_PER_ROUGH_M * noiseM);
   for (const index of cornerIndexes(path, toleranceM)) {
     const point = path[index];

@@ -59,11 +59,13 @@ export function describeTurn(course: Course, way: Way, index: number): Omit<Cue,
   return isChained ? { ...turn, then: turns[index + 1].maneuver } : turn;
 }
 
-function stillApproaching(approach: Approach, course: Course, way: Way, progressM: number): boolean {
-  const aheadM = turnsGoing(course, approach.way)[approach.index].progressM - progressM;
-  return (
-    approach.way === way && aheadM > -FAR_CUE_M && aheadM < (approach.spentM ?? Infinity) + NEW_APPROACH_M
-  );
+function stillApproaching(
+  { index, spentM }: Approach,
+  turns: readonly CourseTurn[],
+  progressM: number,
+): boolean {
+  const aheadM = turns[index].progressM - progressM;
+  return aheadM > -FAR_CUE_M && aheadM < (spentM ?? FAR_CUE_M) + NEW_APPROACH_M;
 }
 
 /** Says what is due, if anything, now that the walker is where `follower` has them. */
@@ -74,15 +76,18 @@ export function cueAt(
   events: GuidanceEvent[],
 ): CueMemory {
   const { intervalSec, guesses } = follower;
-  const { way, isSure, headwayM } = follower.heading;
+  const { way, isSure, isSettled, headwayM } = follower.heading;
   if (guesses[0].way !== way) return memory;
   const progressM = seenGoing(course, way, follower.alongM);
   const turns = turnsGoing(course, way);
   const index = nextTurnIndex(turns, progressM);
   const aheadM = turns[index].progressM - progressM;
   const stepM = guesses[0].paceMps * intervalSec;
-  const kept = memory.approaches.filter((approach) => stillApproaching(approach, course, way, progressM));
-  const known = kept.find((approach) => approach.index === index);
+  // Until the way has settled it can waver, which is no new approach.
+  const kept = memory.approaches.filter((approach) =>
+    approach.way === way ? stillApproaching(approach, turns, progressM) : !isSettled,
+  );
+  const known = kept.find((approach) => approach.way === way && approach.index === index);
 
   let spentM = known?.spentM ?? null;
   if (!known) {

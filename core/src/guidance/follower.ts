@@ -4,8 +4,9 @@ import type { Position } from '../geo/sphere';
 import type { Probe } from './boxTree';
 import type { Course } from './course';
 import { firstGuesses, nextGuesses, rank, type Guess, type Move } from './guesses';
-import { carriesOn, nextHeading, withLeaderFirst, type Heading } from './heading';
+import { nextHeading, withLeaderFirst, type Heading } from './heading';
 import { distanceAlong, footOnTrace, type Pass } from './locate';
+import { carriesOn } from './twins';
 
 /** Where the walker is on the route, from the first time that they reach it. */
 export interface Follower {
@@ -84,6 +85,7 @@ export function follow(course: Course, before: Follower | null, sighting: Sighti
     distanceAlong(course.along, footOnTrace(course, segment, probe));
   const ranked = before
     ? withLeaderFirst(
+        course,
         rank(nextGuesses(course, before.guesses, passes, move), move),
         before.guesses[0],
         before.heading,

@@ -1,5 +1,13 @@
 import type { Course, Way } from './course';
 import { costOf, type Guess, type Move } from './guesses';
+import {
+  favouring,
+  isElsewhere,
+  isOldStory,
+  withForwardTwinFirst,
+  withSameLapFirst,
+  withTwinsBehind,
+} from './twins';
 
 /** The way that guidance speaks for. It changes only once the walker has clearly changed theirs. */
 export interface Heading {
@@ -18,65 +26,22 @@ export interface Heading {
 const SURE_RUN_M = { anywhere: 20, loopStart: 8, lineStart: 0 };
 const START_M = 40;
 const SETTLED_RUN_M = 50;
-/** A guess with this much headway is no turn-back: it has told another story all along. */
-const OLD_STORY_M = 100;
-const LEAD = { slight: 0.5, mirror: 1, clear: 2, loyal: 3, decisive: 5 };
+const LEAD = { slight: 0.5, clear: 2, decisive: 5 };
 
-const ELSEWHERE_M = 60;
-const MIN_LAP_M = 300;
-
-function isOldStory({ runM }: Guess, { contraryM }: Heading, { chordM }: Move): boolean {
-  return runM > OLD_STORY_M + contraryM + 2 * chordM;
-}
-
-function isElsewhere(a: Guess, b: Guess, { chordM, sec }: Move): boolean {
-  return Math.abs(a.spineM - b.spineM) > ELSEWHERE_M + Math.max(chordM, b.paceMps * sec);
-}
-
-/** Two guesses on stretches of route that share one path. */
-function overlap(a: Guess, b: Guess, move: Move): boolean {
-  return Math.abs(a.awayM - b.awayM) < move.noiseM / 2 && isElsewhere(a, b, move);
-}
-
-/** Whatever drift did while the walker stood at the start, they set off forward if that fits just as well. */
-function withForwardTwinFirst(ranked: Guess[], move: Move): Guess[] {
+/** Puts first the guess that is to lead: the cheapest, unless it is only a twin of the one that `led`. */
+export function withLeaderFirst(
+  course: Course,
+  ranked: Guess[],
+  led: Guess,
+  heading: Heading,
+  move: Move,
+): Guess[] {
   const [best] = ranked;
-  if (best.way === 1 || best.runM < SURE_RUN_M.anywhere) return ranked;
-  const twin = ranked.find(
-    (guess) => guess.way === 1 && guess.runM > best.runM / 2 && overlap(guess, best, move),
-  );
-  if (!twin) return ranked;
-  const promoted = { ...twin, oddness: best.oddness - LEAD.mirror, misfit: best.misfit };
-  return [promoted, ...ranked.filter((guess) => guess !== twin)];
-}
-
-export function carriesOn(guess: Guess, earlier: Guess, move: Move): boolean {
-  return guess.way === earlier.way && !isElsewhere(guess, earlier, move);
-}
-
-function favouring(ranked: Guess[], heir: Guess | undefined, move: Move): Guess[] {
-  if (!heir || costOf(heir, move) > costOf(ranked[0], move) + LEAD.loyal) return ranked;
-  return [heir, ...ranked.filter((guess) => guess !== heir)];
-}
-
-const isAnotherLap = (a: Guess, b: Guess): boolean =>
-  a.way === b.way && Math.abs(a.spineM - b.spineM) > MIN_LAP_M;
-
-function withSameLapFirst(ranked: Guess[], led: Guess, move: Move): Guess[] {
-  if (!isAnotherLap(ranked[0], led) || led.paceMps * move.sec > MIN_LAP_M / 3) return ranked;
-  const heir = ranked.find((guess) => carriesOn(guess, led, move));
-  return heir && heir.awayM < ranked[0].awayM + 2 * move.noiseM && heir.slipM < 2 * move.noiseM
-    ? favouring(ranked, heir, move)
-    : ranked;
-}
-
-/** Going out along an out-and-back looks just like coming back along it in reverse. The heading keeps the tie. */
-export function withLeaderFirst(ranked: Guess[], led: Guess, heading: Heading, move: Move): Guess[] {
-  const [best] = ranked;
+  const forward = heading.isSettled ? null : withForwardTwinFirst(course, ranked, move);
+  if (forward) return forward;
   if (best.way === heading.way) return withSameLapFirst(ranked, led, move);
-  const promoted = heading.isSettled ? ranked : withForwardTwinFirst(ranked, move);
-  if (promoted !== ranked || (!heading.isSettled && heading.headwayM < SETTLED_RUN_M)) return promoted;
-  const isTurningBack = !isOldStory(best, heading, move) && !isElsewhere(best, led, move);
+  if (!heading.isSettled && heading.headwayM < SETTLED_RUN_M) return ranked;
+  const isTurningBack = !isOldStory(best, heading.contraryM, move) && !isElsewhere(best, led, move);
   return isTurningBack
     ? ranked
     : favouring(
@@ -86,20 +51,6 @@ export function withLeaderFirst(ranked: Guess[], led: Guess, heading: Heading, m
       );
 }
 
-/** Over kilometres of shared path, chance alone would hand a mirror image or another lap the lead. */
-function withMirrorsBehind(guesses: Guess[], move: Move): Guess[] {
-  const [leader] = guesses;
-  const oddness = leader.oddness + LEAD.mirror;
-  return guesses.map((guess) =>
-    guess.oddness < oddness &&
-    (guess.way !== leader.way || isAnotherLap(guess, leader)) &&
-    guess.runM > OLD_STORY_M &&
-    overlap(guess, leader, move)
-      ? { ...guess, oddness }
-      : guess,
-  );
-}
-
 /** How much cheaper the leader is than the best guess that goes the other way. */
 function leadOverOtherWay(guesses: Guess[], move: Move): number {
   const [leader] = guesses;
@@ -107,8 +58,7 @@ function leadOverOtherWay(guesses: Guess[], move: Move): number {
   return rival ? costOf(rival, move) - costOf(leader, move) : Infinity;
 }
 
-function hasChangedWay(guesses: Guess[], heading: Heading, move: Move): boolean {
-  const { way, isSettled, contraryM } = heading;
+function hasChangedWay(guesses: Guess[], { way, isSettled, contraryM }: Heading, move: Move): boolean {
   const [leader] = guesses;
   if (leader.way === way) return false;
   if (!isSettled) return true;
@@ -117,7 +67,7 @@ function hasChangedWay(guesses: Guess[], heading: Heading, move: Move): boolean 
   const mayHaveCut = guesses.some(
     (guess) => guess.way === way && guess.awayM < leader.awayM - move.noiseM / 2,
   );
-  const needed = isOldStory(leader, heading, move) ? LEAD.decisive : mayHaveCut ? LEAD.clear : LEAD.slight;
+  const needed = isOldStory(leader, contraryM, move) ? LEAD.decisive : mayHaveCut ? LEAD.clear : LEAD.slight;
   return contraryM >= SETTLED_RUN_M || leadOverOtherWay(guesses, move) >= needed;
 }
 
@@ -129,11 +79,12 @@ function hasSettled(guesses: Guess[], fromStart: boolean, headwayM: number, move
 
 /** The heading that the ranked guesses call for, and those of them that still stand. */
 export function nextHeading(
-  { spineAlong, isLoop }: Course,
+  course: Course,
   before: Heading | null,
   ranked: Guess[],
   move: Move,
 ): { heading: Heading; guesses: Guess[] } {
+  const { spineAlong, isLoop } = course;
   const [leader] = ranked;
   const changed = !before || hasChangedWay(ranked, before, move);
   const way = changed ? leader.way : before.way;
@@ -142,7 +93,7 @@ export function nextHeading(
   // Once a turn-back is announced, taking it back costs as much as another.
   if (changed && before?.isSettled)
     guesses = ranked.filter((guess) => guess.way === way || isElsewhere(guess, leader, move));
-  else if (agrees && before?.isSettled) guesses = withMirrorsBehind(ranked, move);
+  else if (agrees && before?.isSettled) guesses = withTwinsBehind(course, ranked, move);
 
   const headwayM = Math.max(changed ? 0 : before.headwayM, agrees ? leader.runM : 0);
   const progressM = way === 1 ? leader.spineM : spineAlong[spineAlong.length - 1] - leader.spineM;

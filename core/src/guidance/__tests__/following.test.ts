@@ -48,7 +48,7 @@ test('a loop does not finish for someone who parks just before its end', () => {
 test('an out-and-back recorded as two lines 8 m apart is not taken for its own reverse', () => {
   const course = courseOf(draw('0,0 1500,0 1500,8 0,8'));
   for (const seed of seeds(5)) {
-    const { ofType, lines } = run(course, simulateWalk(draw('0,6 1500,6 1500,2 0,2'), { noiseM: 3, seed }));
+    const { ofType, lines } = run(course, simulateWalk(draw('0,8 1500,8 1500,0 0,0'), { noiseM: 5, seed }));
     expect(ofType('turned_around')).toEqual([]);
     expect(lines[900].alongM).toBeCloseTo(1000, -1.5);
   }
