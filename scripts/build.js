@@ -1,5 +1,6 @@
-import { cpSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { ROOT, run } from './run.js';
 import { sourceFiles, whenStale } from './stale.js';
 
@@ -61,5 +62,8 @@ export function buildWeb() {
     );
     const { writeServiceWorker } = await import('./serviceWorker.js');
     await writeServiceWorker(path.join(ROOT, 'dist/web'));
+    for (const file of sourceFiles('dist/web').filter((name) => /\.(m?js|css|wasm|ttf|pbf)$/.test(name))) {
+      writeFileSync(path.join(ROOT, `${file}.gz`), gzipSync(readFileSync(path.join(ROOT, file))));
+    }
   });
 }

@@ -73,10 +73,12 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
       },
     },
   });
+  // Up to this size, setting up a stream costs several times the compression itself.
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
-    zlibOptions: { level: 4 },
+    syncThreshold: 128 * 1024,
+    zlibOptions: { level: 1 },
   });
   await app.register(rateLimit, { global: false, timeWindow: 60_000 });
   await app.register(swagger, {

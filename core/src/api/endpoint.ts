@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Who may call an endpoint. A guest endpoint still learns who is calling when a token is sent. */
+/** Who may call an endpoint. */
 export type Access = 'guest' | 'member' | 'moderator';
 
 /** One call of the API. The server's validation and OpenAPI page, and the app's types, all come from it. */
@@ -10,6 +10,8 @@ export interface Endpoint {
   path: string;
   summary: string;
   access: Access;
+  /** For a guest endpoint whose answer depends on who is calling. The others do not look at the token. */
+  personal?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -29,6 +29,7 @@ export const getPhoto = {
   path: '/api/photos/:id',
   summary: 'A photo as JPEG. Private until it is on a published route or a visible review',
   access: 'guest',
+  personal: true,
   params: idParams,
   query: z.object({ size: z.enum(['full', 'card']).default('full') }),
 } as const satisfies Endpoint;

@@ -34,6 +34,7 @@ export const listReviews = {
   path: '/api/routes/:id/reviews',
   summary: 'The visible reviews of a route, newest first, with its rating',
   access: 'guest',
+  personal: true,
   params: idParams,
   query: pageQuery,
   response: pageSchema(listedReviewSchema).extend({ ratingAvg: z.number(), ratingCount: z.int() }),

@@ -65,7 +65,8 @@ export function createTransport(userOf: (accessToken: string) => string | undefi
 
   async function answer(call: Call, hasToken: boolean, form?: FormData) {
     const { endpoint, userId } = call;
-    if (!userId && (hasToken || endpoint.access !== 'guest')) throw new FakeRefusal(401, 'unauthenticated');
+    if (!userId && ((hasToken && endpoint.personal) || endpoint.access !== 'guest'))
+      throw new FakeRefusal(401, 'unauthenticated');
     const request = { userId, form };
     for (const part of ['params', 'query', 'body'] as const) {
       const parsed = endpoint[part]?.safeParse(call[part] ?? {});

@@ -7,10 +7,13 @@ import {
   type DatabaseConnection,
   type Dialect,
   type QueryResult,
+  type SqliteDatabase,
 } from 'kysely';
+import { LRUCache } from 'lru-cache';
 
 const LOCK_WAIT_MS = 10_000;
 const LOCK_RETRY_MS = 2;
+const PREPARED_SQL_CHARS = 200_000;
 
 /** SQLite's own busy timeout would block the event loop while another process writes, so the wait is done here. */
 function waitingForLocks(connection: DatabaseConnection): DatabaseConnection {
@@ -42,9 +45,19 @@ class SharedFileDriver extends SqliteDriver {
   }
 }
 
+/** Kysely would compile each statement again, which takes longer than running most of them. */
+function keepingStatements(file: Sqlite.Database): SqliteDatabase {
+  const prepared = new LRUCache<string, Sqlite.Statement<unknown[]>>({
+    maxSize: PREPARED_SQL_CHARS,
+    sizeCalculation: (_, sql) => sql.length,
+    memoMethod: (sql) => file.prepare(sql),
+  });
+  return { prepare: (sql) => prepared.memo(sql), close: () => file.close() };
+}
+
 /** One SQLite file that several processes can share, with every commit on disk before it is acknowledged. */
 export function sqliteDialect(file: string): Dialect {
-  const database = new Sqlite(file, { timeout: LOCK_WAIT_MS });
+  const opened = new Sqlite(file, { timeout: LOCK_WAIT_MS });
   for (const pragma of [
     'journal_mode = WAL',
     'synchronous = FULL',
@@ -52,8 +65,9 @@ export function sqliteDialect(file: string): Dialect {
     'secure_delete = ON',
     'busy_timeout = 0',
   ]) {
-    database.pragma(pragma);
+    opened.pragma(pragma);
   }
+  const database = keepingStatements(opened);
   return Object.assign(new SqliteDialect({ database }), {
     createDriver: () => new SharedFileDriver({ database }),
     // SQLite can roll back schema changes, so a migration that is interrupted leaves nothing behind.

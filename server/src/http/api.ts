@@ -6,7 +6,7 @@ import type { Services } from '../services';
 import { Refusal } from './refusal';
 
 export type Call<E extends Endpoint> = ParsedRequestOf<E> & {
-  viewer: E['access'] extends 'guest' ? Viewer | null : Viewer;
+  viewer: E extends { personal: true } ? Viewer | null : E['access'] extends 'guest' ? null : Viewer;
   request: FastifyRequest;
   reply: FastifyReply;
 };
@@ -30,9 +30,9 @@ export type Feature = (api: Api, services: Services) => void | Promise<void>;
 export function createApi(app: FastifyInstance, { sessions, config }: Services): Api {
   const viewers = new WeakMap<FastifyRequest, Viewer>();
 
-  async function admit(request: FastifyRequest, { access }: Endpoint): Promise<void> {
+  async function admit(request: FastifyRequest, { access, personal }: Endpoint): Promise<void> {
     const { authorization } = request.headers;
-    if (access === 'guest' && !authorization) return;
+    if (access === 'guest' && !(personal && authorization)) return;
     const viewer = await sessions.identify(authorization?.replace(/^Bearer /i, '') ?? '');
     if (!viewer) throw new Refusal(401, 'unauthenticated', 'Sign in, or refresh the access token');
     if (access === 'moderator' && viewer.role !== 'moderator')

@@ -13,6 +13,7 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
   if (isBuilt) {
     await app.register(fastifyStatic, {
       root: packageFile('dist/web'),
+      preCompressed: true,
       cacheControl: false,
       setHeaders(response, file) {
         response.setHeader(

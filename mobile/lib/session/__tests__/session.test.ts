@@ -1,6 +1,6 @@
 import { deleteAccount, getAccount, refreshSession, signOut } from '@sentier/core/api/accounts';
 import { addFavorite } from '@sentier/core/api/favorites';
-import { getHealth } from '@sentier/core/api/health';
+import { listReviews } from '@sentier/core/api/reviews';
 import { getItemAsync } from 'expo-secure-store';
 import { FakeRefusal, fakeRoute, installFakeApi } from '../../../__tests__/fakeApi';
 import { callApi } from '../../api/callApi';
@@ -73,8 +73,11 @@ describe('an expired token', () => {
 
 test('an ended session returns to guest mode, where only reads reach the server', async () => {
   server.endSessions();
-  const [member, guest] = await Promise.allSettled([whoAmI(), callApi(getHealth, {})]);
-  expect([member.reason.status, guest.value, currentUser()]).toEqual([401, { status: 'ok' }, null]);
+  const [member, guest] = await Promise.allSettled([
+    whoAmI(),
+    callApi(listReviews, { params: { id: 'r' }, query: {} }),
+  ]);
+  expect([member.reason.status, guest.value.items, currentUser()]).toEqual([401, [], null]);
   expect(server.callsTo(refreshSession)).toHaveLength(1);
   await expect(callApi(addFavorite, { params: { id: 'r' } })).rejects.toMatchObject({ status: 401 });
   expect(server.callsTo(addFavorite)).toEqual([]);
