@@ -35,7 +35,7 @@ export function createAnnouncer(speaker: Pick<Speaker, 'play'>): Announcer {
   }
 
   function speak([asset, ...rest]: number[], urgent: boolean): void {
-    const turn = { urgent, sinceMs: Date.now(), stop: () => clearTimeout(watchdog) };
+    const turn = { urgent, sinceMs: performance.now(), stop: () => clearTimeout(watchdog) };
     const moveOn = (): void => {
       if (speaking !== turn) return;
       stopSpeaking();
@@ -70,7 +70,7 @@ export function createAnnouncer(speaker: Pick<Speaker, 'play'>): Announcer {
         waiting = [...waiting.filter(({ topic }) => topic !== announcement.topic), announcement];
       if (speaking) {
         // The watchdog is a timer, and Android stops timers in the background.
-        const stuck = Date.now() - speaking.sinceMs > LONGEST_CLIP_MS;
+        const stuck = performance.now() - speaking.sinceMs > LONGEST_CLIP_MS;
         const outranked = !speaking.urgent && fresh.some(({ urgent }) => urgent);
         if (!stuck && !outranked) return;
         stopSpeaking();

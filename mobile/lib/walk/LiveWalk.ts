@@ -5,7 +5,7 @@ import type { Position } from '@sentier/core/geo/sphere';
 import { prepareCourse, type Course } from '@sentier/core/guidance/course';
 import type { GuidanceEvent } from '@sentier/core/guidance/events';
 import { guide, startGuidance, type GuidanceInput, type GuidanceState } from '@sentier/core/guidance/step';
-import { crumbsFrom, withCrumb, type Crumbs } from './crumbs';
+import { crumbsFrom, lineOf, withCrumb, type Crumbs } from './crumbs';
 import { openJournal, readCrumbs, readOpenWalk, type Journal, type StoredWalk } from './journal';
 import type { WalkPlan } from './plan';
 
@@ -19,7 +19,7 @@ export class LiveWalk {
   readonly plan: WalkPlan;
   readonly course: Course | null;
   state: GuidanceState;
-  crumbs: Crumbs;
+  crumbs: Crumbs = crumbsFrom([]);
   /** False while the phone's storage refuses the walk. It is then held in memory, and guidance goes on. */
   isSaved = true;
 
@@ -29,12 +29,11 @@ export class LiveWalk {
   private clockAheadMs = 0;
   private saving = Promise.resolve();
 
-  private constructor(stored: StoredWalk, isStored: boolean, line: Position[]) {
+  private constructor(stored: StoredWalk, isStored: boolean) {
     const { plan, checkpoint, tail } = stored;
     this.plan = plan;
     this.course = plan.route && prepareCourse(plan.route);
     this.state = tail.reduce((state, entry) => guide(this.course, state, entry).state, checkpoint.state);
-    this.crumbs = crumbsFrom(line);
     this.journal = plan.simulated ? null : openJournal(stored, isStored);
     this.fromPocket = checkpoint.fromPocket;
     this.newestFixMs = this.state.position?.timeMs ?? null;
@@ -42,7 +41,7 @@ export class LiveWalk {
 
   static begin(plan: WalkPlan): LiveWalk {
     const checkpoint = { state: startGuidance(plan.activity, plan.startedAtMs), fromPocket: false };
-    const walk = new LiveWalk({ plan, checkpoint, entryCount: 0, tail: [] }, false, []);
+    const walk = new LiveWalk({ plan, checkpoint, entryCount: 0, tail: [] }, false);
     walk.run([]);
     return walk;
   }
@@ -50,7 +49,13 @@ export class LiveWalk {
   /** The walk that an earlier run of the app left open, as it stood after its last stored fix. */
   static async restore(): Promise<LiveWalk | null> {
     const stored = await readOpenWalk();
-    return stored && new LiveWalk(stored, true, stored.plan.route ? [] : await readCrumbs(stored.plan.id));
+    return stored && new LiveWalk(stored, true);
+  }
+
+  /** Puts back the line walked before a restore. It grows with the walk, so nothing waits for it. Call it before any fix. */
+  async recallLine(): Promise<void> {
+    const earlier = await readCrumbs(this.plan.id);
+    this.crumbs = crumbsFrom([...earlier, ...lineOf(this.crumbs)]);
   }
 
   /** The time by the fixes' clock, which is not the phone's when that is set wrong or the walk is simulated. */

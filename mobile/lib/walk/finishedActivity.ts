@@ -1,11 +1,12 @@
 import { elapsedSec, viewOf } from '@sentier/core/guidance/view';
 import { encodeOutline } from '@sentier/core/route/outline';
 import type { PhoneActivity } from './activities';
+import { lineOf } from './crumbs';
 import { readCrumbs } from './journal';
 import type { LiveWalk } from './LiveWalk';
 
 export async function finishedActivityOf({ plan, course, state, crumbs }: LiveWalk): Promise<PhoneActivity> {
-  const line = plan.simulated ? [...crumbs.settled, ...crumbs.recent] : await readCrumbs(plan.id);
+  const line = plan.simulated ? lineOf(crumbs) : await readCrumbs(plan.id);
   return {
     id: plan.id,
     userId: plan.userId,

@@ -91,6 +91,7 @@ export function restoreWalk(): Promise<void> {
     (restored) => {
       walk = restored;
       publish();
+      if (restored && !restored.course) void restored.recallLine().then(publish);
     },
     (error) => {
       restoring = null;

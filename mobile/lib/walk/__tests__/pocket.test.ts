@@ -106,10 +106,9 @@ test('the off-route alert repeats by fix times while timers are stopped', async 
   await app.startWalk(wishFor(DOGLEG));
   await deliverEach(upTo(50));
   stopTimers();
-  for (let sec = 0; sec < 130; sec++) {
-    jest.setSystemTime(Date.now() + 1000);
-    await deliver([fixAt(-60, 50, 0)]);
-  }
+  const newTimers = jest.spyOn(globalThis, 'setTimeout').mockReturnValue(0);
+  for (let sec = 0; sec < 130; sec++) await deliver([fixAt(-60, 50)]);
+  newTimers.mockRestore();
   expect(phone.heard).toEqual(['started', 'off_route', 'off_route', 'off_route']);
   expect(phone.mostAtOnce).toBe(1);
 });
