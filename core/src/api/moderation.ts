@@ -8,10 +8,10 @@ import { versionDetailSchema, versionPageSchema } from './submissions';
 export type ModerationProblem = 'already_decided';
 
 /** Imports wait apart, so that thousands of them do not bury the route of someone who is waiting for an answer. */
-export const ROUTE_QUEUES = ['submitted', 'imported', 'hidden'] as const;
+const ROUTE_QUEUES = ['submitted', 'imported', 'hidden'] as const;
 export type RouteQueue = (typeof ROUTE_QUEUES)[number];
 
-export const MAX_REASON_CHARS = 1000;
+const MAX_REASON_CHARS = 1000;
 export const rejectionSchema = z.object({ reason: typedText(1, MAX_REASON_CHARS) });
 
 export const listRoutesToModerate = {

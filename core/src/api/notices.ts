@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idParams, type Endpoint } from './endpoint';
 
-export const noticeSchema = z.object({
+const noticeSchema = z.object({
   id: z.string(),
   kind: z.enum(['route_approved', 'route_rejected']),
   routeId: z.string(),

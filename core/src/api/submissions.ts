@@ -14,7 +14,7 @@ import { idParams, idSchema, typedText, type Endpoint } from './endpoint';
 import { pageQuery, pageSchema } from './page';
 
 export const MAX_ROUTE_PHOTOS = 6;
-export const MAX_STATED_ASCENT_M = 100_000;
+const MAX_STATED_ASCENT_M = 100_000;
 
 /** What an author says about a route. The form and the server both check it with this. */
 export const routeWordingSchema = z.object({
@@ -32,7 +32,7 @@ export const routeWordingSchema = z.object({
     .describe('Serves only where neither the terrain nor the line gives heights'),
 });
 
-export const submissionSchema = routeWordingSchema.extend({
+const submissionSchema = routeWordingSchema.extend({
   photoIds: z.array(idSchema).max(MAX_ROUTE_PHOTOS),
   // Counted before its points are read, so that an oversized line is refused at once.
   geometry: z
@@ -52,7 +52,7 @@ const versionFields = {
     .describe("The status of the route's approved version, or null while it has none"),
 };
 
-export const versionSummarySchema = routeSummarySchema.omit({ description: true }).extend(versionFields);
+const versionSummarySchema = routeSummarySchema.omit({ description: true }).extend(versionFields);
 export type VersionSummary = z.infer<typeof versionSummarySchema>;
 
 export const versionDetailSchema = routeDetailSchema.extend({

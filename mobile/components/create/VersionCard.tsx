@@ -18,7 +18,7 @@ export function StatusTags({ version }: { version: VersionSummary }): ReactEleme
   return (
     <>
       <Tag mood={STATUS_MOODS[status]} label={t(`create.status.${status}`)} />
-      {isEdit(version) && <Tag icon="pencil" label={t('create.version.edit')} />}
+      {isEdit(version) && <Tag mood="info" label={t('create.version.edit')} />}
     </>
   );
 }

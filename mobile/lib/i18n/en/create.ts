@@ -55,7 +55,7 @@ export const create = {
   status: { pending: 'Pending', published: 'Published', rejected: 'Rejected' },
   version: {
     reason: 'Reason for rejection',
-    edit: 'Edit',
+    edit: 'New version',
     stillPublished: 'This is an edit. The published version stays visible until an edit is approved.',
     hidden: 'A moderator has hidden this route. It comes back if it is restored, or if an edit is approved.',
   },

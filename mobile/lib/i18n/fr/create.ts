@@ -55,7 +55,7 @@ export const create: typeof english = {
   status: { pending: 'En attente', published: 'Publié', rejected: 'Refusé' },
   version: {
     reason: 'Motif du refus',
-    edit: 'Modification',
+    edit: 'Nouvelle version',
     stillPublished:
       'Ceci est une modification. La version publiée reste visible tant qu’aucune n’est validée.',
     hidden:
