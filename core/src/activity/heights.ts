@@ -18,7 +18,7 @@ interface Receiver {
 }
 
 /** One reading, `sec` seconds and about `coveredM` metres after the last. */
-export interface HeightReading {
+interface HeightReading {
   sec: number;
   coveredM: number;
   eleM: number | undefined;

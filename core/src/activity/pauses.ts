@@ -4,6 +4,9 @@ export interface Pause {
   toMs: number | null;
 }
 
+/** Beyond this many with no fix to settle them, the oldest are merged, so that no track makes the list grow. */
+const MAX_PAUSES = 8;
+
 export function isPaused(pauses: readonly Pause[]): boolean {
   return pauses.length > 0 && pauses[pauses.length - 1].toMs === null;
 }
@@ -15,7 +18,11 @@ export function afterPress(pauses: Pause[], press: 'pause' | 'resume', timeMs: n
   if (last?.toMs === null) {
     return [...pauses.slice(0, -1), { fromMs: last.fromMs, toMs: Math.max(last.fromMs, timeMs) }];
   }
-  return [...pauses, { fromMs: Math.max(last?.toMs ?? timeMs, timeMs), toMs: null }];
+  const kept =
+    pauses.length < MAX_PAUSES
+      ? pauses
+      : [{ fromMs: pauses[0].fromMs, toMs: pauses[1].toMs }, ...pauses.slice(2)];
+  return [...kept, { fromMs: Math.max(last?.toMs ?? timeMs, timeMs), toMs: null }];
 }
 
 export function fallsInPause(pauses: readonly Pause[], timeMs: number): boolean {

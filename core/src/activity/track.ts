@@ -3,7 +3,7 @@ import { ACTIVITY_KINDS, positionSchema } from '../route/model';
 
 export const MAX_TRACK_FIXES = 200_000;
 /** Fixes less accurate than this are ignored. */
-export const USABLE_ACCURACY_M = 50;
+const USABLE_ACCURACY_M = 50;
 
 /** The last moment that a `Date` can hold. */
 const MAX_TIME_MS = 8.64e15;
@@ -16,7 +16,7 @@ export const fixSchema = positionSchema.extend({
 });
 export type Fix = z.infer<typeof fixSchema>;
 
-export const trackEntrySchema = z.discriminatedUnion('type', [
+const trackEntrySchema = z.discriminatedUnion('type', [
   fixSchema.extend({ type: z.literal('fix') }),
   z.object({ type: z.literal('pause'), timeMs }),
   z.object({ type: z.literal('resume'), timeMs }),

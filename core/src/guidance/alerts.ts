@@ -2,9 +2,9 @@ import type { GuidanceEvent } from './events';
 
 export const OFF_ROUTE_M = 40;
 export const BACK_ON_ROUTE_M = 25;
-export const OFF_ROUTE_FIXES = 3;
-export const OFF_ROUTE_ACCURACY_M = 25;
-export const OFF_ROUTE_REPEAT_MS = 60_000;
+const OFF_ROUTE_FIXES = 3;
+const OFF_ROUTE_ACCURACY_M = 25;
+const OFF_ROUTE_REPEAT_MS = 60_000;
 export const WEAK_GPS_MS = 30_000;
 
 export interface Alerts {

@@ -3,9 +3,9 @@ import { FAR_CUE_M, NEAR_CUE_M, type Cue, type GuidanceEvent } from './events';
 import type { Follower } from './follower';
 
 /** A turn that is nearer than this when it becomes the next one gets no far cue. */
-export const FAR_CUE_FLOOR_M = 80;
+const FAR_CUE_FLOOR_M = 80;
 /** A turn this close after another is announced with it. */
-export const CHAIN_M = 40;
+const CHAIN_M = 40;
 const ARRIVAL_M = 20;
 /** Nearer than this, "in 100 metres" would mislead, whatever kept it from being said in time. */
 const FAR_CUE_STALE_M = 60;

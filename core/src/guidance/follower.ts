@@ -25,7 +25,7 @@ export interface Follower {
 }
 
 /** A fix on the route, the places where the route passes it, and what the odometer knows. */
-export interface Sighting {
+interface Sighting {
   fix: UsableFix;
   probe: Probe;
   passes: Pass[];

@@ -3,7 +3,7 @@ import { segmentsNear, visitNearest, type Probe } from './boxTree';
 import { SPINE_TOLERANCE_M, type Course } from './course';
 
 /** The point of a segment that is nearest to a position. */
-export interface Foot {
+interface Foot {
   segment: number;
   /** From 0 at the segment's start to 1 at its end. */
   share: number;

@@ -36,7 +36,7 @@ export interface GuidanceState {
   cues: CueMemory;
 }
 
-export interface GuidanceResult {
+interface GuidanceResult {
   state: GuidanceState;
   /** Most urgent first. */
   events: GuidanceEvent[];

@@ -9,10 +9,10 @@ import { FAR_CUE_M, NEAR_CUE_M, type Cue, type GuidanceEvent } from './events';
 import { distanceAlong, nearestFoot, probeAt } from './locate';
 import type { GuidanceState } from './step';
 
-export type NextTurn = Omit<Cue, 'type' | 'inM'> & { inM: number };
+type NextTurn = Omit<Cue, 'type' | 'inM'> & { inM: number };
 
 /** The straight line to the nearest point of the route. */
-export interface WayBack {
+interface WayBack {
   distanceM: number;
   bearingDeg: number;
   to: Position;
@@ -66,10 +66,13 @@ function wayBackFrom(course: Course, position: Position): WayBack {
 export function viewOf(course: Course | null, state: GuidanceState): GuidanceView {
   const { position, follower, odometer } = state;
   const { alongM, offRoute } = progressOf(state);
+  const paused = isPaused(odometer.pauses);
+  // A pause raises no alert, however far the walker strays.
+  const isAway = offRoute || !follower || (paused && follower.isBroken);
   return {
     position,
 
-    paused: isPaused(odometer.pauses),
+    paused,
     weakGps: state.alerts.weakGps,
     offRoute,
     arrived: state.cues.arrived,
@@ -81,7 +84,7 @@ export function viewOf(course: Course | null, state: GuidanceState): GuidanceVie
       follower &&
       Math.round(course.lengthM - seenGoing(course, follower.heading.way, follower.alongM)),
     next: course && nextTurnOf(course, state),
-    wayBack: course && position && (offRoute || !follower) ? wayBackFrom(course, position) : null,
+    wayBack: course && position && isAway ? wayBackFrom(course, position) : null,
     totals: totalsOf(odometer),
   };
 }

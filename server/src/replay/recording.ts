@@ -44,6 +44,13 @@ function fixIn(line: string, lineNumber: number): Fix {
   );
 }
 
+/** As milliseconds, these would be fixes from early 1970 that came faster than any receiver gives them. */
+function isInSeconds(fixes: Fix[]): boolean {
+  const firstMs = fixes[0].timeMs;
+  const spanMs = fixes[fixes.length - 1].timeMs - firstMs;
+  return firstMs >= 1e9 && firstMs < 1e10 && spanMs > 0 && spanMs < 100 * (fixes.length - 1);
+}
+
 async function readJsonFixes(file: string): Promise<Fix[]> {
   const fixes: Fix[] = [];
   let lineNumber = 0;
@@ -66,6 +73,8 @@ async function readJsonFixes(file: string): Promise<Fix[]> {
   }
   take(unfinished);
   if (fixes.length === 0) throw new Error(`there is no fix; expected ${FIX_FORM}`);
+  if (isInSeconds(fixes))
+    throw new Error(`"timeMs" of ${fixes[0].timeMs} looks like seconds; multiply it by 1000`);
   return fixes;
 }
 

@@ -8,7 +8,7 @@ import { guide, startGuidance } from '@sentier/core/guidance/step';
 import { progressOf } from '@sentier/core/guidance/view';
 import type { ActivityKind } from '@sentier/core/route/model';
 
-export type ReplayLine =
+type ReplayLine =
   | { timeMs: number; alongM: number | null; offRoute: boolean; events: GuidanceEvent[] }
   | { summary: Totals & { points: number } };
 

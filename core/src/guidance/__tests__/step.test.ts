@@ -103,6 +103,21 @@ test('the state stays small over ten hours', () => {
   expect(JSON.stringify(state).length).toBeLessThan(8000);
 });
 
+test('the state stays small under endless presses of Pause', () => {
+  const presses = Array.from({ length: 2000 }, (_, i) => ({
+    type: i % 2 ? 'resume' : 'pause',
+    timeMs: START_MS + i,
+  }));
+  expect(JSON.stringify(run(null, presses).state).length).toBeLessThan(2000);
+});
+
+test('a paused walker who strays is shown the way back, with no alert', () => {
+  const course = courseOf(CASES.line.trace);
+  const [first, ...rest] = simulateWalk(draw('100,0 100,80'));
+  const { state } = run(course, [first, { type: 'pause', timeMs: START_MS }, ...rest]);
+  expect(viewOf(course, state)).toMatchObject({ paused: true, offRoute: false, wayBack: { distanceM: 80 } });
+});
+
 test('elapsed time leaves out pauses, however often a button is pressed', () => {
   const presses = [
     ['resume', 5],

@@ -100,6 +100,7 @@ test.each([
   [`${FIX}\n\n{"timeMs":`, 'Line 3: not JSON'],
   [FIX.replace('45', '95'), 'Line 1: "lat"'],
   [FIX.replace(',"accuracyM":5', ''), 'Line 1: "accuracyM"'],
+  [[1800000000, 1800000005].map((sec) => FIX.replace(':1,', `:${sec},`)).join('\n'), 'looks like seconds'],
   [`[${FIX}]`, 'Line 1: expected one {'],
   ['x'.repeat(200_000), 'Line 1: over 10000 characters'],
   [`${FIX}\n`.repeat(200_001), 'at most 200000 fixes'],
