@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { databaseFilesReleased } from './databaseFilesReleased';
 
 const PATIENCE_MS = 1_500;
 
@@ -17,7 +18,7 @@ export function claimStorage(): Promise<void> {
       .request('sentier-database', () => {
         clearTimeout(timer);
         useWaitingForStorage.setState(false);
-        resolve();
+        databaseFilesReleased().then(resolve, reject);
         return new Promise(() => undefined);
       })
       .catch(reject);

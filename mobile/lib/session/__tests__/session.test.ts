@@ -25,6 +25,7 @@ beforeEach(async () => {
 });
 afterEach(() => queries.clear());
 
+const readReviews = () => callApi(listReviews, { params: { id: 'r' }, query: {} });
 const whoAmI = async () => (await callApi(getAccount, {})).id;
 async function restart() {
   useSession.setState({ session: null });
@@ -59,7 +60,7 @@ describe('an expired token', () => {
 
   test('does not keep a member from what guests can read while refreshes fail', async () => {
     server.failNext(refreshSession, 503);
-    expect(await callApi(getHealth, {})).toEqual({ status: 'ok' });
+    expect((await readReviews()).items).toEqual([]);
     expect(currentUser().id).toBe('lea');
   });
 
@@ -73,10 +74,7 @@ describe('an expired token', () => {
 
 test('an ended session returns to guest mode, where only reads reach the server', async () => {
   server.endSessions();
-  const [member, guest] = await Promise.allSettled([
-    whoAmI(),
-    callApi(listReviews, { params: { id: 'r' }, query: {} }),
-  ]);
+  const [member, guest] = await Promise.allSettled([whoAmI(), readReviews()]);
   expect([member.reason.status, guest.value.items, currentUser()]).toEqual([401, [], null]);
   expect(server.callsTo(refreshSession)).toHaveLength(1);
   await expect(callApi(addFavorite, { params: { id: 'r' } })).rejects.toMatchObject({ status: 401 });
@@ -147,7 +145,7 @@ describe('deleting the account', () => {
   test('is finished by the next call when its answer was lost', async () => {
     server.failNext(deleteAccount, 'lost');
     await expect(closeAccount()).rejects.toThrow();
-    await callApi(getHealth, {});
+    await readReviews();
     expect([currentUser(), await holdings('lea')]).toEqual([null, NONE]);
   });
 });
