@@ -5,7 +5,6 @@ import { baseMapOrigin, cameraOf, drawnIn, expectDrawn, mapOf } from './support/
 import { button, cutNetwork, expect, shown, test } from './support/test';
 import { createWalker, routeNamed, stopWalk, tapGo } from './support/walk';
 
-const VILLAGE = { lat: 45.4559, lng: 1.9252 };
 const LANES = 'Ruelles de Saint-Exemple';
 
 const signboard = (page) => page.getByTestId('signboard');
@@ -15,10 +14,13 @@ const numberIn = async (locator) => Number((await locator.innerText()).split('\n
 const openCard = (page, title) => page.getByTestId('route-title').filter({ hasText: title }).first().click();
 const placeOn = ({ geometry }, atM) => pointAt(geometry, cumulativeM(geometry), atM);
 
-async function download(page, route) {
+async function downloadAtStart(page, server, title, near?) {
+  const route = await routeNamed(server, title, near);
+  const walker = await createWalker(page, route.start);
   await page.goto(`/route/${route.id}`);
   await button(page, /^Download/).click();
   await expect(shown(page, /Available offline/)).toBeVisible();
+  return { route, walker };
 }
 
 async function startFromHome(page, route) {
@@ -29,7 +31,7 @@ async function startFromHome(page, route) {
 }
 
 async function setOffOnLanes(page, server) {
-  const route = await routeNamed(server, LANES, VILLAGE);
+  const route = await routeNamed(server, LANES);
   const walker = await createWalker(page, route.start);
   await page.goto(`/prestart/${route.id}`);
   await tapGo(page);
@@ -40,9 +42,7 @@ test('acceptance 3: offline, the map comes from the pack and the first turn is s
   page,
   server,
 }) => {
-  const route = await routeNamed(server, LANES, VILLAGE);
-  const walker = await createWalker(page, route.start);
-  await download(page, route);
+  const { route, walker } = await downloadAtStart(page, server, LANES);
 
   await cutNetwork(page);
   const answered = [];
@@ -99,9 +99,7 @@ test('acceptance 5: a card, Start and Go are the three taps from Home to guidanc
   page,
   server,
 }) => {
-  const route = await routeNamed(server, LANES, VILLAGE);
-  const walker = await createWalker(page, route.start);
-  await download(page, route);
+  const { route, walker } = await downloadAtStart(page, server, LANES);
   await startFromHome(page, route);
   await expect(signboard(page)).toContainText('Turn right');
   await walker.walk(route.geometry, { toM: 200 });
@@ -165,6 +163,31 @@ test('the map follows the walker until it is panned, and again once recentred', 
   await expect.poll(walker.heard).toContain('en/weak_gps');
 });
 
+test('refusing location disables Go until it is allowed, and a walk begun far off can be discarded', async ({
+  page,
+  server,
+}) => {
+  const route = await routeNamed(server, LANES);
+  await page.goto(`/prestart/${route.id}`);
+  // A headless browser refuses its own prompt.
+  await button(page, 'Go').click();
+  await expect(shown(page, 'Location is not allowed')).toBeVisible();
+  await expect(button(page, 'Go')).toBeDisabled();
+
+  await createWalker(page, travel(route.start, 180, 800));
+  await button(page, 'Try again').click();
+  await tapGo(page);
+  await expect(signboard(page)).toContainText(/Head for the routeThe route lies north/);
+  await expect(shown(page, 'Keep Sentier on screen')).toBeVisible();
+
+  await button(page, 'Stop').click();
+  await button(page, 'Discard').click();
+  await expect(shown(page, 'Its track and its figures will be lost')).toBeVisible();
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('tab', { name: 'Discover' })).toBeVisible();
+  await expect(button(page, /Outing/)).toBeHidden();
+});
+
 test.describe('in French', () => {
   test.use({ locale: 'fr-FR' });
 
@@ -172,7 +195,7 @@ test.describe('in French', () => {
     page,
     server,
   }) => {
-    const route = await routeNamed(server, LANES, VILLAGE);
+    const route = await routeNamed(server, LANES);
     const walker = await createWalker(page, route.start);
     await page.context().clearPermissions();
     await page.goto(`/prestart/${route.id}`);
@@ -198,9 +221,8 @@ test.describe('in Chamonix', () => {
     page,
     server,
   }) => {
-    const route = await routeNamed(server, 'Grand Balcon Sud', { lat: 45.9237, lng: 6.8694 });
-    const walker = await createWalker(page, route.start);
-    await download(page, route);
+    const title = 'Grand Balcon Sud : de Planpraz au lac Blanc';
+    const { route, walker } = await downloadAtStart(page, server, title, { lat: 45.9237, lng: 6.8694 });
     await cutNetwork(page);
     await startFromHome(page, route);
     await expectDrawn(page, 'path', 'contours', 'position-dot');

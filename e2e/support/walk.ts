@@ -2,6 +2,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { Position } from '@sentier/core/geo/sphere';
 import { cumulativeM, pointAt, type Trace } from '@sentier/core/geo/trace';
+import { listedRoute } from './routes';
 
 const ACCURACY_M = 5;
 
@@ -143,11 +144,10 @@ export async function createWalker(page: Page, start: Position) {
   };
 }
 
-/** The published route near a place whose title holds these words, with its geometry and instructions. */
-export async function routeNamed(server, words: string, { lat, lng }: Position) {
-  const read = async (path) => (await fetch(server.url + path)).json();
-  const { items } = await read(`/api/routes?lat=${lat}&lng=${lng}&limit=100`);
-  return read(`/api/routes/${items.find(({ title }) => title.includes(words)).id}`);
+/** A published route with its geometry and instructions. It is looked for around the sample village unless `near` is given. */
+export async function routeNamed(server, title: string, near?: Position) {
+  const { id } = await listedRoute(server, title, near);
+  return (await fetch(`${server.url}/api/routes/${id}`)).json();
 }
 
 /** Taps Go on Pre-start, and waits for guidance. */

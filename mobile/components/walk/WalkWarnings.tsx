@@ -8,6 +8,7 @@ import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { Wrap } from '../ui/Pill';
 import { Tag } from '../ui/Tag';
+import { LocationRefused } from './LocationRefused';
 
 function Warning({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
@@ -26,6 +27,7 @@ export function WalkWarnings({ walk: { view, feed, isSaved } }: { walk: WalkSnap
   return (
     <>
       {feed !== null && view.weakGps && <Warning icon="warning" text={t('walk.guidance.weakGps')} />}
+      {feed !== 'simulated' && <LocationRefused />}
       {!isSaved && <Warning icon="save" text={t('walk.guidance.unsaved')} />}
       <Wrap style={styles.tags}>
         {feed === 'screen' && (

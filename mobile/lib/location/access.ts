@@ -6,7 +6,7 @@ import type { LocationAccess } from './receiverTypes';
 
 const useAccessStore = create<LocationAccess | null>(() => null);
 
-export async function readLocationAccess(): Promise<LocationAccess> {
+async function readLocationAccess(): Promise<LocationAccess> {
   const access = await receiver.readAccess();
   const known = useAccessStore.getState();
   if (known?.foreground !== access.foreground || known.background !== access.background)
@@ -32,10 +32,15 @@ export function guidanceObstacle(
   return foreground === 'unasked' || foreground === 'precise' ? null : foreground;
 }
 
+/** The access, after a prompt if the user has not answered one or their "only this time" has lapsed. */
+export async function answeredAccess(): Promise<LocationAccess> {
+  const access = await readLocationAccess();
+  return access.foreground === 'unasked' ? askForLocation() : access;
+}
+
 /** Asks for whatever guidance needs that the user has not answered yet. True if guidance can start. */
 export async function askForGuidanceAccess(): Promise<boolean> {
-  let access = await readLocationAccess();
-  if (access.foreground === 'unasked') access = await askForLocation();
+  const access = await answeredAccess();
   if (access.foreground !== 'precise') return false;
   if (access.background === 'unasked') await receiver.askBackground();
   return true;

@@ -1,5 +1,5 @@
 import type { Fix } from '@sentier/core/activity/track';
-import { readLocationAccess } from './access';
+import { answeredAccess } from './access';
 import { receiver } from './receiver';
 import type { PocketNotice } from './receiverTypes';
 import { simulateFixes, type SimulatedWalk } from './simulation';
@@ -18,7 +18,7 @@ let stopLocalFeed: (() => void) | null = null;
 
 /** Starts the best feed that the user allows, in place of any other. Two never run together. */
 export async function openFeed({ notice, simulated, onFixes }: FeedRequest): Promise<FeedKind> {
-  if (!simulated && (await readLocationAccess()).background === 'granted') {
+  if (!simulated && (await answeredAccess()).background === 'granted') {
     try {
       await receiver.startPocketFixes(notice);
       replaceLocalFeed(null);

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { i18n } from '../i18n';
-import { ask, confirmLoss } from '../prompts/ask';
+import { ask } from '../prompts/ask';
 import { showToast } from '../prompts/toast';
 import type { WalkPlan } from './plan';
 import { discardWalk, finishWalk } from './session';
@@ -14,28 +14,36 @@ async function finish(): Promise<void> {
 }
 
 async function discard(): Promise<void> {
-  const confirmed = await confirmLoss({
-    title: i18n.t('walk.stopping.discardTitle'),
-    hint: i18n.t('walk.stopping.discardHint'),
-    label: i18n.t('walk.stopping.discard'),
-  });
-  if (!confirmed) return;
   await discardWalk();
   router.dismissTo('/');
 }
 
-/** What Stop does: asks, then ends the walk and leaves the guidance screen. */
-export async function askToStop({ simulated }: WalkPlan): Promise<void> {
-  const answer = await ask({
-    title: i18n.t('walk.stopping.title'),
-    answers: simulated
-      ? [{ value: 'finish', label: i18n.t('walk.stopping.endSimulation') }]
-      : [
-          { value: 'finish', label: i18n.t('walk.stopping.save') },
-          { value: 'discard', label: i18n.t('walk.stopping.discard') },
-        ],
-    dismissLabel: i18n.t('walk.stopping.keepGoing'),
+async function askHowToEnd({ simulated }: WalkPlan): Promise<'finish' | 'discard' | null> {
+  const title = i18n.t('walk.stopping.title');
+  const dismissLabel = i18n.t('walk.stopping.keepGoing');
+  const save = {
+    value: 'finish',
+    label: i18n.t(simulated ? 'walk.stopping.endSimulation' : 'walk.stopping.save'),
+  } as const;
+  const drop = { value: 'discard', label: i18n.t('walk.stopping.discard') } as const;
+  const answer = await ask<'finish' | 'discard'>({
+    title,
+    answers: simulated ? [save] : [save, drop],
+    dismissLabel,
   });
+  if (answer !== 'discard') return answer;
+  // The answers change places, so that a double tap on Discard loses nothing.
+  return ask<'finish' | 'discard'>({
+    title: i18n.t('walk.stopping.discardTitle'),
+    hint: i18n.t('walk.stopping.discardHint'),
+    answers: [{ ...drop, danger: true }, save],
+    dismissLabel,
+  });
+}
+
+/** What Stop does: asks, then ends the walk and leaves the guidance screen. */
+export async function askToStop(plan: WalkPlan): Promise<void> {
+  const answer = await askHowToEnd(plan);
   try {
     if (answer === 'finish') await finish();
     if (answer === 'discard') await discard();

@@ -99,6 +99,14 @@ test('an interrupted walk that is finished later ends when it was interrupted', 
   expect(await app.finishWalk()).toMatchObject({ endedAt, elapsedSec: 150 });
 });
 
+test('a permission that has lapsed is asked for again when a walk is taken up', async () => {
+  await app.startWalk(wishFor(DOGLEG));
+  await killAndReopen();
+  phone.foreground = { status: 'undetermined' };
+  await app.takeUpWalk();
+  expect(phone.foreground.status).toBe('granted');
+});
+
 test('a task left registered with no walk is stopped', async () => {
   phone.taskOptions = {};
   await deliver(walkOf(DOGLEG).slice(0, 1));
