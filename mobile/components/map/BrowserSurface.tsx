@@ -1,4 +1,3 @@
-import { MAP_SOURCE } from '@sentier/core/map/style/parts';
 import { Layer, Map, Source, type LayerProps, type MapRef } from '@vis.gl/react-maplibre';
 import type { GeoJSONSource, Map as GlMap, MapMouseEvent } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
@@ -13,8 +12,8 @@ import {
   type CameraView,
 } from '../../lib/map/camera';
 import { isPressable, pressOverlay, TAP_REACH_PT } from '../../lib/map/press';
+import { retryTilesOnReconnection } from '../../lib/map/retryTiles';
 import type { Overlay, SurfaceProps } from '../../lib/map/types';
-import { onReachChange } from '../../lib/network/reach';
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
@@ -35,14 +34,7 @@ export default function BrowserSurface(props: SurfaceProps): ReactElement {
   const map = mapRef?.getMap();
   useCameraMoves(camera, padding, Boolean(map), (view) => map && moveCamera(map, view, CAMERA_MOVE_MS));
 
-  // Unlike the native map, this one never asks again for a tile that failed.
-  useEffect(
-    () =>
-      onReachChange((isOnline) => {
-        if (isOnline && map?.getSource(MAP_SOURCE)?.type === 'vector') map.refreshTiles(MAP_SOURCE);
-      }),
-    [map],
-  );
+  useEffect(() => map && retryTilesOnReconnection(map), [map]);
 
   const attach = (ref: MapRef | null): void => {
     if (!ref || ref === mapRef) return;
