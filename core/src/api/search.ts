@@ -6,7 +6,7 @@ import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM, MIN_RADIUS_KM } from '../search/radiu
 import type { Endpoint } from './endpoint';
 import { numberParam, optionalPositionQuery, positionQuery } from './query';
 
-export const DEFAULT_PAGE_SIZE = 20;
+const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 100;
 
 /** `a,b`, or the parameter given twice. */

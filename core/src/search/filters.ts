@@ -46,7 +46,7 @@ export const FILTERS = {
 };
 
 export type FilterName = keyof typeof FILTERS;
-export type FilterValue<Name extends FilterName = FilterName> = (typeof FILTERS)[Name]['values'][number];
+type FilterValue<Name extends FilterName = FilterName> = (typeof FILTERS)[Name]['values'][number];
 export const FILTER_NAMES = Object.keys(FILTERS) as FilterName[];
 
 /** One value of one filter. */

@@ -13,7 +13,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Field } from '../ui/Field';
 import { Menu } from '../ui/Menu';
 import { Pending } from '../ui/Pending';
-import { PlaceRow } from './PlaceRow';
+import { SuggestionRow } from './SuggestionRow';
 
 function toChosen({
   name,
@@ -59,7 +59,7 @@ export function PlaceFinder({ origin, onDone }: { origin: Origin; onDone(): void
   }
 
   const rows = (places: ChosenPlace[], icon: 'location-outline' | 'time-outline'): ReactElement[] =>
-    places.map((place, i) => <PlaceRow key={i} {...place} icon={icon} onPress={() => choose(place)} />);
+    places.map((place, i) => <SuggestionRow key={i} {...place} icon={icon} onPress={() => choose(place)} />);
 
   return (
     <>
@@ -82,7 +82,7 @@ export function PlaceFinder({ origin, onDone }: { origin: Origin; onDone(): void
         {!text.trim() ? (
           <>
             <Menu>
-              <PlaceRow icon="navigate" name={t('search.place.nearMe')} onPress={chooseNearMe} />
+              <SuggestionRow icon="navigate" name={t('search.place.nearMe')} onPress={chooseNearMe} />
             </Menu>
             {isRefused && origin.device.status === 'denied' && (
               <Callout mood="warning" text={t('search.place.locationOff')}>

@@ -3,7 +3,7 @@ import type { Position } from '@sentier/core/geo/sphere';
 import { packageFile } from '../packageFile';
 
 /** A former commune, or another settlement inside a commune. */
-export interface Village {
+interface Village {
   name: string;
   /** The INSEE code that it had as a commune. */
   code?: string;

@@ -2,7 +2,7 @@ import type { Position } from '@sentier/core/geo/sphere';
 import type { Db } from '../db/tables';
 
 /** What La Poste knows of a commune. Names are in capitals. */
-export interface PostalCommune {
+interface PostalCommune {
   name: string;
   postalCodes: string[];
   /** Villages and districts that have a line of their own in an address. */

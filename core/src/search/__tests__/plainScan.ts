@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 
 // The filters as the documentation words them, written apart from the code that they check.
-export const BANDS = {
+const BANDS = {
   length: { edges: [0, 5, 10, 15, 25, 50], read: (route) => route.distanceM, unit: 1000 },
   duration: { edges: [0, 60, 120, 240, 360], read: (route) => route.durationMin, unit: 1 },
   gain: { edges: [0, 100, 300, 600, 900], read: (route) => route.gainM, unit: 1 },
 };
 const bandNames = ({ edges }) => edges.map((from, i) => `${from}-${edges[i + 1] ?? ''}`);
 
-export const VALUES = {
+const VALUES = {
   activity: ['hike', 'cycle'],
   difficulty: ['easy', 'medium', 'hard'],
   length: bandNames(BANDS.length),

@@ -12,7 +12,7 @@ interface Props extends Pick<ChosenPlace, 'name' | 'detail' | 'approximate'> {
   onPress(): void;
 }
 
-export function PlaceRow({ icon, name, detail, approximate, onPress }: Props): ReactElement {
+export function SuggestionRow({ icon, name, detail, approximate, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const notes = [detail, approximate && t('search.place.approximate')].filter(
     (note) => typeof note === 'string',
