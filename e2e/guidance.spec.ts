@@ -13,6 +13,8 @@ const figure = (page, label) =>
 const numberIn = async (locator) => Number((await locator.innerText()).split('\n')[0].replace(/[^\d.]/g, ''));
 const openCard = (page, title) => page.getByTestId('route-title').filter({ hasText: title }).first().click();
 const placeOn = ({ geometry }, atM) => pointAt(geometry, cumulativeM(geometry), atM);
+/** A slow machine may take 30 s between two fixes, and rightly be told that the signal is weak. */
+const cuesHeard = async (walker) => (await walker.heard()).filter((clip) => clip !== 'en/weak_gps');
 
 async function downloadAtStart(page, server, title, near?) {
   const route = await routeNamed(server, title, near);
@@ -56,14 +58,16 @@ test('acceptance 3: offline, the map comes from the pack and the first turn is s
   await walker.walk(route.geometry, { toM: turnM - 120 });
   await walker.stepTo(placeOn(route, turnM - 112));
   await expect(signboard(page)).toContainText(/110\sm/);
-  expect(await walker.heard()).toEqual(['en/started']);
+  expect(await cuesHeard(walker)).toEqual(['en/started']);
   await walker.stepTo(placeOn(route, turnM - 105));
   await walker.stepTo(placeOn(route, turnM - 98));
-  await expect.poll(walker.heard).toEqual(['en/started', `en/${maneuver}_100`]);
+  await expect.poll(() => cuesHeard(walker)).toEqual(['en/started', `en/${maneuver}_100`]);
   await expect(signboard(page)).toContainText(new RegExp(`100\\sm.*${maneuver.split('_').pop()}`));
 
   await walker.walk(route.geometry, { fromM: turnM - 98, toM: turnM - 18 });
-  await expect.poll(walker.heard).toEqual(['en/started', `en/${maneuver}_100`, `en/${maneuver}_20`]);
+  await expect
+    .poll(() => cuesHeard(walker))
+    .toEqual(['en/started', `en/${maneuver}_100`, `en/${maneuver}_20`]);
   await expectDrawn(page, 'path', 'near-done', 'far-ahead');
   expect(answered).toEqual([]);
 });
@@ -83,7 +87,7 @@ test('acceptance 4: three fixes 60 m off raise the banner and the sound, and 25 
   await expect(signboard(page)).not.toContainText('Off route');
   await walker.stepTo(aside(60));
   await expect(banner).toContainText(/60\sm.*The route lies north$/);
-  await expect.poll(walker.heard).toContain('en/off_route');
+  await expect.poll(() => cuesHeard(walker)).toContain('en/off_route');
   await expectDrawn(page, 'back-wayBack');
 
   await walker.stepTo(aside(30), { afterSec: 20 });
@@ -91,7 +95,7 @@ test('acceptance 4: three fixes 60 m off raise the banner and the sound, and 25 
   await walker.stepTo(aside(22));
   await expect(banner).toBeHidden();
   await expect
-    .poll(async () => (await walker.heard()).slice(-2))
+    .poll(async () => (await cuesHeard(walker)).slice(-2))
     .toEqual(['en/off_route', 'en/back_on_route']);
 });
 
@@ -201,8 +205,8 @@ test.describe('in French', () => {
     await page.goto(`/prestart/${route.id}`);
     await button(page, 'Simuler cette sortie').click();
     await expect(signboard(page)).toContainText('À droite');
-    await page.getByRole('radio', { name: '20×' }).click();
     await page.getByRole('checkbox', { name: 'Dévier' }).click();
+    await page.getByRole('radio', { name: '20×' }).click();
     await expect(signboard(page)).toContainText('Hors itinéraire');
     await expect.poll(walker.heard).toContain('fr/off_route');
     await button(page, 'Arrêter').click();

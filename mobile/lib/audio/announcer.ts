@@ -14,7 +14,7 @@ export interface Announcement {
   stillTrue: () => boolean;
 }
 
-export interface Announcer {
+interface Announcer {
   announce(announcements: Announcement[]): void;
   hush(): void;
 }

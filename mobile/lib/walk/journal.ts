@@ -10,7 +10,7 @@ const CHECKPOINT_EVERY = 60;
 const MAX_ENTRIES_PER_ROW = 200;
 
 /** The walk as it stood after some number of entries. */
-export interface Checkpoint {
+interface Checkpoint {
   state: GuidanceState;
   /** Whether fixes came from the background task, whose heights have another datum on iOS. */
   fromPocket: boolean;

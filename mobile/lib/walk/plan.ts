@@ -1,10 +1,7 @@
 import type { ActivityKind, RouteDetail } from '@sentier/core/route/model';
 
 /** What a walk keeps of its route, so that it goes on even if the download is updated or deleted meanwhile. */
-export type WalkedRoute = Pick<
-  RouteDetail,
-  'id' | 'title' | 'geometry' | 'instructions' | 'reverseInstructions'
->;
+type WalkedRoute = Pick<RouteDetail, 'id' | 'title' | 'geometry' | 'instructions' | 'reverseInstructions'>;
 
 /** All that is settled when a walk starts. */
 export interface WalkPlan {
