@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { hairpins, onPlan, planLine, spoken } from '../../__tests__/plan';
 import { shapeIndexes } from '../../geo/simplify';
-import { cumulativeM, nearestAlong, resample, traceLengthM, withoutRepeats } from '../../geo/trace';
+import { travel } from '../../geo/sphere';
+import { cumulativeM, nearestAlong, pointAt, resample, traceLengthM, withoutRepeats } from '../../geo/trace';
 import { maneuverAt } from '../turns/junction';
 import { turnListsOf } from '../turns/turnLists';
 
@@ -27,6 +28,105 @@ describe('turns from the trace alone', () => {
   test('turns 15 m apart are both kept', () => {
     const { instructions } = turnListsOf(planLine([0, 0], [0, 300], [-15, 300], [-15, 600]));
     expect(spoken(instructions)).toEqual(['left 300', 'right 315', 'arrive 615']);
+  });
+
+  const told = (trace) =>
+    turnListsOf(trace)
+      .instructions.slice(0, -1)
+      .map(({ maneuver }) => maneuver);
+  /** A point every `stepM`, each up to `noiseM` aside. None is on a corner. */
+  function sampled(corners, stepM, noiseM = 0) {
+    const line = planLine(...corners);
+    const along = cumulativeM(line);
+    const count = Math.floor(along.at(-1) / stepM);
+    const errors = fc.sample(fc.noBias(fc.tuple(fc.nat(359), fc.nat(100))), { numRuns: count, seed: 7 });
+    return errors.map(([deg, percent], i) =>
+      travel(pointAt(line, along, (i + 0.4) * stepM), deg, (noiseM * percent) / 100),
+    );
+  }
+  const arc = (radiusM) => [
+    [0, -300],
+    ...Array.from({ length: 13 }, (_, i) => [
+      radiusM * (1 - Math.cos((i * Math.PI) / 24)),
+      radiusM * Math.sin((i * Math.PI) / 24),
+    ]),
+    [radiusM + 300, radiusM],
+  ];
+
+  test.each([
+    ['cut by a point every 25 m', 25, 0],
+    ['cut by a point every 50 m', 50, 0],
+    ['recorded with 5 m of noise', 5, 5],
+  ])('a corner and a tip are told, and a gentle curve is not, when %s', (_, stepM, noiseM) => {
+    const outAndBack = [
+      [0, 0],
+      [0, 500],
+      [-400, 500],
+      [0, 500],
+      [0, 0],
+    ];
+    expect(told(sampled(outAndBack, stepM, noiseM))).toEqual(['left', 'uturn', 'right']);
+    expect(told(sampled(arc(300), stepM, noiseM))).toEqual([]);
+  });
+
+  test.each([
+    ['a rounded corner', arc(20), ['right']],
+    [
+      'a corner 25 m from the start',
+      [
+        [0, 0],
+        [0, 25],
+        [600, 25],
+      ],
+      ['right'],
+    ],
+    [
+      'three corners 15 m apart',
+      [
+        [0, 0],
+        [0, 300],
+        [-15, 300],
+        [-15, 315],
+        [-300, 315],
+      ],
+      ['left', 'right', 'left'],
+    ],
+    [
+      'a 30 m spur',
+      [
+        [0, 0],
+        [0, 300],
+        [30, 300],
+        [0, 300],
+        [0, 600],
+      ],
+      ['right', 'uturn', 'right'],
+    ],
+    [
+      'a wide zigzag',
+      [
+        [0, 0],
+        [0, 300],
+        [260, 150],
+        [260, 450],
+        [520, 300],
+      ],
+      ['right', 'left', 'right'],
+    ],
+    [
+      'the drift of a rest',
+      [
+        [0, 0],
+        [0, 300],
+        [0, 288],
+        [0, 300],
+        [0, 288],
+        [0, 600],
+      ],
+      [],
+    ],
+  ])('%s', (_, corners, maneuvers) => {
+    expect(told(planLine(...corners))).toEqual(maneuvers);
   });
 
   test('hairpins, pointed or square, and a wide curve are silent', () => {

@@ -1,6 +1,6 @@
-import { shapeIndexes } from '../../geo/simplify';
-import { bearingDeg, metresBetween, turnDeg } from '../../geo/sphere';
-import { pointAt, type Trace } from '../../geo/trace';
+import { metresBetween } from '../../geo/sphere';
+import { nearestAlong, pointAt, type Trace } from '../../geo/trace';
+import { APART_IN_WIGGLES, bendsOf, isSquare, wiggleOf, type Bend } from './bends';
 
 /** A change of direction that shows in the trace's shape. */
 export interface Corner {
@@ -11,47 +11,25 @@ export interface Corner {
   isReversal: boolean;
 }
 
-/** Smaller wiggles are GPS noise or drawing error. */
-const WIGGLE_M = 5;
-/** Bends the same way within this distance are one rounded corner. */
-const ROUNDED_M = 12;
-const CLEAR = { angleDeg: 60, legM: 35 };
+const CLEAR = { angleDeg: 55, legM: 35 };
 const CLEAR_BETWEEN_STRAIGHTS = { angleDeg: 40, legM: 100 };
-/** Two square corners this close are a dog-leg: the short leg between them does not make them unclear. */
-const DOG_LEG = { angleDeg: 70, leastM: 10 };
-const HAIRPIN = { angleDeg: 115, widthM: 30, legM: 400, inSeries: 3 };
-const REVERSAL = { angleDeg: 150, leastM: 15, exactM: 2, recordedM: 12, recordedOverM: [40, 80, 160] };
-
-interface Bend {
-  atM: number;
-  angleDeg: number;
-  beforeM: number;
-  afterM: number;
-}
-
-function bendsOf(trace: Trace, along: Float64Array): Bend[] {
-  const kept = shapeIndexes(trace, WIGGLE_M);
-  const bends: Bend[] = [];
-  let inDeg = bearingDeg(trace[0], trace[kept[1]]);
-  let bendFromM = 0;
-  for (let k = 1; k < kept.length - 1; k++) {
-    const outDeg = bearingDeg(trace[kept[k]], trace[kept[k + 1]]);
-    const angleDeg = turnDeg(inDeg, outDeg);
-    inDeg = outDeg;
-    const atM = along[kept[k]];
-    const afterM = along[kept[k + 1]] - atM;
-    const last = bends[bends.length - 1];
-    if (last && atM - bendFromM < ROUNDED_M && last.angleDeg * angleDeg > 0) {
-      if (Math.abs(angleDeg) > Math.abs(last.angleDeg)) last.atM = atM;
-      last.angleDeg += angleDeg;
-      last.afterM = afterM;
-    } else {
-      bends.push({ atM, angleDeg, beforeM: atM - along[kept[k - 1]], afterM });
-      bendFromM = atM;
-    }
-  }
-  return bends;
-}
+/** On a rough trace, a straight must be longer before it is believed. */
+const LEG_IN_WIGGLES = 5;
+/** More square corners than this in quick succession are a scribble, such as a receiver draws at rest. */
+const MAX_STAGGERED = 4;
+const HAIRPIN = { angleDeg: 115, widthM: 30, legM: 150, inSeries: 3 };
+const TIGHT_HAIRPIN = { angleDeg: 140, legM: 400 };
+const REVERSAL_DEG = 150;
+/**
+ * The way back is the way out if it stays this close at each of these distances: drawn, or recorded. It must also get
+ * `awayM` from the tip, which the drift of a rest does not.
+ */
+const RETRACED = [
+  { withinM: 1, overM: [10, 20], awayM: 18 },
+  { withinM: 2, overM: [15, 30], awayM: 20 },
+  { withinM: 7, overM: [20, 40, 80], awayM: 40 },
+  { withinM: 12, overM: [40, 80, 160], awayM: 40 },
+];
 
 /** The bends that make up switchbacks: hairpins that follow one another, to alternate sides. */
 function switchbacksIn(bends: Bend[]): Set<Bend> {
@@ -70,8 +48,8 @@ function switchbacksIn(bends: Bend[]): Set<Bend> {
   let first = 0;
   hairpins.forEach((hairpin, i) => {
     const next = hairpins[i + 1];
-    if (next?.angleDeg * hairpin.angleDeg < 0 && next.bends[0].atM - hairpin.bends[0].atM <= HAIRPIN.legM)
-      return;
+    const { legM } = Math.abs(hairpin.angleDeg) < TIGHT_HAIRPIN.angleDeg ? HAIRPIN : TIGHT_HAIRPIN;
+    if (next?.angleDeg * hairpin.angleDeg < 0 && next.bends[0].atM - hairpin.bends[0].atM <= legM) return;
     const series = hairpins.slice(first, i + 1);
     if (series.length >= HAIRPIN.inSeries)
       for (const one of series) one.bends.forEach((bend) => silent.add(bend));
@@ -80,43 +58,62 @@ function switchbacksIn(bends: Bend[]): Set<Bend> {
   return silent;
 }
 
-function isClear({ angleDeg, beforeM, afterM }: Bend, previous?: Bend, next?: Bend): boolean {
-  const sizeDeg = Math.abs(angleDeg);
+function isClear({ angleDeg, beforeM, afterM }: Bend, wiggleM: number): boolean {
   const legM = Math.min(beforeM, afterM);
-  if ([CLEAR, CLEAR_BETWEEN_STRAIGHTS].some((least) => sizeDeg >= least.angleDeg && legM >= least.legM))
-    return true;
-  const [other, otherLegM] = beforeM < afterM ? [previous, previous?.beforeM] : [next, next?.afterM];
   return (
-    legM >= DOG_LEG.leastM &&
-    Math.min(sizeDeg, Math.abs(other?.angleDeg ?? 0)) >= DOG_LEG.angleDeg &&
-    Math.min(Math.max(beforeM, afterM), otherLegM ?? 0) >= CLEAR.legM
+    legM >= LEG_IN_WIGGLES * wiggleM &&
+    [CLEAR, CLEAR_BETWEEN_STRAIGHTS].some(
+      (least) => Math.abs(angleDeg) >= least.angleDeg && legM >= least.legM,
+    )
   );
+}
+
+/** Square corners in quick succession, such as a dog-leg: the short legs between them do not make them unclear. */
+function staggeredIn(bends: Bend[], wiggleM: number): Set<Bend> {
+  const staggered = new Set<Bend>();
+  let run: Bend[] = [];
+  bends.forEach((bend, i) => {
+    run.push(bend);
+    if (bend.afterM < CLEAR.legM && i < bends.length - 1) return;
+    const straightsM = run.flatMap(({ beforeM, afterM }) => [beforeM, afterM]);
+    const shortestM = straightsM.reduce((least, oneM) => Math.min(least, oneM));
+    const isStaggered = shortestM < CLEAR.legM && shortestM >= APART_IN_WIGGLES * wiggleM;
+    if (isStaggered && run.length <= MAX_STAGGERED && run.every(isSquare))
+      for (const one of run) staggered.add(one);
+    run = [];
+  });
+  return staggered;
 }
 
 /** The trace's clear turns and its reversals, in order. Curves, wiggles and switchbacks are left out. */
 export function cornersOf(trace: Trace, along: Float64Array): Corner[] {
-  const lengthM = along[along.length - 1];
-  const apartM = (atM: number, overM: number): number =>
-    metresBetween(pointAt(trace, along, atM - overM), pointAt(trace, along, atM + overM));
-  const retraces = (atM: number, overM: number, withinM: number): boolean =>
-    atM >= overM && atM + overM <= lengthM && apartM(atM, overM) <= withinM;
+  const apartM = (aM: number, bM: number): number =>
+    metresBetween(pointAt(trace, along, aM), pointAt(trace, along, bM));
 
-  const bends = bendsOf(trace, along);
+  /** Noise lengthens the two ways unequally, so the way out is searched on either side of the same distance. */
+  function retraces(atM: number, overM: number, withinM: number): boolean {
+    if (atM < overM || atM + overM > along[along.length - 1]) return false;
+    const onWayBack = pointAt(trace, along, atM + overM);
+    return nearestAlong(trace, along, onWayBack, atM - 1.5 * overM, atM - overM / 2).awayM <= withinM;
+  }
+
+  const wiggleM = wiggleOf(trace, along);
+  const bends = bendsOf(trace, along, wiggleM);
   const switchbacks = switchbacksIn(bends);
-  const corners: Corner[] = [];
-  bends.forEach((bend, i) => {
+  const staggered = staggeredIn(bends, wiggleM);
+  return bends.flatMap((bend) => {
     const { atM, angleDeg } = bend;
-    const isSharp = Math.abs(angleDeg) >= REVERSAL.angleDeg;
     const isSwitchback = switchbacks.has(bend);
     const isReversal =
-      isSharp &&
+      Math.abs(angleDeg) >= REVERSAL_DEG &&
       (isSwitchback
-        ? retraces(atM, Math.min(bend.beforeM, bend.afterM), REVERSAL.exactM / 2)
-        : [1, 2].every((times) => retraces(atM, times * REVERSAL.leastM, REVERSAL.exactM)) ||
-          REVERSAL.recordedOverM.every((overM) => retraces(atM, overM, REVERSAL.recordedM)));
-    if (isReversal || (!isSwitchback && isClear(bend, bends[i - 1], bends[i + 1]))) {
-      corners.push({ atM, angleDeg, isReversal });
-    }
+        ? retraces(atM, Math.min(bend.beforeM, bend.afterM), RETRACED[0].withinM)
+        : RETRACED.some(
+            ({ withinM, overM, awayM }) =>
+              overM.every((oneM) => retraces(atM, oneM, withinM)) &&
+              overM.some((oneM) => apartM(atM, atM + oneM) >= awayM),
+          ));
+    const isTold = isReversal || (!isSwitchback && (isClear(bend, wiggleM) || staggered.has(bend)));
+    return isTold ? [{ atM, angleDeg, isReversal }] : [];
   });
-  return corners;
 }
