@@ -90,9 +90,10 @@ export async function prepareRoute(
     ? climbOf(profile)
     : { gainM: raw.statedAscentM, lossM: raw.statedDescentM ?? (isLoop ? raw.statedAscentM : 0) };
   if (climb.gainM === undefined) {
+    const filler = line[0].ele !== undefined && isLevel(line) ? ` (every height is ${line[0].ele} m)` : '';
     throw refusal(
       'no_elevation',
-      "The route has no usable elevation and no stated ascent, and the region's terrain does not cover it",
+      `The route has no usable elevation${filler} and no stated ascent, and the region's terrain does not cover it`,
     );
   }
   const gainM = Math.round(climb.gainM);

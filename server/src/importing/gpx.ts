@@ -58,6 +58,9 @@ export async function readGpx(file: string): Promise<GpxLine[]> {
   };
   const isPoint = (name: string, parent?: string): boolean =>
     name === 'trkpt' ? parent === 'trkseg' || parent === 'trk' : name === 'rtept' && parent === 'rte';
+  // Garmin's planners put the way from one point of a route to the next in an extension.
+  const isOnTheWay = (name: string, parent?: string): boolean =>
+    name === 'rpt' && parent === 'RoutePointExtension';
 
   parser.on('error', ({ message }) => fail(`not well-formed XML: ${message.replace(/^[\d:]+ /, '')}`));
   parser.on('text', (more) => (text += more));
@@ -73,7 +76,7 @@ export async function readGpx(file: string): Promise<GpxLine[]> {
       if (lines.push(line) > MAX_GPX_LINES) fail(`over ${MAX_GPX_LINES} tracks; split the file`);
     } else if (line && name === 'trkseg' && line.segments.at(-1)?.length) {
       line.segments.push([]);
-    } else if (line && isPoint(name, parent)) {
+    } else if (line && (isPoint(name, parent) || isOnTheWay(name, parent))) {
       point = { lat: decimalIn(attributes.lat), lng: decimalIn(attributes.lon) };
       if (!(Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180)) {
         fail(`<${name}> needs lat from -90 to 90 and lon from -180 to 180`);

@@ -62,7 +62,8 @@ export function rawRouteOf(source: SourceRoute, fallbackActivity?: ActivityKind)
     activity,
     difficulty: difficultyIn(source.difficulty),
     credit: clipped(plainLine(source.credit), MAX_CREDIT_CHARS) || null,
-    statedAscentM: metresIn(source.ascent) ?? undefined,
+    // A negative ascent is a net drop or a code for "unknown", such as -9999.
+    statedAscentM: source.ascent.startsWith('-') ? undefined : (metresIn(source.ascent) ?? undefined),
     statedDescentM: metresIn(source.descent) ?? undefined,
   };
 }

@@ -1,4 +1,6 @@
 import { open, stat } from 'node:fs/promises';
+import type { Position } from '@sentier/core/geo/sphere';
+import { cumulativeM, nearestAlong } from '@sentier/core/geo/trace';
 import { openGeoJson } from './geojson';
 import { readGpx, type GpxLine } from './gpx';
 import { Unusable, type FieldNames, type SourceFile, type SourceRoute } from './sourceRoute';
@@ -7,6 +9,9 @@ import { activityIn } from './wording';
 const HEAD_BYTES = 4096;
 /** A planner stamps a few points with a time. A receiver stamps them all. */
 const RECORDED_SHARE = 0.9;
+const PLAN_ASIDE_M = 100;
+/** Each check reads the whole track. */
+const MAX_PLAN_CHECKS = 200;
 /** What apps call a track that nobody named. */
 const UNNAMED =
   /^(graphhopper track|(current |new )?(track|route|file)|active log|untitled|unnamed|sans (titre|nom)|trace)$/i;
@@ -36,11 +41,27 @@ function routeOf({ name, description, type, credit, segments }: GpxLine): Source
   };
 }
 
+/**
+ * Planners write a route twice: as a track, and as the few points that it was planned through. Those have the track's
+ * name, or lie along the file's only track.
+ */
+function withoutPlans(lines: GpxLine[]): GpxLine[] {
+  const tracks = lines.filter(({ kind }) => kind === 'trk');
+  const trackNames = new Set(tracks.map(({ name }) => name));
+  const only = tracks.length === 1 ? tracks[0].segments.flat() : [];
+  const along = cumulativeM(only);
+  let checks = MAX_PLAN_CHECKS;
+  const isAlongTrack = (point: Position): boolean =>
+    checks-- > 0 && only.length > 1 && nearestAlong(only, along, point, 0, Infinity).awayM <= PLAN_ASIDE_M;
+  return lines.filter(
+    ({ kind, name, segments }) =>
+      kind === 'trk' || !(trackNames.has(name) || segments.flat().every(isAlongTrack)),
+  );
+}
+
 async function openGpx(file: string): Promise<SourceFile> {
   const all = await readGpx(file);
-  // Planners write a route twice under one name: as a track, and as the few points that it was planned through.
-  const trackNames = new Set(all.filter(({ kind }) => kind === 'trk').map(({ name }) => name));
-  const lines = all.filter(({ kind, name }) => kind === 'trk' || !trackNames.has(name));
+  const lines = withoutPlans(all);
   return {
     count: lines.length,
     isNamedByFile: true,

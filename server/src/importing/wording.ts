@@ -3,13 +3,14 @@ import type { ActivityKind, Difficulty } from '@sentier/core/route/model';
 /** The first pattern that matches decides: "ski de rando" and "rando VTT" are not hikes. */
 const ACTIVITY_WORDS: [RegExp, ActivityKind | 'other'][] = [
   [
-    /equest|cheval|horse|ski|raquette|snow|kayak|canoe|paddl|row|sail|swim|nage|escalade|climb|alpinis|ferrata|moto|driv|voiture|parapente/,
+    /equest|cheval|horse|ski|raquette|snow|kayak|canoe|paddl|\brow|sail|swim|\bnage|nautiq|canyon|escalade|climb|alpinis|ferrata|moto|quad|4x4|driv|voiture|parapente/,
     'other',
   ],
-  [/vtt|vtc|vae|velo|cycl|bik|gravel|mtb|ride/, 'cycle'],
-  [/hik|walk|foot|pied|pedest|rando|marche|balade|promenade|trek|trail|run/, 'hike'],
+  [/vtt|vtc|vae|velo|cycl|bik|gravel|mtb|ride|voie verte/, 'cycle'],
+  [/hik|walk|foot|pied|pedest|rando|marche|balade|promenade|trek|trail|run|sentier|\b(pr|grp?)\b/, 'hike'],
 ];
 const DIFFICULTY_WORDS: [RegExp, Difficulty][] = [
+  [/pas difficile|sans difficulte/, 'easy'],
   [/peu difficile|moyennement|difficulte moyenne/, 'medium'],
   [/\b(difficiles?|difficult|hard|expert|sportif|sportive|confirme|rouge|red|noire?|black|t[3-6])\b/, 'hard'],
   [/\b(moyen|moyenne|moderee?|intermediaire|medium|moderate|intermediate|bleue?|blue)\b/, 'medium'],
@@ -24,7 +25,7 @@ export function folded(text: string): string {
 }
 
 function meaningOf<T>(text: string, table: [RegExp, T][]): T | undefined {
-  const words = folded(text);
+  const words = folded(text).replaceAll('_', ' ');
   return table.find(([pattern]) => pattern.test(words))?.[1];
 }
 
@@ -32,7 +33,7 @@ function meaningOf<T>(text: string, table: [RegExp, T][]): T | undefined {
 export function activityIn(text: string): ActivityKind | 'other' | null {
   const named = text
     .slice(0, MAX_WORD_CHARS)
-    .split(/[,;/|]| et | and /)
+    .split(/[,;/|+&]| (?:-|et|ou|and|or) /)
     .flatMap((one) => meaningOf(one, ACTIVITY_WORDS) ?? []);
   return named.find((kind) => kind !== 'other') ?? named[0] ?? null;
 }

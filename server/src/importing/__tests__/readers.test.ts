@@ -46,6 +46,10 @@ describe('the same route, however it was saved', () => {
         `<wpt lat="1" lon="1"><name>Spring</name></wpt><rte><name>Crête</name>${trackPoints(CLIMB.slice(1), 'rtept')}</rte><trk/><trk>`,
       ),
     ],
+    [
+      'a GPX track beside a plan that has no name',
+      gpx().replace('</trk>', `</trk><rte>${trackPoints([CLIMB[0], CLIMB[2]], 'rtept')}</rte>`),
+    ],
     ['GeoJSON with a BOM and CRLF', `\uFEFF${JSON_TEXT.replaceAll('\n', '\r\n')}`],
     ['one feature', feature({ name: { fr: 'Crête', en: 'Ridge' } })],
     ['a list of features', [feature({ name: undefined, NOM: 'Cr&ecirc;te' })]],
@@ -197,6 +201,34 @@ test('a licence at the end of the file is credited, and an unmeasured ascent is 
     license: 'ODbL',
   });
   expect(route).toMatchObject({ credit: 'ODbL', statedAscentM: undefined });
+});
+
+test("the way between the points of a Garmin route is read, and a route away from the file's track is kept", async () => {
+  const [start, corner, end] = CLIMB.map(([east, north, ele]) => [east + 300, north, ele]);
+  const [{ lat, lng }] = planLine(corner);
+  const way = `<extensions><x:RoutePointExtension><x:rpt lat="${lat}" lon="${lng}"/></x:RoutePointExtension></extensions>`;
+  const points = trackPoints([start, end], 'rtept').replace('</rtept>', `${way}</rtept>`);
+  const [, planned] = await read(gpx().replace('</trk>', `</trk><rte>${points}</rte>`));
+  expect(planned.line).toEqual([...planLine(start), { lat, lng }, ...planLine(end)]);
+});
+
+test("a waymark's colour is no difficulty, and a negative ascent is no ascent", async () => {
+  const [route] = await read(feature({ couleur: 'vert', denivele: -9999 }));
+  expect(route).toMatchObject({ difficulty: null, statedAscentM: undefined });
+});
+
+test.each(
+  [
+    [activityIn, 'Pédestre - Équestre', 'hike'],
+    [activityIn, 'GR de Pays', 'hike'],
+    [activityIn, 'Sentier de découverte', 'hike'],
+    [activityIn, 'Voie verte', 'cycle'],
+    [activityIn, 'Rando quad', 'other'],
+    [difficultyIn, 'TRES_DIFFICILE', 'hard'],
+    [difficultyIn, 'Pas difficile', 'easy'],
+  ].map(([readWord, word, meaning]) => [word, meaning, readWord]),
+)('"%s" is %s', (word, meaning, readWord) => {
+  expect(readWord(word)).toBe(meaning);
 });
 
 test("a source's words", () => {
