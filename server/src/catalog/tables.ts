@@ -2,7 +2,7 @@ import type { ActivityKind, Difficulty, RouteStatus } from '@sentier/core/route/
 import type { Generated } from 'kysely';
 import type { Flag, JsonText, TimeMs } from '../db/columns';
 
-export type VersionStatus = Exclude<RouteStatus, 'hidden'>;
+export type VersionStatus = Exclude<RouteStatus, 'draft' | 'hidden'>;
 
 export interface CatalogTables {
   /** One row. See `touchRoutes`. */

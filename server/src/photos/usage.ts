@@ -48,8 +48,7 @@ export function isLoose(photos: Photos): Test {
 
 export function isVisibleTo(photos: Photos, viewer: Viewer | null): Test {
   if (viewer?.role === 'moderator') {
-    const submitted = onRoute(photos, (eb) => eb('status', '!=', 'draft'));
-    return photos.or([photos('ownerId', '=', viewer.id), submitted, onReview(photos)]);
+    return photos.or([photos('ownerId', '=', viewer.id), onRoute(photos), onReview(photos)]);
   }
   return photos.or([
     ...(viewer ? [photos('ownerId', '=', viewer.id)] : []),

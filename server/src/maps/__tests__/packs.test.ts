@@ -105,7 +105,7 @@ test.each([
   expect(await route.download()).toMatchObject({ status: 404, body: { code: 'no_map' } });
 });
 
-test.each(['draft', 'pending', 'rejected'])('a %s route has no pack', async (status) => {
+test.each(['pending', 'rejected'])('a %s route has no pack', async (status) => {
   const route = await routeOn(folderWith('basemap.mbtiles'), {}, { status });
   expect([(await route.info()).status, (await route.download()).status]).toEqual([404, 404]);
 });

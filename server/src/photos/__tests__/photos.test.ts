@@ -177,7 +177,6 @@ describe('who sees a photo', () => {
   });
 
   test.each([
-    ['draft', 0, ['owner']],
     ['pending', 0, ['moderator', 'owner']],
     ['rejected', 0, ['moderator', 'owner']],
     ['published', 0, EVERYONE],
