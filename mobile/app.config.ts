@@ -26,6 +26,14 @@ const COLLECTED_DATA = [
   'PhotosorVideos',
   'OtherUserContent',
 ];
+/** Libraries and Expo's template declare these. Photos come from the system's picker, which needs none. */
+const UNUSED_PERMISSIONS = [
+  'CAMERA',
+  'READ_EXTERNAL_STORAGE',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+];
 
 const config: ExpoConfig = {
   name: 'Sentier',
@@ -63,9 +71,11 @@ const config: ExpoConfig = {
     allowBackup: false,
     // expo-task-manager schedules persisted jobs, which Android refuses without this.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/images/favicon.png', themeColor: CANVAS },
+  // The motion, microphone and camera prompts never show. App Store Connect refuses a binary that links their APIs
+  // without them (ITMS-90683), and `false` would remove only the text.
   plugins: [
     'expo-router',
     '@maplibre/maplibre-react-native',
@@ -79,7 +89,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: en.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: en.ios.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: en.ios.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -87,14 +97,18 @@ const config: ExpoConfig = {
     ],
     [
       'expo-audio',
-      { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
+      {
+        enableBackgroundPlayback: true,
+        microphonePermission: en.ios.NSMicrophoneUsageDescription,
+        recordAudioAndroid: false,
+      },
     ],
     [
       'expo-image-picker',
       {
         photosPermission: en.ios.NSPhotoLibraryUsageDescription,
-        cameraPermission: false,
-        microphonePermission: false,
+        cameraPermission: en.ios.NSCameraUsageDescription,
+        microphonePermission: en.ios.NSMicrophoneUsageDescription,
       },
     ],
   ],

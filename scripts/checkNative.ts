@@ -15,14 +15,23 @@ const ANDROID_PERMISSIONS = [
   'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
-  'READ_EXTERNAL_STORAGE',
   'RECEIVE_BOOT_COMPLETED',
   'VIBRATE',
+];
+/** A library's own manifest would bring these back when Gradle merges them, unless the app's removes them. */
+const ANDROID_REMOVED = [
+  'CAMERA',
+  'READ_EXTERNAL_STORAGE',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
   'WRITE_EXTERNAL_STORAGE',
 ];
 const IOS_PROMPTS = [
+  'NSCameraUsageDescription',
   'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMicrophoneUsageDescription',
+  'NSMotionUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
@@ -38,6 +47,9 @@ function checkAndroid(): void {
     /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*tools:node="remove")/g,
   );
   assert.deepEqual(asked, ANDROID_PERMISSIONS);
+  assert.deepEqual(found(manifest, /"android\.permission\.(\w+)"[^>]*tools:node="remove"/g), ANDROID_REMOVED);
+  // A development build talks to a server on the local network, in plain HTTP.
+  assert.match(read('android/app/src/debug/AndroidManifest.xml'), /usesCleartextTraffic="true"/);
   assert.match(manifest, /android:allowBackup="false"/);
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
 }
@@ -48,6 +60,10 @@ function checkIos(): void {
   assert.deepEqual(found(modes, /<string>(\w+)</g), ['audio', 'fetch', 'location']);
   // The development client's local-network prompt is stripped from release builds.
   assert.deepEqual(found(info, /<key>(NS(?!LocalNetwork)\w+UsageDescription)</g), IOS_PROMPTS);
+  assert.match(
+    info,
+    /NSAllowsArbitraryLoads<\/key>\s*<false\/>\s*<key>NSAllowsLocalNetworking<\/key>\s*<true\/>/,
+  );
   for (const language of ['en', 'fr']) {
     const strings = read(`ios/Sentier/Supporting/${language}.lproj/InfoPlist.strings`);
     assert.deepEqual(found(strings, /(NS\w+UsageDescription)"? = "Sentier/g), IOS_PROMPTS);
