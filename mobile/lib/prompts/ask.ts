@@ -18,8 +18,11 @@ export function ask<Answer extends string>(question: Question<Answer>): Promise<
   useQuestion.getState()?.reply(null);
   return new Promise((resolve) => {
     const reply = (answer: string | null): void => {
-      useQuestion.setState(null, true);
       resolve(answer as Answer | null);
+      // A question that follows at once takes over the open sheet: iOS refuses to present one while another is leaving.
+      setTimeout(() => {
+        if (useQuestion.getState()?.reply === reply) useQuestion.setState(null, true);
+      });
     };
     useQuestion.setState({ question, reply }, true);
   });
