@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { getHealth } from '@sentier/core/api/health';
@@ -24,6 +23,7 @@ import { searchApi } from './search/api';
 import { submissionsApi } from './submissions/api';
 import { createApi, type Feature } from './http/api';
 import { sendProblem } from './http/errors';
+import { setSecurityHeaders } from './http/headers';
 import { checkInput } from './http/input';
 import { serveWebApp } from './http/webApp';
 import type { Services } from './services';
@@ -57,22 +57,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   checkInput(app);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendProblem);
-  await app.register(helmet, {
-    // The sign-in window of the loyalty provider reports back to the page that opened it.
-    crossOriginOpenerPolicy: false,
-    strictTransportSecurity: false,
-    contentSecurityPolicy: {
-      directives: {
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        workerSrc: ["'self'", 'blob:'],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        mediaSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        formAction: null,
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
+  setSecurityHeaders(app);
   // Up to this size, setting up a stream costs several times the compression itself.
   await app.register(compress, {
     encodings: ['gzip'],

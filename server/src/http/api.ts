@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptio
 import type { Viewer } from '../accounts/sessions';
 import type { Services } from '../services';
 import { Refusal } from './refusal';
+import { createLine } from './turns';
 
 export type Call<E extends Endpoint> = ParsedRequestOf<E> & {
   viewer: E extends { personal: true } ? Viewer | null : E['access'] extends 'guest' ? null : Viewer;
@@ -16,7 +17,10 @@ type Handler<E extends Endpoint> = (
   call: Call<E>,
 ) => Promise<ResponseOf<E> | FastifyReply> | ResponseOf<E> | FastifyReply;
 
-type ServeOptions = Pick<RouteShorthandOptions, 'bodyLimit' | 'compress' | 'config'>;
+interface ServeOptions extends Pick<RouteShorthandOptions, 'bodyLimit' | 'config'> {
+  /** Someone is waiting on it at each tap or letter, so under load it goes before other requests. */
+  urgent?: boolean;
+}
 
 export interface Api {
   readonly app: FastifyInstance;
@@ -29,6 +33,7 @@ export type Feature = (api: Api, services: Services) => void | Promise<void>;
 
 export function createApi(app: FastifyInstance, { sessions, config }: Services): Api {
   const viewers = new WeakMap<FastifyRequest, Viewer>();
+  const waitInLine = createLine();
 
   async function admit(request: FastifyRequest, { access, personal }: Endpoint): Promise<void> {
     const { authorization } = request.headers;
@@ -42,7 +47,7 @@ export function createApi(app: FastifyInstance, { sessions, config }: Services):
 
   return {
     app,
-    serve(endpoint, handler, options) {
+    serve(endpoint, handler, { urgent, ...options } = {}) {
       const { method, path, summary, access, params, query, body, response } = endpoint;
       app.route({
         method,
@@ -60,6 +65,7 @@ export function createApi(app: FastifyInstance, { sessions, config }: Services):
         ...options,
         onRequest: (request) => admit(request, endpoint),
         async handler(request, reply) {
+          if (!urgent) await waitInLine();
           const viewer = viewers.get(request) ?? null;
           const call = {
             params: request.params,

@@ -10,8 +10,12 @@ export const placesApi: Feature = async (api, { db, report }) => {
   api.app.addHook('onClose', () => follower.stop());
   api.app.addHook('onListen', async () => void (await gazetteer.get()));
 
-  api.serve(suggestPlaces, async ({ query }) => {
-    await follower.fresh();
-    return { items: (await gazetteer.get()).suggest(query.q, positionIn(query)) };
-  });
+  api.serve(
+    suggestPlaces,
+    async ({ query }) => {
+      await follower.fresh();
+      return { items: (await gazetteer.get()).suggest(query.q, positionIn(query)) };
+    },
+    { urgent: true },
+  );
 };

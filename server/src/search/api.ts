@@ -10,8 +10,7 @@ import { createPageWriter } from './pages';
 import { toMetres } from './span';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
-/** For answers of this size, setting up a compression stream costs several times the compression itself. */
-const QUICK_GZIP = { compress: { syncThreshold: 128 * 1024, zlibOptions: { level: 1 } } };
+const URGENT = { urgent: true };
 
 export const searchApi: Feature = async (api, { db, region, report }) => {
   const mirror = new CatalogMirror(db, region.isSample);
@@ -26,7 +25,7 @@ export const searchApi: Feature = async (api, { db, region, report }) => {
       const after = query.cursor ? readCursor(query, query.cursor) : undefined;
       return reply.type(JSON_TYPE).send(await writePage(query, query.limit, after));
     },
-    QUICK_GZIP,
+    URGENT,
   );
 
   api.serve(
@@ -36,7 +35,7 @@ export const searchApi: Feature = async (api, { db, region, report }) => {
       // Checking thousands of numbers against the schema would take longer than counting them.
       return reply.type(JSON_TYPE).send(JSON.stringify({ census: index.census(query) }));
     },
-    QUICK_GZIP,
+    URGENT,
   );
 
   api.serve(
@@ -46,7 +45,7 @@ export const searchApi: Feature = async (api, { db, region, report }) => {
       const starts = index.starts(query);
       return { total: starts.length, pins: encodePins(starts) };
     },
-    QUICK_GZIP,
+    URGENT,
   );
 
   api.serve(getNearestArea, async ({ query }) => {
