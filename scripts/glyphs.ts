@@ -41,7 +41,6 @@ cpSync(path.join(inter, 'LICENSE_FONT'), path.join(folder, 'OFL.txt'));
 writeFileSync(
   path.join(folder, 'index.ts'),
   `// Written by scripts/glyphs.ts.
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro finds assets through require() */
 
 /** The asset of each \`{fontstack}/{range}\` that the map's style can draw. */
 export const GLYPH_ASSETS: Record<string, number> = {

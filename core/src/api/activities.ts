@@ -9,7 +9,7 @@ export type ActivityProblem = 'activity_id_taken';
 
 const totals = { movingSec: z.int(), distanceM: z.int(), gainM: z.int() };
 
-export const activitySchema = z.object({
+const activitySchema = z.object({
   id: z.string(),
   routeId: z.string().nullable(),
   title: z.string().nullable().describe("The route's title when the activity was stored"),
@@ -23,7 +23,7 @@ export const activitySchema = z.object({
 });
 export type Activity = z.infer<typeof activitySchema>;
 
-export const statsSchema = z.object({
+const statsSchema = z.object({
   activityCount: z.int(),
   ...totals,
   points: z.int().describe('Those credited'),

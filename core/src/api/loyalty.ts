@@ -6,7 +6,7 @@ export type LoyaltyProblem = 'loyalty_unavailable' | 'provider_down' | 'link_fai
 /** Where the provider's sign-in hands back to: the phone app, or the web app on the server's own address. */
 export const LOYALTY_RETURN_URLS = { app: 'sentier://loyalty', web: '/loyalty' } as const;
 
-export const loyaltySchema = z.object({
+const loyaltySchema = z.object({
   provider: z
     .object({ isDemo: z.boolean(), rewardsUrl: z.string() })
     .nullable()

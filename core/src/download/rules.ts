@@ -1,7 +1,7 @@
 import { PACK_CAP_BYTES } from '../map/pack';
 
 /** A download needs this many times its size free. */
-export const FREE_SPACE_FACTOR = 2;
+const FREE_SPACE_FACTOR = 2;
 
 export type PackRefusal =
   { reason: 'over_cap' } | { reason: 'no_space'; neededBytes: number; freeBytes: number };

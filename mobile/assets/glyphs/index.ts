@@ -1,5 +1,4 @@
 // Written by scripts/glyphs.ts.
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro finds assets through require() */
 
 /** The asset of each `{fontstack}/{range}` that the map's style can draw. */
 export const GLYPH_ASSETS: Record<string, number> = {

@@ -159,6 +159,3 @@ const LABELS: Label[] = [
 ];
 
 export const LABEL_LAYERS = LABELS.map(label);
-
-/** A route's line goes under this layer, so that it hides no name. */
-export const FIRST_LABEL_LAYER = LABELS[0].id;
