@@ -12,7 +12,7 @@ const MAX_FILE_BYTES = 100_000;
 const MAX_IMAGES = 10;
 const IMAGE_WIDTH_PX = 1200;
 const COVER_WIDTH_PX = 480;
-const FRONT_MATTER = /^\s*---[ \t]*\r?\n([^]*?)\r?\n---[ \t]*(?:\r?\n|$)/;
+const FRONT_MATTER = /^\s*---[ \t]*\n([^]*?)\n---[ \t]*(?:\n|$)/;
 
 const frontMatterSchema = z.object({
   title: z.string().trim().min(1).optional(),
@@ -46,7 +46,10 @@ interface Options {
 /** Stores the article in a Markdown file, replacing one loaded from a file of the same name. Gives its title. */
 export async function loadArticle(db: Db, file: string, options: Options): Promise<string> {
   if ((await stat(file)).size > MAX_FILE_BYTES) throw new Error(`it is over ${MAX_FILE_BYTES} bytes`);
-  const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file));
+  const text = new TextDecoder('utf-8', { fatal: true })
+    .decode(await readFile(file))
+    .replace(/\r\n?/g, '\n')
+    .replace(/[^\P{Cc}\n\t]/gu, '');
   const front = frontMatterSchema.safeParse(
     parseYaml(FRONT_MATTER.exec(text)?.[1] ?? '', { schema: 'failsafe' }) || {},
   );

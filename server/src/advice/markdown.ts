@@ -34,7 +34,7 @@ function spansOf(
         return [{ ...style, text: token.text }];
       default:
         if ('tokens' in token && token.tokens) return spansOf(token.tokens, images, style);
-        return 'text' in token ? [{ ...style, text: decodeHTML(token.text.replaceAll('\n', ' ')) }] : [];
+        return 'text' in token ? [{ ...style, text: decodeHTML(token.text.replace(/ ?\n/g, ' ')) }] : [];
     }
   });
 }

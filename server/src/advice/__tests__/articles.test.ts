@@ -45,6 +45,11 @@ test('a file saved on Windows loads, and the others still load when one is refus
   expect(JSON.stringify(await read('ete-frais-fr'))).not.toContain('javascript');
 });
 
+test('lone carriage returns, a space that ends a line and control characters change nothing', async () => {
+  await loadArticle(server.db, write('mac.en.md', '---\rdate: 2027-06-21\r---\r# Lakes\0\r\rOne \rtwo'), {});
+  expect(await read('mac-en')).toMatchObject({ title: 'Lakes', body: [{ spans: [{ text: 'One two' }] }] });
+});
+
 test('an operator’s article replaces a shipped one of its name for good', async () => {
   await loadArticle(
     server.db,
