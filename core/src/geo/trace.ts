@@ -89,7 +89,7 @@ export function nearestAlong(
     const unitX = ((trace[i + 1].lng - trace[i].lng) * mPerDegLng) / spanM;
     const unitY = ((trace[i + 1].lat - trace[i].lat) * M_PER_DEG_LAT) / spanM;
     const inM = Math.min(spanM, toM - along[i], Math.max(0, fromM - along[i], x * unitX + y * unitY));
-    const awayM = Math.hypot(x - inM * unitX, y - inM * unitY);
+    const awayM = Math.sqrt((x - inM * unitX) ** 2 + (y - inM * unitY) ** 2);
     if (awayM < nearest.awayM) nearest = { atM: along[i] + inM, awayM };
   }
   return nearest;

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import path from 'node:path';
 import type { ActivityKind } from '@sentier/core/route/model';
+import pLimit from 'p-limit';
 import { prepareRoute } from '../catalog/prepare';
 import { traceToBytes } from '../catalog/traceBytes';
 import { Refusal } from '../http/refusal';
@@ -23,6 +24,8 @@ export type Tally = Record<Outcome | 'refused' | 'unreadFiles', number>;
 
 /** A batch is one transaction, short enough for a running server's writes not to notice the wait. */
 const BATCH = { routes: 100, bytes: 10_000_000 };
+/** Enough to keep the terrain's and the paths' threads busy. With more, their working data outlives the cheap collections. */
+const ROUTES_AT_ONCE = 6;
 const BYTES_PER_POINT = 100;
 const PROGRESS_EVERY_MS = 2000;
 const MAX_KEY_CHARS = 200;
@@ -109,6 +112,7 @@ export async function importFiles(
     unreadFiles: 0,
   };
   const store = new RouteStore(db, options);
+  const inTurn = pLimit(ROUTES_AT_ONCE);
   const unknownDifficulties = new Set<string>();
   const idsInFile = new Set<string>();
   let batch: Promise<ImportedRoute | null | Error>[] = [];
@@ -139,7 +143,7 @@ export async function importFiles(
       const scopedId = JSON.stringify([keyOf(source.producer), source.id.slice(0, MAX_KEY_CHARS)]);
       if (idsInFile.has(scopedId)) source.id = '';
       idsInFile.add(scopedId);
-      const route = await prepared(services, source, file, options);
+      const route = await inTurn(() => prepared(services, source, file, options));
       if (
         source.difficulty &&
         !route.content.difficultyStated &&

@@ -65,6 +65,9 @@ export function loadValhalla(): Valhalla | null {
   }
 }
 
+/** Valhalla keeps no more decimals, and long numbers are slow to write and to read. */
+const rounded = (deg: number): number => Math.round(deg * 10 ** SHAPE_DECIMALS) / 10 ** SHAPE_DECIMALS;
+
 export function decodeShape(shape: string): Position[] {
   return polyline.decode(shape, SHAPE_DECIMALS).map(([lat, lng]) => ({ lat, lng }));
 }
@@ -84,7 +87,7 @@ export async function openNetwork(valhalla: Valhalla, folder: string): Promise<N
     files.filter((file) => file.endsWith('.gph')).map((file) => Number(file.slice(1).replace(/\D/g, ''))),
   );
   const toLocations = (points: readonly Position[]): object[] =>
-    points.map(({ lat, lng }) => ({ lat, lon: lng }));
+    points.map(({ lat, lng }) => ({ lat: rounded(lat), lon: rounded(lng) }));
 
   return {
     mayCover: (points) =>

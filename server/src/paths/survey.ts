@@ -95,9 +95,9 @@ export async function surveyTrace(network: Network, trace: Trace): Promise<Surve
         const sample = first + step.sample;
         if (step.way.some((place) => locate(place, sample).awayM > ON_TRACE_M)) continue;
         if (isOwn(sample)) cover(sampleM(sample), sampleM(sample + 1));
-        for (const visit of step.visits) {
-          const { atM } = locate(visit.place, sample);
-          visits.push({ ...visit, sample, atM, exitM: atM });
+        for (const { matchM, goesRound, place, back, ahead, others } of step.visits) {
+          const { atM } = locate(place, sample);
+          visits.push({ matchM, goesRound, place, back, ahead, others, sample, atM, exitM: atM });
         }
       }
       for (const { sample, atM, exitM, back, ahead, others } of mergeVisits(visits)) {
