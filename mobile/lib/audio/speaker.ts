@@ -1,6 +1,20 @@
 import { Asset } from 'expo-asset';
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 import type { Speaker } from './speakerTypes';
+
+const QUIET_MS = 200;
+
+let quietTimer: ReturnType<typeof setTimeout> | undefined;
+
+/**
+ * Lets other apps' sound return to its volume, unless another clip follows. Left to itself, expo-audio ends iOS's
+ * session 100 ms after a clip, even while the next is still loading, which silences that one.
+ */
+function endSessionWhenQuiet(): void {
+  if (Platform.OS !== 'ios') return;
+  quietTimer = setTimeout(() => setIsAudioActiveAsync(false).catch(() => undefined), QUIET_MS);
+}
 
 export const speaker: Speaker = {
   async prepare(assets) {
@@ -17,13 +31,15 @@ export const speaker: Speaker = {
 
   // A player for each clip: none is left at its end, or paused by a phone call to speak a stale cue later.
   play(asset, onEnd) {
-    const player = createAudioPlayer(asset);
+    const player = createAudioPlayer(asset, { keepAudioSessionActive: true });
+    clearTimeout(quietTimer);
     const subscription = player.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
       if (didJustFinish || error) onEnd();
     });
     const stop = (): void => {
       subscription.remove();
-      // Pausing gives the audio focus back, so that music returns to its volume.
+      endSessionWhenQuiet();
+      // On Android, pausing gives the audio focus back.
       player.pause();
       player.remove();
       player.release();

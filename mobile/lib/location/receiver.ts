@@ -8,13 +8,17 @@ const WATCH_OPTIONS: Record<WatchPurpose, Location.LocationOptions> = {
 };
 const RECENT_MS = 10 * 60_000;
 
+let hasAskedThisRun = false;
+
 function foregroundAccess(
-  { status, ios, android }: Location.LocationPermissionResponse,
+  { status, canAskAgain, ios, android }: Location.LocationPermissionResponse,
   switchedOn: boolean,
 ): LocationAccess['foreground'] {
   if (!switchedOn) return 'switchedOff';
   if (status === Location.PermissionStatus.UNDETERMINED) return 'unasked';
-  if (status === Location.PermissionStatus.DENIED) return 'denied';
+  // Android also says "denied" once "Only this time" has lapsed, and after months without use.
+  if (status === Location.PermissionStatus.DENIED)
+    return canAskAgain && !hasAskedThisRun ? 'unasked' : 'denied';
   return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'precise';
 }
 
@@ -34,6 +38,7 @@ export const receiver: Receiver = {
 
   async askForeground() {
     await Location.requestForegroundPermissionsAsync();
+    hasAskedThisRun = true;
   },
 
   async askBackground() {

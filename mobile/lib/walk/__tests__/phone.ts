@@ -18,6 +18,12 @@ const freshPhone = () => ({
   heard: [],
   playing: new Set(),
   mostAtOnce: 0,
+  ducksOthers: false,
+  clipsCutOff: 0,
+  endSession() {
+    this.ducksOthers = false;
+    this.clipsCutOff += this.playing.size;
+  },
 });
 
 globalThis.phone ??= freshPhone();
@@ -58,7 +64,8 @@ jest.mock('expo-audio', () => {
   const { phone } = globalThis;
   return {
     setAudioModeAsync: async (mode) => (phone.audioMode = mode),
-    createAudioPlayer(clip) {
+    setIsAudioActiveAsync: async (active) => active || phone.endSession(),
+    createAudioPlayer(clip, { keepAudioSessionActive } = {}) {
       let listener, timer;
       const player = {
         addListener: (_event, onStatus) => ((listener = onStatus), { remove: () => (listener = null) }),
@@ -68,9 +75,15 @@ jest.mock('expo-audio', () => {
           if (phone.audioFault !== 'hangs') timer = setTimeout(() => listener?.(status), 2500);
           if (!phone.audioFault) phone.heard.push(clip);
           phone.playing.add(player);
+          phone.ducksOthers = true;
           phone.mostAtOnce = Math.max(phone.mostAtOnce, phone.playing.size);
         },
-        pause: () => (clearTimeout(timer), phone.playing.delete(player)),
+        pause() {
+          clearTimeout(timer);
+          phone.playing.delete(player);
+          // As on iOS, where the next clip takes more than 100 ms to load.
+          if (!keepAudioSessionActive) setTimeout(() => phone.endSession(), 100);
+        },
         remove() {},
         release() {},
       };

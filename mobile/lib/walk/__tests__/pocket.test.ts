@@ -229,3 +229,26 @@ test('a simulated walk is spoken, can stray, and stores nothing', async () => {
   await app.restoreWalk();
   expect(app.screen()).toBeNull();
 });
+
+test('the sentence that follows a clip is not cut off, and music comes back after both', async () => {
+  const { createAnnouncer } = require('../../audio/announcer');
+  const { speaker } = require('../../audio/speaker');
+  createAnnouncer(speaker).announce([
+    { topic: 'cue', assets: ['left_20', 'then_right'], urgent: false, stillTrue: () => true },
+  ]);
+  await jest.advanceTimersByTimeAsync(4000);
+  expect(phone).toMatchObject({ clipsCutOff: 0, ducksOthers: true });
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(phone.heard).toEqual(['left_20', 'then_right']);
+  expect(phone).toMatchObject({ clipsCutOff: 0, ducksOthers: false });
+});
+
+test('a lapsed "Only this time" on Android is asked for again, and a refusal is then believed', async () => {
+  const lapsed = { status: 'denied', canAskAgain: true };
+  Object.assign(phone, { foreground: lapsed });
+  expect(await require('../../location/access').askForGuidanceAccess()).toBe(true);
+
+  launch();
+  Object.assign(phone, { foreground: lapsed, answers: { foreground: lapsed } });
+  expect(await require('../../location/access').answeredAccess()).toMatchObject({ foreground: 'denied' });
+});
