@@ -1,22 +1,8 @@
-// The library's own components run here; only its native views and modules are stood in for.
+import { nativeMap as native } from '../../../__tests__/nativeMap';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform, TurboModuleRegistry } from 'react-native';
+import { Platform } from 'react-native';
 import { positionOverlay, traceOverlay } from '../../../lib/map/overlays';
-
-const native = { setStop: jest.fn(), getClusterExpansionZoom: jest.fn(async () => 13) };
-const realModule = TurboModuleRegistry.getEnforcing;
-jest
-  .spyOn(TurboModuleRegistry, 'getEnforcing')
-  .mockImplementation((name) =>
-    name.startsWith('MLRN')
-      ? new Proxy(native, { get: (known, key) => known[key] ?? (() => ({ remove() {} })) })
-      : realModule(name),
-  );
-jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
-  ...jest.requireActual('react-native/Libraries/ReactNative/RendererProxy'),
-  findNodeHandle: (view) => (view ? 1 : null),
-}));
-const { MapSurface } = jest.requireActual('../MapSurface');
+import { MapSurface } from '../MapSurface';
 
 const HERE = { lat: 45.92, lng: 6.87 };
 const PADDING = { top: 24, right: 24, bottom: 200, left: 24 };
