@@ -1,10 +1,9 @@
 import { MAX_TRACK_FIXES, type Totals, type Track } from '@sentier/core/activity/track';
-import type { Position } from '@sentier/core/geo/sphere';
 import type { ActivityKind } from '@sentier/core/route/model';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { queries } from '../api/queries';
 import { inTransaction, withDb } from '../storage/database';
-import { readCrumbs, readEntries } from './journal';
+import { readEntries } from './journal';
 
 /** A finished walk or ride, as the phone keeps it. */
 export interface PhoneActivity extends Totals {
@@ -60,12 +59,4 @@ export function listActivities(userId: string | null): Promise<PhoneActivity[]> 
 /** A walk left running for days is cut to what the server accepts. */
 export async function readActivityTrack({ id, activity }: PhoneActivity): Promise<Track> {
   return { activity, entries: (await readEntries(id)).slice(0, MAX_TRACK_FIXES) };
-}
-
-/** The line that was walked, without GPS jumps or drift at rest. */
-export async function readActivityTrace(
-  id: string,
-): Promise<{ activity: ActivityKind; trace: Position[] } | null> {
-  const found = await readActivity(id);
-  return found && { activity: found.activity, trace: await readCrumbs(id) };
 }

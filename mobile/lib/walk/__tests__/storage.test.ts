@@ -144,7 +144,7 @@ test('a recording keeps its line across a kill, without the jump or the rest', a
   await app.takeUpWalk();
   await deliverEach(fixes.slice(700));
   const { settled, recent } = app.screen().crumbs;
-  const { trace } = await app.readActivityTrace((await app.finishWalk()).id);
+  const trace = await require('../journal').readCrumbs((await app.finishWalk()).id);
   expect(trace).toEqual([...settled.slice(0, -1), ...recent]);
   expect(Math.abs(traceLengthM(trace) - 900)).toBeLessThan(30);
   expect(phone.heard).toEqual([]);
