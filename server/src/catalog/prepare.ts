@@ -32,9 +32,6 @@ export interface RawRoute {
   statedDescentM?: number;
 }
 
-/** One height from end to end is believed on low ground only. At 0 or in the hills it is a filler. */
-const LOWLAND_M = 300;
-
 function refusal(code: RouteProblem, message: string): Refusal {
   return new Refusal(422, code, message, 'geometry');
 }
@@ -68,8 +65,8 @@ async function profileOf(line: Trace, raw: RawRoute, region: Services['region'])
   if (draped) return draped;
   const own = withOwnHeights(line);
   if (!own || !isLevel(own)) return own;
-  const levelM = own[0].ele ?? 0;
-  return levelM > 0 && levelM < LOWLAND_M && !raw.statedAscentM ? own : null;
+  // 0 from end to end is what tools write when they have no heights.
+  return (own[0].ele ?? 0) > 0 && !raw.statedAscentM ? own : null;
 }
 
 /**

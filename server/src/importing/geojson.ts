@@ -2,14 +2,8 @@ import { open } from 'node:fs/promises';
 import type { Trace, TracePoint } from '@sentier/core/geo/trace';
 import { MAX_ROUTE_POINTS } from '@sentier/core/route/model';
 import { MAX_FEATURE_MB, sliceFeatures, type Slice } from './jsonSlices';
-import { isRecord, wordingOf } from './properties';
-import {
-  Unusable,
-  type FieldNames,
-  type SourceEntry,
-  type SourceFile,
-  type SourceRoute,
-} from './sourceRoute';
+import { hasProperty, isRecord, wordingOf } from './properties';
+import { Unusable, type FieldNames, type SourceFile, type SourceRoute } from './sourceRoute';
 
 const LINE_TYPES: unknown[] = ['LineString', 'MultiLineString'];
 const READ_BYTES = 1 << 20;
@@ -79,11 +73,11 @@ function routeOf(feature: unknown, collection: Record<string, unknown>, chosen: 
   }
 }
 
-async function* entriesOf(
+async function* entriesOf<Read>(
   file: string,
   slices: Slice[],
-  read: (feature: unknown) => SourceRoute,
-): AsyncGenerator<SourceEntry> {
+  read: (feature: unknown) => Read,
+): AsyncGenerator<{ place: string; read(): Read }> {
   const handle = await open(file);
   let held = { start: 0, bytes: Buffer.alloc(0) };
   try {
@@ -109,12 +103,33 @@ async function* entriesOf(
   }
 }
 
+/** A mistyped `--field` would otherwise drop that field from every route, safety advice included. */
+async function requireChosen(
+  features: AsyncIterable<{ read(): unknown }> | { read(): unknown }[],
+  chosen: FieldNames,
+): Promise<void> {
+  let absent = Object.entries(chosen);
+  for await (const { read } of features) {
+    if (absent.length === 0) return;
+    // A feature that cannot be read is refused by itself, later.
+    const feature = await Promise.resolve()
+      .then(read)
+      .catch(() => null);
+    absent = absent.filter(([, name]) => !hasProperty(feature, name));
+  }
+  if (absent.length > 0) throw new Error(`No feature has the property of --field ${absent[0].join('=')}`);
+}
+
 /** Opens a feature collection, a list of features, one feature or one geometry. */
 export async function openGeoJson(file: string, chosen: FieldNames): Promise<SourceFile> {
   const { rest, features } = await sliceFeatures(file);
   const top = parsed(rest);
   const collection = isRecord(top) ? top : {};
   if (Array.isArray(top) || Array.isArray(collection.features)) {
+    await requireChosen(
+      entriesOf(file, features, (one) => one),
+      chosen,
+    );
     return {
       count: features.length,
       isNamedByFile: features.length === 1,
@@ -124,6 +139,7 @@ export async function openGeoJson(file: string, chosen: FieldNames): Promise<Sou
   if (!['geometry', 'geometries', 'coordinates'].some((key) => key in collection)) {
     throw new Error('This JSON is not GeoJSON: it has no "features" list and no geometry');
   }
+  await requireChosen([{ read: () => top }], chosen);
   return {
     count: 1,
     isNamedByFile: true,

@@ -56,6 +56,11 @@ function textOf(value: unknown): string {
 const keyOf = (name: string): string => folded(name.slice(0, MAX_NAME_CHARS)).replace(/[ _-]/g, '');
 const USUAL_KEYS = new Map(Object.entries(USUAL_NAMES).map(([field, names]) => [field, names.map(keyOf)]));
 
+export function hasProperty(feature: unknown, name: string): boolean {
+  const properties = isRecord(feature) && isRecord(feature.properties) ? feature.properties : {};
+  return Object.keys(properties).some((own) => keyOf(own) === keyOf(name));
+}
+
 function readerOf(properties: Record<string, unknown>, chosen: FieldNames) {
   const byKey = new Map(Object.entries(properties).map(([name, value]) => [keyOf(name), value]));
   const all = (field: keyof typeof USUAL_NAMES): string[] => {

@@ -27,6 +27,16 @@ async function read(content) {
 const LINE = planLine(...CLIMB);
 const JSON_TEXT = JSON.stringify(collection(feature({ name: 'Crête' })), null, 2);
 
+test('a chosen property that no feature has refuses the file, and one that only a later feature has does not', async () => {
+  const file = write(
+    dir,
+    'chosen',
+    JSON.stringify(collection(feature({ name: 'A' }), feature({ name: 'B', RECO: 'Corde' }))),
+  );
+  await expect(openSourceFile(file, { advice: 'RECOS' })).rejects.toThrow('--field advice=RECOS');
+  expect((await openSourceFile(file, { advice: 'reco' })).count).toBe(2);
+});
+
 describe('the same route, however it was saved', () => {
   test.each([
     ['GPX with a BOM and CRLF', `\uFEFF${gpx().replaceAll('\n', '\r\n')}`],
