@@ -88,12 +88,18 @@ test('a route outside the region says that it has no profile and no map, and sti
   await expectDrawn(page, 'trace-line');
 });
 
-test('with location denied, Start is disabled and says why', async ({ page, context, server }) => {
+test('with location denied, Start is disabled and says why, and the walk can be simulated', async ({
+  page,
+  context,
+  server,
+}) => {
   const { id } = await listedRoute(server, LAKE);
   await context.grantPermissions([]);
   await page.goto(`/route/${id}`);
   await expect(shown(page, 'Start needs your location')).toBeVisible();
   await expect(button(page, 'Start')).toBeDisabled();
+  await button(page, 'Simulate this walk').click();
+  await expect(button(page, 'Pause')).toBeVisible();
 });
 
 test('a favorite that was never opened on this device opens offline', async ({ page, server }) => {

@@ -83,7 +83,7 @@ export function RouteView({ route }: { route: RouteDetail }): ReactElement {
           <ModerateLink routeId={route.id} />
         </View>
       </ScrollView>
-      <StartFooter routeId={route.id} isBlocked={isLocationDenied} />
+      <StartFooter route={route} isBlocked={isLocationDenied} />
     </View>
   );
 }

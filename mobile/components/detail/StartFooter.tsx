@@ -1,12 +1,19 @@
+import type { RouteDetail } from '@sentier/core/route/model';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CAN_SIMULATE } from '../../lib/location/simulation';
+import { useOpenWalk } from '../../lib/walk/useOpenWalk';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { PageFooter } from '../ui/Page';
+import { useSetOff } from '../walk/useSetOff';
 
-export function StartFooter({ routeId, isBlocked }: { routeId: string; isBlocked: boolean }): ReactElement {
+/** With location denied, Pre-start is out of reach, so the simulation, which needs none, is offered here. */
+export function StartFooter({ route, isBlocked }: { route: RouteDetail; isBlocked: boolean }): ReactElement {
   const { t } = useTranslation();
+  const isWalking = Boolean(useOpenWalk((walk) => walk.plan));
+  const { mutate, isPending } = useSetOff({ activity: route.activity, route });
   return (
     <PageFooter>
       {isBlocked && (
@@ -18,8 +25,16 @@ export function StartFooter({ routeId, isBlocked }: { routeId: string; isBlocked
         icon="play"
         label={t('detail.start')}
         disabled={isBlocked}
-        onPress={() => router.push(`/prestart/${routeId}`)}
+        onPress={() => router.push(`/prestart/${route.id}`)}
       />
+      {isBlocked && CAN_SIMULATE && !isWalking && (
+        <Button
+          kind="quiet"
+          label={t('walk.prestart.simulate')}
+          disabled={isPending}
+          onPress={() => mutate({ simulated: true })}
+        />
+      )}
     </PageFooter>
   );
 }

@@ -1,26 +1,21 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { explain } from '../../lib/i18n/explain';
 import { guidanceObstacle, useLocationAccess } from '../../lib/location/access';
 import { CAN_SIMULATE } from '../../lib/location/simulation';
-import { showToast } from '../../lib/prompts/toast';
-import { setOff, type Outing } from '../../lib/walk/setOff';
+import type { Outing } from '../../lib/walk/setOff';
 import { useOpenWalk } from '../../lib/walk/useOpenWalk';
 import { walkTitle } from '../../lib/walk/wording';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
+import { useSetOff } from './useSetOff';
 
 /** The footer of a screen that starts a walk. While another is open, it leads back to that one. */
 export function GoButtons({ outing }: { outing: Outing }): ReactElement {
   const { t } = useTranslation();
   const isBlocked = guidanceObstacle(useLocationAccess()) !== null;
   const openPlan = useOpenWalk((walk) => walk.plan);
-  const { mutate, isPending, variables } = useMutation({
-    mutationFn: ({ simulated }: { simulated: boolean }) => setOff(outing, simulated),
-    onError: (error) => showToast({ text: explain(error), danger: true }),
-  });
+  const { mutate, isPending, variables } = useSetOff(outing);
 
   if (openPlan && !isPending) {
     return (
