@@ -7,6 +7,7 @@ import {
   inDatabase,
   openFilters,
   option,
+  placeBar,
   searchPlace,
 } from './support/search';
 import { button, cutNetwork, expect, shown, standAt, test } from './support/test';
@@ -159,18 +160,18 @@ test('with location denied, a place and filters apply, and survive Back and a re
   await expect(cardTitles(page)).toHaveText(['Hard loop']);
 
   await page.reload();
-  await expect(button(page, 'Search around: Chamonix-Mont-Blanc')).toBeVisible();
+  await expect(placeBar(page)).toContainText('Chamonix-Mont-Blanc');
   await expect(button(page, 'Remove Hard')).toBeVisible();
   await expect(cardTitles(page)).toHaveText(['Hard loop']);
 
-  await button(page, /^Search around/).click();
+  await placeBar(page).click();
   await button(page, 'Near me').click();
   await expect(shown(page, /Location is off. Allow it/)).toBeVisible();
 });
 
 test('homonyms show their department, Enter takes the best, and Near me comes back', async ({ page }) => {
   await openHome(page);
-  await button(page, /^Search around/).click();
+  await placeBar(page).click();
   const field = page.getByRole('textbox', { name: 'Place or postal code' });
   await field.fill('st denis');
   await expect(button(page, 'Saint-Denis, 97400 · La Réunion')).toBeVisible();
@@ -179,10 +180,10 @@ test('homonyms show their department, Enter takes the best, and Near me comes ba
   await expect(heading(page, 'No place found')).toBeVisible();
   await field.fill('29200');
   await field.press('Enter');
-  await expect(button(page, 'Search around: Brest')).toBeVisible();
+  await expect(placeBar(page)).toContainText('Brest');
   await expect(heading(page, 'No routes within 30 km')).toBeVisible();
 
-  await button(page, /^Search around/).click();
+  await placeBar(page).click();
   await expect(button(page, 'Brest, 29200 · Finistère')).toBeVisible();
   await button(page, 'Near me').click();
   await expect(cardTitles(page)).toHaveText(WITHIN_30_KM);
@@ -228,7 +229,7 @@ test('count, list and pins agree again when the catalog changes under them', asy
 test('offline, search says so and recovers by itself', async ({ page }) => {
   await openHome(page);
   await openFilters(page);
-  await button(page, /^Search around/).click();
+  await placeBar(page).click();
   const reconnect = await cutNetwork(page);
   await page.getByRole('textbox').fill('annecy');
   await expect(heading(page, "You're offline")).toBeVisible();

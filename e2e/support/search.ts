@@ -12,12 +12,11 @@ export async function inDatabase(server, write) {
 export const cardTitles = (page) => page.getByTestId('route-title').filter({ visible: true });
 export const option = (page, label) => page.getByRole('checkbox', { name: new RegExp(`^${label}(,|$)`) });
 export const openFilters = (page) => button(page, /^Filters/).click();
+export const placeBar = (page) => page.getByTestId('place-bar').filter({ visible: true });
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 export async function searchPlace(page, text, suggestion) {
-  await button(page, /^(Search around|Choose a place)/)
-    .first()
-    .click();
+  await placeBar(page).click();
   await page.getByRole('textbox', { name: 'Place or postal code' }).fill(text);
   await button(page, suggestion).click();
 }

@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HistoryRow } from '../components/activities/HistoryRow';
+import { Button } from '../components/ui/Button';
 import { Callout } from '../components/ui/Callout';
 import { EmptyState } from '../components/ui/EmptyState';
 import { ListPage } from '../components/ui/Page';
@@ -25,7 +27,13 @@ export default function History(): ReactElement {
         !entries || !server.items ? (
           <Pending query={server.query} />
         ) : (
-          <EmptyState icon="footsteps-outline" title={t('activities.none')} />
+          <EmptyState
+            icon="footsteps-outline"
+            title={t('activities.emptyHistory')}
+            hint={t('activities.emptyHistoryHint')}
+          >
+            <Button label={t('common.findRoute')} onPress={() => router.dismissTo('/')} />
+          </EmptyState>
         )
       }
     />

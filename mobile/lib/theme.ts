@@ -12,6 +12,7 @@ export const palette = {
   line: '#E3DDD0',
   /** The edge of a field, at 3:1 against white. */
   edge: '#8A8F98',
+  neutralTint: '#EAE4D6',
   actionTint: '#FDF1E8',
   linkTint: '#E6EDFD',
   successTint: '#E4F2EA',
@@ -26,10 +27,13 @@ export const typeface = {
   strong: 'Inter_600SemiBold',
 } as const;
 
+/** Playfair's own digits are old-style, in which a zero reads as the letter o. */
+const serif: TextStyle = { fontFamily: typeface.serif, fontVariant: ['lining-nums'] };
+
 export const textStyles = {
-  display: { fontFamily: typeface.serif, fontSize: 32, lineHeight: 40 },
-  title: { fontFamily: typeface.serif, fontSize: 24, lineHeight: 32 },
-  heading: { fontFamily: typeface.serif, fontSize: 20, lineHeight: 26 },
+  display: { ...serif, fontSize: 32, lineHeight: 40 },
+  title: { ...serif, fontSize: 24, lineHeight: 32 },
+  heading: { ...serif, fontSize: 20, lineHeight: 26 },
   figure: { fontFamily: typeface.strong, fontSize: 22, lineHeight: 28, fontVariant: ['tabular-nums'] },
   body: { fontFamily: typeface.regular, fontSize: 16, lineHeight: 24 },
   small: { fontFamily: typeface.regular, fontSize: 14, lineHeight: 20 },

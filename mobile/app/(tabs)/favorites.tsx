@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FavoriteCard } from '../../components/favorites/FavoriteCard';
 import { NoFavorites } from '../../components/favorites/NoFavorites';
+import { CatalogCard } from '../../components/route/CatalogCard';
 import { ListPage } from '../../components/ui/Page';
 import { Pending } from '../../components/ui/Pending';
 import { useFavoriteRoutes } from '../../lib/favorites/useFavoriteRoutes';
@@ -20,7 +20,7 @@ export default function Favorites(): ReactElement {
       title={t('common.tabs.favorites')}
       data={routes}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <FavoriteCard route={item} />}
+      renderItem={({ item }) => <CatalogCard route={item} />}
       ListEmptyComponent={mayHaveMore ? <Pending query={sync} height={230} /> : <NoFavorites />}
     />
   );

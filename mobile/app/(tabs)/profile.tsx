@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountMenu } from '../../components/account/AccountMenu';
+import { GuestCard } from '../../components/account/GuestCard';
 import { IdentityCard } from '../../components/account/IdentityCard';
 import { ProfileLinks } from '../../components/account/ProfileLinks';
-import { SignInInvite } from '../../components/account/SignInInvite';
 import { ProfileStats } from '../../components/activities/ProfileStats';
 import { RefusedReviews } from '../../components/reviews/RefusedReviews';
 import { Callout } from '../../components/ui/Callout';
@@ -17,7 +17,7 @@ export default function Profile(): ReactElement {
   const unsent = useQueued().length;
   return (
     <Page tab title={t('common.tabs.profile')}>
-      {user ? <IdentityCard user={user} /> : <SignInInvite title={t('account.guestTitle')} />}
+      {user ? <IdentityCard user={user} /> : <GuestCard />}
       {unsent > 0 && <Callout icon="cloud-upload-outline" text={t('account.waiting', { count: unsent })} />}
       <RefusedReviews />
       <ProfileStats />

@@ -4,8 +4,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useDownloads } from '../../lib/downloads/store';
 import { space } from '../../lib/theme';
 import { AdviceShelf } from '../advice/AdviceShelf';
+import { CatalogCard } from '../route/CatalogCard';
 import { Heading } from '../ui/Heading';
-import { HomeCard } from './HomeCard';
 
 /** Home when there is no search to show: why not, then every downloaded route, whatever the place and the filters. */
 export function DownloadedRoutes({ children }: { children: ReactNode }): ReactElement {
@@ -16,7 +16,7 @@ export function DownloadedRoutes({ children }: { children: ReactNode }): ReactEl
       tabIndex={0}
       data={downloads}
       keyExtractor={({ summary }) => summary.id}
-      renderItem={({ item }) => <HomeCard route={item.summary} />}
+      renderItem={({ item }) => <CatalogCard route={item.summary} />}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>

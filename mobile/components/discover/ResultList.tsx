@@ -8,8 +8,8 @@ import { useRoutesAtPin } from '../../lib/search/requests';
 import type { Results } from '../../lib/search/useResults';
 import { space } from '../../lib/theme';
 import { AdviceShelf } from '../advice/AdviceShelf';
+import { CatalogCard } from '../route/CatalogCard';
 import { Pending } from '../ui/Pending';
-import { HomeCard } from './HomeCard';
 import { NoResults } from './NoResults';
 import { ResultMap } from './ResultMap';
 import { PinCount, ResultCount } from './ResultSummary';
@@ -90,7 +90,7 @@ export function ResultList({ centre, criteria, results, position, searchKey }: P
       data={shown}
       renderItem={({ item, index }) => (
         <View style={styles.stack}>
-          <HomeCard route={item} awayM={item.awayM} />
+          <CatalogCard route={item} awayM={item.awayM} />
           {index === ADVICE_AFTER - 1 && !pin && <AdviceShelf />}
         </View>
       )}

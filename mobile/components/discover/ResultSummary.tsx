@@ -20,9 +20,7 @@ export function ResultCount({
   return (
     <View style={styles.summary}>
       <View style={styles.count}>
-        <Heading aria-live="polite" style={styles.digits}>
-          {t('search.routes', { count: total })}
-        </Heading>
+        <Heading aria-live="polite">{t('search.routes', { count: total })}</Heading>
         <AppText variant="small" tone="muted">
           {t('search.home.order', { km: radiusKm })}
         </AppText>
@@ -44,7 +42,7 @@ export function PinCount({ count, onShowAll }: { count?: number; onShowAll(): vo
   const { t } = useTranslation();
   return (
     <View style={styles.pin}>
-      <Heading aria-live="polite" style={[styles.digits, styles.fill]}>
+      <Heading aria-live="polite" style={styles.fill}>
         {count === undefined ? t('common.loading') : t('search.home.startingHere', { count })}
       </Heading>
       <Button kind="quiet" label={t('search.home.showAll')} onPress={() => onShowAll()} />
@@ -57,6 +55,5 @@ const styles = StyleSheet.create({
   count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   sample: { flexDirection: 'row', gap: space.xs },
   pin: { flexDirection: 'row', alignItems: 'center', marginVertical: -space.sm, marginRight: -space.md },
-  digits: { fontVariant: ['lining-nums'] },
   fill: { flex: 1 },
 });

@@ -36,7 +36,7 @@ export function DownloadList(): ReactElement {
       ListEmptyComponent={
         isLoaded ? (
           <EmptyState icon="download-outline" title={t('downloads.empty')} hint={t('downloads.emptyHint')}>
-            <Button label={t('downloads.findRoute')} onPress={() => router.dismissTo('/')} />
+            <Button label={t('common.findRoute')} onPress={() => router.dismissTo('/')} />
           </EmptyState>
         ) : null
       }

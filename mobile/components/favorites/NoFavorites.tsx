@@ -10,7 +10,7 @@ export function NoFavorites(): ReactElement {
   const isGuest = useUser() === null;
   return (
     <EmptyState icon="heart-outline" title={t('favorites.empty')}>
-      <Button label={t('favorites.browse')} onPress={() => router.navigate('/')} />
+      <Button label={t('common.findRoute')} onPress={() => router.navigate('/')} />
       {isGuest && (
         <Button kind="quiet" label={t('account.signIn')} onPress={() => router.navigate('/sign-in')} />
       )}

@@ -14,11 +14,13 @@ import { Rating } from './Rating';
 import { RouteTags } from './RouteTags';
 import { TraceSketch } from './TraceSketch';
 
+/** A start this near is within a phone's own error. */
+const HERE_M = 25;
+
 interface Props {
   route: RouteSummary;
   /** How far its start is. */
   awayM?: number;
-  downloaded?: boolean;
   /** More tags. */
   tags?: ReactNode;
   /** A control on the picture's corner, such as the heart. */
@@ -29,15 +31,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function RouteCard({
-  route,
-  awayM,
-  downloaded,
-  tags,
-  corner: control,
-  onPress,
-  children,
-}: Props): ReactElement {
+export function RouteCard({ route, awayM, tags, corner: control, onPress, children }: Props): ReactElement {
   const { t } = useTranslation();
   const figures: [IconName, string][] = [
     ['swap-horizontal', distanceText(route.distanceM)],
@@ -66,14 +60,15 @@ export function RouteCard({
             ))}
             <Rating ratingAvg={route.ratingAvg} ratingCount={route.ratingCount} />
           </View>
-          <RouteTags route={route}>
-            {downloaded && <Tag icon="checkmark-circle" mood="success" label={t('route.downloaded')} />}
-            {tags}
-          </RouteTags>
+          <RouteTags route={route}>{tags}</RouteTags>
         </View>
         {awayM !== undefined && (
           <View style={styles.away}>
-            <Tag mood="plain" icon="navigate" label={t('route.away', { distance: distanceText(awayM) })} />
+            <Tag
+              mood="plain"
+              icon="navigate"
+              label={awayM < HERE_M ? t('route.here') : t('route.away', { distance: distanceText(awayM) })}
+            />
           </View>
         )}
       </Tappable>

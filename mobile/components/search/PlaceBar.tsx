@@ -21,11 +21,7 @@ export function PlaceBar({ place, device, onPress }: Props): ReactElement {
   const name = place?.name ?? (isNearMe ? t('search.place.nearMe') : null);
   const detail = place?.approximate ? t('search.place.approximate') : place?.detail;
   return (
-    <Tappable
-      aria-label={name ? t('search.place.change', { place: name }) : t('search.place.choose')}
-      style={styles.bar}
-      onPress={() => onPress()}
-    >
+    <Tappable testID="place-bar" style={styles.bar} onPress={() => onPress()}>
       <Icon name="search" tone="action" />
       <View style={styles.words}>
         <AppText strong numberOfLines={1}>

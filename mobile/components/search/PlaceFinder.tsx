@@ -7,6 +7,7 @@ import { usePlaceSuggestions } from '../../lib/search/requests';
 import { choosePlace, useSearchStore, type ChosenPlace } from '../../lib/search/store';
 import type { Origin } from '../../lib/search/useOrigin';
 import { space } from '../../lib/theme';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { EmptyState } from '../ui/EmptyState';
@@ -108,7 +109,12 @@ export function PlaceFinder({ origin, onDone }: { origin: Origin; onDone(): void
             hint={t('search.place.noneHint')}
           />
         ) : (
-          <Menu>{rows(suggestions.data.map(toChosen), 'location-outline')}</Menu>
+          <>
+            <Menu>{rows(suggestions.data.map(toChosen), 'location-outline')}</Menu>
+            <AppText variant="caption" tone="muted" centred>
+              {t('search.place.credit')}
+            </AppText>
+          </>
         )}
       </ScrollView>
     </>

@@ -42,5 +42,9 @@ export function sizeText(bytes: number): string {
 }
 
 export const dateText = (date: string | number): string => format(date, 'PPP', { locale });
-export const agoText = (date: string | number): string =>
-  formatDistanceToNowStrict(date, { locale, addSuffix: true });
+
+/** "3 days ago". A time ahead of the phone's clock is "just now" too. */
+export function agoText(date: string | number): string {
+  if (Date.now() - new Date(date).getTime() < 60_000) return i18n.t('common.justNow');
+  return formatDistanceToNowStrict(date, { locale, addSuffix: true });
+}

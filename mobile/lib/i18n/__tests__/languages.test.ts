@@ -2,7 +2,7 @@ import { ApiFailure } from '../../api/failure';
 import * as en from '../en';
 import { explain } from '../explain';
 import * as fr from '../fr';
-import { distanceText, durationText, sizeText, stopwatchText } from '../units';
+import { agoText, distanceText, durationText, sizeText, stopwatchText } from '../units';
 
 const entries = (tree, prefix = '') =>
   Object.entries(tree).flatMap(([key, value]) =>
@@ -13,6 +13,15 @@ const placeholders = (tree) =>
 
 test('French and English have the same keys, with the same placeholders', () => {
   expect(placeholders(fr)).toEqual(placeholders(en));
+});
+
+test('French punctuation never starts a line, and a route is always an "itinéraire"', () => {
+  expect(entries(fr).filter(([, text]) => / [?!:;»]|« |parcours/i.test(text))).toEqual([]);
+});
+
+test('the last minute is "just now", also by a clock that is behind', () => {
+  const texts = [-90_000, 0, 59_000, 180_000].map((agoMs) => agoText(Date.now() - agoMs));
+  expect(texts).toEqual(['just now', 'just now', 'just now', '3 minutes ago']);
 });
 
 test('no two namespaces word the same refusal code', () => {

@@ -10,7 +10,7 @@ export const account = {
   nameHint: 'Shown with your reviews and routes.',
   showPassword: 'Show password',
   forgotten: 'Forgotten your password? Whoever runs this Sentier server can give you a new one.',
-  guestTitle: 'You are walking as a guest',
+  guestTitle: 'Guest',
   needed: 'Sign in to continue',
   moderator: 'Moderator',
   waiting_one: '{{count}} change is waiting to be sent.',

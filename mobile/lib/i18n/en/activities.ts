@@ -5,6 +5,8 @@ export const activities = {
   history: 'Activity history',
   stats: 'Your stats',
   none: 'Your stats start with your first hike.',
+  emptyHistory: 'No activities yet',
+  emptyHistoryHint: 'Each outing that you finish is listed here.',
   count: 'Activities',
   movingTime: 'Moving time',
   pointsEarned: 'Points earned',

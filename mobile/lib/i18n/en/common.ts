@@ -8,6 +8,8 @@ export const common = {
   retry: 'Try again',
   loading: 'Loading',
   more: 'Show more',
+  findRoute: 'Find a route',
+  justNow: 'just now',
   openSettings: 'Open settings',
   offline: "You're offline",
   offlineHint: 'This will load by itself once you are back online.',

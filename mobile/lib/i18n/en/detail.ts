@@ -1,7 +1,7 @@
 export const detail = {
   title: 'Route',
   start: 'Start',
-  startBlocked: 'Start needs your location, to guide you along the route.',
+  startBlocked: 'Start needs your location to guide you.',
   up: 'Ascent',
   down: 'Descent',
   about: 'About this route',
@@ -9,7 +9,7 @@ export const detail = {
   author: 'Shared by {{name}}',
   credit: 'Source: {{credit}}',
   withdrawn: 'This route has been withdrawn',
-  withdrawnHint: 'It may be closed or unsafe. This is the copy saved on your device.',
+  withdrawnHint: 'It may be closed or unsafe. This is the copy saved on your phone.',
   findAnother: 'Find another route',
   map: {
     label: 'Map',

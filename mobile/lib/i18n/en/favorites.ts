@@ -2,6 +2,5 @@ export const favorites = {
   add: 'Add to favorites',
   remove: 'Remove from favorites',
   empty: 'No favorites yet — tap the heart on a route.',
-  browse: 'Find a route',
   refused: '“{{title}}” could not be changed in your favorites. {{reason}}',
 };

@@ -64,7 +64,7 @@ export const walk = {
     routeLies: 'The route lies {{direction}}',
     arrived: 'You have arrived',
     paused: 'Paused',
-    pausedHint: 'The voice and the figures wait for you.',
+    pausedHint: 'Voice and counters are on hold.',
     locating: 'Finding your position',
     locatingHint: 'It is quickest under open sky.',
     weakGps: 'Weak GPS signal',

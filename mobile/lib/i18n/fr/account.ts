@@ -11,9 +11,9 @@ export const account: typeof english = {
   showPassword: 'Afficher le mot de passe',
   forgotten:
     'Mot de passe oublié\u00a0? La personne qui gère ce serveur Sentier peut vous en donner un nouveau.',
-  guestTitle: 'Vous marchez en invité',
+  guestTitle: 'Mode invité',
   needed: 'Connectez-vous pour continuer',
-  moderator: 'Modération',
+  moderator: 'Modérateur',
   waiting_one: '{{count}} modification attend d’être envoyée.',
   waiting_other: '{{count}} modifications attendent d’être envoyées.',
   menu: {
@@ -45,9 +45,9 @@ export const account: typeof english = {
   },
   fields: { email: 'Adresse e-mail', password: 'Mot de passe', displayName: 'Nom affiché' },
   problems: {
-    email_taken: 'Cette adresse a déjà un compte. Connectez-vous plutôt.',
+    email_taken: 'Un compte existe déjà avec cette adresse. Connectez-vous.',
     wrong_credentials: 'Adresse e-mail ou mot de passe incorrect.',
-    session_ended: 'Votre session a pris fin. Reconnectez-vous depuis Profil.',
+    session_ended: 'Votre session a pris fin. Reconnectez-vous depuis l’onglet Profil.',
     account_deleted: 'Votre compte a été supprimé.',
   },
 };

@@ -4,6 +4,8 @@ export const activities: typeof english = {
   history: 'Historique des activités',
   stats: 'Vos statistiques',
   none: 'Vos statistiques commencent à votre première sortie.',
+  emptyHistory: 'Aucune activité pour l’instant',
+  emptyHistoryHint: 'Chaque sortie terminée s’ajoute ici.',
   count: 'Activités',
   movingTime: 'En mouvement',
   pointsEarned: 'Points gagnés',
@@ -18,7 +20,7 @@ export const activities: typeof english = {
   reasons: {
     too_short: 'Les points commencent à {{minutes}} minutes en mouvement.',
     implausible:
-      'Une vitesse moyenne de {{kmh}} km/h est invraisemblable : la limite pour cette activité est de {{maxKmh}} km/h.',
+      'Une vitesse moyenne de {{kmh}} km/h est invraisemblable\u00a0: la limite pour cette activité est de {{maxKmh}} km/h.',
     not_linked: 'Vos activités rapportent des points dès qu’un compte fidélité est associé.',
     before_link: 'Cette activité a commencé avant l’association de votre compte fidélité.',
     in_future: 'Cette activité est datée dans le futur. Vérifiez l’horloge de votre téléphone.',

@@ -36,7 +36,7 @@ export const create: typeof english = {
     unchanged: 'Rien n’a changé\u00a0: l’itinéraire reste publié.',
     notSent: 'Itinéraire non envoyé. Votre brouillon est conservé.',
   },
-  gone: 'Ce brouillon n’est plus là',
+  gone: 'Ce brouillon n’existe plus',
   mine: {
     title: 'Mes itinéraires',
     empty: 'Aucun itinéraire pour l’instant',
@@ -56,8 +56,7 @@ export const create: typeof english = {
   version: {
     reason: 'Motif du refus',
     edit: 'Nouvelle version',
-    stillPublished:
-      'Ceci est une modification. La version publiée reste visible tant qu’aucune n’est validée.',
+    stillPublished: 'Ceci est une modification. La version publiée reste visible jusqu’à sa validation.',
     hidden:
       'Un modérateur a masqué cet itinéraire. Il reviendra s’il est rétabli, ou si une modification est validée.',
   },
@@ -75,7 +74,8 @@ export const create: typeof english = {
   },
   problems: {
     route_too_short: 'Le tracé est trop court\u00a0: il faut deux points et au moins 500\u00a0m.',
-    route_too_long: 'Le tracé est trop long pour un seul itinéraire. Raccourcissez-le avec Annuler.',
+    route_too_long:
+      'Le tracé est trop long pour un seul itinéraire. Raccourcissez-le avec «\u00a0Annuler\u00a0».',
     outside_france: 'Le départ doit être en France métropolitaine ou dans un département d’outre-mer.',
     no_elevation: 'La carte n’a pas d’altitudes pour ce tracé. Indiquez son dénivelé positif.',
   },

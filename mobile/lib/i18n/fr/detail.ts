@@ -1,18 +1,18 @@
 import type { detail as english } from '../en/detail';
 
 export const detail: typeof english = {
-  title: 'Parcours',
+  title: 'Itinéraire',
   start: 'Démarrer',
-  startBlocked: 'Pour démarrer, Sentier a besoin de votre position.',
+  startBlocked: 'Le guidage a besoin de votre position.',
   up: 'Montée',
   down: 'Descente',
-  about: 'À propos de ce parcours',
+  about: 'À propos de l’itinéraire',
   photos: 'Photos',
   author: 'Partagé par {{name}}',
   credit: 'Source\u00a0: {{credit}}',
-  withdrawn: 'Ce parcours a été retiré',
-  withdrawnHint: 'Il est peut-être fermé ou dangereux. Voici la copie enregistrée sur votre appareil.',
-  findAnother: 'Trouver un autre parcours',
+  withdrawn: 'Cet itinéraire a été retiré',
+  withdrawnHint: 'Il est peut-être fermé ou dangereux. Voici la copie enregistrée sur votre téléphone.',
+  findAnother: 'Trouver un autre itinéraire',
   map: {
     label: 'Carte',
     open: 'Ouvrir la carte',
@@ -21,7 +21,7 @@ export const detail: typeof english = {
   },
   profile: {
     title: 'Profil altimétrique',
-    none: 'Ce parcours n’a pas de profil altimétrique.',
+    none: 'Cet itinéraire n’a pas de profil altimétrique.',
     range: 'Point bas {{lowest}} · point haut {{highest}}',
     label: 'Profil altimétrique sur {{distance}}\u00a0: point bas {{lowest}}, point haut {{highest}}',
   },

@@ -2,11 +2,10 @@ import type { downloads as english } from '../en/downloads';
 
 export const downloads: typeof english = {
   title: 'Téléchargements',
-  total_one: '{{count}} parcours · {{size}}',
-  total_other: '{{count}} parcours · {{size}}',
+  total_one: '{{count}} itinéraire · {{size}}',
+  total_other: '{{count}} itinéraires · {{size}}',
   empty: 'Aucun téléchargement',
-  emptyHint: 'Touchez Télécharger sur un parcours pour l’utiliser sans réseau.',
-  findRoute: 'Trouver un parcours',
+  emptyHint: 'Touchez «\u00a0Télécharger\u00a0» sur un itinéraire pour l’utiliser sans réseau.',
   offer: { route: 'Télécharger', map: 'Télécharger la carte', update: 'Mettre à jour la copie hors ligne' },
   large: 'Cette carte pèse {{size}}',
   preparing: 'Préparation de la carte…',
@@ -14,11 +13,11 @@ export const downloads: typeof english = {
   cancel: 'Annuler le téléchargement',
   ready: 'Disponible hors ligne · {{size}}',
   traceOnly: 'Enregistré sans carte · {{size}}',
-  outdated: 'Ce parcours a changé depuis son téléchargement.',
+  outdated: 'Cet itinéraire a changé depuis son téléchargement.',
   reduced:
-    'Pour rester sous {{cap}}, la carte de ce long parcours est moins détaillée\u00a0: elle s’arrête au zoom {{zoom}}.',
+    'Pour rester sous {{cap}}, la carte de ce long itinéraire est moins détaillée\u00a0: elle s’arrête au zoom {{zoom}}.',
   gap: {
-    declined: 'Le tracé et le guidage vocal fonctionnent hors ligne. La carte demande du réseau.',
+    declined: 'Le tracé et le guidage vocal fonctionnent hors ligne. La carte a besoin du réseau.',
     no_map: 'Il n’y a pas de carte de cette zone. Le tracé et le guidage vocal fonctionnent sans.',
     lost: 'La carte enregistrée est absente ou abîmée. Le tracé et le guidage vocal fonctionnent toujours.',
   },
@@ -36,7 +35,7 @@ export const downloads: typeof english = {
   remove: {
     label: 'Supprimer {{title}}',
     title: 'Supprimer ce téléchargement\u00a0?',
-    hint: 'La carte de «\u00a0{{title}}\u00a0» demandera de nouveau du réseau.',
+    hint: 'La carte de «\u00a0{{title}}\u00a0» ne sera plus disponible hors ligne.',
     hintWithdrawn: '«\u00a0{{title}}\u00a0» a été retiré et ne pourra plus être téléchargé.',
     failed: 'Le téléchargement n’a pas pu être supprimé. Réessayez.',
   },

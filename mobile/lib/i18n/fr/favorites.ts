@@ -4,6 +4,5 @@ export const favorites: typeof english = {
   add: 'Ajouter aux favoris',
   remove: 'Retirer des favoris',
   empty: 'Pas encore de favoris — touchez le cœur d’un itinéraire.',
-  browse: 'Trouver un itinéraire',
   refused: '«\u00a0{{title}}\u00a0» n’a pas pu être modifié dans vos favoris. {{reason}}',
 };

@@ -9,7 +9,7 @@ export const photos: typeof english = {
   trouble: {
     denied: 'Sentier n’a pas accès à vos photos. Vous pouvez continuer sans elles.',
     unreadable: 'Une photo n’a pas pu être lue ou enregistrée. Essayez-en une autre.',
-    tooMany: 'Il n’y a de place que pour {{max}} photos\u00a0: les autres ont été laissées de côté.',
+    tooMany: '{{max}} photos au plus\u00a0: les autres n’ont pas été ajoutées.',
   },
   fields: { photo: 'Photo', photoIds: 'Photos' },
   problems: {
