@@ -20,6 +20,18 @@ export async function expectDrawn(page, ...layerIds) {
   }
 }
 
+/** Waits until each map in view has loaded its style and its base tiles. */
+export function mapsDrawn(page) {
+  return page.waitForFunction(() =>
+    [...document.querySelectorAll('[data-testid=trail-map]')]
+      .filter((frame) => frame.checkVisibility())
+      .map((frame) => frame.querySelector('.maplibregl-map')?.maplibre)
+      .every(
+        (map) => map?.getLayersOrder().length && (!map.getSource('outdoor') || map.isSourceLoaded('outdoor')),
+      ),
+  );
+}
+
 /** Where the base map's tiles come from: `pack`, `server` or `nowhere`. */
 export function baseMapOrigin(page) {
   return mapOf(page).evaluate(({ maplibre }) => {
