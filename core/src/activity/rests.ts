@@ -1,3 +1,5 @@
+import { lengthOf } from './jumps';
+
 /** The mean of a few seconds of fixes, in metres east, north and up from where the activity began. */
 export interface Sample {
   sec: number;
@@ -11,6 +13,10 @@ export interface Sample {
 const MIN_REST_SEC = 20;
 /** Slower than this over a whole stretch of time is a rest. A 1.5 km/h climb that doubles back still makes 0.2. */
 const REST_MPS = 0.15;
+/** Drift can cancel a slow walk for a while, so a stretch shorter than this must be stiller in proportion. */
+const SURE_REST_SEC = 160;
+/** Between two spells of brisk walking, measured over `samples`, a stop stands out from more drift. */
+const BRISK = { samples: 8, overMps: 0.65, maxRestMps: 0.39 };
 /** Points spread evenly along a line lie this share of its length from their middle (root mean square). */
 const SPREAD_PER_LENGTH = 1 / Math.sqrt(12);
 const TRIM_ROUNDS = 4;
@@ -49,29 +55,38 @@ class Spread {
   }
 }
 
-/** Where the longest stretch starts that ends now and is too compact for even the slowest walk. */
-function restStart(samples: readonly Sample[], driftM: number): number | null {
-  const spread = new Spread(samples[samples.length - 1]);
+/** The speed below which the walker has stopped, given their pace in the spell that ends at `last`. */
+function stoppedMpsBeside(samples: readonly Sample[], last: number): number {
+  if (last < BRISK.samples || last >= samples.length) return 0;
+  const from = samples[last - BRISK.samples];
+  const to = samples[last];
+  const paceMps = lengthOf(to.x - from.x, to.y - from.y) / (to.sec - from.sec);
+  return Math.min(BRISK.maxRestMps, paceMps - BRISK.overMps);
+}
+
+/** Where the longest stretch starts that ends at `last` and is too compact for a walk. */
+function restStart(samples: readonly Sample[], last: number, driftM: number): number | null {
+  const spread = new Spread(samples[last]);
+  const afterMps = stoppedMpsBeside(samples, last + BRISK.samples);
   let start: number | null = null;
-  for (let i = samples.length - 2; i >= 0; i--) {
+  for (let i = last - 1; i >= 0; i--) {
     spread.add(samples[i], samples[i + 1]);
     const radiusM = spread.radiusM();
     if (radiusM > 2 * driftM) break;
-    const limitM = Math.min(driftM, REST_MPS * spread.sec * SPREAD_PER_LENGTH);
-    if (spread.sec >= MIN_REST_SEC && radiusM < limitM) start = i;
+    if (spread.sec < MIN_REST_SEC || radiusM >= driftM) continue;
+    const restMps = Math.max(
+      REST_MPS * Math.min(1, spread.sec / SURE_REST_SEC),
+      afterMps > 0 ? Math.min(afterMps, stoppedMpsBeside(samples, i)) : 0,
+    );
+    if (radiusM < restMps * spread.sec * SPREAD_PER_LENGTH) start = i;
   }
   return start;
 }
 
-/**
- * Marks the rest, if any, that the latest sample reveals. Noise only ever widens a spread, so no walk is taken for
- * a rest: clean fixes show one within seconds, and noisy ones within minutes, after the fact.
- * `driftM` is the widest that a receiver at rest is expected to spread.
- */
-export function markRest(samples: Sample[], driftM: number): Sample[] {
-  let first = restStart(samples, driftM);
+function markRestEnding(samples: Sample[], end: number, driftM: number): Sample[] {
+  let first = restStart(samples, end, driftM);
   if (first === null) return samples;
-  let last = samples.length - 1;
+  let last = end;
   // The stretch also holds the last steps in and the first steps out.
   for (let round = 0; round < TRIM_ROUNDS && first < last; round++) {
     const spread = new Spread(samples[last]);
@@ -87,4 +102,14 @@ export function markRest(samples: Sample[], driftM: number): Sample[] {
   return samples.map((sample, i) =>
     i > start && i <= last && !sample.rested ? { ...sample, rested: true } : sample,
   );
+}
+
+/**
+ * Marks the rests that the latest sample reveals: one that still lasts, or a short stop that the walker has since
+ * left. `driftM` is the widest that a receiver at rest is expected to spread.
+ */
+export function markRest(samples: Sample[], driftM: number): Sample[] {
+  const last = samples.length - 1;
+  const marked = markRestEnding(samples, last, driftM);
+  return stoppedMpsBeside(samples, last) > 0 ? markRestEnding(marked, last - BRISK.samples, driftM) : marked;
 }

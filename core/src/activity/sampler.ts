@@ -1,7 +1,7 @@
 import type { ActivityKind } from '../route/model';
 import { lengthOf, type Stride } from './jumps';
 import { markRest, type Sample } from './rests';
-import { addUp, NO_TALLY, type Conditions, type Tally } from './tally';
+import { addUp, NO_TALLY, type Tally } from './tally';
 
 type Point = Omit<Sample, 'rested'>;
 
@@ -14,8 +14,8 @@ export interface Sampler {
   samples: Sample[];
   settled: Tally;
   accuracyM: number;
+  /** How far a sample typically lies from the line between its neighbours. */
   roughM: number;
-  stepM: number;
 }
 
 const SAMPLE_SEC = 5;
@@ -27,7 +27,6 @@ const MIN_DRIFT_M = 12;
 const DRIFT_PER_ACCURACY = 1.5;
 const ACCURACY_STRIDES = 20;
 const ROUGHNESS_SAMPLES = 16;
-const STEP_SPAN = 4;
 const SHORT_STEP_M = 12;
 
 const ORIGIN: Point = { sec: 0, x: 0, y: 0, z: 0 };
@@ -38,15 +37,10 @@ export const NO_SAMPLES: Sampler = {
   settled: NO_TALLY,
   accuracyM: 10,
   roughM: 0,
-  stepM: 0,
 };
 
 const driftOf = (accuracyM: number): number => Math.max(MIN_DRIFT_M, DRIFT_PER_ACCURACY * accuracyM);
 const toCm = (valueM: number): number => Math.round(valueM * 100) / 100 + 0;
-
-function conditionsOf({ accuracyM, roughM, stepM }: Sampler, activity: ActivityKind): Conditions {
-  return { activity, driftM: driftOf(accuracyM), roughM, stepM };
-}
 
 /**
  * Follows the median, so that real corners, which are few, do not pass for noise. Between samples that are far apart,
@@ -71,18 +65,15 @@ function takeSample(sampler: Sampler, activity: ActivityKind): Sampler {
     rested: false,
   };
   let samples = markRest([...sampler.samples, sample], driftOf(sampler.accuracyM));
-  let { settled, roughM, stepM } = sampler;
-  if (samples.length > STEP_SPAN && !samples[samples.length - 1].rested) {
-    const earlier = samples[samples.length - 1 - STEP_SPAN];
+  let { settled, roughM } = sampler;
+  if (samples.length > 2 && !samples[samples.length - 1].rested)
     roughM = roughnessWith(roughM, samples.slice(-3));
-    stepM += (lengthOf(sample.x - earlier.x, sample.y - earlier.y) / STEP_SPAN - stepM) / ROUGHNESS_SAMPLES;
-  }
   if (samples.length > MAX_SAMPLES) {
-    settled = addUp(settled, samples, SETTLE_AT_ONCE, conditionsOf(sampler, activity));
+    settled = addUp(settled, samples, SETTLE_AT_ONCE, activity, driftOf(sampler.accuracyM));
     samples = samples.slice(SETTLE_AT_ONCE);
   }
   const pending = { sec: 0, x: 0, y: 0, z: 0, count: 0, startSec: sampler.point.sec };
-  return { point: sampler.point, pending, samples, settled, accuracyM: sampler.accuracyM, roughM, stepM };
+  return { point: sampler.point, pending, samples, settled, accuracyM: sampler.accuracyM, roughM };
 }
 
 export function addStride(
@@ -101,7 +92,6 @@ export function addStride(
     settled,
     accuracyM,
     roughM,
-    stepM,
   } = stride.sec >= sampleSec ? takeSample(before, activity) : before;
   const point = { sec: from.sec + stride.sec, x: from.x + stride.x, y: from.y + stride.y, z: heightM };
   const sampler = {
@@ -118,7 +108,6 @@ export function addStride(
     settled,
     accuracyM: accuracyM + (stride.to.accuracyM - accuracyM) / ACCURACY_STRIDES,
     roughM,
-    stepM,
   };
   const spanSec = point.sec - sum.startSec;
   return spanSec >= sampleSec || spanSec * speedMps >= SAMPLE_M ? takeSample(sampler, activity) : sampler;
@@ -129,7 +118,7 @@ export function tallyOf(sampler: Sampler, activity: ActivityKind): Tally {
   const { point, samples, settled } = sampler;
   const all =
     point.sec > samples[samples.length - 1].sec ? [...samples, { ...point, rested: false }] : samples;
-  return addUp(settled, all, all.length - 1, conditionsOf(sampler, activity));
+  return addUp(settled, all, all.length - 1, activity, driftOf(sampler.accuracyM));
 }
 
 /** Whether the walker has yet to get clear of their last rest. */

@@ -1,4 +1,4 @@
-import { cornerIndexes } from '../activity/corners';
+import { cornerIndexes } from './spine';
 import { M_PER_DEG_LAT, RAD_PER_DEG } from '../geo/sphere';
 import { cumulativeM, type Trace } from '../geo/trace';
 import { endsAtStart } from '../route/figures';
