@@ -38,7 +38,7 @@ interface Sighting {
 const MIN_NOISE_M = 5;
 const NOISE_PER_ACCURACY = 0.5;
 /** Roughness is measured on means of several fixes, where they come fast enough. */
-const NOISE_PER_ROUGH_M = { averaged: 2.5, single: 1.2 };
+const NOISE_PER_ROUGH_M = { averaged: 1.7, single: 1.2 };
 const AVERAGED_SEC = 2;
 const LEASH_NOISES = 1.5;
 const REST_NOISES = 7;

@@ -37,14 +37,15 @@ export interface Move {
 const WAYS = [1, -1] as const;
 const TURN_BACK_COST = 6;
 /** A slip of this many times the noise costs as much as turning back. */
-const TURN_BACK_NOISES = 6;
+const TURN_BACK_NOISES = 5.5;
 /** Drift at rest pushes the furthest point ahead, so it creeps back. */
 const SLIP_FADE_MPS = 0.1;
 const SKIP_M_PER_COST = 10;
+const LONG_SKIP_WEIGHT = 0.6;
 /** Standing still on the route while the fixes move on counts against a guess. */
 const STALL_SLACK_M = 1.5;
 const LAP_COST = 3;
-const MISFIT_EVERY = { m: 20, sec: 8 };
+const MISFIT_EVERY = { m: 15, sec: 8 };
 const MISFIT_MEMORY = 10;
 /** The latest fix counts at once, before the walker has covered any ground from it. */
 const LATEST_FIX_WEIGHT = 0.3;
@@ -63,7 +64,9 @@ function slipCost(slipM: number, { noiseM }: Move): number {
 /** Grows gently past the cost of turning back, so that turning back explains an out-and-back cut short. */
 function skipCost(skippedM: number): number {
   const cost = skippedM / SKIP_M_PER_COST;
-  return cost <= TURN_BACK_COST ? cost : TURN_BACK_COST + Math.log(1 + cost - TURN_BACK_COST);
+  return cost <= TURN_BACK_COST
+    ? cost
+    : TURN_BACK_COST + LONG_SKIP_WEIGHT * Math.log(1 + cost - TURN_BACK_COST);
 }
 
 /** The cost of covering `coveredM` of route in this move. Between sparse fixes, pace says more than the chord. */
@@ -75,7 +78,7 @@ function strideCost(
 ): number {
   const pacedM = Math.min(from.paceMps * sec, chordM + from.paceMps * Math.max(0, sec - STRAIGHT_SEC));
   // On the inside of a corner, the nearest point leaps from one side of it to the other.
-  const cornerM = Math.min(from.awayM + pass.awayM, 3 * noiseM);
+  const cornerM = Math.min(from.awayM + pass.awayM, 2 * noiseM);
   const skippedM = coveredM - 1.2 * Math.max(chordM, pacedM) - Math.max(noiseM, cornerM);
   const shortM = isBroken ? 0 : 0.9 * chordM - coveredM - 2 * noiseM;
   const offPace = Math.abs(coveredM - pacedM) / (4 * noiseM + 0.25 * pacedM);

@@ -1,6 +1,7 @@
 import type { Course, Way } from './course';
 import { costOf, type Guess, type Move } from './guesses';
 import {
+  areTwins,
   favouring,
   isElsewhere,
   isOldStory,
@@ -58,14 +59,20 @@ function leadOverOtherWay(guesses: Guess[], move: Move): number {
   return rival ? costOf(rival, move) - costOf(leader, move) : Infinity;
 }
 
-function hasChangedWay(guesses: Guess[], { way, isSettled, contraryM }: Heading, move: Move): boolean {
+function hasChangedWay(
+  course: Course,
+  guesses: Guess[],
+  { way, isSettled, contraryM }: Heading,
+  move: Move,
+): boolean {
   const [leader] = guesses;
   if (leader.way === way) return false;
   if (!isSettled) return true;
   if (leader.runM < SURE_RUN_M.anywhere || contraryM + move.freshM < 2 * move.noiseM) return false;
   // The walker may only have cut across to the next leg of a switchback.
   const mayHaveCut = guesses.some(
-    (guess) => guess.way === way && guess.awayM < leader.awayM - move.noiseM / 2,
+    (guess) =>
+      guess.way === way && isElsewhere(guess, leader, move) && !areTwins(course, guess, leader, move),
   );
   const needed = isOldStory(leader, contraryM, move) ? LEAD.decisive : mayHaveCut ? LEAD.clear : LEAD.slight;
   return contraryM >= SETTLED_RUN_M || leadOverOtherWay(guesses, move) >= needed;
@@ -86,7 +93,7 @@ export function nextHeading(
 ): { heading: Heading; guesses: Guess[] } {
   const { spineAlong, isLoop } = course;
   const [leader] = ranked;
-  const changed = !before || hasChangedWay(ranked, before, move);
+  const changed = !before || hasChangedWay(course, ranked, before, move);
   const way = changed ? leader.way : before.way;
   const agrees = leader.way === way;
   let guesses = ranked;

@@ -32,7 +32,7 @@ function isAnotherLap(a: Guess, b: Guess): boolean {
   return a.way === b.way && Math.abs(a.spineM - b.spineM) > MIN_LAP_M;
 }
 
-function areTwins({ spine, spineAlong }: Course, a: Guess, b: Guess, move: Move): boolean {
+export function areTwins({ spine, spineAlong }: Course, a: Guess, b: Guess, move: Move): boolean {
   if (a.way === b.way ? !isAnotherLap(a, b) : !isElsewhere(a, b, move)) return false;
   return (
     metresBetween(pointAt(spine, spineAlong, a.spineM), pointAt(spine, spineAlong, b.spineM)) < SAME_PATH_M

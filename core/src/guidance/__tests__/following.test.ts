@@ -7,7 +7,7 @@ import { offset, simulateWalk } from './walker';
 const FIRST_SEED = Number(process.env.SEED ?? 1);
 const seeds = (count) => Array.from({ length: count }, (_, i) => FIRST_SEED + i);
 /** Some 25 m go by before these two can be told from turning back and from a wide corner. */
-const LOST_LIMITS = { 'cutting a switchback': 0.025, 'lollipop the other way': 0.015 };
+const LOST_LIMITS = { 'cutting a switchback': 0.02, 'lollipop the other way': 0.015 };
 
 function check(name, trace, options, { skip = 100, withCues = true } = {}) {
   const course = courseOf(trace);
@@ -51,6 +51,13 @@ test('an out-and-back recorded as two lines 8 m apart is not taken for its own r
     const { ofType, lines } = run(course, simulateWalk(draw('0,8 1500,8 1500,0 0,0'), { noiseM: 5, seed }));
     expect(ofType('turned_around')).toEqual([]);
     expect(lines[900].alongM).toBeCloseTo(1000, -1.5);
+  }
+});
+
+test('fixes that jitter from one second to the next do not hop a hairpin', () => {
+  const { trace } = CASES['switchbacks 15 m apart'];
+  for (const seed of seeds(4)) {
+    check('switchbacks 15 m apart', trace, { noiseM: 5, memorySec: 0.1, seed }, { withCues: false });
   }
 });
 
