@@ -1,16 +1,9 @@
 import { isJumping } from '../activity/jumps';
-import { countFix, pressOdometer, startOdometer, totalsOf, type Odometer } from '../activity/odometer';
+import { countFix, pressOdometer, startOdometer, type Odometer } from '../activity/odometer';
 import { fallsInPause, isPaused } from '../activity/pauses';
 import { isAtRest } from '../activity/sampler';
 import { USUAL_PACE_MPS } from '../activity/tally';
-import {
-  isUsable,
-  type Fix,
-  type Totals,
-  type Track,
-  type TrackEntry,
-  type UsableFix,
-} from '../activity/track';
+import { isUsable, type Fix, type TrackEntry, type UsableFix } from '../activity/track';
 import { pointAt } from '../geo/trace';
 import type { ActivityKind } from '../route/model';
 import { alertsAfterFix, alertsAtTime, BACK_ON_ROUTE_M, noAlerts, OFF_ROUTE_M, type Alerts } from './alerts';
@@ -144,11 +137,4 @@ export function guide(course: Course | null, state: GuidanceState, input: Guidan
   }
   const alerts = isPaused(state.odometer.pauses) ? state.alerts : alertsAtTime(state.alerts, timeMs, events);
   return { state: { ...state, nowMs: Math.max(state.nowMs, timeMs), alerts }, events };
-}
-
-/** The totals that guidance reached on a stored track. Only the gain depends on the course. */
-export function figuresOf({ activity, entries }: Track, course: Course | null = null): Totals {
-  let state = startGuidance(activity, entries[0]?.timeMs ?? 0);
-  for (const entry of entries) state = guide(course, state, entry).state;
-  return totalsOf(state.odometer);
 }

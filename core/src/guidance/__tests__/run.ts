@@ -1,3 +1,4 @@
+import { totalsOf } from '../../activity/odometer';
 import { turnListsOf } from '../../route/turns/turnLists';
 import { prepareCourse, seenGoing } from '../course';
 import { turnsGoing } from '../cues';
@@ -19,6 +20,9 @@ export function run(course, inputs, activity = 'hike', from = startGuidance(acti
   );
   return { state, lines, events, ofType: (type) => events.filter((event) => event.type === type) };
 }
+
+export const figuresOf = ({ activity, entries }, course = null) =>
+  totalsOf(run(course, entries, activity).state.odometer);
 
 /** The share of fixes on the route, after the first `skip`, whose progress is over 50 m wrong. A loop's ends meet. */
 export function lostShare(course, fixes, alongMs, skip = 100) {

@@ -3,9 +3,9 @@ import { expect, test } from 'vitest';
 import { metresBetween } from '../../geo/sphere';
 import { resample } from '../../geo/trace';
 import { nearestFoot, probeAt } from '../locate';
-import { figuresOf, guide, startGuidance } from '../step';
+import { guide, startGuidance } from '../step';
 import { elapsedSec, viewOf } from '../view';
-import { courseOf, run } from './run';
+import { courseOf, run, figuresOf } from './run';
 import { CASES, draw, walkCase } from './shapes';
 import { offset, simulateWalk, START_MS } from './walker';
 

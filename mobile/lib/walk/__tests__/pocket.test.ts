@@ -9,7 +9,7 @@ import {
   stopTimers,
   wishFor,
 } from './phone';
-import { figuresOf } from '@sentier/core/guidance/step';
+import { figuresOf } from '../../../../core/src/guidance/__tests__/run';
 import { offset, simulateWalk, START_MS } from '../../../../core/src/guidance/__tests__/walker';
 
 const ALL_CLIPS = ['started', 'right_100', 'right_20', 'left_100', 'left_20', 'arrive_100', 'arrived'];

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { hasRealData, realData } from '@sentier/core/__tests__/realData';
 import { courseOf, lostShare, run } from '@sentier/core/guidance/__tests__/run';
 import { walkCase } from '@sentier/core/guidance/__tests__/shapes';
-import { figuresOf } from '@sentier/core/guidance/step';
+import { figuresOf } from '../../../../core/src/guidance/__tests__/run';
 import { describe, expect, test } from 'vitest';
 import { readRouteLine } from '../../importing/routeLine';
 import { readRecording } from '../recording';
