@@ -7,6 +7,7 @@ const OFFLINE_PAGE = 'index.html?offline';
 
 // A signal too weak to answer is as bad as none. Workbox copies this as text, so it can refer to nothing outside.
 const giveUpAfterFiveSeconds = {
+  /** @param {{ request: Request }} fetching */
   requestWillFetch: async ({ request }) => new Request(request, { signal: AbortSignal.timeout(5_000) }),
 };
 
@@ -14,10 +15,12 @@ const giveUpAfterFiveSeconds = {
  * Writes `sw.js` into a finished web build, so that the app opens and guides with no network. The page always
  * comes from the server while it answers, and every file that it names has its version in its address: an update
  * shows at the next load. Nothing under /api is touched.
+ * @param {string} webDir
  */
 export async function writeServiceWorker(webDir) {
   const { generateSW } = await import('workbox-build');
   const maplibre = JSON.parse(readFileSync(path.join(ROOT, 'node_modules/maplibre-gl/package.json'), 'utf8'));
+  /** @param {string} file */
   const addressOf = (file) => {
     if (file === 'index.html') return OFFLINE_PAGE;
     return file.startsWith('maplibre/') ? `${file}?v=${maplibre.version}` : file;
