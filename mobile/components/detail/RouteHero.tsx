@@ -1,6 +1,6 @@
 import type { RouteDetail } from '@sentier/core/route/model';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,9 +13,11 @@ import { Tappable } from '../ui/Tappable';
 export function RouteHero({ route, heightPt }: { route: RouteDetail; heightPt: number }): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  // Starting a map is slow, so the rest of the screen is shown first.
+  const hasMap = useDeferredValue(true, false);
   return (
     <View style={{ height: heightPt }}>
-      <RouteMap route={route} interactive={false} inset={{ top: top + space.xl }} />
+      {hasMap && <RouteMap route={route} interactive={false} inset={{ top: top + space.xl }} />}
       <Tappable
         aria-label={t('detail.map.open')}
         style={styles.cover}
