@@ -75,7 +75,7 @@ test('acceptance 9: a rejection reaches its author once, with the reason, though
   await openInQueue(page, TITLE);
   await button(page, 'Reject').click();
   await button(page, 'Send rejection').click();
-  await expect(shown(page, 'This is needed.')).toBeVisible();
+  await expect(shown(page, 'This field is required.')).toBeVisible();
   await field(page, 'Reason').fill(REASON);
   await button(page, 'Cancel').click();
   await button(page, 'Back').click();

@@ -29,7 +29,7 @@ export const common = {
     stay: 'Keep editing',
   },
   check: {
-    required: 'This is needed.',
+    required: 'This field is required.',
     tooShort: 'At least {{limit}} characters.',
     tooLong: 'At most {{limit}} characters.',
     email: 'Enter an e-mail address, such as name@example.org.',
