@@ -27,7 +27,9 @@ export interface Heading {
 const SURE_RUN_M = { anywhere: 20, loopStart: 8, lineStart: 0 };
 const START_M = 40;
 const SETTLED_RUN_M = 50;
-const LEAD = { slight: 0.5, clear: 2, decisive: 5 };
+/** The longest that a turn-back waits while a cut fits as well. One error can last a cyclist this far. */
+const MAY_HAVE_CUT_M = 150;
+const LEAD = { slight: 0.5, clear: 3, decisive: 5 };
 
 /** Puts first the guess that is to lead: the cheapest, unless it is only a twin of the one that `led`. */
 export function withLeaderFirst(
@@ -75,7 +77,8 @@ function hasChangedWay(
       guess.way === way && isElsewhere(guess, leader, move) && !areTwins(course, guess, leader, move),
   );
   const needed = isOldStory(leader, contraryM, move) ? LEAD.decisive : mayHaveCut ? LEAD.clear : LEAD.slight;
-  return contraryM >= SETTLED_RUN_M || leadOverOtherWay(guesses, move) >= needed;
+  const patienceM = mayHaveCut ? MAY_HAVE_CUT_M : SETTLED_RUN_M;
+  return contraryM >= patienceM || leadOverOtherWay(guesses, move) >= needed;
 }
 
 /** A walker who joins on a switchback may at first be taken for one going the other way on the next leg. */

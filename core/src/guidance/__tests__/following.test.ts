@@ -61,6 +61,17 @@ test('fixes that jitter from one second to the next do not hop a hairpin', () =>
   }
 });
 
+test('a cyclist who cuts across a switchback is hardly ever told that they turned back', () => {
+  const shape = CASES['cutting a switchback'];
+  const course = courseOf(shape.trace);
+  const misled = seeds(100).filter(
+    (seed) =>
+      run(course, walkCase(shape, { noiseM: 5, speedKmh: 25, seed }), 'cycle').ofType('turned_around')
+        .length > 0,
+  );
+  expect(misled.length).toBeLessThanOrEqual(2);
+}, 60_000);
+
 test('twenty passes over one path do not crowd out the true one', () => {
   const trace = Array.from({ length: 21 }, (_, i) => offset(i % 2 ? 300 : 0, (i * 7) % 5));
   const fixes = walkCase({ trace }, { noiseM: 5 });
