@@ -70,7 +70,7 @@ test('a cyclist who cuts across a switchback is hardly ever told that they turne
         .length > 0,
   );
   expect(misled.length).toBeLessThanOrEqual(2);
-}, 60_000);
+});
 
 test('twenty passes over one path do not crowd out the true one', () => {
   const trace = Array.from({ length: 21 }, (_, i) => offset(i % 2 ? 300 : 0, (i * 7) % 5));
