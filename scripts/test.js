@@ -2,7 +2,7 @@
 import { existsSync } from 'node:fs';
 import { findChromium } from './browser.js';
 import { run } from './run.js';
-import './setup.js';
+import { setUp } from './setup.js';
 
 /** Debian's Chromium where this user can install it, else Playwright's own. */
 function installBrowser() {
@@ -21,6 +21,7 @@ const STEPS = [
   ['Browser tests', 'playwright', ['test']],
 ];
 
+await setUp({ web: true });
 if (!findChromium()) installBrowser();
 for (const [title, program, args, cwd] of STEPS) {
   console.log(`\n== ${title}`);
