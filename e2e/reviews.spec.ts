@@ -40,6 +40,7 @@ test('a review with a photo, written offline, is published upright after a resta
   await reconnect();
   await expect(page.getByTestId('review')).toContainText('Muddy after the <b>bridge</b>');
   await expect(page.getByRole('img', { name: /4.*1 review/ }).first()).toBeVisible();
+  await expect(shown(page, 'Waiting to be sent')).toHaveCount(0);
   await button(page, 'Open photo 1').click();
   const size = (image) => [image.naturalWidth, image.naturalHeight];
   await expect.poll(() => page.getByRole('dialog').locator('img').evaluate(size)).toEqual([1200, 1600]);

@@ -13,16 +13,17 @@ import { AttachmentView } from './AttachmentView';
 export function PhotoStrip({ photos }: { photos: Attachment[] }): ReactElement | null {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const [open, setOpen] = useState<Attachment>();
+  const [openIndex, setOpenIndex] = useState<number>();
   if (photos.length === 0) return null;
-  const close = (): void => setOpen(undefined);
+  const open = openIndex !== undefined && photos[openIndex];
+  const close = (): void => setOpenIndex(undefined);
   return (
     <Wrap>
       {photos.map((photo, i) => (
         <Tappable
           key={attachmentKey(photo)}
           aria-label={t('photos.open', { n: i + 1 })}
-          onPress={() => setOpen(photo)}
+          onPress={() => setOpenIndex(i)}
         >
           <AttachmentView photo={photo} style={styles.small} />
         </Tappable>

@@ -5,7 +5,6 @@ import { confirmLoss } from '../../lib/prompts/ask';
 import { deleteOwnReview, useOwnReview } from '../../lib/reviews/useOwnReview';
 import { withAccount } from '../../lib/session/withAccount';
 import { Button } from '../ui/Button';
-import { Wrap } from '../ui/Pill';
 import { RoundButton } from '../ui/RoundButton';
 import { Tag } from '../ui/Tag';
 import { RefusedReviews } from './RefusedReviews';
@@ -15,7 +14,10 @@ import { ReviewEntry } from './ReviewEntry';
 export function OwnReview({ routeId }: { routeId: string }): ReactElement {
   const { t } = useTranslation();
   const { queued, refused, published } = useOwnReview(routeId);
-  const authorName = t('reviews.yours');
+  // One entry for both states, so that a photo being looked at stays open when the review is sent.
+  const entry = queued
+    ? { ...queued, createdAt: queued.writtenAt }
+    : published && { ...published, photos: published.photoIds.map((id) => ({ id })) };
 
   async function remove(): Promise<void> {
     if (await confirmLoss({ title: t('reviews.deleteQuestion'), label: t('common.delete') }))
@@ -25,20 +27,13 @@ export function OwnReview({ routeId }: { routeId: string }): ReactElement {
   return (
     <>
       {!queued && <RefusedReviews routeId={routeId} />}
-      {queued && (
-        <ReviewEntry {...queued} authorName={authorName} createdAt={queued.writtenAt}>
-          <Wrap>
-            <Tag icon="time-outline" mood="info" label={t('reviews.waiting')} />
-          </Wrap>
-        </ReviewEntry>
-      )}
-      {published && !queued && (
+      {entry && (
         <ReviewEntry
-          {...published}
-          authorName={authorName}
-          photos={published.photoIds.map((id) => ({ id }))}
+          {...entry}
+          authorName={t('reviews.yours')}
           control={
-            !published.hidden && (
+            !queued &&
+            !published?.hidden && (
               <RoundButton
                 icon="trash-outline"
                 tone="muted"
@@ -48,10 +43,9 @@ export function OwnReview({ routeId }: { routeId: string }): ReactElement {
             )
           }
         >
-          {published.hidden && (
-            <Wrap>
-              <Tag icon="eye-off-outline" mood="warning" label={t('reviews.hidden')} />
-            </Wrap>
+          {queued && <Tag icon="time-outline" mood="info" label={t('reviews.waiting')} />}
+          {!queued && published?.hidden && (
+            <Tag icon="eye-off-outline" mood="warning" label={t('reviews.hidden')} />
           )}
         </ReviewEntry>
       )}
