@@ -14,6 +14,7 @@ function installBrowser() {
 
 /** @type {[title: string, program: string, args: string[], cwd?: string][]} */
 const STEPS = [
+  ['The command, as a checkout runs it', 'npm', ['run', '-s', 'sentier', '--', '--version']],
   ['Lint', 'npm', ['run', '-s', 'lint']],
   ['Types', 'npm', ['run', '-s', 'types']],
   ['Unit and server tests', 'vitest', ['run']],
