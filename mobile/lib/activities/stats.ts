@@ -21,7 +21,7 @@ export function loadServerStats(userId: string): Promise<Stats | null> {
 }
 
 /** The server's totals, plus the activities that only this phone holds. */
-export async function loadStats(userId: string | null): Promise<Stats> {
+async function loadStats(userId: string | null): Promise<Stats> {
   const server = userId ? await loadServerStats(userId) : null;
   const phoneOnly = (await listOnPhone(userId)).filter(({ award }) => !award || !server);
   return phoneOnly.reduce(

@@ -40,7 +40,7 @@ const uploads = defineWrite<string>('activity', {
 });
 
 /** Queues whatever the server has not answered, so that a kill just after a walk loses no upload. */
-export async function queueUnsent(userId: string): Promise<null> {
+async function queueUnsent(userId: string): Promise<null> {
   for (const activity of await listUnanswered(userId)) {
     if (outbox.writes.getState().some(({ lane }) => lane === activity.id)) continue;
     // With no fix there is nothing to measure: it stays on the phone.

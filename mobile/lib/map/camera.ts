@@ -23,7 +23,7 @@ function atLeastViewable([west, south, east, north]: Extent): Extent {
 }
 
 /** France stands in for no aim, and for the extent of an empty trace. */
-export function viewFor(aim: CameraAim | null, padding: Required<MapInset>): CameraView {
+function viewFor(aim: CameraAim | null, padding: Required<MapInset>): CameraView {
   if (aim && 'center' in aim) {
     const { center, zoom, bearingDeg = 0 } = aim;
     // The native side takes a key that is present as a number, so an absent zoom must have no key.

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { awardFor, MAX_EARNING_AGE_MS, type Award, type Span } from '@sentier/core/activity/award';
@@ -18,7 +18,7 @@ async function earn(trx: Db, user: UserRow, earning: Earning, span: Span): Promi
   const now = Date.now();
   if (user.loyaltyMemberId === null || user.loyaltyLinkedAt === null)
     return awardFor(earning, span, null, now);
-  const memberHash = createHash('sha256').update(user.loyaltyMemberId).digest('hex');
+  const memberHash = hash('sha256', user.loyaltyMemberId);
   const earned = await trx.selectFrom('earnings').selectAll().where('memberHash', '=', memberHash).execute();
   const award = awardFor(earning, span, { linkedAt: user.loyaltyLinkedAt, earned }, now);
   const { startedAt, endedAt } = span;

@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, statSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
@@ -26,7 +26,7 @@ const STEPS = [
   ['Validating', 'checking'],
 ];
 
-const shortHash = (text: string): string => createHash('sha256').update(text).digest('hex').slice(0, 16);
+const shortHash = (text: string): string => hash('sha256', text).slice(0, 16);
 
 /** Where the graph of the file, as it is now, belongs. Each paths file has a folder that holds its latest graph. */
 export function graphFolderFor(pathsFile: string, dataDir: string, valhallaVersion: string): string {

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Submission } from '@sentier/core/api/submissions';
 import { lockUser } from '../accounts/users';
 import { prepareRoute } from '../catalog/prepare';
@@ -37,7 +37,7 @@ export async function storeSubmission(
   submission: Submission,
 ): Promise<VersionRow> {
   const { geometry, ascentM, photoIds, ...wording } = submission;
-  const contentHash = createHash('sha256').update(JSON.stringify(submission)).digest('hex');
+  const contentHash = hash('sha256', JSON.stringify(submission));
   // The terrain comes first for a drawn line too: its heights were smoothed one segment at a time.
   const content = await prepareRoute(services, {
     ...wording,

@@ -1,6 +1,6 @@
 import { uploadPhoto } from '@sentier/core/api/photos';
 import { getOwnReview, putReview } from '@sentier/core/api/reviews';
-import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { FakeRefusal, installFakeApi } from '../../../__tests__/fakeApi';
 import { renderInApp } from '../../../__tests__/renderInApp';
@@ -29,8 +29,6 @@ jest.mock('expo-image-manipulator', () => {
     ImageManipulator: { manipulate: () => ({ renderAsync: async () => image, release() {} }) },
   };
 });
-
-configure({ asyncUtilTimeout: 30_000 });
 
 let server, userId;
 let users = 0;

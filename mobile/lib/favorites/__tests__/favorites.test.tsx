@@ -1,13 +1,11 @@
 import { addFavorite, listFavorites } from '@sentier/core/api/favorites';
-import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeRefusal, fakeRoute, installFakeApi } from '../../../__tests__/fakeApi';
 import { renderInApp } from '../../../__tests__/renderInApp';
 import { Heart } from '../../../components/favorites/Heart';
 import { outbox } from '../../outbox/outbox';
 import { setSession } from '../../session/store';
 import { confirmChange, readCopy, syncCopy } from '../copy';
-
-configure({ asyncUtilTimeout: 30_000 });
 
 let server, userId;
 let users = 0;
