@@ -1,8 +1,10 @@
 import { builtinModules } from 'node:module';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
+import importPlugin from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
+import { layerZones } from './scripts/layers.js';
 
 const TESTS = ['**/__tests__/**', 'e2e/**', 'bench/**'];
 const SERVER = ['@sentier/server', '@sentier/server/*', '**/server/**'];
@@ -11,6 +13,19 @@ const MOBILE = ['@sentier/mobile', '@sentier/mobile/*', '**/mobile/**'];
 const forbidImports = (group, message) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
 });
+
+/** `import/no-restricted-paths`, which has no option to let `import type` through. */
+const restrictedPaths = importPlugin.rules['no-restricted-paths'];
+const restrictedValuePaths = {
+  ...restrictedPaths,
+  create(context) {
+    const visitors = restrictedPaths.create(context);
+    return {
+      ...visitors,
+      ImportDeclaration: (node) => node.importKind === 'type' || visitors.ImportDeclaration(node),
+    };
+  },
+};
 
 export default defineConfig(
   globalIgnores([
@@ -53,6 +68,13 @@ export default defineConfig(
       '@typescript-eslint/no-explicit-any': 'error',
       'max-lines': ['error', 300],
     },
+  },
+  {
+    files: ['{core,server,mobile}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { layers: { rules: { 'no-restricted-paths': restrictedValuePaths } } },
+    settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx'] } } },
+    rules: { 'layers/no-restricted-paths': ['error', { zones: layerZones() }] },
   },
   {
     files: ['server/**/*.ts'],

@@ -80,9 +80,9 @@ for (const { words: w, locale, viewport } of PHONES) {
       await button(page, w.search.showNone).click();
       await inspect(page, 'discover-no-match', heading(page, w.search.home.noneMatching));
       await button(page, w.search.reset).click();
-      await reveal(heading(page, w.advice.shelf));
-      await inspect(page, 'discover-advice', heading(page, w.advice.shelf));
-      await heading(page, w.advice.shelf).locator('..').getByRole('link').first().click();
+      await reveal(heading(page, w.advice.title));
+      await inspect(page, 'discover-advice', heading(page, w.advice.title));
+      await heading(page, w.advice.title).locator('..').getByRole('link').first().click();
       await inspect(page, 'article', page.getByRole('img'));
 
       await page.goto('/downloads');

@@ -3,7 +3,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const shared = {
   setupFilesAfterEnv: ['<rootDir>/__tests__/setup.ts'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@maplibre|'),
+    pattern.replace('(?!(', '(?!(@maplibre|p-limit|yocto-queue|flatbush|flatqueue|'),
   ),
   moduleNameMapper: { '\\.(pbf|mp3|m4a|wav)$': '<rootDir>/__tests__/asset.ts' },
 };

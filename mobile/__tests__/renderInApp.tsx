@@ -2,18 +2,18 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import { QuestionSheet } from '../components/ui/QuestionSheet';
 import { Toast } from '../components/ui/Toast';
-import { queries } from '../lib/api/queries';
+import { queryClient } from '../lib/api/queryClient';
 
 // Nothing is left waiting on a timer once a test ends.
-queries.setDefaultOptions({
-  queries: { ...queries.getDefaultOptions().queries, gcTime: Infinity, retry: false },
-  mutations: { ...queries.getDefaultOptions().mutations, gcTime: Infinity },
+queryClient.setDefaultOptions({
+  queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity, retry: false },
+  mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
 });
 
 export function renderInApp(view) {
-  queries.clear();
+  queryClient.clear();
   return render(
-    <QueryClientProvider client={queries}>
+    <QueryClientProvider client={queryClient}>
       {view}
       <QuestionSheet />
       <Toast />

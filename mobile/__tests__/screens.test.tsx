@@ -8,12 +8,12 @@ import { router } from 'expo-router';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { format } from 'node:util';
 import { AppState } from 'react-native';
-import { queries } from '../lib/api/queries';
+import { queryClient } from '../lib/api/queryClient';
 import { draftOfVersion } from '../lib/drafts/draft';
 import { changeDraft, openDraft } from '../lib/drafts/store';
 import { choosePlace } from '../lib/search/store';
 import { setSession } from '../lib/session/store';
-import { installFurnishedApi } from './furnishedApi';
+import { installSeededApi } from './seededApi';
 
 /** Each file of `app/`, an address that opens it, and words that it shows a moderator once it has loaded. */
 const SCREENS = [
@@ -48,7 +48,7 @@ const SCREENS = [
 const app = getMockContext('./app');
 app.keys().forEach(app);
 
-const api = installFurnishedApi(DOGLEG);
+const api = installSeededApi(DOGLEG);
 // The system does not wait for the location task, which stays pending on Android.
 const { task } = phone;
 phone.task = (batch) => void task(batch);
@@ -102,7 +102,7 @@ async function signIn() {
 beforeEach(async () => {
   jest.useFakeTimers();
   AppState.currentState = 'active';
-  queries.clear();
+  queryClient.clear();
   complaints.length = 0;
   await setSession(null);
   choosePlace({ name: 'Here', ...DOGLEG.geometry[0] });

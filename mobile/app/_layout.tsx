@@ -7,11 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Shell } from '../components/shell/Shell';
 import { StartGate } from '../components/shell/StartGate';
-import { queries } from '../lib/api/queries';
+import { queryClient } from '../lib/api/queryClient';
 import { language } from '../lib/i18n';
 import { MAX_WIDTH_PT, palette } from '../lib/theme';
 
-export { Breakdown as ErrorBoundary } from '../components/shell/Breakdown';
+export { ErrorScreen as ErrorBoundary } from '../components/shell/ErrorScreen';
 
 /** A screen opened from a link has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -25,7 +25,7 @@ export default function Root(): ReactElement {
     <GestureHandlerRootView style={styles.window}>
       <StatusBar style="dark" />
       <View role="main" {...{ lang: language }} style={styles.column}>
-        <QueryClientProvider client={queries}>
+        <QueryClientProvider client={queryClient}>
           <StartGate>
             <Shell />
           </StartGate>

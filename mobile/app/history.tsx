@@ -8,7 +8,7 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { ListPage } from '../components/ui/Page';
 import { Pending } from '../components/ui/Pending';
 import { useHistory } from '../lib/activities/history';
-import { explain } from '../lib/i18n/explain';
+import { explain } from '../lib/api/explain';
 
 export default function History(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { PlayfairDisplay_700Bold } from '@expo-google-fonts/playfair-display/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
-import './i18n/explain';
+import './api/explain';
 import { restoreSearch } from './search/store';
 import { restoreSession } from './session/restore';
 import { withDb } from './storage/database';

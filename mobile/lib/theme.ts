@@ -55,4 +55,4 @@ export const TOUCH_PT = 44;
 /** On a tablet or a desktop browser, the app stays this wide. */
 export const MAX_WIDTH_PT = 560;
 /** For what floats over a map or a picture. */
-export const lifted = { boxShadow: '0 2px 10px rgba(22, 32, 46, 0.18)' } as const;
+export const dropShadow = { boxShadow: '0 2px 10px rgba(22, 32, 46, 0.18)' } as const;

@@ -27,7 +27,7 @@ export interface Award {
   pointsReason: PointsReason | null;
 }
 
-export interface Span {
+export interface TimeSpan {
   startedAt: number;
   endedAt: number;
 }
@@ -35,7 +35,7 @@ export interface Span {
 export interface Membership {
   linkedAt: number;
   /** What this loyalty member has earned already, through any account. */
-  earned: (Span & { points: number })[];
+  earned: (TimeSpan & { points: number })[];
 }
 
 let parisCalendar: Intl.DateTimeFormat | undefined;
@@ -53,7 +53,7 @@ export function firstAward({ points, reason }: Earning, isLinked: boolean): Awar
 }
 
 /** Applies every points rule. `pending` points are then to be credited. */
-export function awardFor(earning: Earning, span: Span, member: Membership | null, nowMs: number): Award {
+export function awardFor(earning: Earning, span: TimeSpan, member: Membership | null, nowMs: number): Award {
   const award = firstAward(earning, member !== null);
   if (!member || award.pointsReason) return award;
   const nothing = (pointsReason: PointsReason): Award => ({ pointsStatus: 'none', points: 0, pointsReason });

@@ -62,7 +62,7 @@ function scatterOf(chords: readonly Chord[], errorM: number): number {
 }
 
 /** The ground really covered in the first `steps` of a path. The rest of it helps to measure the error. */
-export function groundCoveredM(path: readonly Waypoint[], steps: number, errorM: number): number {
+export function debiasedLengthM(path: readonly Waypoint[], steps: number, errorM: number): number {
   let chords: Chord[] = [];
   let scatter = 0;
   for (const spanSec of SPANS_SEC) {

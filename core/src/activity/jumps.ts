@@ -10,7 +10,7 @@ export interface Reading extends Position {
 }
 
 /** The move that ends at a reading, in metres east and north. */
-export interface Stride {
+export interface Displacement {
   to: Reading;
   sec: number;
   x: number;
@@ -39,7 +39,7 @@ const VELOCITY_MEMORY_SEC = 8;
 /** A gap up to this long is bridged at the recent velocity when the fixes cannot tell the move. */
 export const LONG_GAP_SEC = 120;
 
-function strideBetween(from: Reading, to: Reading): Stride {
+function strideBetween(from: Reading, to: Reading): Displacement {
   const mPerDegLng = M_PER_DEG_LAT * Math.cos(((from.lat + to.lat) / 2) * RAD_PER_DEG);
   return {
     to,
@@ -51,7 +51,7 @@ function strideBetween(from: Reading, to: Reading): Stride {
 
 export const lengthOf = (x: number, y: number): number => Math.sqrt(x * x + y * y);
 
-function isWithin(filter: JumpFilter, from: Reading, stride: Stride, speedMps: number): boolean {
+function isWithin(filter: JumpFilter, from: Reading, stride: Displacement, speedMps: number): boolean {
   const reachM = Math.max(speedMps, 1.5 * lengthOf(filter.vx, filter.vy)) * stride.sec;
   return lengthOf(stride.x, stride.y) <= reachM + SLACK_M + from.accuracyM + stride.to.accuracyM;
 }
@@ -65,7 +65,7 @@ export function isJumping(filter: JumpFilter, activity: ActivityKind): boolean {
 }
 
 /** Two strides at a like speed, the second not undoing the first. */
-function keepsGoing(first: Stride, second: Stride): boolean {
+function keepsGoing(first: Displacement, second: Displacement): boolean {
   const firstM = lengthOf(first.x, first.y);
   const secondM = lengthOf(second.x, second.y);
   const ratio = secondM / second.sec / (firstM / first.sec);
@@ -75,19 +75,21 @@ function keepsGoing(first: Stride, second: Stride): boolean {
 }
 
 /** What to count for a reading that is still in doubt. */
-export function strideToSuspect(filter: JumpFilter, activity: ActivityKind): Stride | null {
+export function displacementToSuspect(filter: JumpFilter, activity: ActivityKind): Displacement | null {
   const { last, suspect } = filter;
-  return suspect && (isJumping(filter, activity) ? bridged(filter, suspect) : strideBetween(last, suspect));
+  return (
+    suspect && (isJumping(filter, activity) ? deadReckoned(filter, suspect) : strideBetween(last, suspect))
+  );
 }
 
 /** The move to `to` had the walker carried on as before. */
-export function bridged(filter: JumpFilter, to: Reading): Stride {
+export function deadReckoned(filter: JumpFilter, to: Reading): Displacement {
   const sec = to.sec - filter.last.sec;
   const movingSec = sec <= LONG_GAP_SEC ? sec : 0;
   return { to, sec, x: filter.vx * movingSec, y: filter.vy * movingSec };
 }
 
-function accept({ vx, vy }: JumpFilter, stride: Stride): JumpFilter {
+function accept({ vx, vy }: JumpFilter, stride: Displacement): JumpFilter {
   const weight = 1 / (stride.sec + VELOCITY_MEMORY_SEC);
   return {
     last: stride.to,
@@ -105,7 +107,7 @@ export function filterJumps(
   filter: JumpFilter,
   activity: ActivityKind,
   reading: Reading,
-): { filter: JumpFilter; strides: Stride[] } {
+): { filter: JumpFilter; strides: Displacement[] } {
   const { last, suspect } = filter;
   const direct = strideBetween(last, reading);
   const isNear = isWithin(filter, last, direct, SPEED_MPS[activity].brisk);
@@ -122,7 +124,7 @@ export function filterJumps(
   if (isNear && (isJump || lengthOf(direct.x, direct.y) < lengthOf(onward.x, onward.y))) {
     return { filter: accept(filter, direct), strides: [direct] };
   }
-  const first = isJump ? bridged(filter, suspect) : leap;
+  const first = isJump ? deadReckoned(filter, suspect) : leap;
   const next = filterJumps(accept(filter, first), activity, reading);
   return { filter: next.filter, strides: [first, ...next.strides] };
 }

@@ -1,18 +1,18 @@
 import type { Position } from '../geo/sphere';
 import { climbTo } from '../route/climb';
 import type { ActivityKind } from '../route/model';
-import { latestHeightM, NO_HEIGHT, readHeight, type Altimeter } from './heights';
+import { latestHeightM, NO_HEIGHT, readHeight, type Altimeter } from './altimeter';
 import {
-  bridged,
+  deadReckoned,
   filterJumps,
   lengthOf,
-  strideToSuspect,
+  displacementToSuspect,
   type JumpFilter,
   type Reading,
-  type Stride,
+  type Displacement,
 } from './jumps';
 import { afterPress, fallsInPause, pausedMsBetween, type Pause } from './pauses';
-import { addStride, isAtRest, NO_SAMPLES, tallyOf, type Sampler } from './sampler';
+import { addDisplacement, isAtRest, NO_SAMPLES, runningTotalsOf, type Sampler } from './sampler';
 import type { Totals, UsableFix } from './track';
 
 /** Counts moving time, distance and gain from fixes in time order. Plain JSON, of bounded size. */
@@ -34,7 +34,7 @@ export function startOdometer(activity: ActivityKind): Odometer {
   return { activity, pauses: [], lastMs: null, filter: null, altimeter: NO_HEIGHT, sampler: NO_SAMPLES };
 }
 
-export function pressOdometer(odometer: Odometer, press: 'pause' | 'resume', timeMs: number): Odometer {
+export function pauseOrResume(odometer: Odometer, press: 'pause' | 'resume', timeMs: number): Odometer {
   return { ...odometer, pauses: afterPress(odometer.pauses, press, timeMs) };
 }
 
@@ -42,7 +42,12 @@ function speedOf({ vx, vy }: JumpFilter): number {
   return lengthOf(vx, vy);
 }
 
-function withStrides(odometer: Odometer, lastMs: number, filter: JumpFilter, strides: Stride[]): Odometer {
+function withStrides(
+  odometer: Odometer,
+  lastMs: number,
+  filter: JumpFilter,
+  strides: Displacement[],
+): Odometer {
   const { activity, pauses } = odometer;
   const speedMps = speedOf(filter);
   let { altimeter, sampler } = odometer;
@@ -54,7 +59,7 @@ function withStrides(odometer: Odometer, lastMs: number, filter: JumpFilter, str
       eleM: to.eleM,
       profileM: to.profileM,
     });
-    sampler = addStride(sampler, activity, stride, altimeter.heightM, speedMps);
+    sampler = addDisplacement(sampler, activity, stride, altimeter.heightM, speedMps);
   }
   return { activity, pauses, lastMs, filter, altimeter, sampler };
 }
@@ -64,7 +69,13 @@ function setOff(odometer: Odometer, timeMs: number, reading: Reading): Odometer 
   const { activity, filter } = odometer;
   let sampler = filter ? odometer.sampler : { ...odometer.sampler, accuracyM: reading.accuracyM };
   if (filter && reading.sec > filter.last.sec) {
-    sampler = addStride(sampler, activity, bridged(filter, reading), sampler.point.z, speedOf(filter));
+    sampler = addDisplacement(
+      sampler,
+      activity,
+      deadReckoned(filter, reading),
+      sampler.point.z,
+      speedOf(filter),
+    );
   }
   const { eleM, profileM } = reading;
   return {
@@ -99,9 +110,9 @@ export function countFix(odometer: Odometer, fix: UsableFix, profileM: number | 
 export function totalsOf(odometer: Odometer): Totals {
   const { activity, filter, altimeter } = odometer;
   let { sampler } = odometer;
-  const doubtful = filter && strideToSuspect(filter, activity);
-  if (doubtful) sampler = addStride(sampler, activity, doubtful, sampler.point.z, speedOf(filter));
-  const { movingSec, distanceM, climb } = tallyOf(sampler, activity);
+  const doubtful = filter && displacementToSuspect(filter, activity);
+  if (doubtful) sampler = addDisplacement(sampler, activity, doubtful, sampler.point.z, speedOf(filter));
+  const { movingSec, distanceM, climb } = runningTotalsOf(sampler, activity);
   const { gainM } = movingSec > 0 ? climbTo(climb, latestHeightM(altimeter)) : climb;
   return { movingSec: Math.round(movingSec), distanceM: Math.round(distanceM), gainM: Math.round(gainM) };
 }

@@ -1,7 +1,7 @@
 import type { ActivityKind } from '../route/model';
-import { lengthOf, type Stride } from './jumps';
+import { lengthOf, type Displacement } from './jumps';
 import { markRest, type Sample } from './rests';
-import { addUp, NO_TALLY, type Tally } from './tally';
+import { accumulate, NO_RUNNING_TOTALS, type RunningTotals } from './runningTotals';
 
 type Point = Omit<Sample, 'rested'>;
 
@@ -12,7 +12,7 @@ export interface Sampler {
   /** The sum of the points since the last sample. */
   pending: Point & { count: number; startSec: number };
   samples: Sample[];
-  settled: Tally;
+  settled: RunningTotals;
   accuracyM: number;
   /** How far a sample typically lies from the line between its neighbours. */
   roughM: number;
@@ -34,7 +34,7 @@ export const NO_SAMPLES: Sampler = {
   point: ORIGIN,
   pending: { ...ORIGIN, count: 0, startSec: 0 },
   samples: [{ ...ORIGIN, rested: false }],
-  settled: NO_TALLY,
+  settled: NO_RUNNING_TOTALS,
   accuracyM: 10,
   roughM: 0,
 };
@@ -69,17 +69,17 @@ function takeSample(sampler: Sampler, activity: ActivityKind): Sampler {
   if (samples.length > 2 && !samples[samples.length - 1].rested)
     roughM = roughnessWith(roughM, samples.slice(-3));
   if (samples.length > MAX_SAMPLES) {
-    settled = addUp(settled, samples, SETTLE_AT_ONCE, activity, driftOf(sampler.accuracyM));
+    settled = accumulate(settled, samples, SETTLE_AT_ONCE, activity, driftOf(sampler.accuracyM));
     samples = samples.slice(SETTLE_AT_ONCE);
   }
   const pending = { sec: 0, x: 0, y: 0, z: 0, count: 0, startSec: sampler.point.sec };
   return { point: sampler.point, pending, samples, settled, accuracyM: sampler.accuracyM, roughM };
 }
 
-export function addStride(
+export function addDisplacement(
   before: Sampler,
   activity: ActivityKind,
-  stride: Stride,
+  stride: Displacement,
   heightM: number,
   speedMps: number,
 ): Sampler {
@@ -114,11 +114,11 @@ export function addStride(
 }
 
 /** The tally of everything up to the latest stride. Its last few minutes may yet turn out to be a rest. */
-export function tallyOf(sampler: Sampler, activity: ActivityKind): Tally {
+export function runningTotalsOf(sampler: Sampler, activity: ActivityKind): RunningTotals {
   const { point, samples, settled } = sampler;
   const all =
     point.sec > samples[samples.length - 1].sec ? [...samples, { ...point, rested: false }] : samples;
-  return addUp(settled, all, all.length - 1, activity, driftOf(sampler.accuracyM));
+  return accumulate(settled, all, all.length - 1, activity, driftOf(sampler.accuracyM));
 }
 
 /** Whether the walker has yet to get clear of their last rest. */

@@ -68,7 +68,7 @@ export const findRoutes = {
   response: z.object({ total: z.int(), items: z.array(foundRouteSchema), nextCursor: z.string().nullable() }),
 } as const satisfies Endpoint;
 
-export const getCensus = {
+export const getFacetCounts = {
   method: 'GET',
   path: '/api/routes/counts',
   summary: 'How many routes around a place fall in each combination of filter values and each 5 km ring',

@@ -17,7 +17,7 @@ export const MAX_ROUTE_PHOTOS = 6;
 const MAX_STATED_ASCENT_M = 100_000;
 
 /** What an author says about a route. The form and the server both check it with this. */
-export const routeWordingSchema = z.object({
+export const routeFormSchema = z.object({
   title: typedText(MIN_TITLE_CHARS, MAX_TITLE_CHARS),
   description: typedText(0, MAX_DESCRIPTION_CHARS),
   activity: z.enum(ACTIVITY_KINDS),
@@ -32,7 +32,7 @@ export const routeWordingSchema = z.object({
     .describe('Serves only where neither the terrain nor the line gives heights'),
 });
 
-const submissionSchema = routeWordingSchema.extend({
+const submissionSchema = routeFormSchema.extend({
   photoIds: z.array(idSchema).max(MAX_ROUTE_PHOTOS),
   // Counted before its points are read, so that an oversized line is refused at once.
   geometry: z

@@ -4,7 +4,7 @@ import { M_PER_DEG_LAT, RAD_PER_DEG, type Position } from './sphere';
 const WINDOW_POINTS = 2048;
 
 /** The indexes of the points to keep so that no other lies over `toleranceM` from the line (Douglas-Peucker). */
-export function shapeIndexes(line: readonly Position[], toleranceM: number): number[] {
+export function simplifiedIndexes(line: readonly Position[], toleranceM: number): number[] {
   const kept = [0];
   const last = line.length - 1;
   for (let windowEnd = 0; windowEnd < last;) {

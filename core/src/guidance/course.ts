@@ -6,7 +6,7 @@ import type { Maneuver, Turn, TurnLists } from '../route/model';
 import { buildBoxTree, type BoxTree } from './boxTree';
 
 /** 1 is the way that the trace is drawn. */
-export type Way = 1 | -1;
+export type TravelDirection = 1 | -1;
 
 /** `progressM` counts from the start of the way that the turn is for. */
 export interface CourseTurn {
@@ -21,8 +21,8 @@ export interface Course {
   lengthM: number;
   isLoop: boolean;
   /** The trace less its jitter, which would make a recorded route seem longer than the walker's steps. */
-  spine: Trace;
-  spineAlong: Float64Array;
+  simplifiedTrace: Trace;
+  simplifiedAlong: Float64Array;
   /** For each point of the spine, its index in the trace. */
   traceIndex: number[];
   tree: BoxTree;
@@ -31,7 +31,7 @@ export interface Course {
 }
 
 /** No point of the trace is further than this from the spine. */
-export const SPINE_TOLERANCE_M = 2.5;
+export const SIMPLIFY_TOLERANCE_M = 2.5;
 /** Bounds the work for one segment of the spine, both here and for each fix. */
 const MAX_POINTS_PER_SEGMENT = 32;
 
@@ -42,7 +42,7 @@ function spineIndexes(trace: Trace): number[] {
     const points = trace
       .slice(first, first + MAX_POINTS_PER_SEGMENT + 1)
       .map(({ lat, lng }) => ({ x: lng * mPerLng, y: lat * M_PER_DEG_LAT }));
-    for (const index of cornerIndexes(points, SPINE_TOLERANCE_M).slice(1)) indexes.push(first + index);
+    for (const index of cornerIndexes(points, SIMPLIFY_TOLERANCE_M).slice(1)) indexes.push(first + index);
   }
   return indexes;
 }
@@ -68,8 +68,8 @@ export function prepareCourse(route: TurnLists & { geometry: Trace }): Course {
     along,
     lengthM,
     isLoop: endsAtStart(trace),
-    spine,
-    spineAlong: cumulativeM(spine),
+    simplifiedTrace: spine,
+    simplifiedAlong: cumulativeM(spine),
     traceIndex,
     tree: buildBoxTree(spine),
     forwardTurns: courseTurns(route.instructions, lengthM),
@@ -78,6 +78,6 @@ export function prepareCourse(route: TurnLists & { geometry: Trace }): Course {
 }
 
 /** Turns a distance along the trace as drawn into progress the given way, and back. */
-export function seenGoing(course: Course, way: Way, distanceM: number): number {
+export function progressInDirection(course: Course, way: TravelDirection, distanceM: number): number {
   return way === 1 ? distanceM : course.lengthM - distanceM;
 }

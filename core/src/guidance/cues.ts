@@ -1,6 +1,6 @@
-import { seenGoing, type Course, type CourseTurn, type Way } from './course';
+import { progressInDirection, type Course, type CourseTurn, type TravelDirection } from './course';
 import { FAR_CUE_M, NEAR_CUE_M, type Cue, type GuidanceEvent } from './events';
-import type { Follower } from './follower';
+import type { RouteMatcher } from './routeMatcher';
 
 /** A turn that is nearer than this when it becomes the next one gets no far cue. */
 const FAR_CUE_FLOOR_M = 80;
@@ -19,7 +19,7 @@ const FINISH_AFTER_M = { line: 50, loop: 500 };
 
 /** What has been said on the approach to a turn. */
 interface Approach {
-  way: Way;
+  way: TravelDirection;
   index: number;
   /** The nearest cue that is spent, by being said or by being too late. */
   spentM: number | null;
@@ -34,7 +34,7 @@ export interface CueMemory {
 
 export const NO_CUES: CueMemory = { approaches: [], progressM: null, arrived: false };
 
-export function turnsGoing(course: Course, way: Way): CourseTurn[] {
+export function turnsInDirection(course: Course, way: TravelDirection): CourseTurn[] {
   return way === 1 ? course.forwardTurns : course.reverseTurns;
 }
 
@@ -51,10 +51,10 @@ export function nextTurnIndex(turns: readonly CourseTurn[], progressM: number): 
 }
 
 /** A turn as cues and the screen name it. */
-export function describeTurn(course: Course, way: Way, index: number): Omit<Cue, 'type' | 'inM'> {
-  const turns = turnsGoing(course, way);
+export function describeTurn(course: Course, way: TravelDirection, index: number): Omit<Cue, 'type' | 'inM'> {
+  const turns = turnsInDirection(course, way);
   const { maneuver, progressM } = turns[index];
-  const turn = { maneuver, atM: Math.max(0, Math.round(seenGoing(course, way, progressM))) };
+  const turn = { maneuver, atM: Math.max(0, Math.round(progressInDirection(course, way, progressM))) };
   const isChained = index + 1 < turns.length && turns[index + 1].progressM - progressM <= CHAIN_M;
   return isChained ? { ...turn, then: turns[index + 1].maneuver } : turn;
 }
@@ -72,14 +72,14 @@ function stillApproaching(
 export function cueAt(
   course: Course,
   memory: CueMemory,
-  follower: Follower,
+  follower: RouteMatcher,
   events: GuidanceEvent[],
 ): CueMemory {
-  const { intervalSec, guesses } = follower;
-  const { way, isSure, isSettled, headwayM } = follower.heading;
-  if (guesses[0].way !== way) return memory;
-  const progressM = seenGoing(course, way, follower.alongM);
-  const turns = turnsGoing(course, way);
+  const { intervalSec, hypotheses: guesses } = follower;
+  const { direction: way, isSure, isSettled, headwayM } = follower.travel;
+  if (guesses[0].direction !== way) return memory;
+  const progressM = progressInDirection(course, way, follower.alongM);
+  const turns = turnsInDirection(course, way);
   const index = nextTurnIndex(turns, progressM);
   const aheadM = turns[index].progressM - progressM;
   const stepM = guesses[0].paceMps * intervalSec;

@@ -1,6 +1,6 @@
 import { M_PER_DEG_LAT, RAD_PER_DEG, type Position } from '../geo/sphere';
 import { segmentsNear, visitNearest, type Probe } from './boxTree';
-import { SPINE_TOLERANCE_M, type Course } from './course';
+import { SIMPLIFY_TOLERANCE_M, type Course } from './course';
 
 /** The point of a segment that is nearest to a position. */
 interface Foot {
@@ -11,9 +11,9 @@ interface Foot {
 }
 
 /** A place where the route passes a position. An out-and-back passes each place twice. */
-export interface Pass {
+export interface Candidate {
   segment: number;
-  spineM: number;
+  simplifiedM: number;
   awayM: number;
 }
 
@@ -56,23 +56,23 @@ export function nearestFoot(course: Course, probe: Probe): Foot {
   visitNearest(course.tree, probe, (segment) => {
     const foot = footOnTrace(course, segment, probe);
     if (foot.awayM < best.awayM) best = foot;
-    return foot.awayM + SPINE_TOLERANCE_M;
+    return foot.awayM + SIMPLIFY_TOLERANCE_M;
   });
   return best;
 }
 
 /** Each place within `radiusM` where the route comes closest before it draws away again, nearest first. */
-export function passesNear(course: Course, probe: Probe, radiusM: number): Pass[] {
-  const { spine, spineAlong, tree } = course;
+export function candidatesNear(course: Course, probe: Probe, radiusM: number): Candidate[] {
+  const { simplifiedTrace: spine, simplifiedAlong: spineAlong, tree } = course;
   const feet = segmentsNear(tree, probe, radiusM).map((segment) => footOn(spine, segment, probe));
-  const passes: Pass[] = [];
+  const passes: Candidate[] = [];
   for (let i = 0; i < feet.length; i++) {
     const { segment, share, awayM } = feet[i];
     if (awayM > radiusM) continue;
     // A corner belongs to the segment before it, and counts only if the next segment comes no closer.
     if (share === 0 && segment > 0) continue;
     if (share === 1 && feet[i + 1]?.segment === segment + 1 && feet[i + 1].awayM < awayM - 1e-6) continue;
-    passes.push({ segment, spineM: distanceAlong(spineAlong, feet[i]), awayM });
+    passes.push({ segment, simplifiedM: distanceAlong(spineAlong, feet[i]), awayM });
   }
-  return passes.sort((a, b) => a.awayM - b.awayM || a.spineM - b.spineM);
+  return passes.sort((a, b) => a.awayM - b.awayM || a.simplifiedM - b.simplifiedM);
 }

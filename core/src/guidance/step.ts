@@ -1,17 +1,17 @@
 import { isJumping } from '../activity/jumps';
-import { countFix, pressOdometer, startOdometer, type Odometer } from '../activity/odometer';
+import { countFix, pauseOrResume, startOdometer, type Odometer } from '../activity/odometer';
 import { fallsInPause, isPaused } from '../activity/pauses';
 import { isAtRest } from '../activity/sampler';
-import { USUAL_PACE_MPS } from '../activity/tally';
+import { USUAL_PACE_MPS } from '../activity/runningTotals';
 import { isUsable, type Fix, type TrackEntry, type UsableFix } from '../activity/track';
 import { pointAt } from '../geo/trace';
 import type { ActivityKind } from '../route/model';
 import { alertsAfterFix, alertsAtTime, BACK_ON_ROUTE_M, noAlerts, OFF_ROUTE_M, type Alerts } from './alerts';
-import { SPINE_TOLERANCE_M, type Course } from './course';
+import { SIMPLIFY_TOLERANCE_M, type Course } from './course';
 import { cueAt, NO_CUES, type CueMemory } from './cues';
 import type { GuidanceEvent } from './events';
-import { follow, type Follower } from './follower';
-import { nearestFoot, passesNear, probeAt } from './locate';
+import { matchFix, type RouteMatcher } from './routeMatcher';
+import { nearestFoot, candidatesNear, probeAt } from './locate';
 
 export type GuidanceInput = TrackEntry | { type: 'tick'; timeMs: number };
 
@@ -25,7 +25,7 @@ export interface GuidanceState {
   elapsed: { ms: number; sinceMs: number };
   alerts: Alerts;
   odometer: Odometer;
-  follower: Follower | null;
+  matcher: RouteMatcher | null;
   cues: CueMemory;
 }
 
@@ -45,13 +45,13 @@ export function startGuidance(activity: ActivityKind, timeMs: number): GuidanceS
     elapsed: { ms: 0, sinceMs: timeMs },
     alerts: noAlerts(timeMs),
     odometer: startOdometer(activity),
-    follower: null,
+    matcher: null,
     cues: NO_CUES,
   };
 }
 
 function afterPress(state: GuidanceState, press: 'pause' | 'resume', timeMs: number): GuidanceState {
-  const odometer = pressOdometer(state.odometer, press, timeMs);
+  const odometer = pauseOrResume(state.odometer, press, timeMs);
   if (odometer.pauses === state.odometer.pauses) return state;
   const { ms, sinceMs } = state.elapsed;
   return {
@@ -72,13 +72,13 @@ function afterFix(
   const { activity, pauses } = state.odometer;
   const isSilent = isPaused(pauses) || fallsInPause(pauses, timeMs);
   const probe = probeAt(fix);
-  const passes = course ? passesNear(course, probe, PASS_RADIUS_M) : [];
+  const passes = course ? candidatesNear(course, probe, PASS_RADIUS_M) : [];
   let awayM = course ? (passes[0]?.awayM ?? Infinity) : 0;
   // The spine is near enough, except where an alert hangs on the exact distance.
-  if (course && passes.length > 0 && awayM > BACK_ON_ROUTE_M - SPINE_TOLERANCE_M)
+  if (course && passes.length > 0 && awayM > BACK_ON_ROUTE_M - SIMPLIFY_TOLERANCE_M)
     awayM = nearestFoot(course, probe).awayM;
 
-  let { alerts, follower, cues } = state;
+  let { alerts, matcher: follower, cues } = state;
   if (!isSilent) {
     alerts = alertsAfterFix(alerts, fix, awayM, events);
     // A late fix shows that the receiver works now.
@@ -87,7 +87,7 @@ function afterFix(
 
   const isOnRoute = course !== null && passes.length > 0 && awayM <= OFF_ROUTE_M && alerts.soundedMs === null;
   const followed = isOnRoute
-    ? follow(course, follower, {
+    ? matchFix(course, follower, {
         fix,
         probe,
         passes,
@@ -101,7 +101,7 @@ function afterFix(
   const hasJumped = !isSilent && odometer.filter !== null && isJumping(odometer.filter, activity);
   if (course && followed && !hasJumped) {
     if (!isSilent) {
-      if (follower?.heading.isSettled && followed.heading.way !== follower.heading.way)
+      if (follower?.travel.isSettled && followed.travel.direction !== follower.travel.direction)
         events.push({ type: 'turned_around' });
       cues = cueAt(course, cues, followed, events);
     }
@@ -116,7 +116,7 @@ function afterFix(
     elapsed: state.elapsed,
     alerts,
     odometer,
-    follower,
+    matcher: follower,
     cues,
   };
 }

@@ -3,8 +3,8 @@ import { isPaused } from '../activity/pauses';
 import type { Fix, Totals } from '../activity/track';
 import { bearingDeg, metresBetween, type Position } from '../geo/sphere';
 import { pointAt } from '../geo/trace';
-import { seenGoing, type Course } from './course';
-import { describeTurn, nextTurnIndex, turnsGoing } from './cues';
+import { progressInDirection, type Course } from './course';
+import { describeTurn, nextTurnIndex, turnsInDirection } from './cues';
 import { FAR_CUE_M, NEAR_CUE_M, type Cue, type GuidanceEvent } from './events';
 import { distanceAlong, nearestFoot, probeAt } from './locate';
 import type { GuidanceState } from './step';
@@ -41,17 +41,20 @@ export interface GuidanceView {
 const FAR_CUE_PLAYABLE_M = FAR_CUE_M / 2;
 
 /** The part of the view that costs nothing to read. */
-export function progressOf({ follower, alerts }: GuidanceState): Pick<GuidanceView, 'alongM' | 'offRoute'> {
+export function progressOf({
+  matcher: follower,
+  alerts,
+}: GuidanceState): Pick<GuidanceView, 'alongM' | 'offRoute'> {
   return { alongM: follower && Math.round(follower.alongM), offRoute: alerts.soundedMs !== null };
 }
 
-function nextTurnOf(course: Course, { follower }: GuidanceState): NextTurn | null {
+function nextTurnOf(course: Course, { matcher: follower }: GuidanceState): NextTurn | null {
   if (!follower) return null;
-  const progressM = seenGoing(course, follower.heading.way, follower.alongM);
-  const turns = turnsGoing(course, follower.heading.way);
+  const progressM = progressInDirection(course, follower.travel.direction, follower.alongM);
+  const turns = turnsInDirection(course, follower.travel.direction);
   const index = nextTurnIndex(turns, progressM);
   return {
-    ...describeTurn(course, follower.heading.way, index),
+    ...describeTurn(course, follower.travel.direction, index),
     inM: Math.round(turns[index].progressM - progressM),
   };
 }
@@ -64,7 +67,7 @@ function wayBackFrom(course: Course, position: Position): WayBack {
 }
 
 export function viewOf(course: Course | null, state: GuidanceState): GuidanceView {
-  const { position, follower, odometer } = state;
+  const { position, matcher: follower, odometer } = state;
   const { alongM, offRoute } = progressOf(state);
   const paused = isPaused(odometer.pauses);
   // A pause raises no alert, however far the walker strays.
@@ -77,12 +80,12 @@ export function viewOf(course: Course | null, state: GuidanceState): GuidanceVie
     offRoute,
     arrived: state.cues.arrived,
     alongM,
-    direction: follower?.heading.way === -1 ? 'reverse' : 'forward',
+    direction: follower?.travel.direction === -1 ? 'reverse' : 'forward',
 
     remainingM:
       course &&
       follower &&
-      Math.round(course.lengthM - seenGoing(course, follower.heading.way, follower.alongM)),
+      Math.round(course.lengthM - progressInDirection(course, follower.travel.direction, follower.alongM)),
     next: course && nextTurnOf(course, state),
     wayBack: course && position && isAway ? wayBackFrom(course, position) : null,
     totals: totalsOf(odometer),

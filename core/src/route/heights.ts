@@ -20,7 +20,7 @@ export function withoutHeights(line: Trace): TracePoint[] {
   return line.map(({ lat, lng }) => ({ lat, lng }));
 }
 
-export function isLevel(line: Trace): boolean {
+export function hasConstantHeight(line: Trace): boolean {
   return line.every(({ ele }) => ele === line[0].ele);
 }
 

@@ -9,7 +9,7 @@ export const RING_COUNT = MAX_RADIUS_KM / RADIUS_STEP_KM;
 const ROUNDING_M = 1e-6;
 
 /** The furthest that a start may be. */
-export function reachM(radiusKm: number): number {
+export function maxAwayM(radiusKm: number): number {
   return radiusKm * 1000 + ROUNDING_M;
 }
 

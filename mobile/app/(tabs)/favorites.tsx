@@ -6,7 +6,7 @@ import { ListPage } from '../../components/ui/Page';
 import { Pending } from '../../components/ui/Pending';
 import { useFavoriteRoutes } from '../../lib/favorites/useFavoriteRoutes';
 import { useRefetchOnFocus } from '../../lib/navigation/useRefetchOnFocus';
-import { useOnline } from '../../lib/network/reach';
+import { useOnline } from '../../lib/api/online';
 
 export default function Favorites(): ReactElement {
   const { t } = useTranslation();

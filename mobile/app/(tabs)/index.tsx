@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { HomeContent } from '../../components/discover/HomeContent';
 import { SearchHeader } from '../../components/discover/SearchHeader';
 import { useOrigin } from '../../lib/search/useOrigin';
-import { useSearchWhileInFront } from '../../lib/search/useResults';
+import { useSearchWhileFocused } from '../../lib/search/useResults';
 
 export default function Discover(): ReactElement {
-  const search = useSearchWhileInFront();
+  const search = useSearchWhileFocused();
   const origin = useOrigin(search.place);
   return (
     <>

@@ -10,7 +10,7 @@ export default function AdviceArticle(): ReactElement {
   const { t } = useTranslation();
   const article = useArticle(useLocalSearchParams<{ id: string }>().id);
   return (
-    <Page title={article.data?.title ?? t('advice.shelf')}>
+    <Page title={article.data?.title ?? t('advice.title')}>
       {article.data ? <ArticleBody blocks={article.data.body} /> : <Pending query={article} />}
     </Page>
   );

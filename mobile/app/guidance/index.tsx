@@ -5,12 +5,12 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Page } from '../../components/ui/Page';
 import { GuidanceScreen } from '../../components/walk/GuidanceScreen';
 import { useOpenWalk } from '../../lib/walk/useOpenWalk';
-import { sayWalkGoesOn } from '../../lib/walk/leaving';
+import { showWalkContinuesToast } from '../../lib/walk/stopPrompt';
 
 export default function GuidancePage(): ReactElement | null {
   const { t } = useTranslation();
   const walk = useOpenWalk((open) => open);
-  useEffect(() => sayWalkGoesOn, []);
+  useEffect(() => showWalkContinuesToast, []);
   if (walk === undefined) return null;
   if (walk === null) {
     return (

@@ -2,11 +2,11 @@ import type { Account } from '@sentier/core/api/accounts';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { explain } from '../../lib/i18n/explain';
+import { explain } from '../../lib/api/explain';
 import { useQueued } from '../../lib/outbox/outbox';
 import { ask, confirmLoss } from '../../lib/prompts/ask';
 import { showToast } from '../../lib/prompts/toast';
-import { closeAccount, leave, setBetaTester } from '../../lib/session/actions';
+import { closeAccount, completeSignOut, setBetaTester } from '../../lib/session/actions';
 import { Menu, MenuRow } from '../ui/Menu';
 
 const onError = (error: unknown): void => showToast({ text: explain(error), danger: true });
@@ -24,7 +24,7 @@ export function AccountMenu({ user }: { user: Account }): ReactElement {
       hint: t(hasUnsent ? 'account.signOutQuestion.unsent' : 'account.signOutQuestion.hint'),
       answers: [{ value: 'leave', label: t('account.menu.signOut') }],
     });
-    if (answer) await leave().catch(onError);
+    if (answer) await completeSignOut().catch(onError);
   }
 
   async function offerDeletion(): Promise<void> {

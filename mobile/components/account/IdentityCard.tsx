@@ -24,9 +24,11 @@ export function IdentityCard({ user }: { user: Account }): ReactElement {
         {(isModerator || user.isProfessional) && (
           <Wrap>
             {isModerator && (
-              <Tag icon="shield-checkmark-outline" mood="info" label={t('account.moderator')} />
+              <Tag icon="shield-checkmark-outline" intent="info" label={t('account.moderator')} />
             )}
-            {user.isProfessional && <Tag icon="ribbon-outline" mood="info" label={t('route.professional')} />}
+            {user.isProfessional && (
+              <Tag icon="ribbon-outline" intent="info" label={t('route.professional')} />
+            )}
           </Wrap>
         )}
       </View>

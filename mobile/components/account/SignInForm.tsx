@@ -22,7 +22,7 @@ export function SignInForm(): ReactElement {
       title={title}
       footer={
         <>
-          {failure ? <Callout mood="danger" text={failure} /> : null}
+          {failure ? <Callout intent="danger" text={failure} /> : null}
           <Button label={title} busy={busy} onPress={submit} />
         </>
       }

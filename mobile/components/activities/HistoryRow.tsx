@@ -18,7 +18,7 @@ function PointsTag({ award }: Pick<HistoryEntry, 'award'>): ReactElement | null 
   if (award.points === 0) return null;
   const isCredited = award.pointsStatus === 'credited';
   const label = `${t('activities.points', { count: award.points })} · ${t(isCredited ? 'activities.credited' : 'activities.pending')}`;
-  return <Tag mood={isCredited ? 'success' : 'info'} label={label} />;
+  return <Tag intent={isCredited ? 'success' : 'info'} label={label} />;
 }
 
 export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {

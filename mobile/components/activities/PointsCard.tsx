@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAward } from '../../lib/activities/useAward';
-import { problemText } from '../../lib/i18n/explain';
+import { problemText } from '../../lib/api/explain';
 import { countText, decimalText } from '../../lib/i18n/units';
 import { useUser } from '../../lib/session/store';
 import { withAccount } from '../../lib/session/withAccount';
@@ -23,7 +23,7 @@ export function PointsCard({ activityId }: { activityId: string }): ReactElement
   const { activity, award } = found;
   if (activity.refusal)
     return (
-      <Callout mood="danger" text={t('activities.refused', { reason: problemText(activity.refusal) })} />
+      <Callout intent="danger" text={t('activities.refused', { reason: problemText(activity.refusal) })} />
     );
 
   const { points, pointsStatus, pointsReason } = award;
@@ -37,9 +37,11 @@ export function PointsCard({ activityId }: { activityId: string }): ReactElement
   return (
     <Card title={points > 0 ? t('activities.points', { count: points }) : t('activities.noPoints')}>
       {pointsStatus === 'credited' && (
-        <Tag mood="success" icon="checkmark-circle" label={t('activities.credited')} />
+        <Tag intent="success" icon="checkmark-circle" label={t('activities.credited')} />
       )}
-      {pointsStatus === 'pending' && <Tag mood="info" icon="time-outline" label={t('activities.pending')} />}
+      {pointsStatus === 'pending' && (
+        <Tag intent="info" icon="time-outline" label={t('activities.pending')} />
+      )}
       {pointsReason && <AppText tone="muted">{t(`activities.reasons.${pointsReason}`, limits)}</AppText>}
       {pointsReason === 'not_linked' && !isLinked && (
         <Button

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { explain } from '../../lib/i18n/explain';
+import { explain } from '../../lib/api/explain';
 import { showToast } from '../../lib/prompts/toast';
 import { corner, palette, space, typeface } from '../../lib/theme';
 import { AppText } from '../ui/AppText';

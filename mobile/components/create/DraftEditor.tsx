@@ -10,7 +10,7 @@ import { useDraftForm } from '../../lib/drafts/useDraftForm';
 import { distanceText } from '../../lib/i18n/units';
 import { corner, space } from '../../lib/theme';
 import { usePreparingPhotos } from '../photos/PhotoPicker';
-import { TraceSketch } from '../route/TraceSketch';
+import { TraceThumbnail } from '../route/TraceThumbnail';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -31,7 +31,7 @@ export function DraftEditor({ draft }: { draft: Draft }): ReactElement {
   const footer = (
     <>
       <UnsavedWarning draftId={draft.id} />
-      {failure && <Callout mood="danger" title={failure} text={t('create.form.notSent')} />}
+      {failure && <Callout intent="danger" title={failure} text={t('create.form.notSent')} />}
       <Button label={t('create.form.submit')} busy={submitting} disabled={preparingPhotos} onPress={submit} />
     </>
   );
@@ -39,7 +39,7 @@ export function DraftEditor({ draft }: { draft: Draft }): ReactElement {
     <Page title={t('create.form.title')} footer={footer}>
       <Card>
         <View style={styles.sketch}>
-          <TraceSketch outline={outline} />
+          <TraceThumbnail outline={outline} />
         </View>
         <View style={styles.row}>
           <AppText variant="figure">{distanceText(line.distanceM)}</AppText>

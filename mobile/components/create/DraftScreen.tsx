@@ -56,5 +56,5 @@ export function NoDraft({
 export function UnsavedWarning({ draftId }: { draftId: string }): ReactElement | null {
   const { t } = useTranslation();
   const unsaved = useOpenDrafts((drafts) => drafts[draftId]?.unsaved);
-  return unsaved ? <Callout mood="danger" text={t('create.form.notSaved')} /> : null;
+  return unsaved ? <Callout intent="danger" text={t('create.form.notSaved')} /> : null;
 }

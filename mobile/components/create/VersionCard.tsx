@@ -17,15 +17,15 @@ export function StatusTags({ version }: { version: VersionSummary }): ReactEleme
   if (status === 'hidden' || status === 'draft') return null;
   return (
     <>
-      <Tag mood={STATUS_MOODS[status]} label={t(`create.status.${status}`)} />
-      {isEdit(version) && <Tag mood="info" label={t('create.version.edit')} />}
+      <Tag intent={STATUS_MOODS[status]} label={t(`create.status.${status}`)} />
+      {isEdit(version) && <Tag intent="info" label={t('create.version.edit')} />}
     </>
   );
 }
 
 export function RejectReason({ reason }: { reason: string }): ReactElement {
   const { t } = useTranslation();
-  return <Callout mood="warning" title={t('create.version.reason')} text={reason} />;
+  return <Callout intent="warning" title={t('create.version.reason')} text={reason} />;
 }
 
 /** A route as its author or a moderator lists it. */

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { corner } from '../../lib/theme';
 import { ElevationChart } from '../detail/ElevationChart';
 import { RouteFigures } from '../detail/RouteFigures';
-import { RouteStory } from '../detail/RouteStory';
+import { RouteDescription } from '../detail/RouteDescription';
 import { RouteMap } from '../map/RouteMap';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { RouteTags } from '../route/RouteTags';
@@ -25,7 +25,7 @@ export function VersionView({ version }: { version: VersionDetail }): ReactEleme
       </RouteTags>
       {version.rejectReason && <RejectReason reason={version.rejectReason} />}
       {version.liveStatus === 'hidden' ? (
-        <Callout mood="warning" text={t('create.version.hidden')} />
+        <Callout intent="warning" text={t('create.version.hidden')} />
       ) : (
         isEdit(version) && <Callout text={t('create.version.stillPublished')} />
       )}
@@ -35,7 +35,7 @@ export function VersionView({ version }: { version: VersionDetail }): ReactEleme
       <Card title={t('detail.profile.title')}>
         <ElevationChart trace={version.geometry} />
       </Card>
-      <RouteStory route={version} />
+      <RouteDescription route={version} />
       <PhotoStrip photos={version.photoIds.map((id) => ({ id }))} />
     </>
   );

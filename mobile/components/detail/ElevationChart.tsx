@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Path, Text } from 'react-native-svg';
-import { profileOf, type Profile } from '../../lib/detail/profile';
+import { elevationProfileOf, type ElevationProfile } from '../../lib/detail/elevationProfile';
 import { distanceText, heightText } from '../../lib/i18n/units';
 import { palette, space, typeface } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
@@ -17,7 +17,7 @@ const LABEL = { fill: palette.muted, fontSize: 11, fontFamily: typeface.regular 
 export function ElevationChart({ trace }: { trace: Trace }): ReactElement {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
-  const profile = useMemo(() => profileOf(trace), [trace]);
+  const profile = useMemo(() => elevationProfileOf(trace), [trace]);
   if (!profile) return <AppText tone="muted">{t('detail.profile.none')}</AppText>;
 
   const range = { lowest: heightText(profile.lowestM), highest: heightText(profile.highestM) };
@@ -38,7 +38,7 @@ export function ElevationChart({ trace }: { trace: Trace }): ReactElement {
   );
 }
 
-function Plot({ profile, width }: { profile: Profile; width: number }): ReactElement {
+function Plot({ profile, width }: { profile: ElevationProfile; width: number }): ReactElement {
   const { points, lengthM, heightTicksM, distanceTicksM } = profile;
   const footM = heightTicksM[0];
   const spanM = heightTicksM[heightTicksM.length - 1] - footM;

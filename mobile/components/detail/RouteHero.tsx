@@ -4,7 +4,7 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { lifted, space } from '../../lib/theme';
+import { dropShadow, space } from '../../lib/theme';
 import { RouteMap } from '../map/RouteMap';
 import { IconBubble } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
@@ -24,7 +24,7 @@ export function RouteHero({ route, heightPt }: { route: RouteDetail; heightPt: n
         onPress={() => router.push(`/map/${route.id}`)}
       >
         <View style={styles.hint}>
-          <IconBubble name="expand-outline" size={36} tone="ink" ground="surface" />
+          <IconBubble name="expand-outline" size={36} tone="ink" background="surface" />
         </View>
       </Tappable>
     </View>
@@ -33,5 +33,5 @@ export function RouteHero({ route, heightPt }: { route: RouteDetail; heightPt: n
 
 const styles = StyleSheet.create({
   cover: { position: 'absolute', inset: 0 },
-  hint: { position: 'absolute', right: space.md, bottom: space.lg, borderRadius: 18, ...lifted },
+  hint: { position: 'absolute', right: space.md, bottom: space.lg, borderRadius: 18, ...dropShadow },
 });

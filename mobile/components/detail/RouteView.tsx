@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocationAccess } from '../../lib/location/access';
-import { useOnline } from '../../lib/network/reach';
+import { useOnline } from '../../lib/api/online';
 import { palette, space, TOUCH_PT } from '../../lib/theme';
 import { DownloadControl } from '../downloads/DownloadControl';
-import { ModerateLink } from '../moderation/ModerateLink';
+import { ModerateLink } from './ModerateLink';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { RouteReviews } from '../reviews/RouteReviews';
 import { Rating } from '../route/Rating';
@@ -22,7 +22,7 @@ import { ElevationChart } from './ElevationChart';
 import { GoToStart } from './GoToStart';
 import { RouteFigures } from './RouteFigures';
 import { RouteHero } from './RouteHero';
-import { RouteStory } from './RouteStory';
+import { RouteDescription } from './RouteDescription';
 import { StartFooter } from './StartFooter';
 
 const HERO_SHARE = 0.36;
@@ -62,7 +62,7 @@ export function RouteView({ route }: { route: RouteDetail }): ReactElement {
             </RouteTags>
           </View>
           {isWithdrawn && (
-            <Callout mood="danger" title={t('detail.withdrawn')} text={t('detail.withdrawnHint')} />
+            <Callout intent="danger" title={t('detail.withdrawn')} text={t('detail.withdrawnHint')} />
           )}
           <RouteFigures route={route} />
           <View style={styles.stack}>
@@ -73,7 +73,7 @@ export function RouteView({ route }: { route: RouteDetail }): ReactElement {
           <Card title={t('detail.profile.title')}>
             <ElevationChart trace={route.geometry} />
           </Card>
-          <RouteStory route={route} />
+          <RouteDescription route={route} />
           {route.photoIds.length > 0 && (
             <Card title={t('detail.photos')}>
               <PhotoStrip photos={route.photoIds.map((id) => ({ id }))} />

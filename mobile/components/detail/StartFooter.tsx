@@ -7,13 +7,13 @@ import { useOpenWalk } from '../../lib/walk/useOpenWalk';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { PageFooter } from '../ui/Page';
-import { useSetOff } from '../walk/useSetOff';
+import { useStartOuting } from '../walk/useStartOuting';
 
 /** With location denied, Pre-start is out of reach, so the simulation, which needs none, is offered here. */
 export function StartFooter({ route, isBlocked }: { route: RouteDetail; isBlocked: boolean }): ReactElement {
   const { t } = useTranslation();
   const isWalking = Boolean(useOpenWalk((walk) => walk.plan));
-  const { mutate, isPending } = useSetOff({ activity: route.activity, route });
+  const { mutate, isPending } = useStartOuting({ activity: route.activity, route });
   return (
     <PageFooter>
       {isBlocked && (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useDownloads } from '../../lib/downloads/store';
 import { space } from '../../lib/theme';
-import { AdviceShelf } from '../advice/AdviceShelf';
+import { AdviceCarousel } from '../advice/AdviceCarousel';
 import { CatalogCard } from '../route/CatalogCard';
 import { Heading } from '../ui/Heading';
 
@@ -24,7 +24,7 @@ export function DownloadedRoutes({ children }: { children: ReactNode }): ReactEl
           {downloads.length > 0 && <Heading>{t('search.home.downloads')}</Heading>}
         </View>
       }
-      ListFooterComponent={<AdviceShelf />}
+      ListFooterComponent={<AdviceCarousel />}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDownloads } from '../../lib/downloads/store';
-import { useOnline } from '../../lib/network/reach';
+import { useOnline } from '../../lib/api/online';
 import type { SearchState } from '../../lib/search/store';
 import type { Origin } from '../../lib/search/useOrigin';
 import { useResults } from '../../lib/search/useResults';

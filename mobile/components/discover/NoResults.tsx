@@ -1,24 +1,24 @@
 import type { Position } from '@sentier/core/geo/sphere';
 import { ANY_ROUTE, type Criteria } from '@sentier/core/search/criteria';
-import { tally, type Census } from '@sentier/core/search/tally';
-import { waysOut } from '@sentier/core/search/waysOut';
+import { countMatches, type FacetCounts } from '@sentier/core/search/facetCounts';
+import { relaxationsOf } from '@sentier/core/search/relaxations';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NearestArea } from '../search/NearestArea';
-import { WaysOut } from '../search/WaysOut';
+import { Relaxations } from '../search/Relaxations';
 import { EmptyState } from '../ui/EmptyState';
 
 interface Props {
   centre: Position;
   criteria: Criteria;
-  census: Census;
+  census: FacetCounts;
 }
 
 export function NoResults({ centre, criteria, census }: Props): ReactElement {
   const { t } = useTranslation();
   const { radiusKm } = criteria;
-  const ways = <WaysOut ways={waysOut(census, criteria)} />;
-  if (tally(census, { ...ANY_ROUTE, radiusKm }).total > 0) {
+  const ways = <Relaxations ways={relaxationsOf(census, criteria)} />;
+  if (countMatches(census, { ...ANY_ROUTE, radiusKm }).total > 0) {
     return (
       <EmptyState icon="options-outline" title={t('search.home.noneMatching')}>
         {ways}

@@ -7,7 +7,7 @@ import type { LivePosition } from '../../lib/map/types';
 import { useRoutesAtPin } from '../../lib/search/requests';
 import type { Results } from '../../lib/search/useResults';
 import { space } from '../../lib/theme';
-import { AdviceShelf } from '../advice/AdviceShelf';
+import { AdviceCarousel } from '../advice/AdviceCarousel';
 import { CatalogCard } from '../route/CatalogCard';
 import { Pending } from '../ui/Pending';
 import { NoResults } from './NoResults';
@@ -32,7 +32,7 @@ interface Props {
 
 /** The map and the cards of a search. A tap on a pin narrows the cards to the routes that start there. */
 export function ResultList({ centre, criteria, results, position, searchKey }: Props): ReactElement {
-  const { pages, routes, total, pins, census } = results;
+  const { pages, routes, total, pins, facetCounts: census } = results;
   const list = useRef<FlatList<FoundRoute>>(null);
   const [listHeightPt, setListHeightPt] = useState(0);
   const [isLarge, setLarge] = useState(false);
@@ -91,7 +91,7 @@ export function ResultList({ centre, criteria, results, position, searchKey }: P
       renderItem={({ item, index }) => (
         <View style={styles.stack}>
           <CatalogCard route={item} awayM={item.awayM} />
-          {index === ADVICE_AFTER - 1 && !pin && <AdviceShelf />}
+          {index === ADVICE_AFTER - 1 && !pin && <AdviceCarousel />}
         </View>
       )}
       initialNumToRender={4}
@@ -112,7 +112,7 @@ export function ResultList({ centre, criteria, results, position, searchKey }: P
             height={CARD_HEIGHT_PT}
           />
         ) : !pin && shown.length < ADVICE_AFTER ? (
-          <AdviceShelf />
+          <AdviceCarousel />
         ) : null
       }
     />

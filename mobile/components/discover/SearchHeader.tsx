@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOnline } from '../../lib/network/reach';
+import { useOnline } from '../../lib/api/online';
 import { changeCriteria, resetCriteria, toggleOption, type SearchState } from '../../lib/search/store';
 import type { Origin } from '../../lib/search/useOrigin';
 import { optionText } from '../../lib/search/wording';

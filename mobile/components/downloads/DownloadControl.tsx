@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { bytesOf, packOf, useDownload } from '../../lib/downloads/store';
 import { cancelDownload, useTransfers } from '../../lib/downloads/transfers';
 import { useDownloadOffer } from '../../lib/downloads/useDownloadOffer';
-import { failureText, mapCaveat } from '../../lib/downloads/words';
+import { failureText, mapCaveat } from '../../lib/downloads/messages';
 import { sizeText } from '../../lib/i18n/units';
 import { space } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
@@ -49,7 +49,7 @@ export function DownloadControl({ route }: { route: RouteSummary }): ReactElemen
       {kind === 'update' && <AppText variant="small">{t('downloads.outdated')}</AppText>}
       {transfer && (
         <Callout
-          mood="danger"
+          intent="danger"
           title={t(stored ? 'downloads.failedButKept' : 'downloads.failed')}
           text={failureText(transfer.error)}
         />

@@ -52,7 +52,7 @@ export function DownloadRow({ route }: { route: RouteSummary }): ReactElement {
           onPress={remove}
         />
       </View>
-      {isWithdrawn && <Callout mood="danger" title={t('detail.withdrawn')} />}
+      {isWithdrawn && <Callout intent="danger" title={t('detail.withdrawn')} />}
       <DownloadControl route={route} />
     </Card>
   );

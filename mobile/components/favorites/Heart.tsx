@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setFavorite } from '../../lib/favorites/changes';
 import { useFavoriteRoutes } from '../../lib/favorites/useFavoriteRoutes';
-import { tick } from '../../lib/haptics';
+import { selectionFeedback } from '../../lib/haptics';
 import { withAccount } from '../../lib/session/withAccount';
 import { RoundButton } from '../ui/RoundButton';
 
@@ -17,7 +17,7 @@ export function Heart({ route }: { route: RouteSummary }): ReactElement {
       tone={isFavorite ? 'action' : 'ink'}
       label={t(isFavorite ? 'favorites.remove' : 'favorites.add')}
       onPress={() => {
-        tick();
+        selectionFeedback();
         withAccount((user) => setFavorite(user.id, route, !isFavorite));
       }}
     />

@@ -3,7 +3,7 @@ import { POINTS_PER_HOUR } from '@sentier/core/activity/points';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { explain } from '../../lib/i18n/explain';
+import { explain } from '../../lib/api/explain';
 import { countText } from '../../lib/i18n/units';
 import { useLoyalty } from '../../lib/loyalty/useLoyalty';
 import { confirmLoss } from '../../lib/prompts/ask';
@@ -32,8 +32,8 @@ export function LoyaltyPanel({ userId }: { userId: string }): ReactElement {
   }
   return (
     <>
-      {provider.isDemo && <Callout mood="warning" title={t('loyalty.demo')} text={t('loyalty.demoHint')} />}
-      {change.error && <Callout mood="danger" text={explain(change.error)} />}
+      {provider.isDemo && <Callout intent="warning" title={t('loyalty.demo')} text={t('loyalty.demoHint')} />}
+      {change.error && <Callout intent="danger" text={explain(change.error)} />}
       {memberId === null ? (
         <EmptyState icon="gift-outline" title={t('loyalty.pitch')} hint={rule}>
           <Button label={t('loyalty.link')} busy={change.isPending} onPress={() => change.mutate('link')} />

@@ -1,15 +1,15 @@
 import type { Position } from '@sentier/core/geo/sphere';
 import { MAP_CREDIT } from '@sentier/core/map/style/outdoor';
-import { MAP_INKS } from '@sentier/core/map/style/parts';
+import { MAP_COLORS } from '@sentier/core/map/style/parts';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { positionOverlay, traceOverlay } from '../../lib/map/overlays';
-import type { CameraAim, LivePosition, MapInset, Overlay } from '../../lib/map/types';
+import type { CameraTarget, LivePosition, MapInset, Overlay } from '../../lib/map/types';
 import { useBaseMap } from '../../lib/map/useBaseMap';
 import { space } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
-import { MapGuard } from './MapGuard';
+import { MapErrorBoundary } from './MapErrorBoundary';
 import { MapSurface } from './MapSurface';
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
    * The map moves when this changes in value, and otherwise stays where the user leaves it. To come back to the
    * same aim after a pan, pass null from `onUserPan` until then.
    */
-  camera: CameraAim | null;
+  camera: CameraTarget | null;
   inset?: MapInset;
   /** Draws the base map from this route's pack, where it has been downloaded. */
   routeId?: string;
@@ -54,7 +54,7 @@ export function TrailMap(props: Props): ReactElement {
     >
       {baseMap && (
         // A new style gets a new map, because Android drops and re-adds every layer when a style is swapped.
-        <MapGuard key={baseMap.key}>
+        <MapErrorBoundary key={baseMap.key}>
           <MapSurface
             mapStyle={baseMap.style}
             camera={camera}
@@ -65,7 +65,7 @@ export function TrailMap(props: Props): ReactElement {
             onPress={props.onPress}
             onUserPan={props.onUserPan}
           />
-        </MapGuard>
+        </MapErrorBoundary>
       )}
       <AppText
         variant="caption"
@@ -80,13 +80,13 @@ export function TrailMap(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { overflow: 'hidden', backgroundColor: MAP_INKS.ground },
+  map: { overflow: 'hidden', backgroundColor: MAP_COLORS.ground },
   fill: { flex: 1 },
   credit: {
     position: 'absolute',
     pointerEvents: 'none',
     fontSize: 10,
     paddingHorizontal: space.sm,
-    backgroundColor: MAP_INKS.halo,
+    backgroundColor: MAP_COLORS.halo,
   },
 });

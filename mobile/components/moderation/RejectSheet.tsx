@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { explain } from '../../lib/i18n/explain';
-import type { Verdicts } from '../../lib/moderation/useVerdicts';
+import { explain } from '../../lib/api/explain';
+import type { RouteDecisions } from '../../lib/moderation/useRouteDecisions';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { FormField } from '../ui/Field';
@@ -13,13 +13,13 @@ import { Sheet } from '../ui/Sheet';
 interface Props {
   /** The caller's, so that the reason outlives the sheet. */
   form: UseFormReturn<z.infer<typeof rejectionSchema>>;
-  verdicts: Verdicts;
+  decisions: RouteDecisions;
   onClose(): void;
 }
 
-export function RejectSheet({ form, verdicts, onClose }: Props): ReactElement {
+export function RejectSheet({ form, decisions, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const send = form.handleSubmit(({ reason }) => verdicts.reject(reason));
+  const send = form.handleSubmit(({ reason }) => decisions.reject(reason));
   return (
     <Sheet title={t('moderation.rejectTitle')} onClose={onClose}>
       <FormField
@@ -30,11 +30,11 @@ export function RejectSheet({ form, verdicts, onClose }: Props): ReactElement {
         label={t('moderation.fields.reason')}
         hint={t('moderation.reasonHint')}
       />
-      {verdicts.error && <Callout mood="danger" text={explain(verdicts.error)} />}
+      {decisions.error && <Callout intent="danger" text={explain(decisions.error)} />}
       <Button
         kind="danger"
         label={t('moderation.confirmReject')}
-        busy={verdicts.busy}
+        busy={decisions.busy}
         onPress={() => send()}
       />
       <Button kind="plain" label={t('common.cancel')} onPress={onClose} />

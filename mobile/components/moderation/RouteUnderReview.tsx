@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRouteToModerate } from '../../lib/moderation/queues';
-import { useVerdicts } from '../../lib/moderation/useVerdicts';
+import { useRouteDecisions } from '../../lib/moderation/useRouteDecisions';
 import { useLeaveGuard } from '../../lib/navigation/useLeaveGuard';
 import { space } from '../../lib/theme';
 import { VersionView } from '../create/VersionView';
@@ -32,28 +32,28 @@ function Loaded({ version, reload }: { version: VersionDetail; reload(): void })
   const { t } = useTranslation();
   const [rejecting, setRejecting] = useState(false);
   const rejection = useForm({ defaultValues: { reason: '' }, resolver: zodResolver(rejectionSchema) });
-  const verdicts = useVerdicts(version, () => {
+  const decisions = useRouteDecisions(version, () => {
     setRejecting(false);
     reload();
   });
-  const { busy, professional } = verdicts;
-  useLeaveGuard(rejection.formState.isDirty && version.status === 'pending' && !verdicts.concluded);
+  const { busy, professional } = decisions;
+  useLeaveGuard(rejection.formState.isDirty && version.status === 'pending' && !decisions.concluded);
   const isHidden = version.liveStatus === 'hidden';
 
   const footer = version.status === 'pending' && (
-    <View style={styles.verdicts}>
+    <View style={styles.decisions}>
       <Button
         kind="plain"
         label={t('moderation.reject')}
         disabled={busy}
         onPress={() => setRejecting(true)}
-        style={styles.verdict}
+        style={styles.decision}
       />
       <Button
         label={t('moderation.approve')}
         disabled={busy}
-        onPress={verdicts.approve}
-        style={styles.verdict}
+        onPress={decisions.approve}
+        style={styles.decision}
       />
     </View>
   );
@@ -68,7 +68,7 @@ function Loaded({ version, reload }: { version: VersionDetail; reload(): void })
           icon="ribbon-outline"
           label={t('moderation.professional')}
           on={professional}
-          onPress={() => busy || verdicts.setProfessional(!professional)}
+          onPress={() => busy || decisions.setProfessional(!professional)}
         />
       </Menu>
       {version.authorId && (
@@ -82,15 +82,17 @@ function Loaded({ version, reload }: { version: VersionDetail; reload(): void })
           icon={isHidden ? 'eye-outline' : 'eye-off-outline'}
           label={t(isHidden ? 'moderation.restore' : 'moderation.hide')}
           disabled={busy}
-          onPress={() => verdicts.setHidden(!isHidden)}
+          onPress={() => decisions.setHidden(!isHidden)}
         />
       )}
-      {rejecting && <RejectSheet form={rejection} verdicts={verdicts} onClose={() => setRejecting(false)} />}
+      {rejecting && (
+        <RejectSheet form={rejection} decisions={decisions} onClose={() => setRejecting(false)} />
+      )}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  verdicts: { flexDirection: 'row', gap: space.sm },
-  verdict: { flex: 1 },
+  decisions: { flexDirection: 'row', gap: space.sm },
+  decision: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import type { PhotoSize } from '@sentier/core/api/photos';
 import { useQuery } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
-import { shelf } from '../../lib/files/shelf';
+import { fileStore } from '../../lib/files/fileStore';
 import type { Attachment } from '../../lib/photos/attachments';
 import { PhotoView } from './PhotoView';
 
@@ -11,7 +11,7 @@ type Look = Pick<ImageProps, 'style' | 'contentFit'>;
 function ShelvedPhoto({ path, ...image }: Look & { path: string }): ReactElement {
   const { data: uri } = useQuery({
     queryKey: ['shelved', path],
-    queryFn: () => shelf.uriOf(path),
+    queryFn: () => fileStore.uriOf(path),
     staleTime: Infinity,
   });
   return (

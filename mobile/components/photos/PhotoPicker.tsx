@@ -3,7 +3,7 @@ import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { attachmentKey, type Album, type Attachment } from '../../lib/photos/attachments';
+import { attachmentKey, type PhotoPurpose, type Attachment } from '../../lib/photos/attachments';
 import { pickPhotos } from '../../lib/photos/pick';
 import { withAccount } from '../../lib/session/withAccount';
 import { corner, palette, space } from '../../lib/theme';
@@ -22,7 +22,7 @@ const PICKING_KEY = ['pickPhotos'];
 export const usePreparingPhotos = (): boolean => useIsMutating({ mutationKey: PICKING_KEY }) > 0;
 
 interface Props {
-  album: Album;
+  album: PhotoPurpose;
   max: number;
   value: Attachment[];
   onChange(photos: Attachment[]): void;
@@ -36,7 +36,7 @@ export function PhotoPicker({ album, max, value, onChange }: Props): ReactElemen
     mutationFn: (userId: string) => pickPhotos(userId, album, max - value.length),
     onSuccess: ({ photos }) => photos.length > 0 && onChange([...value, ...photos]),
   });
-  const trouble = picking.data?.trouble;
+  const trouble = picking.data?.problem;
   return (
     <View style={styles.field}>
       <AppText variant="small" strong>
@@ -72,7 +72,7 @@ export function PhotoPicker({ album, max, value, onChange }: Props): ReactElemen
         )}
       </Wrap>
       {trouble && (
-        <Callout mood="warning" text={t(`photos.trouble.${trouble}`, { max })}>
+        <Callout intent="warning" text={t(`photos.trouble.${trouble}`, { max })}>
           {trouble === 'denied' && (
             <Button kind="plain" label={t('common.openSettings')} onPress={() => openSettings()} />
           )}

@@ -2,8 +2,8 @@ import { getPhoto, type PhotoSize } from '@sentier/core/api/photos';
 import { useQuery } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
 import { useMemo, useState, type ReactElement } from 'react';
-import { urlOf } from '../../lib/api/callApi';
-import { useOnline } from '../../lib/network/reach';
+import { urlOf } from '../../lib/api/urlOf';
+import { useOnline } from '../../lib/api/online';
 import { reloadAccount } from '../../lib/session/actions';
 import { currentSession, useUser } from '../../lib/session/store';
 

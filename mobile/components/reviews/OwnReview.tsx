@@ -43,9 +43,9 @@ export function OwnReview({ routeId }: { routeId: string }): ReactElement {
             )
           }
         >
-          {queued && <Tag icon="time-outline" mood="info" label={t('reviews.waiting')} />}
+          {queued && <Tag icon="time-outline" intent="info" label={t('reviews.waiting')} />}
           {!queued && published?.hidden && (
-            <Tag icon="eye-off-outline" mood="warning" label={t('reviews.hidden')} />
+            <Tag icon="eye-off-outline" intent="warning" label={t('reviews.hidden')} />
           )}
         </ReviewEntry>
       )}

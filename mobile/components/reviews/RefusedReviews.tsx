@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { problemText } from '../../lib/i18n/explain';
+import { problemText } from '../../lib/api/explain';
 import { confirmLoss } from '../../lib/prompts/ask';
-import { dropRefused, useRefusedReviews, type RefusedReview } from '../../lib/reviews/refused';
+import { removeRefused, useRefusedReviews, type RefusedReview } from '../../lib/reviews/refused';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -19,13 +19,13 @@ export function RefusedReviews({ routeId }: { routeId?: string }): ReactElement[
       hint: t('common.leave.hint'),
       label: t('reviews.discard'),
     };
-    if (await confirmLoss(question)) await dropRefused(review.userId, review.routeId);
+    if (await confirmLoss(question)) await removeRefused(review.userId, review.routeId);
   }
 
   return refused.map((review) => (
     <Callout
       key={review.routeId}
-      mood="warning"
+      intent="warning"
       title={t('reviews.refused')}
       text={problemText(review.problem)}
     >

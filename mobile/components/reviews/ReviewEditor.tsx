@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { goBack } from '../../lib/navigation/goBack';
 import { useLeaveGuard } from '../../lib/navigation/useLeaveGuard';
-import { isOnline } from '../../lib/network/reach';
+import { isOnline } from '../../lib/api/online';
 import { showToast } from '../../lib/prompts/toast';
 import type { ReviewValues } from '../../lib/reviews/form';
 import { publishReview } from '../../lib/reviews/publish';
@@ -63,7 +63,7 @@ export function ReviewEditor({ routeId, authorId }: { routeId: string; authorId:
         />
       }
     >
-      {isHidden && <Callout mood="warning" text={t('reviews.hiddenHint')} />}
+      {isHidden && <Callout intent="warning" text={t('reviews.hiddenHint')} />}
       <View style={styles.field}>
         <AppText variant="small" strong>
           {t('reviews.fields.stars')}

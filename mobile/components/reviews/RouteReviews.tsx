@@ -1,8 +1,8 @@
 import type { RouteSummary } from '@sentier/core/route/model';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { explain } from '../../lib/i18n/explain';
-import { useOnline } from '../../lib/network/reach';
+import { explain } from '../../lib/api/explain';
+import { useOnline } from '../../lib/api/online';
 import { useOwnReview } from '../../lib/reviews/useOwnReview';
 import { useReviewPages } from '../../lib/reviews/useReviewPages';
 import { useUser } from '../../lib/session/store';
@@ -45,7 +45,7 @@ function ReviewsCard({ route }: { route: RouteSummary }): ReactElement {
         <Callout icon="cloud-offline-outline" title={t('common.offline')} text={t('common.offlineHint')} />
       )}
       {online && !pages && <Pending query={list} height={64} />}
-      {online && list.isFetchNextPageError && <Callout mood="danger" text={explain(list.error)} />}
+      {online && list.isFetchNextPageError && <Callout intent="danger" text={explain(list.error)} />}
       {online && list.hasNextPage && (
         <Button
           kind="quiet"

@@ -2,7 +2,7 @@ import { MAX_STARS } from '@sentier/core/api/reviews';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { tick } from '../../lib/haptics';
+import { selectionFeedback } from '../../lib/haptics';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 
@@ -36,7 +36,7 @@ export function StarPicker({
           aria-checked={count === value}
           aria-label={t('reviews.stars', { count })}
           onPress={() => {
-            tick();
+            selectionFeedback();
             onChange(count);
           }}
           style={styles.choice}

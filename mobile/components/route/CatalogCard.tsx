@@ -16,7 +16,7 @@ export const CatalogCard = memo(function CatalogCard({ route, awayM }: Props): R
   const { t } = useTranslation();
   const stored = useDownload(route.id);
   const badge = packOf(stored) ? (
-    <Tag icon="checkmark-circle" mood="success" label={t('route.downloaded')} />
+    <Tag icon="checkmark-circle" intent="success" label={t('route.downloaded')} />
   ) : (
     stored && <Tag icon="checkmark-circle-outline" label={t('route.downloadedWithoutMap')} />
   );

@@ -12,7 +12,7 @@ import { Tag } from '../ui/Tag';
 import { Tappable } from '../ui/Tappable';
 import { Rating } from './Rating';
 import { RouteTags } from './RouteTags';
-import { TraceSketch } from './TraceSketch';
+import { TraceThumbnail } from './TraceThumbnail';
 
 /** A start this near is within a phone's own error. */
 const HERE_M = 25;
@@ -42,7 +42,7 @@ export function RouteCard({ route, awayM, tags, corner: control, onPress, childr
     <View testID="route-card" style={styles.card}>
       <Tappable role="link" onPress={onPress ?? (() => router.push(`/route/${route.id}`))}>
         <View style={styles.picture}>
-          <TraceSketch outline={route.outline} />
+          <TraceThumbnail outline={route.outline} />
           {route.photoIds.length > 0 && (
             <PhotoView photoId={route.photoIds[0]} style={StyleSheet.absoluteFill} />
           )}
@@ -65,7 +65,7 @@ export function RouteCard({ route, awayM, tags, corner: control, onPress, childr
         {awayM !== undefined && (
           <View style={styles.away}>
             <Tag
-              mood="plain"
+              intent="plain"
               icon="navigate"
               label={awayM < HERE_M ? t('route.here') : t('route.away', { distance: distanceText(awayM) })}
             />

@@ -1,27 +1,29 @@
 import type { Difficulty, RouteSummary } from '@sentier/core/route/model';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Mood } from '../ui/moods';
+import type { Intent } from '../ui/intents';
 import { Wrap } from '../ui/Pill';
 import { Tag } from '../ui/Tag';
 
 export const ACTIVITY_ICONS = { hike: 'walk', cycle: 'bicycle' } as const;
 
-const DIFFICULTY_MOODS: Record<Difficulty, Mood> = { easy: 'success', medium: 'info', hard: 'danger' };
+const DIFFICULTY_INTENTS: Record<Difficulty, Intent> = { easy: 'success', medium: 'info', hard: 'danger' };
 
 /** What kind of route this is, followed by any tags of the caller's. */
 export function RouteTags({ route, children }: { route: RouteSummary; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (
     <Wrap>
-      <Tag mood={DIFFICULTY_MOODS[route.difficulty]} label={t(`route.difficulty.${route.difficulty}`)} />
+      <Tag intent={DIFFICULTY_INTENTS[route.difficulty]} label={t(`route.difficulty.${route.difficulty}`)} />
       <Tag icon={ACTIVITY_ICONS[route.activity]} label={t(`route.activity.${route.activity}`)} />
       {route.isLoop && <Tag icon="sync" label={t('route.loop')} />}
       {route.source === 'professional' && (
-        <Tag icon="ribbon-outline" mood="info" label={t('route.professional')} />
+        <Tag icon="ribbon-outline" intent="info" label={t('route.professional')} />
       )}
-      {route.isSample && <Tag mood="warning" label={t('route.sample')} />}
-      {route.status === 'hidden' && <Tag icon="warning-outline" mood="danger" label={t('route.withdrawn')} />}
+      {route.isSample && <Tag intent="warning" label={t('route.sample')} />}
+      {route.status === 'hidden' && (
+        <Tag icon="warning-outline" intent="danger" label={t('route.withdrawn')} />
+      )}
       {children}
     </Wrap>
   );

@@ -1,12 +1,12 @@
 import { differsFromDefault } from '@sentier/core/search/criteria';
 import { FILTER_NAMES } from '@sentier/core/search/filters';
-import { tally, totalsByRadius } from '@sentier/core/search/tally';
-import { waysOut } from '@sentier/core/search/waysOut';
+import { countMatches, totalsByRadius } from '@sentier/core/search/facetCounts';
+import { relaxationsOf } from '@sentier/core/search/relaxations';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { explain } from '../../lib/i18n/explain';
-import { useOnline } from '../../lib/network/reach';
-import { useCensus } from '../../lib/search/requests';
+import { explain } from '../../lib/api/explain';
+import { useOnline } from '../../lib/api/online';
+import { useFacetCounts } from '../../lib/search/requests';
 import { resetCriteria, useSearchStore } from '../../lib/search/store';
 import type { Origin } from '../../lib/search/useOrigin';
 import { Button } from '../ui/Button';
@@ -17,7 +17,7 @@ import { NearestArea } from './NearestArea';
 import { PlaceBar } from './PlaceBar';
 import { RadiusControl } from './RadiusControl';
 import { ShowButton } from './ShowButton';
-import { WaysOut } from './WaysOut';
+import { Relaxations } from './Relaxations';
 
 /** Every count here is worked out while rendering, from the place's census: no tap waits for the server. */
 export function FilterForm({ origin, onEditPlace }: { origin: Origin; onEditPlace(): void }): ReactElement {
@@ -25,8 +25,8 @@ export function FilterForm({ origin, onEditPlace }: { origin: Origin; onEditPlac
   const { place, criteria } = useSearchStore();
   const { centre, device } = origin;
   const isOnline = useOnline();
-  const { data: census, error, refetch } = useCensus(centre);
-  const counts = census && tally(census, criteria);
+  const { data: census, error, refetch } = useFacetCounts(centre);
+  const counts = census && countMatches(census, criteria);
 
   const footer =
     !centre && device.status !== 'locating' ? (
@@ -35,7 +35,7 @@ export function FilterForm({ origin, onEditPlace }: { origin: Origin; onEditPlac
       <NearestArea centre={centre} />
     ) : (
       <>
-        {census && counts?.total === 0 && <WaysOut ways={waysOut(census, criteria)} />}
+        {census && counts?.total === 0 && <Relaxations ways={relaxationsOf(census, criteria)} />}
         <ShowButton total={counts?.total} />
       </>
     );
@@ -55,7 +55,7 @@ export function FilterForm({ origin, onEditPlace }: { origin: Origin; onEditPlac
         <Callout icon="cloud-offline-outline" title={t('common.offline')} text={t('common.offlineHint')} />
       )}
       {isOnline && error && !census && (
-        <Callout mood="danger" text={explain(error)}>
+        <Callout intent="danger" text={explain(error)}>
           <Button kind="plain" label={t('common.retry')} onPress={() => refetch()} />
         </Callout>
       )}

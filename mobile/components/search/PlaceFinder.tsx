@@ -86,7 +86,7 @@ export function PlaceFinder({ origin, onDone }: { origin: Origin; onDone(): void
               <SuggestionRow icon="navigate" name={t('search.place.nearMe')} onPress={chooseNearMe} />
             </Menu>
             {isRefused && origin.device.status === 'denied' && (
-              <Callout mood="warning" text={t('search.place.locationOff')}>
+              <Callout intent="warning" text={t('search.place.locationOff')}>
                 {Platform.OS !== 'web' && (
                   <Button
                     kind="plain"

@@ -3,7 +3,7 @@ import { MAX_RADIUS_KM, MIN_RADIUS_KM, RADIUS_STEP_KM, radiusKmOf } from '@senti
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { tick } from '../../lib/haptics';
+import { selectionFeedback } from '../../lib/haptics';
 import { changeCriteria } from '../../lib/search/store';
 import { palette, space, TOUCH_PT } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
@@ -27,7 +27,7 @@ export function RadiusControl({ radiusKm, totals = [] }: Props): ReactElement {
 
   function setRadius(km: number): void {
     if (km === radiusKm) return;
-    tick();
+    selectionFeedback();
     changeCriteria((criteria) => ({ ...criteria, radiusKm: km }));
   }
 

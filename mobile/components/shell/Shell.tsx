@@ -1,10 +1,10 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useActivityUploads } from '../../lib/activities/upload';
-import { useDownloadUpkeep } from '../../lib/downloads/useDownloadUpkeep';
-import { watchNetwork } from '../../lib/network/watchNetwork';
+import { useDownloadUpkeep } from '../../lib/sync/useDownloadUpkeep';
+import { watchNetwork } from '../../lib/sync/watchNetwork';
 import { useNotices } from '../../lib/notices/useNotices';
-import { useOutboxRunner } from '../../lib/outbox/useOutboxRunner';
+import { useOutboxRunner } from '../../lib/sync/useOutboxRunner';
 import { palette } from '../../lib/theme';
 import { QuestionSheet } from '../ui/QuestionSheet';
 import { Toast } from '../ui/Toast';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { startUp } from '../../lib/startup';
 import { useWaitingForStorage } from '../../lib/storage/claim';
 import { EmptyState } from '../ui/EmptyState';
-import { Breakdown } from './Breakdown';
+import { ErrorScreen } from './ErrorScreen';
 
 /** Holds the splash screen until the app can run, or says why it cannot. */
 export function StartGate({ children }: { children: ReactNode }): ReactNode {
@@ -17,7 +17,7 @@ export function StartGate({ children }: { children: ReactNode }): ReactNode {
 
   if (state === 'ready') return children;
   if (state !== 'starting')
-    return <Breakdown title={t('common.startFailure.storage')} error={state} retry={retry} />;
+    return <ErrorScreen title={t('common.startFailure.storage')} error={state} retry={retry} />;
   if (!waiting) return null;
   return (
     <EmptyState

@@ -3,25 +3,25 @@ import { StyleSheet, View } from 'react-native';
 import { corner, palette, space } from '../../lib/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { MOODS, type Mood } from './moods';
+import { INTENTS, type Intent } from './intents';
 
 interface Props {
   title?: string;
   text?: string;
   icon?: IconName;
-  mood?: Mood;
+  intent?: Intent;
   /** Buttons, under the text. */
   children?: ReactNode;
 }
 
 /** A message in the flow of a screen. */
-export function Callout({ title, text, icon, mood = 'info', children }: Props): ReactElement {
-  const { tone, ground } = MOODS[mood];
-  const isGrave = mood === 'danger' || mood === 'warning';
+export function Callout({ title, text, icon, intent = 'info', children }: Props): ReactElement {
+  const { tone, background } = INTENTS[intent];
+  const isGrave = intent === 'danger' || intent === 'warning';
   return (
     <View
-      role={mood === 'danger' ? 'alert' : 'status'}
-      style={[styles.box, { backgroundColor: palette[ground] }]}
+      role={intent === 'danger' ? 'alert' : 'status'}
+      style={[styles.box, { backgroundColor: palette[background] }]}
     >
       <View style={styles.row}>
         <Icon name={icon ?? (isGrave ? 'warning-outline' : 'information-circle-outline')} tone={tone} />

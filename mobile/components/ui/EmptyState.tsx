@@ -16,7 +16,7 @@ interface Props {
 export function EmptyState({ icon, title, hint, children }: Props): ReactElement {
   return (
     <View style={styles.box}>
-      <IconBubble name={icon} size={64} ground="surface" />
+      <IconBubble name={icon} size={64} background="surface" />
       <Heading centred>{title}</Heading>
       {hint ? (
         <AppText tone="muted" centred>

@@ -20,10 +20,10 @@ export function IconBubble({
   name,
   size = 40,
   tone = 'action',
-  ground = 'canvas',
-}: Props & { ground?: Tone }): ReactElement {
+  background = 'canvas',
+}: Props & { background?: Tone }): ReactElement {
   return (
-    <View style={[styles.bubble, { width: size, height: size, backgroundColor: palette[ground] }]}>
+    <View style={[styles.bubble, { width: size, height: size, backgroundColor: palette[background] }]}>
       <Icon name={name} size={size / 2} tone={tone} />
     </View>
   );

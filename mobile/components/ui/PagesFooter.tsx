@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Pages } from '../../lib/api/usePages';
-import { explain } from '../../lib/i18n/explain';
+import { explain } from '../../lib/api/explain';
 import { Button } from './Button';
 import { Callout } from './Callout';
 import { Pending } from './Pending';
@@ -13,7 +13,7 @@ export function PagesFooter({ pages }: { pages: Pages<unknown> }): ReactElement 
   if (!items) return <Pending query={query} />;
   return (
     <>
-      {query.error && <Callout mood="warning" text={explain(query.error)} />}
+      {query.error && <Callout intent="warning" text={explain(query.error)} />}
       {query.hasNextPage && (
         <Button kind="quiet" label={t('common.more')} busy={query.isFetching} onPress={loadMore} />
       )}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isUnanswered } from '../../lib/api/failure';
-import { explain } from '../../lib/i18n/explain';
+import { explain } from '../../lib/api/explain';
 import { corner, palette, space } from '../../lib/theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

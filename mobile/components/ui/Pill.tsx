@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { tick } from '../../lib/haptics';
+import { selectionFeedback } from '../../lib/haptics';
 import { corner, palette, space } from '../../lib/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -39,7 +39,7 @@ export function Pill({
       {...tappable}
       style={[styles.pill, selected ? styles.selected : dimmed && styles.dimmed, style]}
       onPress={() => {
-        tick();
+        selectionFeedback();
         onPress();
       }}
     >

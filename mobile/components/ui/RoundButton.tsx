@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { corner, lifted, palette, type Tone } from '../../lib/theme';
+import { corner, dropShadow, palette, type Tone } from '../../lib/theme';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 
@@ -14,7 +14,7 @@ interface Props extends TappableProps {
 
 export function RoundButton({ icon, label, tone, floating, style, ...tappable }: Props): ReactElement {
   return (
-    <Tappable aria-label={label} {...tappable} style={[styles.button, floating && lifted, style]}>
+    <Tappable aria-label={label} {...tappable} style={[styles.button, floating && dropShadow, style]}>
       <Icon name={icon} size={22} tone={tone} />
     </Tappable>
   );

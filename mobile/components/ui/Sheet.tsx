@@ -9,7 +9,7 @@ import {
   type ViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { corner, lifted, MAX_WIDTH_PT, palette, space } from '../../lib/theme';
+import { corner, dropShadow, MAX_WIDTH_PT, palette, space } from '../../lib/theme';
 import { Heading } from './Heading';
 
 /** A white panel at the foot of the screen, with a handle. */
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   shrinking: { flexShrink: 1 },
   content: { gap: 12 },
   panel: {
-    ...lifted,
+    ...dropShadow,
     width: '100%',
     maxWidth: MAX_WIDTH_PT,
     alignSelf: 'center',

@@ -3,19 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { corner, palette, space } from '../../lib/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { MOODS, type Mood } from './moods';
+import { INTENTS, type Intent } from './intents';
 
 interface Props {
   label: string;
   icon?: IconName;
-  mood?: Mood;
+  intent?: Intent;
 }
 
 /** A small badge that cannot be tapped. */
-export function Tag({ label, icon, mood = 'neutral' }: Props): ReactElement {
-  const { tone, ground } = MOODS[mood];
+export function Tag({ label, icon, intent = 'neutral' }: Props): ReactElement {
+  const { tone, background } = INTENTS[intent];
   return (
-    <View style={[styles.tag, { backgroundColor: palette[ground] }]}>
+    <View style={[styles.tag, { backgroundColor: palette[background] }]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
       <AppText variant="caption" strong tone={tone}>
         {label}

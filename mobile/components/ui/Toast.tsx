@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissToast, useToasts, type ToastMessage } from '../../lib/prompts/toast';
-import { corner, lifted, palette, space } from '../../lib/theme';
+import { corner, dropShadow, palette, space } from '../../lib/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -45,7 +45,7 @@ export function Toast(): ReactElement | null {
 
 const styles = StyleSheet.create({
   toast: {
-    ...lifted,
+    ...dropShadow,
     position: 'absolute',
     left: space.md,
     right: space.md,

@@ -7,7 +7,7 @@ import { corner } from '../../lib/theme';
 import type { PhoneActivity } from '../../lib/walk/activities';
 import { PointsCard } from '../activities/PointsCard';
 import { ACTIVITY_ICONS } from '../route/RouteTags';
-import { TraceSketch } from '../route/TraceSketch';
+import { TraceThumbnail } from '../route/TraceThumbnail';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
@@ -29,13 +29,13 @@ export function ActivitySummary({
     <>
       {activity.outline ? (
         <View style={styles.sketch}>
-          <TraceSketch outline={activity.outline} />
+          <TraceThumbnail outline={activity.outline} />
         </View>
       ) : null}
       <Card title={activity.title ?? t('walk.recording')}>
         <Wrap>
           <Tag icon={ACTIVITY_ICONS[activity.activity]} label={dateText(activity.startedAt)} />
-          {!simulated && <Tag mood="success" icon="checkmark" label={t('walk.summary.saved')} />}
+          {!simulated && <Tag intent="success" icon="checkmark" label={t('walk.summary.saved')} />}
         </Wrap>
         <Figures
           figures={[

@@ -1,21 +1,21 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { guidanceObstacle, useLocationAccess } from '../../lib/location/access';
+import { locationProblem, useLocationAccess } from '../../lib/location/access';
 import { CAN_SIMULATE } from '../../lib/location/simulation';
-import type { Outing } from '../../lib/walk/setOff';
+import type { Outing } from '../../lib/walk/startOuting';
 import { useOpenWalk } from '../../lib/walk/useOpenWalk';
 import { walkTitle } from '../../lib/walk/wording';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
-import { useSetOff } from './useSetOff';
+import { useStartOuting } from './useStartOuting';
 
 /** The footer of a screen that starts a walk. While another is open, it leads back to that one. */
 export function GoButtons({ outing }: { outing: Outing }): ReactElement {
   const { t } = useTranslation();
-  const isBlocked = guidanceObstacle(useLocationAccess()) !== null;
+  const isBlocked = locationProblem(useLocationAccess()) !== null;
   const openPlan = useOpenWalk((walk) => walk.plan);
-  const { mutate, isPending, variables } = useSetOff(outing);
+  const { mutate, isPending, variables } = useStartOuting(outing);
 
   if (openPlan && !isPending) {
     return (

@@ -3,14 +3,14 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { CameraAim } from '../../lib/map/types';
+import type { CameraTarget } from '../../lib/map/types';
 import { goBack } from '../../lib/navigation/goBack';
 import { space } from '../../lib/theme';
 import type { WalkSnapshot } from '../../lib/walk/store';
 import { useWalkOverlays } from '../../lib/walk/useWalkOverlays';
 import { TrailMap } from '../map/TrailMap';
 import { RoundButton } from '../ui/RoundButton';
-import { NextStep } from './NextStep';
+import { CurrentInstruction } from './CurrentInstruction';
 import { WalkSheet } from './WalkSheet';
 import { WalkWarnings } from './WalkWarnings';
 
@@ -18,7 +18,7 @@ const FOLLOW_ZOOM = { hike: 15.5, cycle: 14.5 };
 /** Further from the route than this, the map widens to show the way back whole. */
 const FAR_OFF_M = 150;
 
-function aimAtWalker({ plan, view: { position, wayBack } }: WalkSnapshot): CameraAim | null {
+function aimAtWalker({ plan, view: { position, wayBack } }: WalkSnapshot): CameraTarget | null {
   if (!position) return null;
   if (wayBack && wayBack.distanceM > FAR_OFF_M) return { extent: extentOf([position, wayBack.to]) };
   return { center: { lat: position.lat, lng: position.lng }, zoom: FOLLOW_ZOOM[plan.activity] };
@@ -49,7 +49,7 @@ export function GuidanceScreen({ walk }: { walk: WalkSnapshot }): ReactElement {
         style={[styles.board, { paddingTop: top + space.sm }]}
         onLayout={({ nativeEvent }) => setBoardPt(nativeEvent.layout.height)}
       >
-        <NextStep walk={walk} />
+        <CurrentInstruction walk={walk} />
         <WalkWarnings walk={walk} />
       </View>
       <View style={styles.mapButtons}>

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
-import { askForLocation, guidanceObstacle, useLocationAccess } from '../../lib/location/access';
+import { askForLocation, locationProblem, useLocationAccess } from '../../lib/location/access';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 
 /** Why guidance cannot start, and the way to put it right. Nothing where it can. */
 export function LocationRefused(): ReactElement | null {
   const { t } = useTranslation();
-  const obstacle = guidanceObstacle(useLocationAccess());
+  const obstacle = locationProblem(useLocationAccess());
   if (!obstacle) return null;
   return (
     <Callout
-      mood="danger"
+      intent="danger"
       icon="location-outline"
       title={t(`walk.location.${obstacle}`)}
       text={t(`walk.location.${obstacle}Hint`)}

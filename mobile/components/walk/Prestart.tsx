@@ -23,7 +23,11 @@ export function Prestart({ route }: { route: RouteDetail }): ReactElement {
       footer={<GoButtons outing={{ activity: route.activity, route }} />}
     >
       {route.status === 'hidden' && (
-        <Callout mood="danger" title={t('walk.prestart.withdrawn')} text={t('walk.prestart.withdrawnHint')} />
+        <Callout
+          intent="danger"
+          title={t('walk.prestart.withdrawn')}
+          text={t('walk.prestart.withdrawnHint')}
+        />
       )}
       <LocationRefused />
       <Card title={route.title}>

@@ -7,9 +7,9 @@ import { Button } from '../ui/Button';
 import { IconBubble, type IconName } from '../ui/Icon';
 
 const LOOKS = {
-  ready: { tone: 'success', ground: 'successTint' },
-  open: { tone: 'ink', ground: 'canvas' },
-  warning: { tone: 'action', ground: 'actionTint' },
+  ready: { tone: 'success', background: 'successTint' },
+  open: { tone: 'ink', background: 'canvas' },
+  warning: { tone: 'action', background: 'actionTint' },
 } as const;
 
 interface Props {

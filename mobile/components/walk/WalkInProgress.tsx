@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, space } from '../../lib/theme';
-import { takeUpWalk } from '../../lib/walk/session';
+import { resumeInterruptedWalk } from '../../lib/walk/controller';
 import { useOpenWalk } from '../../lib/walk/useOpenWalk';
 import { walkTitle } from '../../lib/walk/wording';
 import { AppText } from '../ui/AppText';
@@ -24,7 +24,7 @@ export function WalkInProgress(): ReactElement | null {
       aria-label={`${t(`walk.bar.${status}`)}, ${walkTitle(plan)}, ${action}`}
       style={styles.bar}
       onPress={() => {
-        void takeUpWalk();
+        void resumeInterruptedWalk();
         router.navigate('/guidance');
       }}
     >

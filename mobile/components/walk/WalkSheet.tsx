@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { distanceText, heightText, stopwatchText } from '../../lib/i18n/units';
 import { space } from '../../lib/theme';
-import { askToStop } from '../../lib/walk/leaving';
-import { pressPause, takeUpWalk } from '../../lib/walk/session';
+import { askToStop } from '../../lib/walk/stopPrompt';
+import { pressPause, resumeInterruptedWalk } from '../../lib/walk/controller';
 import type { WalkSnapshot } from '../../lib/walk/store';
 import { walkTitle } from '../../lib/walk/wording';
 import { AppText } from '../ui/AppText';
@@ -45,7 +45,9 @@ export function WalkSheet({ walk: { plan, view, feed, elapsedSec }, onLayout }: 
           kind={view.arrived ? 'plain' : 'main'}
           icon={isHalted ? 'play' : 'pause'}
           label={t(isHalted ? 'walk.guidance.resume' : 'walk.guidance.pause')}
-          onPress={() => (feed === null ? takeUpWalk() : pressPause(view.paused ? 'resume' : 'pause'))}
+          onPress={() =>
+            feed === null ? resumeInterruptedWalk() : pressPause(view.paused ? 'resume' : 'pause')
+          }
           style={styles.fill}
         />
         <Button

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOnline } from '../../lib/network/reach';
-import { corner, lifted, palette, space } from '../../lib/theme';
+import { useOnline } from '../../lib/api/online';
+import { corner, dropShadow, palette, space } from '../../lib/theme';
 import type { WalkSnapshot } from '../../lib/walk/store';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
@@ -31,9 +31,9 @@ export function WalkWarnings({ walk: { view, feed, isSaved } }: { walk: WalkSnap
       {!isSaved && <Warning icon="save" text={t('walk.guidance.unsaved')} />}
       <Wrap style={styles.tags}>
         {feed === 'screen' && (
-          <Tag mood="warning" icon="phone-portrait-outline" label={t('walk.pocket.warning')} />
+          <Tag intent="warning" icon="phone-portrait-outline" label={t('walk.pocket.warning')} />
         )}
-        {!online && <Tag mood="plain" icon="cloud-offline-outline" label={t('walk.guidance.offline')} />}
+        {!online && <Tag intent="plain" icon="cloud-offline-outline" label={t('walk.guidance.offline')} />}
       </Wrap>
     </>
   );
@@ -41,7 +41,7 @@ export function WalkWarnings({ walk: { view, feed, isSaved } }: { walk: WalkSnap
 
 const styles = StyleSheet.create({
   warning: {
-    ...lifted,
+    ...dropShadow,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -1,11 +1,11 @@
 import type { Award } from '@sentier/core/activity/award';
 import { listActivities, type Activity } from '@sentier/core/api/activities';
 import { useQuery } from '@tanstack/react-query';
-import { callApi } from '../api/callApi';
+import { callApi } from '../session/callApi';
 import { usePages, type Pages } from '../api/usePages';
 import { useUser } from '../session/store';
 import { PHONE_ACTIVITIES } from '../walk/activities';
-import { listOnPhone, type AnsweredActivity } from './answers';
+import { listOnPhone, type ActivityWithResult } from './uploadResults';
 
 export interface HistoryEntry extends Omit<Activity, keyof Award> {
   /** Absent where the server does not hold the activity. */
@@ -17,7 +17,7 @@ export interface HistoryEntry extends Omit<Activity, keyof Award> {
 /** Latest first. While the server has more pages, the phone's older activities wait for their place. */
 export function mergeHistory(
   server: Activity[],
-  phone: AnsweredActivity[],
+  phone: ActivityWithResult[],
   serverHasMore: boolean,
 ): HistoryEntry[] {
   const entries = new Map<string, HistoryEntry>(

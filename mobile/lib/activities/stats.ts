@@ -1,18 +1,18 @@
 import { getStats, type Stats } from '@sentier/core/api/activities';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { callApi } from '../api/callApi';
+import { callApi } from '../session/callApi';
 import { isUnanswered } from '../api/failure';
 import { ownKey } from '../session/ownData';
 import { useUser } from '../session/store';
-import { freshOrKept } from '../storage/kept';
+import { networkFirst } from '../api/networkFirst';
 import { PHONE_ACTIVITIES } from '../walk/activities';
-import { listOnPhone } from './answers';
+import { listOnPhone } from './uploadResults';
 
 const NO_STATS: Stats = { activityCount: 0, movingSec: 0, distanceM: 0, gainM: 0, points: 0 };
 
 /** Null offline, until the server's totals have been seen once. */
 export function loadServerStats(userId: string): Promise<Stats | null> {
-  return freshOrKept(ownKey(userId, 'stats'), () => callApi(getStats, {}, { asUser: userId })).catch(
+  return networkFirst(ownKey(userId, 'stats'), () => callApi(getStats, {}, { asUser: userId })).catch(
     (error) => {
       if (isUnanswered(error)) return null;
       throw error;

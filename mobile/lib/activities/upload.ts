@@ -1,22 +1,22 @@
 import { putActivity } from '@sentier/core/api/activities';
 import { useQuery } from '@tanstack/react-query';
-import { callApi } from '../api/callApi';
-import { queries } from '../api/queries';
+import { callApi } from '../session/callApi';
+import { queryClient } from '../api/queryClient';
 import { i18n } from '../i18n';
-import { problemText } from '../i18n/explain';
+import { problemText } from '../api/explain';
 import { defineWrite, outbox } from '../outbox/outbox';
 import { showToast } from '../prompts/toast';
 import { useUser } from '../session/store';
 import { PHONE_ACTIVITIES, readActivity, readActivityTrack } from '../walk/activities';
-import { listUnanswered, storeAnswer, type Answer } from './answers';
+import { listNotUploaded, storeUploadResult, type UploadResult } from './uploadResults';
 import { loadServerStats } from './stats';
 
 /** A day's track is a few megabytes, and may leave over a weak connection. */
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-async function settle(id: string, answer: Answer): Promise<void> {
-  await storeAnswer(id, answer);
-  void queries.invalidateQueries({ queryKey: [PHONE_ACTIVITIES] });
+async function settle(id: string, answer: UploadResult): Promise<void> {
+  await storeUploadResult(id, answer);
+  void queryClient.invalidateQueries({ queryKey: [PHONE_ACTIVITIES] });
 }
 
 const uploads = defineWrite<string>('activity', {
@@ -41,7 +41,7 @@ const uploads = defineWrite<string>('activity', {
 
 /** Queues whatever the server has not answered, so that a kill just after a walk loses no upload. */
 async function queueUnsent(userId: string): Promise<null> {
-  for (const activity of await listUnanswered(userId)) {
+  for (const activity of await listNotUploaded(userId)) {
     if (outbox.writes.getState().some(({ lane }) => lane === activity.id)) continue;
     // With no fix there is nothing to measure: it stays on the phone.
     if ((await readActivityTrack(activity)).entries.length > 0)

@@ -3,20 +3,20 @@ import { pointsFor } from '@sentier/core/activity/points';
 import { getActivity } from '@sentier/core/api/activities';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { callApi } from '../api/callApi';
-import { queries } from '../api/queries';
+import { callApi } from '../session/callApi';
+import { queryClient } from '../api/queryClient';
 import { useUser } from '../session/store';
 import { PHONE_ACTIVITIES } from '../walk/activities';
-import { readAnswered, storeAnswer, type AnsweredActivity } from './answers';
+import { readWithResult, storeUploadResult, type ActivityWithResult } from './uploadResults';
 
 const PENDING_POLL_MS = 5_000;
 
 /** An activity with its points: the server's word once it has spoken, and until then what the same rule gives here. */
-export function useAward(id: string): { activity: AnsweredActivity; award: Award } | null {
+export function useAward(id: string): { activity: ActivityWithResult; award: Award } | null {
   const user = useUser();
   const { data: activity } = useQuery({
     queryKey: [PHONE_ACTIVITIES, 'answered', id],
-    queryFn: () => readAnswered(id),
+    queryFn: () => readWithResult(id),
   });
   const { data: latest } = useQuery({
     queryKey: ['award', id],
@@ -26,8 +26,8 @@ export function useAward(id: string): { activity: AnsweredActivity; award: Award
   });
   useEffect(() => {
     if (!latest || latest.pointsStatus === 'pending') return;
-    void storeAnswer(id, { award: latest }).then(() =>
-      queries.invalidateQueries({ queryKey: [PHONE_ACTIVITIES] }),
+    void storeUploadResult(id, { award: latest }).then(() =>
+      queryClient.invalidateQueries({ queryKey: [PHONE_ACTIVITIES] }),
     );
   }, [id, latest]);
 

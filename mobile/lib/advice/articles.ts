@@ -1,15 +1,15 @@
 import { getArticle, listArticles, type ArticleCard } from '@sentier/core/api/advice';
 import type { ResponseOf } from '@sentier/core/api/endpoint';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { callApi } from '../api/callApi';
+import { callApi } from '../session/callApi';
 import { language } from '../i18n';
-import { freshOrKept } from '../storage/kept';
+import { networkFirst } from '../api/networkFirst';
 
 const FRESH_MS = 3_600_000;
 
 export function useArticleCards(): ArticleCard[] {
   const queryFn = () =>
-    freshOrKept(`advice/${language}`, () => callApi(listArticles, { query: { language } }));
+    networkFirst(`advice/${language}`, () => callApi(listArticles, { query: { language } }));
   return (
     useQuery({ queryKey: ['advice'], queryFn, staleTime: FRESH_MS, refetchOnReconnect: 'always' }).data
       ?.items ?? []
@@ -17,6 +17,6 @@ export function useArticleCards(): ArticleCard[] {
 }
 
 export function useArticle(id: string): UseQueryResult<ResponseOf<typeof getArticle>> {
-  const queryFn = () => freshOrKept(`advice/article/${id}`, () => callApi(getArticle, { params: { id } }));
+  const queryFn = () => networkFirst(`advice/article/${id}`, () => callApi(getArticle, { params: { id } }));
   return useQuery({ queryKey: ['advice', id], queryFn, staleTime: FRESH_MS });
 }

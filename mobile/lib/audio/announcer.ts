@@ -16,7 +16,7 @@ export interface Announcement {
 
 interface Announcer {
   announce(announcements: Announcement[]): void;
-  hush(): void;
+  stop(): void;
 }
 
 /** Speaks one clip at a time. A clip that fails is passed over: nothing here ever throws. */
@@ -78,7 +78,7 @@ export function createAnnouncer(speaker: Pick<Speaker, 'play'>): Announcer {
       speakNext();
     },
 
-    hush() {
+    stop() {
       waiting = [];
       stopSpeaking();
     },

@@ -3,7 +3,7 @@ import { canOpenURL, openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { i18n } from '../i18n';
 import { ask } from '../prompts/ask';
-import { keep, readKept } from '../storage/kept';
+import { storeValue, readValue } from '../storage/keyValueStore';
 import { geoUri, IOS_APPS, webDirectionsUrl, type NavigationApp } from './navigationApps';
 
 const CHOICE_KEY = 'navigation-app';
@@ -22,13 +22,13 @@ async function chooseAmong(apps: NavigationApp[]): Promise<NavigationApp | undef
     answers: apps.map((app) => ({ value: app.scheme, label: app.name })),
   });
   // A full disk only means being asked again.
-  if (scheme) await keep(CHOICE_KEY, scheme).catch(() => undefined);
+  if (scheme) await storeValue(CHOICE_KEY, scheme).catch(() => undefined);
   return apps.find((app) => app.scheme === scheme);
 }
 
 /** Whether a choice of app has been remembered, and there is another to make. */
 export async function canChangeApp(): Promise<boolean> {
-  return (await readKept(CHOICE_KEY)) !== null && (await installedApps()).length > 1;
+  return (await readValue(CHOICE_KEY)) !== null && (await installedApps()).length > 1;
 }
 
 /** Opens the user's navigation app towards a place. Rejects where nothing can be opened. */
@@ -36,7 +36,7 @@ export async function openDirections(to: Position, { askAgain = false } = {}): P
   const inBrowser = (): Promise<true> => openURL(webDirectionsUrl(to));
   if (Platform.OS === 'android') return void (await openURL(geoUri(to)).catch(inBrowser));
 
-  const [apps, chosen] = await Promise.all([installedApps(), readKept<string>(CHOICE_KEY)]);
+  const [apps, chosen] = await Promise.all([installedApps(), readValue<string>(CHOICE_KEY)]);
   if (apps.length === 0) return void (await inBrowser());
   const remembered = askAgain ? undefined : apps.find(({ scheme }) => scheme === chosen);
   const app = apps.length === 1 ? apps[0] : (remembered ?? (await chooseAmong(apps)));

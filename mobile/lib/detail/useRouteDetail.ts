@@ -2,7 +2,7 @@ import type { RouteDetail } from '@sentier/core/route/model';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { ApiFailure } from '../api/failure';
-import { queries } from '../api/queries';
+import { queryClient } from '../api/queryClient';
 import { fetchRoute, isGone } from '../downloads/fetchRoute';
 import { readStoredDetail, useStoredRoutes, withStatus } from '../downloads/store';
 
@@ -24,7 +24,7 @@ interface Answer {
 
 /** The route as a screen last had it from the server. */
 export function cachedRoute(routeId: string): RouteDetail | undefined {
-  return queries.getQueryData<Answer>(routeQueryKey(routeId))?.route;
+  return queryClient.getQueryData<Answer>(routeQueryKey(routeId))?.route;
 }
 
 async function askServer(routeId: string, signal: AbortSignal): Promise<Answer> {

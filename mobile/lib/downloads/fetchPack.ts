@@ -1,19 +1,20 @@
 import { getPack, getPackInfo, type Pack } from '@sentier/core/api/maps';
 import { packRefusal, type PackRefusal } from '@sentier/core/download/rules';
 import { randomUUID } from 'expo-crypto';
-import { callApi, urlOf } from '../api/callApi';
-import { shelf } from '../files/shelf';
+import { callApi } from '../session/callApi';
+import { urlOf } from '../api/urlOf';
+import { fileStore } from '../files/fileStore';
 import { PACKS_FOLDER } from './store';
 import type { StoredPack } from './types';
 
 /** A connection that has carried nothing for this long is given up. */
 const STALL_MS = 30_000;
 
-export type PackTrouble = PackRefusal | { reason: 'interrupted' | 'damaged' };
+export type PackFailureCause = PackRefusal | { reason: 'interrupted' | 'damaged' };
 
 export class PackFailure extends Error {
-  constructor(readonly trouble: PackTrouble) {
-    super(`The map could not be downloaded: ${trouble.reason}`);
+  constructor(readonly detail: PackFailureCause) {
+    super(`The map could not be downloaded: ${detail.reason}`);
   }
 }
 
@@ -31,11 +32,11 @@ export async function describePack(routeId: string, signal?: AbortSignal): Promi
 }
 
 export async function isIntact({ path, sizeBytes, md5 }: StoredPack): Promise<boolean> {
-  return (await shelf.sizeBytes(path)) === sizeBytes && (await shelf.md5(path)) === md5;
+  return (await fileStore.sizeBytes(path)) === sizeBytes && (await fileStore.md5(path)) === md5;
 }
 
 export async function requireRoomFor({ sizeBytes }: Pack): Promise<void> {
-  const refusal = packRefusal(sizeBytes, await shelf.freeBytes());
+  const refusal = packRefusal(sizeBytes, await fileStore.freeBytes());
   if (refusal) throw new PackFailure(refusal);
 }
 
@@ -53,7 +54,7 @@ export async function fetchPack(
   signal.addEventListener('abort', stop);
   if (signal.aborted) stop();
   try {
-    await shelf
+    await fileStore
       .download(`${urlOf(getPack, { id: routeId })}?md5=${pack.md5}`, stored.path, {
         signal: transfer.signal,
         onProgress(receivedBytes) {
@@ -70,7 +71,7 @@ export async function fetchPack(
     if (!(await isIntact(stored))) throw new PackFailure({ reason: 'damaged' });
     return stored;
   } catch (error) {
-    await shelf.remove(stored.path);
+    await fileStore.remove(stored.path);
     throw error;
   } finally {
     clearTimeout(stall);

@@ -1,8 +1,8 @@
 import { getRoute } from '@sentier/core/api/catalog';
 import type { RouteDetail } from '@sentier/core/route/model';
-import { callApi } from '../api/callApi';
+import { callApi } from '../session/callApi';
 import { ApiFailure } from '../api/failure';
-import { reviseStored } from './store';
+import { updateStoredRoute } from './store';
 import type { StoredRoute } from './types';
 
 /** By the code and not the status, which a captive portal or a proxy could also send. */
@@ -14,7 +14,7 @@ async function note(
   routeId: string,
   news: Pick<StoredRoute, 'isWithdrawn'> & { latestVersion?: string },
 ): Promise<void> {
-  await reviseStored(routeId, (current) => {
+  await updateStoredRoute(routeId, (current) => {
     if (!current) return current;
     const next = { ...current, ...news };
     const isSame = next.isWithdrawn === current.isWithdrawn && next.latestVersion === current.latestVersion;

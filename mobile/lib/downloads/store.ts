@@ -2,7 +2,7 @@ import { isOutdated } from '@sentier/core/download/rules';
 import { routeSummarySchema, type RouteDetail } from '@sentier/core/route/model';
 import { useMemo } from 'react';
 import { create } from 'zustand';
-import { shelf } from '../files/shelf';
+import { fileStore } from '../files/fileStore';
 import { withDb } from '../storage/database';
 import type { Download, DownloadedRoute, StoredPack, StoredRoute } from './types';
 
@@ -27,7 +27,7 @@ export const bytesOf = (stored: StoredRoute): number => stored.detailBytes + (pa
 /** A backup restored without its files, or a power cut, leaves an entry whose map must not be opened. */
 async function withoutLostPack(stored: StoredRoute): Promise<StoredRoute> {
   const pack = packOf(stored);
-  if (!pack || !stored.download || (await shelf.sizeBytes(pack.path)) === pack.sizeBytes) return stored;
+  if (!pack || !stored.download || (await fileStore.sizeBytes(pack.path)) === pack.sizeBytes) return stored;
   return { ...stored, download: { ...stored.download, map: 'lost' } };
 }
 
@@ -40,8 +40,8 @@ async function load(): Promise<void> {
   });
   // Every download waits for this, so a file that no entry names is what a killed one left behind.
   const inUse = new Set(routes.map((stored) => packOf(stored)?.path));
-  const files = await shelf.list(PACKS_FOLDER).catch(() => []);
-  await Promise.allSettled(files.filter((path) => !inUse.has(path)).map((path) => shelf.remove(path)));
+  const files = await fileStore.list(PACKS_FOLDER).catch(() => []);
+  await Promise.allSettled(files.filter((path) => !inUse.has(path)).map((path) => fileStore.remove(path)));
 }
 
 let loading: Promise<void> | undefined;
@@ -65,7 +65,11 @@ export async function readStoredDetail(routeId: string): Promise<RouteDetail | n
 type Revision = (current: StoredRoute | undefined) => StoredRoute | undefined;
 
 /** One statement makes each change, so an entry, its trace and its map's name always change together. */
-export async function reviseStored(routeId: string, revise: Revision, detailJson?: string): Promise<void> {
+export async function updateStoredRoute(
+  routeId: string,
+  revise: Revision,
+  detailJson?: string,
+): Promise<void> {
   await loadStoredRoutes();
   await withDb(async (db) => {
     const { [routeId]: current, ...others } = useStoredRoutes.getState().byId;
@@ -81,7 +85,7 @@ export async function reviseStored(routeId: string, revise: Revision, detailJson
     const replaced = packOf(current)?.path;
     if (!replaced || replaced === packOf(next)?.path) return;
     // If this fails, the next start sweeps the file away.
-    setTimeout(() => shelf.remove(replaced).catch(() => undefined), PACK_RELEASE_MS);
+    setTimeout(() => fileStore.remove(replaced).catch(() => undefined), PACK_RELEASE_MS);
   });
 }
 
@@ -92,7 +96,7 @@ export function storeRoute(
 ): Promise<void> {
   const detailJson = JSON.stringify(route);
   const summary = routeSummarySchema.parse(route);
-  return reviseStored(
+  return updateStoredRoute(
     route.id,
     (current) => {
       const download = downloadFor(current);
@@ -107,7 +111,7 @@ export function storeRoute(
 }
 
 /** Stores what guidance needs and no more. A map that is already on the phone stays, with its own version. */
-export function keepTrace(route: RouteDetail): Promise<void> {
+export function storeTrace(route: RouteDetail): Promise<void> {
   return storeRoute(route, (current) => {
     if (current?.download && !isOutdated(current.summary.updatedAt, route.updatedAt)) return undefined;
     if (current?.download && packOf(current)) return current.download;

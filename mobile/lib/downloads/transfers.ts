@@ -1,10 +1,10 @@
 import type { Pack } from '@sentier/core/api/maps';
 import type { RouteSummary } from '@sentier/core/route/model';
 import { create } from 'zustand';
-import { shelf } from '../files/shelf';
+import { fileStore } from '../files/fileStore';
 import { describePack, fetchPack, isIntact, requireRoomFor } from './fetchPack';
 import { fetchRoute } from './fetchRoute';
-import { loadStoredRoutes, packOf, reviseStored, storeRoute, useStoredRoutes } from './store';
+import { loadStoredRoutes, packOf, updateStoredRoute, storeRoute, useStoredRoutes } from './store';
 import type { StoredPack } from './types';
 
 export type TransferStep =
@@ -57,7 +57,7 @@ async function attempt({ routeId, signal, report, accepts }: Attempt): Promise<D
     );
     isSaved = useStoredRoutes.getState().byId[routeId]?.download?.downloadedAt === stamp.downloadedAt;
   } finally {
-    if (!isSaved && fetched) await shelf.remove(fetched.path);
+    if (!isSaved && fetched) await fileStore.remove(fetched.path);
   }
   return isSaved ? 'saved' : 'cancelled';
 }
@@ -105,5 +105,5 @@ export function cancelDownload(routeId: string): void {
 /** Frees the map. The upkeep then drops the trace, unless the route is a favorite. */
 export function deleteDownload(routeId: string): Promise<void> {
   cancelDownload(routeId);
-  return reviseStored(routeId, (current) => current && { ...current, download: null });
+  return updateStoredRoute(routeId, (current) => current && { ...current, download: null });
 }

@@ -11,7 +11,7 @@ import { showToast } from '../prompts/toast';
 import { describePack } from './fetchPack';
 import { packOf, useDownload, useStoredRoutes } from './store';
 import { downloadRoute } from './transfers';
-import { mapCaveat } from './words';
+import { mapCaveat } from './messages';
 
 /** Learning a pack's size makes the server cut it, which for a longer route is left until someone wants it. */
 const SIZE_SHOWN_UNDER_M = 50_000;

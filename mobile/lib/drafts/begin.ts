@@ -3,16 +3,16 @@ import type { ActivityKind } from '@sentier/core/route/model';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { readActivity } from '../walk/activities';
-import { readCrumbs } from '../walk/journal';
+import { readBreadcrumbs } from '../walk/journal';
 import { blankForm, draftOfVersion } from './draft';
 import { cutIntoLegs } from './line';
-import { changeDraft, openDraft, tidyDraftPhotos } from './store';
+import { changeDraft, openDraft, deleteUnusedDraftPhotos } from './store';
 
 export async function beginDrawing(userId: string, activity: ActivityKind): Promise<void> {
   const id = randomUUID();
   await openDraft(userId, id, { id, userId, form: blankForm(activity), legs: [] });
   router.push(`/create/draw/${id}`);
-  await tidyDraftPhotos(userId);
+  await deleteUnusedDraftPhotos(userId);
 }
 
 /** Goes on with the route's draft if it has one. */
@@ -28,7 +28,7 @@ export async function draftRecording(userId: string, id: string): Promise<boolea
   // A receiver that gives no heights measures no climb, which must not pass for a flat route.
   const ascentM = recording.gainM > 0 ? String(Math.round(recording.gainM)) : '';
   const form = { ...blankForm(recording.activity), ascentM };
-  await openDraft(userId, id, { id, userId, form, legs: cutIntoLegs(await readCrumbs(id)) });
+  await openDraft(userId, id, { id, userId, form, legs: cutIntoLegs(await readBreadcrumbs(id)) });
   await changeDraft(id);
   return true;
 }

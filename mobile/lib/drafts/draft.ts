@@ -1,11 +1,11 @@
-import { routeWordingSchema, type VersionDetail } from '@sentier/core/api/submissions';
+import { routeFormSchema, type VersionDetail } from '@sentier/core/api/submissions';
 import type { ActivityKind } from '@sentier/core/route/model';
 import { z } from 'zod';
 import type { Attachment } from '../photos/attachments';
 import { cutIntoLegs, type Leg } from './line';
 
 /** The server's rules, applied to the values that the form's controls hold. */
-export const draftFormSchema = routeWordingSchema.extend({
+export const draftFormSchema = routeFormSchema.extend({
   /** Null follows the line, until the author chooses. */
   isLoop: z.boolean().nullable(),
   ascentM: z
@@ -13,7 +13,7 @@ export const draftFormSchema = routeWordingSchema.extend({
     .transform((text) => text.replace(/\s/g, ''))
     .refine((digits) => /^\d*$/.test(digits))
     .transform((digits) => (digits ? Number(digits) : null))
-    .pipe(routeWordingSchema.shape.ascentM.unwrap()),
+    .pipe(routeFormSchema.shape.ascentM.unwrap()),
   photos: z.custom<Attachment[]>(),
 });
 export type DraftForm = z.input<typeof draftFormSchema>;

@@ -2,11 +2,11 @@ import { snapSegment } from '@sentier/core/api/paths';
 import type { Position } from '@sentier/core/geo/sphere';
 import type { ActivityKind } from '@sentier/core/route/model';
 import { keepPreviousData, useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
-import { callApi } from '../api/callApi';
+import { callApi } from '../session/callApi';
 import { ApiFailure } from '../api/failure';
-import { isOnline } from '../network/reach';
+import { isOnline } from '../api/online';
 import { estimateGainM, type Leg, type Line } from './line';
-import { changeDraft, draftNow } from './store';
+import { changeDraft, currentDraft } from './store';
 
 /** The way along paths, or a straight line wherever the server has none or does not answer. */
 async function legBetween(from: Position, to: Position, activity: ActivityKind): Promise<Leg> {
@@ -23,7 +23,7 @@ async function legBetween(from: Position, to: Position, activity: ActivityKind):
 }
 
 async function applyStroke(id: string, stroke: Position | 'undo'): Promise<void> {
-  const draft = draftNow(id);
+  const draft = currentDraft(id);
   if (!draft) return;
   const { legs, form } = draft;
   if (stroke === 'undo') return void (await changeDraft(id, { legs: legs.slice(0, -1) }));

@@ -5,13 +5,13 @@ import {
   type VersionSummary,
 } from '@sentier/core/api/submissions';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { callApi } from '../api/callApi';
-import { queries } from '../api/queries';
+import { callApi } from '../session/callApi';
+import { queryClient } from '../api/queryClient';
 import { usePages, type Pages } from '../api/usePages';
 
 const KEY = 'myRoutes';
 
-export const refreshMyRoutes = (): void => void queries.invalidateQueries({ queryKey: [KEY] });
+export const refreshMyRoutes = (): void => void queryClient.invalidateQueries({ queryKey: [KEY] });
 
 export function useMyRoutes(userId: string): Pages<VersionSummary> {
   return usePages([KEY, userId], (cursor) => callApi(listMyRoutes, { query: { cursor } }));

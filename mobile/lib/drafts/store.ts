@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { create } from 'zustand';
-import { queries } from '../api/queries';
-import { discardPhotos, tidyAlbum } from '../photos/attachments';
+import { queryClient } from '../api/queryClient';
+import { discardPhotos, removeUnusedPhotos } from '../photos/attachments';
 import { onUserChange } from '../session/store';
 import type { Draft } from './draft';
 import { deleteDraft, listDrafts, readDraft, writeDraft, type DraftSummary } from './storage';
@@ -17,15 +17,15 @@ export const useOpenDrafts = create<Record<string, OpenDraft | undefined>>(() =>
 onUserChange(() => useOpenDrafts.setState({}, true));
 
 const LIST_KEY = 'drafts';
-const refreshLists = (): void => void queries.invalidateQueries({ queryKey: [LIST_KEY] });
+const refreshLists = (): void => void queryClient.invalidateQueries({ queryKey: [LIST_KEY] });
 
-export const draftNow = (id: string): Draft | undefined => useOpenDrafts.getState()[id]?.draft;
+export const currentDraft = (id: string): Draft | undefined => useOpenDrafts.getState()[id]?.draft;
 
 /** Opens the user's draft of that ID if there is one, else `fallback`, which is stored at its first change. */
 export async function openDraft(userId: string, id: string, fallback?: Draft): Promise<Draft | null> {
-  const isOpen = (): boolean => draftNow(id)?.userId === userId && !fallback;
+  const isOpen = (): boolean => currentDraft(id)?.userId === userId && !fallback;
   const stored = isOpen() ? null : await readDraft(userId, id);
-  if (isOpen() || useOpenDrafts.getState()[id]?.unsaved) return draftNow(id) ?? null;
+  if (isOpen() || useOpenDrafts.getState()[id]?.unsaved) return currentDraft(id) ?? null;
   const draft = stored ?? fallback ?? null;
   if (draft) useOpenDrafts.setState({ [id]: { draft, unsaved: false } });
   return draft;
@@ -62,9 +62,9 @@ export function useDraftList(userId: string): UseQueryResult<DraftSummary[]> {
 }
 
 /** Deletes the photo files that were taken off this user's drafts. */
-export async function tidyDraftPhotos(userId: string): Promise<void> {
+export async function deleteUnusedDraftPhotos(userId: string): Promise<void> {
   const drafts = await listDrafts(userId);
-  await tidyAlbum(
+  await removeUnusedPhotos(
     userId,
     'route',
     drafts.flatMap(({ form }) => form.photos),

@@ -2,13 +2,13 @@ import type { RouteProblem } from '@sentier/core/api/catalog';
 import { submitRoute, type VersionSummary } from '@sentier/core/api/submissions';
 import { endsAtStart } from '@sentier/core/route/figures';
 import { MAX_ROUTE_POINTS, MIN_ROUTE_LENGTH_M } from '@sentier/core/route/model';
-import { callApi } from '../api/callApi';
+import { callApi } from '../session/callApi';
 import { ApiFailure } from '../api/failure';
 import { uploadPhotos } from '../photos/upload';
 import { draftFormSchema, type Draft } from './draft';
 import { joinLegs, type Line } from './line';
 import { refreshMyRoutes } from './myRoutes';
-import { discardDraft, draftNow } from './store';
+import { discardDraft, currentDraft } from './store';
 
 /** A day's recording is a megabyte, and may go over a weak signal. */
 const SUBMIT_TIMEOUT_MS = 120_000;
@@ -40,7 +40,7 @@ export async function submitDraft(draft: Draft): Promise<VersionSummary> {
     { params: { id }, body },
     { asUser: userId, timeout: SUBMIT_TIMEOUT_MS },
   );
-  if (draftNow(id) === draft) await discardDraft(draft);
+  if (currentDraft(id) === draft) await discardDraft(draft);
   refreshMyRoutes();
   return version;
 }

@@ -5,10 +5,10 @@ import { useEffect, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { ApiFailure } from '../api/failure';
 import { i18n } from '../i18n';
-import { explain } from '../i18n/explain';
+import { explain } from '../api/explain';
 import { showToast } from '../prompts/toast';
 import { draftFormSchema, type CheckedForm, type Draft, type DraftForm } from './draft';
-import { changeDraft, draftNow } from './store';
+import { changeDraft, currentDraft } from './store';
 import { submitDraft } from './submit';
 
 export type DraftControl = Control<DraftForm, unknown, CheckedForm>;
@@ -44,7 +44,7 @@ export function useDraftForm(draft: Draft): DraftFormState {
         formState: { values: true },
         callback({ values }) {
           // Also called when only errors or focus change.
-          const isNew = JSON.stringify(values) !== JSON.stringify(draftNow(id)?.form);
+          const isNew = JSON.stringify(values) !== JSON.stringify(currentDraft(id)?.form);
           if (isNew) void changeDraft(id, { form: { ...values } });
         },
       }),
@@ -59,7 +59,7 @@ export function useDraftForm(draft: Draft): DraftFormState {
 
   async function send(): Promise<void> {
     await changeDraft(id);
-    const latest = draftNow(id);
+    const latest = currentDraft(id);
     if (!latest) return;
     submission.mutate(latest, {
       onSuccess: ({ status }) =>

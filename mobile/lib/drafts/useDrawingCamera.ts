@@ -1,7 +1,7 @@
 import type { Position } from '@sentier/core/geo/sphere';
 import { extentOf, type Extent } from '@sentier/core/geo/trace';
 import { useState } from 'react';
-import type { CameraAim } from '../map/types';
+import type { CameraTarget } from '../map/types';
 import { useBaseMap } from '../map/useBaseMap';
 
 /** Wide enough for a few taps, and close enough to tell paths apart. */
@@ -17,7 +17,7 @@ const covers = ([west, south, east, north]: Extent, { lat, lng }: Position): boo
 export function useDrawingCamera(
   trace: readonly Position[],
   device: Position | null,
-): { camera: CameraAim | null; hold(): void } {
+): { camera: CameraTarget | null; hold(): void } {
   const [onLine] = useState(() => (trace.length > 0 ? { extent: extentOf(trace) } : null));
   const [isHeld, setHeld] = useState(false);
   const [center, setCenter] = useState(device);

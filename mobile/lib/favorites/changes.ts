@@ -1,12 +1,12 @@
 import { addFavorite, removeFavorite } from '@sentier/core/api/favorites';
 import { routeSummarySchema, type RouteSummary } from '@sentier/core/route/model';
-import { callApi } from '../api/callApi';
+import { callApi } from '../session/callApi';
 import { i18n } from '../i18n';
-import { problemText } from '../i18n/explain';
+import { problemText } from '../api/explain';
 import { defineWrite } from '../outbox/outbox';
 import { showToast } from '../prompts/toast';
 import type { FavoriteChange } from './applyChange';
-import { confirmChange } from './copy';
+import { confirmChange } from './storedFavorites';
 
 export const favoriteChanges = defineWrite<FavoriteChange>('favorite', {
   async send(change, asUser) {

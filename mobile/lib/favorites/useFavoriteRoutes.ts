@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useUser } from '../session/store';
 import { applyChange } from './applyChange';
 import { favoriteChanges } from './changes';
-import { copyKey, readCopy, syncCopy } from './copy';
+import { storedFavoritesKey, readStoredFavorites, syncFavorites } from './storedFavorites';
 
 const NONE: RouteSummary[] = [];
 
@@ -19,13 +19,13 @@ interface FavoriteRoutes {
 export function useFavoriteRoutes(routeId?: string): FavoriteRoutes {
   const userId = useUser()?.id;
   const { data: copy = NONE } = useQuery({
-    queryKey: copyKey(userId),
-    queryFn: userId ? () => readCopy(userId) : skipToken,
+    queryKey: storedFavoritesKey(userId),
+    queryFn: userId ? () => readStoredFavorites(userId) : skipToken,
     staleTime: Infinity,
   });
   const sync = useQuery({
     queryKey: ['favorites', userId, 'sync'],
-    queryFn: userId ? () => syncCopy(userId) : skipToken,
+    queryFn: userId ? () => syncFavorites(userId) : skipToken,
   });
   const waiting = favoriteChanges.useWaiting(routeId);
   const routes = useMemo(

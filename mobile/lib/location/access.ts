@@ -25,7 +25,7 @@ export function canLocate(access: LocationAccess): boolean {
 }
 
 /** What stands in the way of guidance, and that a prompt at Go would not remove. */
-export function guidanceObstacle(
+export function locationProblem(
   access: LocationAccess | null,
 ): 'denied' | 'switchedOff' | 'approximate' | null {
   const foreground = access?.foreground ?? 'unasked';
@@ -33,14 +33,14 @@ export function guidanceObstacle(
 }
 
 /** The access, after a prompt if the user has not answered one or their "only this time" has lapsed. */
-export async function answeredAccess(): Promise<LocationAccess> {
+export async function askIfUnanswered(): Promise<LocationAccess> {
   const access = await readLocationAccess();
   return access.foreground === 'unasked' ? askForLocation() : access;
 }
 
 /** Asks for whatever guidance needs that the user has not answered yet. True if guidance can start. */
 export async function askForGuidanceAccess(): Promise<boolean> {
-  const access = await answeredAccess();
+  const access = await askIfUnanswered();
   if (access.foreground !== 'precise') return false;
   if (access.background === 'unasked') await receiver.askBackground();
   return true;

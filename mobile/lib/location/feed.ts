@@ -1,14 +1,14 @@
 import type { Fix } from '@sentier/core/activity/track';
-import { answeredAccess } from './access';
+import { askIfUnanswered } from './access';
 import { receiver } from './receiver';
-import type { PocketNotice } from './receiverTypes';
+import type { ServiceNotification } from './receiverTypes';
 import { simulateFixes, type SimulatedWalk } from './simulation';
 
 /** Where a walk's fixes come from. `screen` gives them only while the app is in front. */
 export type FeedKind = 'pocket' | 'screen' | 'simulated';
 
 interface FeedRequest {
-  notice: PocketNotice;
+  notice: ServiceNotification;
   simulated: SimulatedWalk | null;
   /** Gets every kind of fix but the pocket's, which go to the background task. */
   onFixes: (fixes: Fix[]) => void;
@@ -18,9 +18,9 @@ let stopLocalFeed: (() => void) | null = null;
 
 /** Starts the best feed that the user allows, in place of any other. Two never run together. */
 export async function openFeed({ notice, simulated, onFixes }: FeedRequest): Promise<FeedKind> {
-  if (!simulated && (await answeredAccess()).background === 'granted') {
+  if (!simulated && (await askIfUnanswered()).background === 'granted') {
     try {
-      await receiver.startPocketFixes(notice);
+      await receiver.startBackgroundFixes(notice);
       replaceLocalFeed(null);
       return 'pocket';
     } catch {
@@ -37,7 +37,7 @@ export async function openFeed({ notice, simulated, onFixes }: FeedRequest): Pro
 export async function closeFeed(): Promise<void> {
   replaceLocalFeed(null);
   // Should this fail, the background task asks again with its next batch.
-  await receiver.stopPocketFixes().catch(() => {});
+  await receiver.stopBackgroundFixes().catch(() => {});
 }
 
 function replaceLocalFeed(stop: (() => void) | null): void {

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { POCKET_TASK, type LocationAccess, type Receiver, type WatchPurpose } from './receiverTypes';
+import { BACKGROUND_TASK, type LocationAccess, type Receiver, type WatchPurpose } from './receiverTypes';
 import { toFix } from './toFix';
 
 const WATCH_OPTIONS: Record<WatchPurpose, Location.LocationOptions> = {
@@ -68,8 +68,8 @@ export const receiver: Receiver = {
     };
   },
 
-  startPocketFixes: ({ title, body }) =>
-    Location.startLocationUpdatesAsync(POCKET_TASK, {
+  startBackgroundFixes: ({ title, body }) =>
+    Location.startLocationUpdatesAsync(BACKGROUND_TASK, {
       ...WATCH_OPTIONS.guiding,
       activityType: Location.ActivityType.Fitness,
       // True by default on iOS, where a rest would end the updates for good.
@@ -78,8 +78,8 @@ export const receiver: Receiver = {
       foregroundService: { notificationTitle: title, notificationBody: body, killServiceOnDestroy: false },
     }),
 
-  async stopPocketFixes() {
-    if (await Location.hasStartedLocationUpdatesAsync(POCKET_TASK))
-      await Location.stopLocationUpdatesAsync(POCKET_TASK);
+  async stopBackgroundFixes() {
+    if (await Location.hasStartedLocationUpdatesAsync(BACKGROUND_TASK))
+      await Location.stopLocationUpdatesAsync(BACKGROUND_TASK);
   },
 };

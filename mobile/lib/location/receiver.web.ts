@@ -39,7 +39,7 @@ export const receiver: Receiver = {
     return () => navigator.geolocation.clearWatch(id);
   },
 
-  startPocketFixes: () => Promise.reject(new Error('A browser gives no position in the background.')),
+  startBackgroundFixes: () => Promise.reject(new Error('A browser gives no position in the background.')),
 
-  stopPocketFixes: async () => {},
+  stopBackgroundFixes: async () => {},
 };

@@ -12,7 +12,7 @@ export interface LocationAccess {
 export type WatchPurpose = 'browsing' | 'guiding';
 
 /** What Android shows for as long as the app follows the walker from the background. */
-export interface PocketNotice {
+export interface ServiceNotification {
   title: string;
   body: string;
 }
@@ -25,8 +25,8 @@ export interface Receiver {
   /** Gives fixes while the app is on screen. Returns the function that stops it. */
   watch(purpose: WatchPurpose, onFix: (fix: Fix) => void): () => void;
   /** Has fixes delivered to `POCKET_TASK`, on screen or not, until `stopPocketFixes`. Outlives the process. */
-  startPocketFixes(notice: PocketNotice): Promise<void>;
-  stopPocketFixes(): Promise<void>;
+  startBackgroundFixes(notice: ServiceNotification): Promise<void>;
+  stopBackgroundFixes(): Promise<void>;
 }
 
-export const POCKET_TASK = 'sentier-walk';
+export const BACKGROUND_TASK = 'sentier-walk';

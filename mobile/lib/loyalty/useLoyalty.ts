@@ -9,8 +9,8 @@ import {
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
-import { callApi } from '../api/callApi';
-import { queries } from '../api/queries';
+import { callApi } from '../session/callApi';
+import { queryClient } from '../api/queryClient';
 import { SERVER_URL } from '../api/serverUrl';
 import { reloadAccount } from '../session/actions';
 
@@ -51,7 +51,7 @@ export function useLoyalty(userId: string): LoyaltyLink {
       await (action === 'link' ? link() : callApi(unlinkLoyalty, {}));
       await reloadAccount();
     },
-    onSettled: () => queries.invalidateQueries({ queryKey: ['loyalty'] }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: ['loyalty'] }),
   });
   return { status, change };
 }

@@ -3,7 +3,7 @@ import { Asset } from 'expo-asset';
 import { deserializeDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { AddProtocolAction } from 'maplibre-gl';
 import { GLYPH_ASSETS } from '../../assets/glyphs';
-import { shelf } from '../files/shelf';
+import { fileStore } from '../files/fileStore';
 
 /** Each open pack is held whole in memory. */
 const OPEN_PACKS = 2;
@@ -13,7 +13,7 @@ const nothing = (): { data: ArrayBuffer } => ({ data: new ArrayBuffer(0) });
 const afterProtocol = (url: string): string => url.slice(url.indexOf('://') + 3);
 
 async function loadPack(path: string): Promise<SQLiteDatabase> {
-  const file = await fetch(await shelf.uriOf(path));
+  const file = await fetch(await fileStore.uriOf(path));
   return deserializeDatabaseAsync(new Uint8Array(await file.arrayBuffer()));
 }
 

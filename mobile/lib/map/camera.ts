@@ -1,7 +1,7 @@
 import { M_PER_DEG_LAT, RAD_PER_DEG } from '@sentier/core/geo/sphere';
 import type { Extent } from '@sentier/core/geo/trace';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import type { CameraAim, MapInset } from './types';
+import type { CameraTarget, MapInset } from './types';
 
 export const CAMERA_MOVE_MS = 500;
 export const MAX_MAP_ZOOM = 18;
@@ -23,7 +23,7 @@ function atLeastViewable([west, south, east, north]: Extent): Extent {
 }
 
 /** France stands in for no aim, and for the extent of an empty trace. */
-function viewFor(aim: CameraAim | null, padding: Required<MapInset>): CameraView {
+function viewFor(aim: CameraTarget | null, padding: Required<MapInset>): CameraView {
   if (aim && 'center' in aim) {
     const { center, zoom, bearingDeg = 0 } = aim;
     // The native side takes a key that is present as a number, so an absent zoom must have no key.
@@ -41,14 +41,14 @@ function viewFor(aim: CameraAim | null, padding: Required<MapInset>): CameraView
 const FIRST_ZOOM = 15;
 
 /** The view that a map opens on, where it has no zoom yet to keep. */
-export function firstViewFor(aim: CameraAim | null, padding: Required<MapInset>): CameraView {
+export function firstViewFor(aim: CameraTarget | null, padding: Required<MapInset>): CameraView {
   const view = viewFor(aim, padding);
   return 'center' in view ? { zoom: FIRST_ZOOM, ...view } : view;
 }
 
 /** Calls `move` each time the aim changes in value, never for a mere new render, which would undo the user's pan. */
 export function useCameraMoves(
-  aim: CameraAim | null,
+  aim: CameraTarget | null,
   padding: Required<MapInset>,
   isReady: boolean,
   move: (view: CameraView) => void,

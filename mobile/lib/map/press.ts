@@ -7,13 +7,13 @@ export const TAP_REACH_PT = 22;
 
 export const isPressable = ({ onPress, cluster }: Overlay): boolean => Boolean(onPress ?? cluster);
 
-export interface TappedGroup {
+export interface TappedCluster {
   clusterId: number;
   center: [number, number];
 }
 
 /** Hands the nearest of the features under a finger to its overlay, or returns it where it is a group to open. */
-export function pressOverlay(overlay: Overlay, features: Feature[], finger: Position): TappedGroup | null {
+export function pressOverlay(overlay: Overlay, features: Feature[], finger: Position): TappedCluster | null {
   const awayM = ({ geometry }: Feature): number =>
     geometry.type === 'Point'
       ? metresBetween(finger, { lng: geometry.coordinates[0], lat: geometry.coordinates[1] })

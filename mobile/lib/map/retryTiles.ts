@@ -1,7 +1,7 @@
 import { MAP_SOURCE } from '@sentier/core/map/style/parts';
 import type { TileId } from '@sentier/core/map/tiles';
 import type { ErrorEvent, Map as GlMap } from 'maplibre-gl';
-import { onReachChange } from '../network/reach';
+import { onOnlineChange } from '../api/online';
 
 type TileErrorEvent = ErrorEvent & { tile?: { tileID: { canonical: TileId } } };
 
@@ -9,7 +9,7 @@ type TileErrorEvent = ErrorEvent & { tile?: { tileID: { canonical: TileId } } };
 export function retryTilesOnReconnection(map: GlMap): () => void {
   const failed: TileId[] = [];
   const errors = map.on('error', ({ tile }: TileErrorEvent) => tile && failed.push(tile.tileID.canonical));
-  const stopWatching = onReachChange((isOnline) => {
+  const stopWatching = onOnlineChange((isOnline) => {
     // The tiles must be named: refreshing a whole source leaves its failed ones loading for ever.
     if (isOnline && failed.length > 0) map.refreshTiles(MAP_SOURCE, failed.splice(0));
   });

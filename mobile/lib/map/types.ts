@@ -9,7 +9,7 @@ import type { Position } from '@sentier/core/geo/sphere';
 import type { Extent } from '@sentier/core/geo/trace';
 import type { Feature, GeoJSON } from 'geojson';
 
-export type CameraAim =
+export type CameraTarget =
   | { extent: Extent }
   /** With no `zoom`, the map keeps the one that it has. */
   | { center: Position; zoom?: number; bearingDeg?: number };
@@ -41,7 +41,7 @@ export interface LivePosition extends Position {
 /** What the phone's renderer and the browser's are both given. */
 export interface SurfaceProps {
   mapStyle: StyleSpecification;
-  camera: CameraAim | null;
+  camera: CameraTarget | null;
   /** Every edge, in whole points. */
   padding: Required<MapInset>;
   overlays: Overlay[];

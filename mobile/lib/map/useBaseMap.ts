@@ -3,10 +3,10 @@ import { getMapInfo, type TileSet } from '@sentier/core/api/maps';
 import { outdoorStyle, type TileSource } from '@sentier/core/map/style/outdoor';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { callApi } from '../api/callApi';
+import { callApi } from '../session/callApi';
 import { SERVER_URL } from '../api/serverUrl';
 import { packOf, useStoredRoutes } from '../downloads/store';
-import { freshOrKept } from '../storage/kept';
+import { networkFirst } from '../api/networkFirst';
 import { packSource, prepareGlyphs } from './localSources';
 
 const MAP_INFO_FRESH_MS = 600_000;
@@ -33,7 +33,7 @@ export function useBaseMap(routeId: string | undefined): BaseMap | null {
   const glyphsUrl = useQuery({ queryKey: ['glyphs'], queryFn: prepareGlyphs, staleTime: Infinity }).data;
   const info = useQuery({
     queryKey: ['map-info'],
-    queryFn: () => freshOrKept('map-info', () => callApi(getMapInfo, {})),
+    queryFn: () => networkFirst('map-info', () => callApi(getMapInfo, {})),
     staleTime: MAP_INFO_FRESH_MS,
   });
   const [isPatient, setPatient] = useState(true);

@@ -7,7 +7,7 @@ import {
 import type { FlaggedReview } from '@sentier/core/api/reviews';
 import type { VersionDetail, VersionSummary } from '@sentier/core/api/submissions';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { callApi } from '../api/callApi';
+import { callApi } from '../session/callApi';
 import { usePages, type Pages } from '../api/usePages';
 import { useUser } from '../session/store';
 

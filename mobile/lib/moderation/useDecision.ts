@@ -1,16 +1,16 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { ApiFailure } from '../api/failure';
-import { queries } from '../api/queries';
-import { explain } from '../i18n/explain';
+import { queryClient } from '../api/queryClient';
+import { explain } from '../api/explain';
 import { showToast } from '../prompts/toast';
 
-export const isOvertaken = (error: unknown): boolean => error instanceof ApiFailure && error.status === 409;
+export const isConflict = (error: unknown): boolean => error instanceof ApiFailure && error.status === 409;
 
 /** Sends a moderator's decision, and shows its failure. Any list or route on the phone may have changed with it. */
 export function useDecision(): UseMutationResult<void, Error, () => Promise<void>> {
   return useMutation({
     mutationFn: (send: () => Promise<void>) => send(),
     onError: (error) => showToast({ text: explain(error), danger: true }),
-    onSettled: () => void queries.invalidateQueries(),
+    onSettled: () => void queryClient.invalidateQueries(),
   });
 }

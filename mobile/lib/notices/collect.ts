@@ -1,7 +1,7 @@
 import { acknowledgeNotice, listNotices } from '@sentier/core/api/notices';
-import { callApi } from '../api/callApi';
+import { callApi } from '../session/callApi';
 import { ownKey } from '../session/ownData';
-import { keep, readKept } from '../storage/kept';
+import { storeValue, readValue } from '../storage/keyValueStore';
 import { localChannel } from './pushChannel';
 
 /**
@@ -12,12 +12,12 @@ export async function collectNotice(userId: string, canShow: () => boolean): Pro
   const options = { asUser: userId };
   const key = ownKey(userId, 'lastNotice');
   const { items } = await callApi(listNotices, {}, options);
-  const lastId = await readKept<string>(key);
+  const lastId = await readValue<string>(key);
   const acknowledge = (id: string): Promise<void> => callApi(acknowledgeNotice, { params: { id } }, options);
   if (lastId && items.some(({ id }) => id === lastId)) await acknowledge(lastId);
 
   const notice = items.find(({ id }) => id !== lastId);
   if (!notice || !canShow()) return;
   localChannel.fire(notice);
-  await Promise.all([keep(key, notice.id), acknowledge(notice.id)]);
+  await Promise.all([storeValue(key, notice.id), acknowledge(notice.id)]);
 }

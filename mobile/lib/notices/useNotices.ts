@@ -2,10 +2,10 @@ import type { RouteNotice } from '@sentier/core/api/notices';
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { queries } from '../api/queries';
+import { queryClient } from '../api/queryClient';
 import { refreshMyRoutes } from '../drafts/myRoutes';
 import { i18n } from '../i18n';
-import { useOnline } from '../network/reach';
+import { useOnline } from '../api/online';
 import { dismissToast, showToast, useToasts, type ToastMessage } from '../prompts/toast';
 import { useUser } from '../session/store';
 import { collectNotice } from './collect';
@@ -36,7 +36,7 @@ function useNoticeToasts(userId: string | undefined): void {
     void channel.register();
     const unsubscribe = channel.onMessage((notice) => {
       refreshMyRoutes();
-      void queries.invalidateQueries({ predicate: ({ queryKey }) => queryKey.includes(notice.routeId) });
+      void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey.includes(notice.routeId) });
       const toast = toastOf(notice);
       shown.push(toast);
       showToast(toast);

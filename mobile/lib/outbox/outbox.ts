@@ -25,7 +25,7 @@ interface WriteQueue<Payload> {
   useWaiting(lane?: string): QueuedWrite<Payload>[];
 }
 
-/** Declares a kind of write. List its module in `kinds.ts`, so that it is sent after a restart. */
+/** Declares a kind of write. List its module in `sync/outboxKinds.ts`, so that it is sent after a restart. */
 export function defineWrite<Payload>(name: string, kind: WriteKind<Payload>): WriteQueue<Payload> {
   outbox.define(name, kind);
   return {

@@ -1,13 +1,13 @@
 import { PHOTO_SIDE_PX } from '@sentier/core/api/photos';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { shelvePhoto, type Album, type Attachment } from './attachments';
+import { storePhoto, type PhotoPurpose, type Attachment } from './attachments';
 
 const JPEG_QUALITY = 0.8;
 
 interface Picked {
   photos: Attachment[];
-  trouble?: 'denied' | 'unreadable' | 'tooMany';
+  problem?: 'denied' | 'unreadable' | 'tooMany';
 }
 
 /** A JPEG no larger than the server keeps. The server cannot read HEIC, and a full photo is slow to send from a hill. */
@@ -32,7 +32,7 @@ async function shrink(uri: string): Promise<string> {
 const isDenial = (error: unknown): boolean => /permission/i.test(String((error as { code?: string }).code));
 
 /** Lets the user choose up to `room` photos. The system's picker needs no access to the whole library. */
-export async function pickPhotos(userId: string, album: Album, room: number): Promise<Picked> {
+export async function pickPhotos(userId: string, album: PhotoPurpose, room: number): Promise<Picked> {
   const picked: Picked = { photos: [] };
   try {
     const { assets } = await launchImageLibraryAsync({
@@ -42,15 +42,15 @@ export async function pickPhotos(userId: string, album: Album, room: number): Pr
     });
     for (const { uri } of assets ?? []) {
       // A browser's picker has no limit.
-      if (picked.photos.length === room) return { ...picked, trouble: 'tooMany' };
+      if (picked.photos.length === room) return { ...picked, problem: 'tooMany' };
       try {
-        picked.photos.push(await shelvePhoto(await shrink(uri), userId, album));
+        picked.photos.push(await storePhoto(await shrink(uri), userId, album));
       } catch {
-        picked.trouble = 'unreadable';
+        picked.problem = 'unreadable';
       }
     }
   } catch (error) {
-    picked.trouble = isDenial(error) ? 'denied' : 'unreadable';
+    picked.problem = isDenial(error) ? 'denied' : 'unreadable';
   }
   return picked;
 }

@@ -1,7 +1,7 @@
 import { uploadPhoto } from '@sentier/core/api/photos';
-import { callApi } from '../api/callApi';
+import { callApi } from '../session/callApi';
 import { ApiFailure } from '../api/failure';
-import { shelf } from '../files/shelf';
+import { fileStore } from '../files/fileStore';
 import type { Attachment } from './attachments';
 import { formFile } from './formFile';
 
@@ -16,10 +16,10 @@ const sent = new Map<string, { id: string; atMs: number }>();
 async function upload(path: string, asUser: string): Promise<string> {
   const earlier = sent.get(path);
   if (earlier && Date.now() - earlier.atMs < REUSE_MS) return earlier.id;
-  if ((await shelf.sizeBytes(path)) === null)
+  if ((await fileStore.sizeBytes(path)) === null)
     throw new ApiFailure(400, { code: 'photo_unknown', message: 'The file is no longer on the phone' });
   const data = new FormData();
-  data.append('photo', await formFile(await shelf.uriOf(path)));
+  data.append('photo', await formFile(await fileStore.uriOf(path)));
   const headers = { 'Content-Type': 'multipart/form-data' };
   const { id } = await callApi(uploadPhoto, {}, { data, headers, asUser, timeout: UPLOAD_TIMEOUT_MS });
   sent.set(path, { id, atMs: Date.now() });

@@ -1,4 +1,4 @@
-import { queries } from '../api/queries';
+import { queryClient } from '../api/queryClient';
 
 export const reviewsKey = (routeId: string): unknown[] => ['reviews', routeId];
 export const ownReviewKey = (userId: string | undefined, routeId: string): unknown[] => [
@@ -9,5 +9,5 @@ export const ownReviewKey = (userId: string | undefined, routeId: string): unkno
 
 /** Reloads all that shows this route's reviews or rating. */
 export function refreshReviews(routeId: string): void {
-  void queries.invalidateQueries({ predicate: ({ queryKey }) => queryKey.includes(routeId) });
+  void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey.includes(routeId) });
 }

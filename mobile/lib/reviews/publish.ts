@@ -1,15 +1,15 @@
 import { putReview } from '@sentier/core/api/reviews';
 import { router } from 'expo-router';
-import { callApi } from '../api/callApi';
-import { queries } from '../api/queries';
+import { callApi } from '../session/callApi';
+import { queryClient } from '../api/queryClient';
 import { i18n } from '../i18n';
-import { problemText } from '../i18n/explain';
+import { problemText } from '../api/explain';
 import { defineWrite } from '../outbox/outbox';
 import { uploadPhotos } from '../photos/upload';
 import { showToast } from '../prompts/toast';
 import type { ReviewValues } from './form';
 import { ownReviewKey, refreshReviews } from './keys';
-import { dropRefused, keepRefused } from './refused';
+import { removeRefused, saveRefused } from './refused';
 
 interface QueuedReview extends ReviewValues {
   routeId: string;
@@ -20,17 +20,17 @@ export const queuedReviews = defineWrite<QueuedReview>('review', {
   async send({ routeId, photos, ...words }, asUser) {
     const body = { ...words, photoIds: await uploadPhotos(photos, asUser) };
     const review = await callApi(putReview, { params: { id: routeId }, body }, { asUser });
-    queries.setQueryData(ownReviewKey(asUser, routeId), (own?: object) => ({
+    queryClient.setQueryData(ownReviewKey(asUser, routeId), (own?: object) => ({
       hasActivity: false,
       ...own,
       review,
     }));
-    await dropRefused(asUser, routeId);
+    await removeRefused(asUser, routeId);
     refreshReviews(routeId);
   },
 
   async refused({ routeId, stars, text, photos, walkedIt }, problem, userId) {
-    await keepRefused({ userId, routeId, values: { stars, text, photos, walkedIt }, problem });
+    await saveRefused({ userId, routeId, values: { stars, text, photos, walkedIt }, problem });
     showToast({
       text: i18n.t('reviews.refusedToast', { reason: problemText(problem) }),
       danger: true,

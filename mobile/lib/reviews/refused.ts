@@ -1,6 +1,6 @@
 import type { Problem } from '@sentier/core/api/problem';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { queries } from '../api/queries';
+import { queryClient } from '../api/queryClient';
 import { useUser } from '../session/store';
 import { withDb } from '../storage/database';
 import type { ReviewValues } from './form';
@@ -22,18 +22,18 @@ export async function readRefused(userId: string): Promise<RefusedReview[]> {
   return rows.map(({ review }) => JSON.parse(review));
 }
 
-export async function keepRefused(review: RefusedReview): Promise<void> {
+export async function saveRefused(review: RefusedReview): Promise<void> {
   const { userId, routeId } = review;
   const sql = 'insert or replace into refusedReviews (userId, routeId, review) values (?, ?, ?)';
   await withDb((db) => db.runAsync(sql, userId, routeId, JSON.stringify(review)));
-  await queries.invalidateQueries({ queryKey: refusedKey(userId) });
+  await queryClient.invalidateQueries({ queryKey: refusedKey(userId) });
 }
 
-export async function dropRefused(userId: string, routeId: string): Promise<void> {
+export async function removeRefused(userId: string, routeId: string): Promise<void> {
   await withDb((db) =>
     db.runAsync('delete from refusedReviews where userId = ? and routeId = ?', userId, routeId),
   );
-  await queries.invalidateQueries({ queryKey: refusedKey(userId) });
+  await queryClient.invalidateQueries({ queryKey: refusedKey(userId) });
 }
 
 export function useRefusedReviews(): RefusedReview[] {

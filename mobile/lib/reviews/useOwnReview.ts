@@ -1,9 +1,9 @@
 import { deleteReview, getOwnReview, type Review } from '@sentier/core/api/reviews';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { callApi } from '../api/callApi';
+import { callApi } from '../session/callApi';
 import { ownKey } from '../session/ownData';
 import { useUser } from '../session/store';
-import { freshOrKept } from '../storage/kept';
+import { networkFirst } from '../api/networkFirst';
 import { listActivities, PHONE_ACTIVITIES } from '../walk/activities';
 import type { ReviewValues } from './form';
 import { ownReviewKey, refreshReviews } from './keys';
@@ -24,7 +24,7 @@ export function useOwnReview(routeId: string): OwnReview {
     queryKey: ownReviewKey(userId, routeId),
     queryFn: userId
       ? () =>
-          freshOrKept(ownKey(userId, `review/${routeId}`), () =>
+          networkFirst(ownKey(userId, `review/${routeId}`), () =>
             callApi(getOwnReview, { params: { id: routeId } }, { asUser: userId }),
           )
       : skipToken,

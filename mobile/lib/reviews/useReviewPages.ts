@@ -1,7 +1,7 @@
 import type { ResponseOf } from '@sentier/core/api/endpoint';
 import { flagReview, listReviews, type Review } from '@sentier/core/api/reviews';
 import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { callApi } from '../api/callApi';
+import { callApi } from '../session/callApi';
 import { refreshReviews, reviewsKey } from './keys';
 
 const FIRST_PAGE_ITEMS = 5;

@@ -1,7 +1,7 @@
 import { suggestPlaces, type SuggestedPlace } from '@sentier/core/api/places';
 import {
   findRoutes,
-  getCensus,
+  getFacetCounts,
   getNearestArea,
   getPins,
   MAX_PAGE_SIZE,
@@ -13,8 +13,8 @@ import type { ResponseOf } from '@sentier/core/api/endpoint';
 import { metresBetween, type Position } from '@sentier/core/geo/sphere';
 import type { Criteria } from '@sentier/core/search/criteria';
 import { decodePins, PIN_ROUNDING_M } from '@sentier/core/search/pins';
-import { reachM } from '@sentier/core/search/radius';
-import type { Census } from '@sentier/core/search/tally';
+import { maxAwayM } from '@sentier/core/search/radius';
+import type { FacetCounts } from '@sentier/core/search/facetCounts';
 import {
   skipToken,
   useInfiniteQuery,
@@ -23,7 +23,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { callApi } from '../api/callApi';
+import { callApi } from '../session/callApi';
 
 // Each answer is kept under its whole question, so a slow one can never take the place of a newer one.
 
@@ -40,12 +40,12 @@ const matchesQuery = (centre: Position, criteria: Criteria) => ({
   ...toCriteriaQuery(criteria),
 });
 
-export function useCensus(centre: Position | null): UseQueryResult<Census> {
+export function useFacetCounts(centre: Position | null): UseQueryResult<FacetCounts> {
   const query = centre && at(centre);
   return useQuery({
     queryKey: [SEARCH_KEY, 'census', query],
     queryFn: query
-      ? async ({ signal }) => (await callApi(getCensus, { query }, { signal })).census
+      ? async ({ signal }) => (await callApi(getFacetCounts, { query }, { signal })).census
       : skipToken,
   });
 }
@@ -92,7 +92,7 @@ export function useRoutesAtPin(
     }
     return routes
       .map((route) => ({ ...route, awayM: metresBetween(middle, route.start) }))
-      .filter(({ awayM }) => awayM <= reachM(criteria.radiusKm));
+      .filter(({ awayM }) => awayM <= maxAwayM(criteria.radiusKm));
   }
   return useQuery({
     queryKey: [SEARCH_KEY, 'pin', pin, centre && matchesQuery(centre, criteria)],

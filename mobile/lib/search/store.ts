@@ -3,7 +3,7 @@ import type { Position } from '@sentier/core/geo/sphere';
 import { ANY_ROUTE, withToggled, type Criteria } from '@sentier/core/search/criteria';
 import type { FilterOption } from '@sentier/core/search/filters';
 import { create } from 'zustand';
-import { keep, readKept } from '../storage/kept';
+import { storeValue, readValue } from '../storage/keyValueStore';
 
 const KEPT_KEY = 'search';
 const RECENT_PLACES = 5;
@@ -26,7 +26,7 @@ export const useSearchStore = create<SearchState>(() => ({ place: null, criteria
 
 /** Brings back the last search. Criteria are kept as a query, so that values which no longer exist are noticed. */
 export async function restoreSearch(): Promise<void> {
-  const kept = await readKept<Omit<SearchState, 'criteria'> & { query: unknown }>(KEPT_KEY);
+  const kept = await readValue<Omit<SearchState, 'criteria'> & { query: unknown }>(KEPT_KEY);
   if (!kept) return;
   const criteria = criteriaQuery.safeParse(kept.query).data ?? ANY_ROUTE;
   useSearchStore.setState({ place: kept.place, recent: kept.recent, criteria });
@@ -36,7 +36,7 @@ function change(changed: Partial<SearchState>): void {
   useSearchStore.setState(changed);
   const { criteria, ...rest } = useSearchStore.getState();
   // With a full disk, the search still holds until the app is closed.
-  keep(KEPT_KEY, { ...rest, query: toCriteriaQuery(criteria) }).catch(() => undefined);
+  storeValue(KEPT_KEY, { ...rest, query: toCriteriaQuery(criteria) }).catch(() => undefined);
 }
 
 export function changeCriteria(update: (criteria: Criteria) => Criteria): void {

@@ -1,11 +1,11 @@
 import type { FoundRoute } from '@sentier/core/api/search';
 import type { Position } from '@sentier/core/geo/sphere';
 import type { Criteria } from '@sentier/core/search/criteria';
-import { tally, type Census } from '@sentier/core/search/tally';
+import { countMatches, type FacetCounts } from '@sentier/core/search/facetCounts';
 import { useQueryClient, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { SEARCH_KEY, useCensus, usePins, useRoutePages, type RoutePages } from './requests';
+import { SEARCH_KEY, useFacetCounts, usePins, useRoutePages, type RoutePages } from './requests';
 import { useSearchStore, type SearchState } from './store';
 
 /** Reading a longer list again, page after page, would cost more than a changed rating is worth. */
@@ -26,7 +26,7 @@ function useLasting(isOn: boolean, delayMs: number): boolean {
 }
 
 /** The search as it stood when the screen was last in front, so that each tap on a filter costs Home no request. */
-export function useSearchWhileInFront(): SearchState {
+export function useSearchWhileFocused(): SearchState {
   const [search, setSearch] = useState(useSearchStore.getState);
   useFocusEffect(
     useCallback(() => {
@@ -43,7 +43,7 @@ export interface Results {
   /** Undefined until it is known. */
   total?: number;
   pins?: Position[];
-  census: UseQueryResult<Census>;
+  facetCounts: UseQueryResult<FacetCounts>;
   /** The first page has been awaited for longer than a working network takes. */
   isSlow: boolean;
 }
@@ -53,9 +53,12 @@ export function useResults(centre: Position | null, criteria: Criteria): Results
   const client = useQueryClient();
   const pages = useRoutePages(centre, criteria);
   const pins = usePins(centre, criteria);
-  const census = useCensus(centre);
+  const census = useFacetCounts(centre);
 
-  const counted = useMemo(() => census.data && tally(census.data, criteria).total, [census.data, criteria]);
+  const counted = useMemo(
+    () => census.data && countMatches(census.data, criteria).total,
+    [census.data, criteria],
+  );
   // A route that is edited while the list is being paged can come twice.
   const routes = useMemo(
     () => [
@@ -93,7 +96,7 @@ export function useResults(centre: Position | null, criteria: Criteria): Results
     routes,
     total: listed ?? counted,
     pins: pins.data,
-    census,
+    facetCounts: census,
     isSlow: useLasting(pages.isLoading, SLOW_AFTER_MS),
   };
 }

@@ -1,5 +1,5 @@
 import { boundsOf, type Band, type FilterOption } from '@sentier/core/search/filters';
-import type { WayOut } from '@sentier/core/search/waysOut';
+import type { Relaxation } from '@sentier/core/search/relaxations';
 import { i18n } from '../i18n';
 
 const MIN_PER_HOUR = 60;
@@ -30,7 +30,7 @@ export function optionText(option: FilterOption, style: BandStyle = 'band'): str
   }
 }
 
-export function wayOutText({ dropped, isWider, criteria }: WayOut): string {
+export function relaxationText({ dropped, isWider, criteria }: Relaxation): string {
   const filters = dropped
     .map((name) => i18n.t('search.ways.filter', { name: i18n.t(`search.names.${name}`) }))
     .join(', ');

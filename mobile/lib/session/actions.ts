@@ -8,24 +8,24 @@ import {
   type Account,
 } from '@sentier/core/api/accounts';
 import type { RequestOf } from '@sentier/core/api/endpoint';
-import { callApi } from '../api/callApi';
-import { exchange } from '../api/exchange';
-import { expire } from './renew';
+import { callApi } from './callApi';
+import { sendRequest } from '../api/sendRequest';
+import { endSession } from './renew';
 import { currentSession, setSession } from './store';
 
-export async function register(request: RequestOf<typeof signUp>): Promise<void> {
-  await setSession(await exchange(signUp, request));
+export async function completeSignUp(request: RequestOf<typeof signUp>): Promise<void> {
+  await setSession(await sendRequest(signUp, request));
 }
 
-export async function enter(request: RequestOf<typeof signIn>): Promise<void> {
-  await setSession(await exchange(signIn, request));
+export async function completeSignIn(request: RequestOf<typeof signIn>): Promise<void> {
+  await setSession(await sendRequest(signIn, request));
 }
 
 /** Works offline: the phone forgets the tokens whether or not the server hears of it. */
-export async function leave(): Promise<void> {
+export async function completeSignOut(): Promise<void> {
   const session = currentSession();
   if (!session) return;
-  exchange(signOut, { body: { refreshToken: session.refreshToken } }).catch(() => undefined);
+  sendRequest(signOut, { body: { refreshToken: session.refreshToken } }).catch(() => undefined);
   await setSession(null);
 }
 
@@ -47,5 +47,5 @@ export async function closeAccount(): Promise<void> {
   if (!before) return;
   await callApi(deleteAccount, {});
   const session = currentSession();
-  await expire(session?.user.id === before.user.id ? session : before, 'account_deleted');
+  await endSession(session?.user.id === before.user.id ? session : before, 'account_deleted');
 }

@@ -1,17 +1,17 @@
 import type { Account, SignedIn } from '@sentier/core/api/accounts';
-import { forgetKept, keep, readKept } from '../storage/kept';
-import { dropSecret, readSecret, writeSecret } from './vault';
+import { removeValues, storeValue, readValue } from '../storage/keyValueStore';
+import { dropSecret, readSecret, writeSecret } from './secureStore';
 
 const ACCOUNT_KEY = 'session/account';
 
 async function write(session: SignedIn | null): Promise<void> {
   if (!session) {
-    await Promise.all([forgetKept(ACCOUNT_KEY), dropSecret()]);
+    await Promise.all([removeValues(ACCOUNT_KEY), dropSecret()]);
     return;
   }
   const { user, ...tokens } = session;
   await writeSecret(JSON.stringify({ ...tokens, userId: user.id }));
-  await keep(ACCOUNT_KEY, user);
+  await storeValue(ACCOUNT_KEY, user);
 }
 
 let lastWrite: Promise<void> = Promise.resolve();
@@ -24,7 +24,7 @@ export function saveSession(session: SignedIn | null): Promise<void> {
 
 /** An iOS keychain outlives the app, so tokens with no account beside them sign nobody in. */
 export async function loadSession(): Promise<SignedIn | null> {
-  const user = await readKept<Account>(ACCOUNT_KEY);
+  const user = await readValue<Account>(ACCOUNT_KEY);
   const secret = user && (await readSecret().catch(() => null));
   if (!secret) return null;
   const { userId, ...tokens } = JSON.parse(secret);

@@ -1,6 +1,6 @@
 import type { Account, SignedIn } from '@sentier/core/api/accounts';
 import { create } from 'zustand';
-import { queries } from '../api/queries';
+import { queryClient } from '../api/queryClient';
 import { saveSession } from './saved';
 
 export const useSession = create<{ session: SignedIn | null }>(() => ({ session: null }));
@@ -23,7 +23,7 @@ export async function setSession(session: SignedIn | null): Promise<void> {
   const saved = saveSession(session);
   if (!before) await saved;
   useSession.setState({ session });
-  if (before && before.id !== session?.user.id) void queries.resetQueries();
-  if (!before && session) void queries.invalidateQueries();
+  if (before && before.id !== session?.user.id) void queryClient.resetQueries();
+  if (!before && session) void queryClient.invalidateQueries();
   await saved;
 }

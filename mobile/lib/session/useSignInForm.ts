@@ -3,8 +3,8 @@ import { signIn, signUp } from '@sentier/core/api/accounts';
 import { useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { ApiFailure } from '../api/failure';
-import { explain } from '../i18n/explain';
-import { enter, register } from './actions';
+import { explain } from '../api/explain';
+import { completeSignIn, completeSignUp } from './actions';
 
 const FIELDS = signUp.body.keyof().options;
 /** The name stays in the form, unchecked, in case the user switches back. */
@@ -29,7 +29,7 @@ export function useSignInForm(isNew: boolean): SignInForm {
 
   const submit = handleSubmit(async ({ displayName, ...body }) => {
     try {
-      await (isNew ? register({ body: { ...body, displayName } }) : enter({ body }));
+      await (isNew ? completeSignUp({ body: { ...body, displayName } }) : completeSignIn({ body }));
     } catch (error) {
       const field = FIELDS.find((name) => error instanceof ApiFailure && error.problem?.field === name);
       setError(field ?? 'root', { message: explain(error) }, { shouldFocus: true });

@@ -1,6 +1,6 @@
 import type { Account } from '@sentier/core/api/accounts';
 import { router } from 'expo-router';
-import { explain } from '../i18n/explain';
+import { explain } from '../api/explain';
 import { showToast } from '../prompts/toast';
 import { currentUser } from './store';
 

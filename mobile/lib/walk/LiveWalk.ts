@@ -5,8 +5,8 @@ import type { Position } from '@sentier/core/geo/sphere';
 import { prepareCourse, type Course } from '@sentier/core/guidance/course';
 import type { GuidanceEvent } from '@sentier/core/guidance/events';
 import { guide, startGuidance, type GuidanceInput, type GuidanceState } from '@sentier/core/guidance/step';
-import { crumbsFrom, lineOf, withCrumb, type Crumbs } from './crumbs';
-import { openJournal, readCrumbs, readOpenWalk, type Journal, type StoredWalk } from './journal';
+import { breadcrumbsFrom, lineOf, withBreadcrumb, type Breadcrumbs } from './breadcrumbs';
+import { openJournal, readBreadcrumbs, readOpenWalk, type Journal, type StoredWalk } from './journal';
 import type { WalkPlan } from './plan';
 
 /** Within this, the phone's clock and the fixes' are taken to agree. */
@@ -19,7 +19,7 @@ export class LiveWalk {
   readonly plan: WalkPlan;
   readonly course: Course | null;
   state: GuidanceState;
-  crumbs: Crumbs = crumbsFrom([]);
+  breadcrumbs: Breadcrumbs = breadcrumbsFrom([]);
   /** False while the phone's storage refuses the walk. It is then held in memory, and guidance goes on. */
   isSaved = true;
 
@@ -53,9 +53,9 @@ export class LiveWalk {
   }
 
   /** Puts back the line walked before a restore. It grows with the walk, so nothing waits for it. Call it before any fix. */
-  async recallLine(): Promise<void> {
-    const earlier = await readCrumbs(this.plan.id);
-    this.crumbs = crumbsFrom([...earlier, ...lineOf(this.crumbs)]);
+  async loadBreadcrumbs(): Promise<void> {
+    const earlier = await readBreadcrumbs(this.plan.id);
+    this.breadcrumbs = breadcrumbsFrom([...earlier, ...lineOf(this.breadcrumbs)]);
   }
 
   /** The time by the fixes' clock, which is not the phone's when that is set wrong or the walk is simulated. */
@@ -63,7 +63,7 @@ export class LiveWalk {
     return Date.now() - this.clockAheadMs;
   }
 
-  wasLeftLongAgo(): boolean {
+  isStale(): boolean {
     return this.nowMs() - this.state.nowMs > LONG_INTERRUPTION_MS;
   }
 
@@ -125,9 +125,9 @@ export class LiveWalk {
     const events = entries.flatMap((entry) => {
       const stepEvents = this.step(entry);
       const counted = countedPosition(this.state.odometer);
-      const crumbs = counted ? withCrumb(this.crumbs, counted) : this.crumbs;
-      if (counted && crumbs !== this.crumbs) dropped.push(counted);
-      this.crumbs = crumbs;
+      const crumbs = counted ? withBreadcrumb(this.breadcrumbs, counted) : this.breadcrumbs;
+      if (counted && crumbs !== this.breadcrumbs) dropped.push(counted);
+      this.breadcrumbs = crumbs;
       return stepEvents;
     });
     if (this.journal) {

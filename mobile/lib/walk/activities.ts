@@ -1,7 +1,7 @@
 import { MAX_TRACK_FIXES, type Totals, type Track } from '@sentier/core/activity/track';
 import type { ActivityKind } from '@sentier/core/route/model';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { queries } from '../api/queries';
+import { queryClient } from '../api/queryClient';
 import { inTransaction, withDb } from '../storage/database';
 import { readEntries } from './journal';
 
@@ -35,7 +35,7 @@ export async function saveActivity(activity: PhoneActivity): Promise<void> {
     );
     await db.runAsync('delete from openWalks where id = ?', activity.id);
   });
-  void queries.invalidateQueries({ queryKey: [PHONE_ACTIVITIES] });
+  void queryClient.invalidateQueries({ queryKey: [PHONE_ACTIVITIES] });
 }
 
 export function readActivity(id: string): Promise<PhoneActivity | null> {

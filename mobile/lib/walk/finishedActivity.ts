@@ -1,12 +1,17 @@
 import { elapsedSec, viewOf } from '@sentier/core/guidance/view';
 import { encodeOutline } from '@sentier/core/route/outline';
 import type { PhoneActivity } from './activities';
-import { lineOf } from './crumbs';
-import { readCrumbs } from './journal';
+import { lineOf } from './breadcrumbs';
+import { readBreadcrumbs } from './journal';
 import type { LiveWalk } from './LiveWalk';
 
-export async function finishedActivityOf({ plan, course, state, crumbs }: LiveWalk): Promise<PhoneActivity> {
-  const line = plan.simulated ? lineOf(crumbs) : await readCrumbs(plan.id);
+export async function finishedActivityOf({
+  plan,
+  course,
+  state,
+  breadcrumbs: crumbs,
+}: LiveWalk): Promise<PhoneActivity> {
+  const line = plan.simulated ? lineOf(crumbs) : await readBreadcrumbs(plan.id);
   return {
     id: plan.id,
     userId: plan.userId,

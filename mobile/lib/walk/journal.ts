@@ -110,7 +110,7 @@ export async function readEntries(walkId: string, fromIndex = 0): Promise<TrackE
 }
 
 /** The line that was walked, without GPS jumps or drift at rest. */
-export async function readCrumbs(walkId: string): Promise<Position[]> {
+export async function readBreadcrumbs(walkId: string): Promise<Position[]> {
   const rows = await withDb((db) =>
     db.getAllAsync<{ crumbs: string }>(
       'select crumbs from trackEntries where walkId = ? and crumbs is not null order by firstIndex',

@@ -3,7 +3,7 @@ import { elapsedSec, viewOf, type GuidanceView } from '@sentier/core/guidance/vi
 import { create } from 'zustand';
 import type { FeedKind } from '../location/feed';
 import type { PhoneActivity } from './activities';
-import type { Crumbs } from './crumbs';
+import type { Breadcrumbs } from './breadcrumbs';
 import type { LiveWalk } from './LiveWalk';
 import type { WalkPlan } from './plan';
 
@@ -13,7 +13,7 @@ export interface WalkSnapshot {
   course: Course | null;
   view: GuidanceView;
   elapsedSec: number;
-  crumbs: Crumbs;
+  breadcrumbs: Breadcrumbs;
   /** Null for a walk that was interrupted, until the walker takes it up again. */
   feed: FeedKind | null;
   isSaved: boolean;
@@ -29,7 +29,15 @@ export const useWalk = create<{ isKnown: boolean; walk: WalkSnapshot | null }>((
 export const useSimulatedActivity = create<PhoneActivity | null>(() => null);
 
 export function snapshotOf(walk: LiveWalk, feed: FeedKind | null): WalkSnapshot {
-  const { plan, course, state, crumbs, isSaved } = walk;
+  const { plan, course, state, breadcrumbs: crumbs, isSaved } = walk;
   const elapsed = elapsedSec(state, feed ? walk.nowMs() : state.nowMs);
-  return { plan, course, view: viewOf(course, state), elapsedSec: elapsed, crumbs, feed, isSaved };
+  return {
+    plan,
+    course,
+    view: viewOf(course, state),
+    elapsedSec: elapsed,
+    breadcrumbs: crumbs,
+    feed,
+    isSaved,
+  };
 }

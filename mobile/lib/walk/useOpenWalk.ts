@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { restoreWalk } from './session';
+import { restoreWalk } from './controller';
 import { useWalk, type WalkSnapshot } from './store';
 
 /**

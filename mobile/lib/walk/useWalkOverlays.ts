@@ -1,5 +1,5 @@
 import type { Position } from '@sentier/core/geo/sphere';
-import { seenGoing } from '@sentier/core/guidance/course';
+import { progressInDirection } from '@sentier/core/guidance/course';
 import type { Feature, LineString } from 'geojson';
 import { useMemo } from 'react';
 import { lngLatOf, traceOverlay } from '../map/overlays';
@@ -52,10 +52,10 @@ function marksOverlay(id: string, trace: readonly Position[], type: 'symbol' | '
 }
 
 /** Done and remaining trace with its arrows and the way back to it, or else the line being recorded. */
-export function useWalkOverlays({ course, view, crumbs }: WalkSnapshot): Overlay[] {
+export function useWalkOverlays({ course, view, breadcrumbs: crumbs }: WalkSnapshot): Overlay[] {
   const { alongM, position, wayBack } = view;
   const way = view.direction === 'forward' ? 1 : -1;
-  const progressM = course && alongM !== null ? Math.max(0, seenGoing(course, way, alongM)) : 0;
+  const progressM = course && alongM !== null ? Math.max(0, progressInDirection(course, way, alongM)) : 0;
   const startM = pieceStartM(progressM);
   const arrowsFromM = Math.ceil(progressM / ARROWS_STEP_M) * ARROWS_STEP_M;
   const settled = course ? NOWHERE : crumbs.settled;

@@ -31,6 +31,6 @@ export function sayEvents(events: GuidanceEvent[], walk: LiveWalk): void {
   announcer.announce(events.map((event) => announcementOf(event, walk)));
 }
 
-export function hushVoice(): void {
-  announcer.hush();
+export function stopVoice(): void {
+  announcer.stop();
 }

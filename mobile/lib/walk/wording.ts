@@ -9,7 +9,7 @@ export function compassText(bearingDeg: number): string {
 }
 
 /** In steps no finer than a receiver's error, so that the number holds still long enough to be read. */
-export function glanceDistanceText(metres: number): string {
+export function roundedDistanceText(metres: number): string {
   const stepM = metres < 100 ? 5 : 10;
   return distanceText(Math.max(0, Math.round(metres / stepM) * stepM));
 }

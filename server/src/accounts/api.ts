@@ -11,7 +11,7 @@ import { toFlag } from '../db/columns';
 import type { Feature } from '../http/api';
 import { authenticate, register } from './credentials';
 import { eraseAccount } from './erase';
-import { accountGone, toAccount } from './users';
+import { accountGone, toAccount } from '../users/users';
 
 export const accountsApi: Feature = (api, services) => {
   const { db, sessions, config } = services;

@@ -5,7 +5,7 @@ import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { hashPassword, passwordMatches } from './passwords';
 import { sha256 } from './sessions';
-import { lockUser, toAccount } from './users';
+import { lockUser, toAccount } from '../users/users';
 
 const ATTEMPT_WINDOW_MS = 60_000;
 

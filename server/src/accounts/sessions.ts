@@ -4,7 +4,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { Db, Tables } from '../db/tables';
 import { Refusal } from '../http/refusal';
-import { secretNamed } from './secrets';
+import { getOrCreateSecret } from '../db/secrets';
 
 const ACCESS_LIFETIME = '15m';
 /** Counted from the last refresh. */
@@ -34,12 +34,12 @@ function heldBy(refreshToken: string): (eb: ExpressionBuilder<Tables, 'sessions'
 export async function createSessions(db: Db): Promise<Sessions> {
   const signingKey = await crypto.subtle.importKey(
     'raw',
-    Buffer.from(await secretNamed(db, 'accessTokens'), 'base64url'),
+    Buffer.from(await getOrCreateSecret(db, 'accessTokens'), 'base64url'),
     { name: 'HMAC', hash: 'SHA-256' },
     false,
     ['sign', 'verify'],
   );
-  const rotationKey = await secretNamed(db, 'refreshTokens');
+  const rotationKey = await getOrCreateSecret(db, 'refreshTokens');
 
   const accessTokenOf = (sessionId: string): Promise<string> =>
     new SignJWT()

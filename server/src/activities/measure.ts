@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Span } from '@sentier/core/activity/award';
+import type { TimeSpan } from '@sentier/core/activity/award';
 import { isUsable, type Totals, type Track } from '@sentier/core/activity/track';
 import type { Course } from '@sentier/core/guidance/course';
 import { guide, startGuidance } from '@sentier/core/guidance/step';
@@ -10,7 +10,7 @@ const ENTRIES_PER_TURN = 1000;
 /** The last moment that ISO 8601 writes with four digits. */
 const LAST_TIME_MS = Date.UTC(9999, 11, 31);
 
-function spanOf({ entries }: Track): Span {
+function spanOf({ entries }: Track): TimeSpan {
   const fixes = entries.filter((entry) => entry.type === 'fix' && isUsable(entry));
   const times = (fixes.length > 0 ? fixes : entries).map(({ timeMs }) => Math.round(timeMs));
   if (times.length === 0) throw invalid('track.entries', 'A track needs at least one fix');
@@ -20,7 +20,7 @@ function spanOf({ entries }: Track): Span {
 }
 
 /** Runs a track through the app's own guidance, in turns, so that a long one holds up no other request. */
-export async function measure(track: Track, course: Course | null): Promise<Span & Totals> {
+export async function measure(track: Track, course: Course | null): Promise<TimeSpan & Totals> {
   const span = spanOf(track);
   let state = startGuidance(track.activity, track.entries[0].timeMs);
   for (const [i, entry] of track.entries.entries()) {

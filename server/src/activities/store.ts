@@ -1,11 +1,11 @@
 import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
-import { awardFor, MAX_EARNING_AGE_MS, type Award, type Span } from '@sentier/core/activity/award';
+import { awardFor, MAX_EARNING_AGE_MS, type Award, type TimeSpan } from '@sentier/core/activity/award';
 import { pointsFor, type Earning } from '@sentier/core/activity/points';
 import type { Track } from '@sentier/core/activity/track';
 import { prepareCourse } from '@sentier/core/guidance/course';
-import { lockUser, type UserRow } from '../accounts/users';
+import { lockUser, type UserRow } from '../users/users';
 import { loadDetail, selectLive } from '../catalog/read';
 import type { Db } from '../db/tables';
 import { measure } from './measure';
@@ -14,7 +14,7 @@ import { measure } from './measure';
 const EARNINGS_KEPT_MS = MAX_EARNING_AGE_MS + 2 * 24 * 3_600_000;
 
 /** Decides the points, and records them against the member. The user's lock also covers their member ID. */
-async function earn(trx: Db, user: UserRow, earning: Earning, span: Span): Promise<Award> {
+async function earn(trx: Db, user: UserRow, earning: Earning, span: TimeSpan): Promise<Award> {
   const now = Date.now();
   if (user.loyaltyMemberId === null || user.loyaltyLinkedAt === null)
     return awardFor(earning, span, null, now);

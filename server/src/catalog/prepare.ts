@@ -2,7 +2,12 @@ import type { RouteProblem } from '@sentier/core/api/catalog';
 import { traceLengthM, withoutRepeats, type Trace } from '@sentier/core/geo/trace';
 import { climbOf } from '@sentier/core/route/climb';
 import { difficultyFor, durationMinFor, endsAtStart } from '@sentier/core/route/figures';
-import { isLevel, withOwnHeights, withoutHeights, withTerrainHeights } from '@sentier/core/route/heights';
+import {
+  hasConstantHeight,
+  withOwnHeights,
+  withoutHeights,
+  withTerrainHeights,
+} from '@sentier/core/route/heights';
 import {
   MAX_ROUTE_LENGTH_M,
   MAX_ROUTE_POINTS,
@@ -60,11 +65,11 @@ function checkLine(line: Trace, lengthM: number): void {
 
 async function profileOf(line: Trace, raw: RawRoute, region: Services['region']): Promise<Trace | null> {
   const complete = raw.recorded ? null : withOwnHeights(line, 0);
-  if (complete && !isLevel(complete)) return complete;
+  if (complete && !hasConstantHeight(complete)) return complete;
   const draped = await withTerrainHeights(line, (points) => region.heightsAt(points));
   if (draped) return draped;
   const own = withOwnHeights(line);
-  if (!own || !isLevel(own)) return own;
+  if (!own || !hasConstantHeight(own)) return own;
   // 0 from end to end is what tools write when they have no heights.
   return (own[0].ele ?? 0) > 0 && !raw.statedAscentM ? own : null;
 }
@@ -87,7 +92,8 @@ export async function prepareRoute(
     ? climbOf(profile)
     : { gainM: raw.statedAscentM, lossM: raw.statedDescentM ?? (isLoop ? raw.statedAscentM : 0) };
   if (climb.gainM === undefined) {
-    const filler = line[0].ele !== undefined && isLevel(line) ? ` (every height is ${line[0].ele} m)` : '';
+    const filler =
+      line[0].ele !== undefined && hasConstantHeight(line) ? ` (every height is ${line[0].ele} m)` : '';
     throw refusal(
       'no_elevation',
       `The route has no usable elevation${filler} and no stated ascent, and the region's terrain does not cover it`,

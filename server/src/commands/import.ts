@@ -31,7 +31,7 @@ export const importCommand = new Command('import')
   )
   .action((files: string[], { publish = false, professional = false, activity, field }: Flags) =>
     withServices(async (services) => {
-      const { describeTally, importFiles } = await import('../importing/importFiles');
+      const { describeImportCounts: describeTally, importFiles } = await import('../importing/importFiles');
       const tally = await importFiles(services, files, {
         origin: 'import',
         publish,

@@ -1,5 +1,5 @@
 import { addFavorite, listFavorites, removeFavorite } from '@sentier/core/api/favorites';
-import { lockUser } from '../accounts/users';
+import { lockUser } from '../users/users';
 import { requirePublished, selectLive, toSummary } from '../catalog/read';
 import { newestFirst } from '../db/newestFirst';
 import type { Feature } from '../http/api';

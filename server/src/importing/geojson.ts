@@ -2,8 +2,8 @@ import { open } from 'node:fs/promises';
 import type { Trace, TracePoint } from '@sentier/core/geo/trace';
 import { MAX_ROUTE_POINTS } from '@sentier/core/route/model';
 import { MAX_FEATURE_MB, sliceFeatures, type Slice } from './jsonSlices';
-import { hasProperty, isRecord, wordingOf } from './properties';
-import { Unusable, type FieldNames, type SourceFile, type SourceRoute } from './sourceRoute';
+import { hasProperty, isRecord, readProperties } from './properties';
+import { InvalidRouteError, type FieldNames, type SourceFile, type SourceRoute } from './sourceRoute';
 
 const LINE_TYPES: unknown[] = ['LineString', 'MultiLineString'];
 const READ_BYTES = 1 << 20;
@@ -14,7 +14,7 @@ function parsed(bytes: Uint8Array): unknown {
     return JSON.parse(utf8.decode(bytes));
   } catch (error) {
     const { message } = error as Error;
-    throw new Unusable(
+    throw new InvalidRouteError(
       error instanceof SyntaxError
         ? `Not valid JSON: ${message}`
         : 'The text is not UTF-8; save the file as UTF-8',
@@ -25,12 +25,12 @@ function parsed(bytes: Uint8Array): unknown {
 function pointOf(position: unknown): TracePoint {
   const [lng, lat, ele]: unknown[] = Array.isArray(position) ? position : [];
   if (typeof lng !== 'number' || typeof lat !== 'number') {
-    throw new Unusable(
+    throw new InvalidRouteError(
       `A position is not [longitude, latitude] in numbers: ${JSON.stringify(position).slice(0, 60)}`,
     );
   }
   if (Math.abs(lng) > 180 || Math.abs(lat) > 90) {
-    throw new Unusable('Its coordinates are not degrees; convert the file to WGS 84 (EPSG:4326)');
+    throw new InvalidRouteError('Its coordinates are not degrees; convert the file to WGS 84 (EPSG:4326)');
   }
   return typeof ele === 'number' ? { lat, lng, ele } : { lat, lng };
 }
@@ -47,17 +47,17 @@ function partsOf(geometry: unknown): Trace[] {
 }
 
 function routeOf(feature: unknown, collection: Record<string, unknown>, chosen: FieldNames): SourceRoute {
-  if (!isRecord(feature)) throw new Unusable('Not a GeoJSON feature');
+  if (!isRecord(feature)) throw new InvalidRouteError('Not a GeoJSON feature');
   const { id } = feature;
   const properties = isRecord(feature.properties) ? feature.properties : {};
   const geometry = 'geometry' in feature ? feature.geometry : feature;
-  const wording = wordingOf(properties, collection, chosen);
+  const wording = readProperties(properties, collection, chosen);
   try {
     const parts = partsOf(geometry);
     if (parts.length === 0) {
       const type =
         isRecord(geometry) && typeof geometry.type === 'string' ? geometry.type.slice(0, 30) : 'missing';
-      throw new Unusable(`It has no line: its geometry is ${type}`);
+      throw new InvalidRouteError(`It has no line: its geometry is ${type}`);
     }
     return {
       ...wording,
@@ -69,7 +69,7 @@ function routeOf(feature: unknown, collection: Record<string, unknown>, chosen: 
         (isRecord(properties.coordinateProperties) && 'times' in properties.coordinateProperties),
     };
   } catch (error) {
-    throw error instanceof Unusable ? new Unusable(error.message, wording.title) : error;
+    throw error instanceof InvalidRouteError ? new InvalidRouteError(error.message, wording.title) : error;
   }
 }
 
@@ -92,7 +92,7 @@ async function* entriesOf<Read>(
         place: line > 1 ? `feature ${index + 1} (line ${line})` : `feature ${index + 1}`,
         read() {
           if (!isOversized) return read(parsed(bytes));
-          throw new Unusable(
+          throw new InvalidRouteError(
             `Too large: the limits are ${MAX_ROUTE_POINTS} points and ${MAX_FEATURE_MB} MB for one route`,
           );
         },

@@ -2,20 +2,20 @@ import { M_PER_DEG_LAT, metresBetween } from '@sentier/core/geo/sphere';
 import type { Selectable } from 'kysely';
 import type { Db, Tables } from '../db/tables';
 
-export type Source = Selectable<Tables['routeSources']>;
-export type Identity = Omit<Source, 'routeId' | 'gaveBadge'>;
+export type StoredSource = Selectable<Tables['routeSources']>;
+export type RouteIdentity = Omit<StoredSource, 'routeId' | 'gaveBadge'>;
 
 const SAME_START_M = 100;
 const SAME_AREA_M = 20_000;
 
-const apartM = (a: Identity, b: Identity): number =>
+const apartM = (a: RouteIdentity, b: RouteIdentity): number =>
   metresBetween({ lat: a.startLat, lng: a.startLng }, { lat: b.startLat, lng: b.startLng });
 
 /**
  * Whether two imports are of one route. Many sources have a route number 1, so a shared ID needs backing: the same
  * producer, or two other signs. Without an ID on both sides, the title and the start decide.
  */
-function isSameRoute(a: Identity, b: Identity): boolean {
+function isSameRoute(a: RouteIdentity, b: RouteIdentity): boolean {
   const sameTitle = a.title === b.title;
   const sameStart = apartM(a, b) <= SAME_START_M;
   if (a.sourceId === null || b.sourceId === null) return sameTitle && sameStart;
@@ -27,7 +27,11 @@ function isSameRoute(a: Identity, b: Identity): boolean {
 }
 
 /** The stored routes that any of these may be. The sample's routes and real ones never mix. */
-export async function candidatesFor(trx: Db, identities: Identity[], isSample: boolean): Promise<Source[]> {
+export async function candidatesFor(
+  trx: Db,
+  identities: RouteIdentity[],
+  isSample: boolean,
+): Promise<StoredSource[]> {
   const reachDeg = SAME_START_M / M_PER_DEG_LAT;
   const ids = identities.flatMap(({ sourceId }) => sourceId ?? []);
   return trx
@@ -52,8 +56,8 @@ export async function candidatesFor(trx: Db, identities: Identity[], isSample: b
 }
 
 /** The stored routes that this one may be, likeliest first. */
-export function matchesOf(identity: Identity, candidates: Source[]): Source[] {
-  const unlikeness = (source: Source): number[] => [
+export function matchesOf(identity: RouteIdentity, candidates: StoredSource[]): StoredSource[] {
+  const unlikeness = (source: StoredSource): number[] => [
     Number(source.contentHash !== identity.contentHash),
     Number(source.sourceId !== identity.sourceId),
     Number(source.fileName !== identity.fileName),

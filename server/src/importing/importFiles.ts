@@ -6,13 +6,13 @@ import { prepareRoute } from '../catalog/prepare';
 import { traceToBytes } from '../catalog/traceBytes';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import type { Outcome } from './decide';
+import type { ImportOutcome } from './planUpdate';
 import { plainLine } from './plainText';
 import { quoted, rawRouteOf } from './rawRoute';
 import { openSourceFile } from './sourceFile';
-import { Unusable, type FieldNames, type SourceEntry, type SourceRoute } from './sourceRoute';
+import { InvalidRouteError, type FieldNames, type SourceEntry, type SourceRoute } from './sourceRoute';
 import { RouteStore, type ImportedRoute, type StoreOptions } from './store';
-import { folded } from './wording';
+import { foldText } from './vocabulary';
 
 interface ImportOptions extends StoreOptions {
   fields?: FieldNames;
@@ -20,7 +20,7 @@ interface ImportOptions extends StoreOptions {
   activityFor(file: string): ActivityKind | undefined;
 }
 
-export type Tally = Record<Outcome | 'refused' | 'unreadFiles', number>;
+export type ImportCounts = Record<ImportOutcome | 'refused' | 'unreadFiles', number>;
 
 /** A batch is one transaction, short enough for a running server's writes not to notice the wait. */
 const BATCH = { routes: 100, bytes: 10_000_000 };
@@ -29,7 +29,7 @@ const ROUTES_AT_ONCE = 6;
 const BYTES_PER_POINT = 100;
 const PROGRESS_EVERY_MS = 2000;
 const MAX_KEY_CHARS = 200;
-const OUTCOME_WORDS: Record<Outcome | 'refused', string> = {
+const OUTCOME_WORDS: Record<ImportOutcome | 'refused', string> = {
   added: 'added',
   updated: 'updated',
   unchanged: 'unchanged',
@@ -40,9 +40,9 @@ const OUTCOME_WORDS: Record<Outcome | 'refused', string> = {
 };
 
 /** Such as "181 added, 4 refused". */
-export function describeTally({ unreadFiles, ...routes }: Tally): string {
+export function describeImportCounts({ unreadFiles, ...routes }: ImportCounts): string {
   const counts = Object.entries(routes).flatMap(([key, count]) =>
-    count ? `${count} ${OUTCOME_WORDS[key as Outcome]}` : [],
+    count ? `${count} ${OUTCOME_WORDS[key as ImportOutcome]}` : [],
   );
   const files = unreadFiles
     ? `; ${unreadFiles} ${unreadFiles === 1 ? 'file' : 'files'} could not be read`
@@ -58,7 +58,7 @@ function bytesOf({ parts, ...wording }: SourceRoute): number {
   );
 }
 
-const keyOf = (text: string): string => folded(plainLine(text.slice(0, MAX_KEY_CHARS)));
+const keyOf = (text: string): string => foldText(plainLine(text.slice(0, MAX_KEY_CHARS)));
 
 async function prepared(
   services: Services,
@@ -70,7 +70,7 @@ async function prepared(
   const content = await prepareRoute(services, raw).catch((error) => {
     if (!(error instanceof Refusal) || error.status >= 500) throw error;
     const isAscentUnread = error.code === 'no_elevation' && source.ascent;
-    throw new Unusable(
+    throw new InvalidRouteError(
       isAscentUnread
         ? `It has no elevation, and its ascent, ${quoted(source.ascent)}, is not a clear number of metres`
         : error.message,
@@ -99,9 +99,9 @@ export async function importFiles(
   services: Services,
   files: string[],
   options: ImportOptions,
-): Promise<Tally> {
+): Promise<ImportCounts> {
   const { db, report } = services;
-  const tally: Tally = {
+  const tally: ImportCounts = {
     added: 0,
     updated: 0,
     unchanged: 0,
@@ -156,7 +156,7 @@ export async function importFiles(
       }
       return route;
     } catch (error) {
-      if (!(error instanceof Unusable)) return error as Error;
+      if (!(error instanceof InvalidRouteError)) return error as Error;
       tally.refused++;
       title ||= error.title;
       report(

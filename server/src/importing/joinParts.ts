@@ -1,9 +1,9 @@
 import { metresBetween } from '@sentier/core/geo/sphere';
 import { withoutRepeats, type Trace } from '@sentier/core/geo/trace';
 import { MAX_ROUTE_POINTS } from '@sentier/core/route/model';
-import { Unusable } from './sourceRoute';
-import { MAX_GAP_M, stretchesOf } from './stretches';
-import { tourOf } from './tour';
+import { InvalidRouteError } from './sourceRoute';
+import { MAX_GAP_M, buildRouteGraph } from './routeGraph';
+import { traverseRouteGraph } from './traversal';
 
 const TOUCHING_M = 10;
 /** A recording that was paused may go on this far away. */
@@ -62,20 +62,20 @@ function lacksWayBack(parts: Trace[]): boolean {
 export function joinParts(given: Trace[]): Trace {
   const points = given.reduce((sum, part) => sum + part.length, 0);
   if (points > MAX_ROUTE_POINTS)
-    throw new Unusable(`The route has ${points} points; the limit is ${MAX_ROUTE_POINTS}`);
+    throw new InvalidRouteError(`The route has ${points} points; the limit is ${MAX_ROUTE_POINTS}`);
   const drawn = given.map(withoutRepeats).filter((part) => part.length > 1);
   const parts = drawn.flatMap(splitAtJumps);
   if (parts.length > MAX_PARTS)
-    throw new Unusable(`The route is in ${parts.length} parts; the limit is ${MAX_PARTS}`);
+    throw new InvalidRouteError(`The route is in ${parts.length} parts; the limit is ${MAX_PARTS}`);
   if (parts.length <= 1) return parts[0] ?? given.flat().slice(0, 1);
   if (isInOrder(parts) && !lacksWayBack(parts)) return withoutRepeats(parts.flat());
   try {
-    return withoutRepeats(tourOf(stretchesOf(parts)));
+    return withoutRepeats(traverseRouteGraph(buildRouteGraph(parts)));
   } catch (error) {
-    if (!(error instanceof Unusable) || !isInOrder(drawn)) throw error;
+    if (!(error instanceof InvalidRouteError) || !isInOrder(drawn)) throw error;
     const jumpM = Math.max(...parts.slice(1).map((part, i) => gapBetweenM(parts[i], part)));
     if (jumpM <= CROSSING_M) return withoutRepeats(parts.flat());
-    throw new Unusable(
+    throw new InvalidRouteError(
       `Its parts cannot be joined: the line jumps ${(jumpM / 1000).toFixed(1)} km from one to the next`,
     );
   }

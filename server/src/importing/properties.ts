@@ -1,5 +1,5 @@
 import type { Field, FieldNames, SourceRoute } from './sourceRoute';
-import { folded } from './wording';
+import { foldText } from './vocabulary';
 
 /**
  * The properties that hold each field, best first: the national schema's, Geotrek's, and plain French and English.
@@ -53,7 +53,7 @@ function textOf(value: unknown): string {
   return typeof value === 'string' || typeof value === 'number' ? String(value).trim() : '';
 }
 
-const keyOf = (name: string): string => folded(name.slice(0, MAX_NAME_CHARS)).replace(/[ _-]/g, '');
+const keyOf = (name: string): string => foldText(name.slice(0, MAX_NAME_CHARS)).replace(/[ _-]/g, '');
 const USUAL_KEYS = new Map(Object.entries(USUAL_NAMES).map(([field, names]) => [field, names.map(keyOf)]));
 
 export function hasProperty(feature: unknown, name: string): boolean {
@@ -73,7 +73,7 @@ function readerOf(properties: Record<string, unknown>, chosen: FieldNames) {
 }
 
 /** What a feature's properties say. `collection` is the file's top level, which may hold the credit. */
-export function wordingOf(
+export function readProperties(
   properties: Record<string, unknown>,
   collection: Record<string, unknown>,
   chosen: FieldNames,

@@ -2,8 +2,8 @@ import { MAX_DESCRIPTION_CHARS, MAX_TITLE_CHARS, type ActivityKind } from '@sent
 import type { RawRoute } from '../catalog/prepare';
 import { joinParts } from './joinParts';
 import { plainLine, plainText } from './plainText';
-import { Unusable, type SourceRoute } from './sourceRoute';
-import { activityIn, difficultyIn, metresIn } from './wording';
+import { InvalidRouteError, type SourceRoute } from './sourceRoute';
+import { parseActivity, parseDifficulty, parseMetres } from './vocabulary';
 
 /** Markup this much longer than the longest description is not worth converting. */
 const MAX_MARKUP_CHARS = 20 * MAX_DESCRIPTION_CHARS;
@@ -21,9 +21,9 @@ export function quoted(text: string, maxChars = MAX_QUOTED_CHARS): string {
 }
 
 function activityOf({ activity }: SourceRoute, fallback?: ActivityKind): ActivityKind {
-  const kind = activity ? activityIn(activity) : fallback;
+  const kind = activity ? parseActivity(activity) : fallback;
   if (kind === 'hike' || kind === 'cycle') return kind;
-  throw new Unusable(
+  throw new InvalidRouteError(
     activity
       ? `Its activity, ${quoted(activity)}, is neither a hike nor a ride`
       : 'The file names no activity for it; give --activity hike or --activity cycle',
@@ -45,12 +45,13 @@ export function rawRouteOf(source: SourceRoute, fallbackActivity?: ActivityKind)
   const activity = activityOf(source, fallbackActivity);
   const texts = [source.title, source.advice, source.credit, ...source.description];
   if (texts.some((text) => text.length > MAX_MARKUP_CHARS))
-    throw new Unusable(`One of its texts is over ${MAX_MARKUP_CHARS} characters`);
+    throw new InvalidRouteError(`One of its texts is over ${MAX_MARKUP_CHARS} characters`);
   const title = plainLine(source.title);
-  if (!title) throw new Unusable('It has no title; name the property that holds it with --field title=NAME');
+  if (!title)
+    throw new InvalidRouteError('It has no title; name the property that holds it with --field title=NAME');
   const description = descriptionOf(source, title);
   if (description.length > MAX_DESCRIPTION_CHARS) {
-    throw new Unusable(
+    throw new InvalidRouteError(
       `With its advice, its description is over the limit of ${MAX_DESCRIPTION_CHARS} characters`,
     );
   }
@@ -60,10 +61,10 @@ export function rawRouteOf(source: SourceRoute, fallbackActivity?: ActivityKind)
     title: clipped(title, MAX_TITLE_CHARS),
     description,
     activity,
-    difficulty: difficultyIn(source.difficulty),
+    difficulty: parseDifficulty(source.difficulty),
     credit: clipped(plainLine(source.credit), MAX_CREDIT_CHARS) || null,
     // A negative ascent is a net drop or a code for "unknown", such as -9999.
-    statedAscentM: source.ascent.startsWith('-') ? undefined : (metresIn(source.ascent) ?? undefined),
-    statedDescentM: metresIn(source.descent) ?? undefined,
+    statedAscentM: source.ascent.startsWith('-') ? undefined : (parseMetres(source.ascent) ?? undefined),
+    statedDescentM: parseMetres(source.descent) ?? undefined,
   };
 }

@@ -3,7 +3,7 @@ import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { ACTIVITY_KINDS } from '@sentier/core/route/model';
 import { version } from '../../../package.json';
-import { isValhallaInstalled } from '../paths/network';
+import { isValhallaInstalled } from '../paths/pathGraph';
 import type { Services } from '../services';
 
 const ROUTE_FILE = /^[^.].*\.(gpx|geojson|json)$/i;
@@ -39,7 +39,7 @@ export async function loadRegionRoutes(services: Services): Promise<void> {
   const { regionStamp } = await db.selectFrom('importState').select('regionStamp').executeTakeFirstOrThrow();
   if (files.length === 0 || stamp === regionStamp) return;
 
-  const { describeTally, importFiles } = await import('./importFiles');
+  const { describeImportCounts: describeTally, importFiles } = await import('./importFiles');
   const tally = await importFiles(services, files, {
     origin: region.isSample ? 'sample' : 'region',
     publish: true,

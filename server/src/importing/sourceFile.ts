@@ -3,8 +3,8 @@ import type { Position } from '@sentier/core/geo/sphere';
 import { cumulativeM, nearestAlong } from '@sentier/core/geo/trace';
 import { openGeoJson } from './geojson';
 import { readGpx, type GpxLine } from './gpx';
-import { Unusable, type FieldNames, type SourceFile, type SourceRoute } from './sourceRoute';
-import { activityIn } from './wording';
+import { InvalidRouteError, type FieldNames, type SourceFile, type SourceRoute } from './sourceRoute';
+import { parseActivity } from './vocabulary';
 
 const HEAD_BYTES = 4096;
 /** A planner stamps a few points with a time. A receiver stamps them all. */
@@ -19,7 +19,7 @@ const UNNAMED =
 function routeOf({ name, description, type, credit, segments }: GpxLine): SourceRoute {
   const points = segments.flat();
   if ((name + description).includes('\uFFFD')) {
-    throw new Unusable(
+    throw new InvalidRouteError(
       'Its text is not in the encoding that the file declares; save the file as UTF-8',
       name,
     );
@@ -30,7 +30,7 @@ function routeOf({ name, description, type, credit, segments }: GpxLine): Source
     description: [description],
     advice: '',
     // Apps also write codes and notes here, which name no activity.
-    activity: activityIn(type) ? type : '',
+    activity: parseActivity(type) ? type : '',
     difficulty: '',
     ascent: '',
     descent: '',

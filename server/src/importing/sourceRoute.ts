@@ -40,7 +40,7 @@ export interface SourceFile {
 }
 
 /** Why one route cannot be imported. The file's other routes still can. */
-export class Unusable extends Error {
+export class InvalidRouteError extends Error {
   constructor(
     reason: string,
     readonly title = '',

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { lockRoutes, putVersions, touchRoutes, type NewVersion, type RouteContent } from '../catalog/write';
 import { toFlag } from '../db/columns';
 import type { Db, Tables } from '../db/tables';
-import { decide, type Outcome } from './decide';
-import { candidatesFor, matchesOf, type Identity, type Source } from './identity';
+import { planUpdate, type ImportOutcome } from './planUpdate';
+import { candidatesFor, matchesOf, type RouteIdentity, type StoredSource } from './identity';
 
 export interface ImportedRoute {
-  identity: Identity;
+  identity: RouteIdentity;
   content: RouteContent;
 }
 
@@ -19,15 +19,15 @@ export interface StoreOptions {
 /** A route with its row of `routeSources` as it will be, and as it was unless the route is new. */
 interface Placed {
   content: RouteContent;
-  source: Source;
-  before?: Source;
+  source: StoredSource;
+  before?: StoredSource;
 }
 
 const idsOf = (placed: Placed[]): string[] => placed.map(({ source }) => source.routeId);
 
 async function writeSources(trx: Db, placed: Placed[]): Promise<void> {
   const changed = placed.filter(({ source, before }) =>
-    Object.entries(source).some(([column, value]) => before?.[column as keyof Source] !== value),
+    Object.entries(source).some(([column, value]) => before?.[column as keyof StoredSource] !== value),
   );
   if (changed.length === 0) return;
   await trx.deleteFrom('routeSources').where('routeId', 'in', idsOf(changed)).execute();
@@ -59,7 +59,7 @@ export class RouteStore {
   ) {}
 
   /** Stores a batch in one transaction, and gives the outcomes, in no set order. */
-  store(routes: ImportedRoute[]): Promise<Outcome[]> {
+  store(routes: ImportedRoute[]): Promise<ImportOutcome[]> {
     return this.db.transaction().execute(async (trx) => {
       // Imports take turns, or two could each find a route missing and both add it.
       await trx
@@ -68,7 +68,7 @@ export class RouteStore {
         .execute();
       const placed = await this.place(trx, routes);
       const outcomes = await this.write(trx, placed);
-      return [...outcomes, ...Array<Outcome>(routes.length - placed.length).fill('repeated')];
+      return [...outcomes, ...Array<ImportOutcome>(routes.length - placed.length).fill('repeated')];
     });
   }
 
@@ -79,7 +79,7 @@ export class RouteStore {
     const candidates = new Map(stored.map((source) => [source.routeId, source]));
     return routes.flatMap(({ identity, content }) => {
       const matches = matchesOf(identity, [...candidates.values()]);
-      const isClaimed = ({ routeId }: Source): boolean => this.claimed.has(routeId);
+      const isClaimed = ({ routeId }: StoredSource): boolean => this.claimed.has(routeId);
       if (matches.some((match) => isClaimed(match) && match.contentHash === identity.contentHash)) return [];
       const before = matches.find((match) => !isClaimed(match));
       const source = {
@@ -94,17 +94,17 @@ export class RouteStore {
     });
   }
 
-  private async write(trx: Db, placed: Placed[]): Promise<Outcome[]> {
+  private async write(trx: Db, placed: Placed[]): Promise<ImportOutcome[]> {
     const { origin, publish } = this.options;
     const stored = await lockVersions(trx, idsOf(placed.filter(({ before }) => before)));
     const badged = idsOf(placed.filter(({ source, before }) => source.gaveBadge && !before?.gaveBadge));
     const versions: NewVersion[] = [];
     const dropped: string[] = [];
-    const outcomes = placed.map(({ content, source: { routeId, contentHash }, before }): Outcome => {
+    const outcomes = placed.map(({ content, source: { routeId, contentHash }, before }): ImportOutcome => {
       const [live, work] = ['live', 'work'].map((slot) =>
         stored.find((row) => row.routeId === routeId && row.slot === slot),
       );
-      const { outcome, put, dropsWork } = decide({ live, work }, contentHash, publish);
+      const { outcome, put, dropsWork } = planUpdate({ live, work }, contentHash, publish);
       if (put) versions.push({ routeId, status: put, content, rejectReason: work?.rejectReason });
       if (dropsWork && work) dropped.push(work.id);
       if (!before) return 'added';

@@ -10,8 +10,8 @@ import {
 } from '@sentier/core/api/loyalty';
 import type { FastifyRequest } from 'fastify';
 import { EncryptJWT, jwtDecrypt } from 'jose';
-import { secretNamed } from '../accounts/secrets';
-import { accountGone, lockUser } from '../accounts/users';
+import { getOrCreateSecret } from '../db/secrets';
+import { accountGone, lockUser } from '../users/users';
 import type { Db } from '../db/tables';
 import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
@@ -45,7 +45,7 @@ export async function loyaltyApi(
   provider: LoyaltyProvider | null,
 ): Promise<void> {
   // A ticket carries a sign-in's checks to the app and back, so that any process can finish what another began.
-  const ticketKey = Buffer.from(await secretNamed(db, 'loyaltyTickets'), 'base64url');
+  const ticketKey = Buffer.from(await getOrCreateSecret(db, 'loyaltyTickets'), 'base64url');
 
   const absolute = (url: string, request: FastifyRequest): string =>
     new URL(url, config.PUBLIC_URL ?? `${request.protocol}://${request.host}`).href;

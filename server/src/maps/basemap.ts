@@ -4,12 +4,12 @@ import { MAP_MAX_ZOOM } from '@sentier/core/map/pack';
 import type { TileId } from '@sentier/core/map/tiles';
 import type { Archive } from './archives/archive';
 import { openArchive } from './archives/open';
-import { damaged, RegionFault } from './fault';
+import { unreadableFileError, RegionError } from './regionError';
 
-export type Coverage = Omit<TileSet, 'path'>;
+export type TileRange = Omit<TileSet, 'path'>;
 
 export interface Basemap {
-  coverage: Coverage;
+  range: TileRange;
   /** An uncompressed vector tile, or null where the map has none. */
   read(tile: TileId): Promise<Buffer | null>;
   close(): void;
@@ -23,7 +23,7 @@ const SCHEMA_LAYER = 'transportation';
 function checkSchema(file: string, { metadata }: Archive): void {
   const { vector_layers: layers } = typeof metadata.json === 'string' ? JSON.parse(metadata.json) : metadata;
   if (!Array.isArray(layers) || layers.some((layer) => layer.id === SCHEMA_LAYER)) return;
-  throw new RegionFault(
+  throw new RegionError(
     `The region's ${path.basename(file)} is not in the OpenMapTiles schema: it has no "${SCHEMA_LAYER}" layer.`,
   );
 }
@@ -37,13 +37,13 @@ export function openBasemap(file: string): Promise<Basemap> {
         if (bytes[0] !== LAYER_TAG) throw new Error('a tile is not a vector tile');
         return bytes;
       } catch (error) {
-        throw damaged(file, error);
+        throw unreadableFileError(file, error);
       }
     }
 
     checkSchema(file, archive);
     for (const tile of archive.samples) await read(tile);
     const { minZoom, maxZoom, bounds, close } = archive;
-    return { coverage: { minZoom, maxZoom: Math.min(maxZoom, MAP_MAX_ZOOM), bounds }, read, close };
+    return { range: { minZoom, maxZoom: Math.min(maxZoom, MAP_MAX_ZOOM), bounds }, read, close };
   });
 }

@@ -5,7 +5,7 @@ import { MAP_CREDIT } from '@sentier/core/map/style/outdoor';
 import { flipRow, tileExtent, type TileId } from '@sentier/core/map/tiles';
 import Sqlite from 'better-sqlite3';
 import { MBTILES_SCHEMA } from './archives/mbtiles';
-import type { Atlas } from './atlas';
+import type { RegionTiles } from './regionTiles';
 import type { Basemap } from './basemap';
 
 export interface PackZooms {
@@ -18,7 +18,10 @@ export interface PackZooms {
 const TILES_AT_ONCE = 4;
 
 /** Whether the base map has anything fit to walk by, near the trace. */
-export async function isMapped({ coverage, read }: Basemap, trace: readonly Position[]): Promise<boolean> {
+export async function isMapped(
+  { range: coverage, read }: Basemap,
+  trace: readonly Position[],
+): Promise<boolean> {
   const z = Math.max(coverage.minZoom, Math.min(coverage.maxZoom, DETAIL_ZOOM));
   for (const tile of corridorTiles(trace, z)) if (await read(tile)) return true;
   return false;
@@ -30,8 +33,8 @@ export async function isMapped({ coverage, read }: Basemap, trace: readonly Posi
  */
 export async function cutPack(
   file: string,
-  atlas: Pick<Atlas, 'tile'>,
-  coverage: Basemap['coverage'],
+  atlas: Pick<RegionTiles, 'tile'>,
+  coverage: Basemap['range'],
   trace: readonly Position[],
   capBytes: number,
 ): Promise<PackZooms> {

@@ -41,22 +41,22 @@ export class FolderCache {
   }
 
   /** A path to write to, unseen by readers until it is passed to `keep`. */
-  draft(): string {
+  tempPath(): string {
     mkdirSync(this.settings.folder, { recursive: true });
     return this.pathOf(randomUUID() + DRAFT_SUFFIX);
   }
 
-  keep(draft: string, name: string): void {
+  commit(draft: string, name: string): void {
     this.addedBytes += onDisk(statSync(draft).size);
     if (this.addedBytes >= this.settings.capBytes * TRIM_EVERY) this.trim();
     renameSync(draft, this.pathOf(name));
   }
 
   write(name: string, bytes: Uint8Array): void {
-    const draft = this.draft();
+    const draft = this.tempPath();
     try {
       writeFileSync(draft, bytes);
-      this.keep(draft, name);
+      this.commit(draft, name);
     } finally {
       rmSync(draft, { force: true });
     }

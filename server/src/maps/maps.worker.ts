@@ -1,7 +1,7 @@
 import { workerData } from 'piscina';
 import type { TileId } from '@sentier/core/map/tiles';
-import { openAtlas, type Atlas } from './atlas';
-import { RegionFault } from './fault';
+import { openRegionTiles, type RegionTiles } from './regionTiles';
+import { RegionError } from './regionError';
 import { FolderCache, type CacheSettings } from './folderCache';
 import { providePack } from './packCache';
 import type { MapFiles } from './regionFiles';
@@ -16,11 +16,11 @@ const tileCache = new FolderCache(settings.tiles);
 const packCache = new FolderCache(settings.packs);
 
 const JOBS = {
-  coverage: async (atlas: Atlas) => atlas.basemap?.coverage ?? null,
-  heights: async (atlas: Atlas, latLngs: Float64Array) => atlas.terrain?.heightsAt(latLngs) ?? null,
+  coverage: async (atlas: RegionTiles) => atlas.basemap?.range ?? null,
+  heights: async (atlas: RegionTiles, latLngs: Float64Array) => atlas.terrain?.heightsAt(latLngs) ?? null,
   // A copy, because a small Buffer would take the whole block that it lies in to the main thread.
-  tile: async (atlas: Atlas, tile: TileId) => new Uint8Array((await atlas.tile(tile)) ?? []),
-  pack: (atlas: Atlas, geometry: Uint8Array) => providePack(atlas, packCache, geometry),
+  tile: async (atlas: RegionTiles, tile: TileId) => new Uint8Array((await atlas.tile(tile)) ?? []),
+  pack: (atlas: RegionTiles, geometry: Uint8Array) => providePack(atlas, packCache, geometry),
 };
 
 export type JobName = keyof typeof JOBS;
@@ -37,12 +37,12 @@ interface Job {
 export type Outcome<T> = { result: T } | { fault: string } | { failure: string; code: string };
 
 /** An edition stays open until a newer one is in use and its own jobs have ended. */
-const editions = new Map<string, { atlas: Promise<Atlas>; jobs: number }>();
+const editions = new Map<string, { atlas: Promise<RegionTiles>; jobs: number }>();
 let latest = '';
 
-async function withAtlas<T>(files: MapFiles, work: (atlas: Atlas) => Promise<T>): Promise<T> {
+async function withAtlas<T>(files: MapFiles, work: (atlas: RegionTiles) => Promise<T>): Promise<T> {
   latest = files.edition;
-  const open = editions.get(latest) ?? { atlas: openAtlas(files, tileCache), jobs: 0 };
+  const open = editions.get(latest) ?? { atlas: openRegionTiles(files, tileCache), jobs: 0 };
   editions.set(latest, open);
   open.jobs++;
   try {
@@ -65,7 +65,7 @@ export default async function runJob({ name, files, input }: Job): Promise<Outco
   try {
     return { result: await withAtlas<unknown>(files, (atlas) => JOBS[name](atlas, input)) };
   } catch (error) {
-    if (error instanceof RegionFault) return { fault: error.message };
+    if (error instanceof RegionError) return { fault: error.message };
     const { message, code } = error as NodeJS.ErrnoException;
     if (code) return { failure: message, code };
     throw error;

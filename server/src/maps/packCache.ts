@@ -3,11 +3,11 @@ import { createReadStream, rmSync, statSync, utimesSync } from 'node:fs';
 import type { Pack } from '@sentier/core/api/maps';
 import { PACK_CAP_BYTES } from '@sentier/core/map/pack';
 import { traceFromBytes } from '../catalog/traceBytes';
-import type { Atlas } from './atlas';
+import type { RegionTiles } from './regionTiles';
 import { cutPack, isMapped } from './cutPack';
 import type { FolderCache } from './folderCache';
 
-export interface StoredPack {
+export interface CachedPack {
   file: string;
   pack: Pack;
 }
@@ -32,10 +32,10 @@ async function readDetails(cache: FolderCache, name: string): Promise<Pack | nul
 
 /** The pack of a stored geometry, from the cache or into it. Null where the region has no map of it. */
 export async function providePack(
-  atlas: Atlas,
+  atlas: RegionTiles,
   cache: FolderCache,
   geometry: Uint8Array,
-): Promise<StoredPack | null> {
+): Promise<CachedPack | null> {
   const name = `${atlas.edition}-${createHash('sha256').update(geometry).digest('hex').slice(0, 32)}`;
   const file = cache.pathOf(`${name}.mbtiles`);
   const cached = await readDetails(cache, name);
@@ -43,13 +43,13 @@ export async function providePack(
 
   const trace = traceFromBytes(geometry);
   if (!atlas.basemap || !(await isMapped(atlas.basemap, trace))) return null;
-  const draft = cache.draft();
+  const draft = cache.tempPath();
   try {
-    const zooms = await cutPack(draft, atlas, atlas.basemap.coverage, trace, PACK_CAP_BYTES);
+    const zooms = await cutPack(draft, atlas, atlas.basemap.range, trace, PACK_CAP_BYTES);
     if (zooms.maxZoom < zooms.minZoom) return null;
     const pack = { sizeBytes: statSync(draft).size, md5: await md5Of(draft), ...zooms };
     cache.write(`${name}.json`, Buffer.from(JSON.stringify(pack)));
-    cache.keep(draft, `${name}.mbtiles`);
+    cache.commit(draft, `${name}.mbtiles`);
     return { file, pack };
   } finally {
     rmSync(draft, { force: true });

@@ -3,7 +3,7 @@ import type { Position } from '@sentier/core/geo/sphere';
 import type { Config } from '../config';
 import { Refusal } from '../http/refusal';
 import { packageFile } from '../packageFile';
-import type { Coverage } from './basemap';
+import type { TileRange } from './basemap';
 import type { MapCaches } from './maps.worker';
 import { checkFolder, entryIn, findMapFiles, type MapFiles } from './regionFiles';
 import { createMapWorkers, type MapWorkers } from './workers';
@@ -11,7 +11,7 @@ import { createMapWorkers, type MapWorkers } from './workers';
 /** The archives as they are now, checked. `coverage` is null without a base map. */
 export interface RegionMap {
   files: MapFiles;
-  coverage: Coverage | null;
+  range: TileRange | null;
 }
 
 export interface Region {
@@ -57,7 +57,7 @@ export async function openRegion(config: Config, report: (line: string) => void)
     if (files.edition === known?.files.edition) return known;
     const coverage = files.basemap || files.terrain ? await workers.run('coverage', files, undefined) : null;
     if (known) report("The region's map files have changed: tiles and packs will be made again.");
-    return (known = { files, coverage });
+    return (known = { files, range: coverage });
   }
 
   let checked: Promise<RegionMap>;

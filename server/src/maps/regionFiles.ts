@@ -3,7 +3,7 @@ import { statSync } from 'node:fs';
 import path from 'node:path';
 import type { Config } from '../config';
 import { packageFile } from '../packageFile';
-import { RegionFault } from './fault';
+import { RegionError } from './regionError';
 
 export const MAPS_WORKER = packageFile('dist/server/maps.worker.js');
 
@@ -19,7 +19,7 @@ export interface MapFiles {
 export function checkFolder(folder: string): void {
   const stats = statSync(folder, { throwIfNoEntry: false });
   if (stats?.isDirectory()) return;
-  throw new RegionFault(`REGION_DIR: ${folder} ${stats ? 'is not a folder' : 'does not exist'}`);
+  throw new RegionError(`REGION_DIR: ${folder} ${stats ? 'is not a folder' : 'does not exist'}`);
 }
 
 export function entryIn(folder: string, name: string): string | null {
@@ -31,7 +31,7 @@ function archiveIn(folder: string, name: string): string | null {
   const pmtiles = entryIn(folder, `${name}.pmtiles`);
   const mbtiles = entryIn(folder, `${name}.mbtiles`);
   if (pmtiles && mbtiles)
-    throw new RegionFault(`The region holds both ${name}.pmtiles and ${name}.mbtiles. Remove one.`);
+    throw new RegionError(`The region holds both ${name}.pmtiles and ${name}.mbtiles. Remove one.`);
   return pmtiles ?? mbtiles;
 }
 

@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { requirePublished } from '../catalog/read';
 import type { Feature } from '../http/api';
 import { Refusal } from '../http/refusal';
-import type { StoredPack } from './packCache';
+import type { CachedPack } from './packCache';
 import type { MapFiles } from './regionFiles';
 
 /** Well within the app's 15 s timeout. */
@@ -16,7 +16,7 @@ const REMEMBERED_PACKS = 5_000;
 
 export const servePacks: Feature = (api, { db, region }) => {
   // Callers that ask for one pack at once share the work.
-  const recent = new LRUCache<string, { stored: StoredPack | null }, { files: MapFiles; versionId: string }>({
+  const recent = new LRUCache<string, { stored: CachedPack | null }, { files: MapFiles; versionId: string }>({
     max: REMEMBERED_PACKS,
     ttl: TRUSTED_MS,
     ignoreFetchAbort: true,
@@ -31,9 +31,9 @@ export const servePacks: Feature = (api, { db, region }) => {
     },
   });
 
-  async function packOf(routeId: string): Promise<StoredPack | null> {
+  async function packOf(routeId: string): Promise<CachedPack | null> {
     const { id: versionId } = await requirePublished(db, routeId);
-    const { files, coverage } = await region.map();
+    const { files, range: coverage } = await region.map();
     if (!coverage) return null;
     const fetch = (forceRefresh: boolean) =>
       recent.forceFetch(`${files.edition} ${versionId}`, { context: { files, versionId }, forceRefresh });

@@ -22,7 +22,7 @@ export const serveTiles: Feature = (api, { region }) => {
   });
 
   api.serve(getMapInfo, async ({ reply }) => {
-    const { files, coverage } = await region.map();
+    const { files, range: coverage } = await region.map();
     const path = `${getTile.path.replace(/:(\w)/g, '{$1}')}?v=${files.edition}`;
     reply.header('cache-control', 'no-cache');
     return { isSample: region.isSample, tiles: coverage && { path, ...coverage } };
@@ -30,7 +30,7 @@ export const serveTiles: Feature = (api, { region }) => {
 
   api.serve(getTile, async ({ params: tile, query, request, reply }) => {
     if (!isOnEarth(tile)) throw notFound('tile');
-    const { files, coverage } = await region.map();
+    const { files, range: coverage } = await region.map();
     const bytes =
       coverage && (await inMemory.fetch(tileName(files.edition, tile), { context: { files, tile } }));
     reply.header(

@@ -6,9 +6,9 @@ import { turnListsOf } from '@sentier/core/route/turns/turnLists';
 import type { Config } from '../config';
 import { Refusal } from '../http/refusal';
 import { ensureGraph, graphFolderFor } from './graphFolder';
-import { loadValhalla, openNetwork, type Network, type Valhalla } from './network';
+import { loadValhalla, openPathGraph, type PathGraph, type Valhalla } from './pathGraph';
 import { safeWay } from './safeWay';
-import { surveyTrace } from './survey';
+import { matchTrace } from './matchTrace';
 
 /** The region's path network. Everything here also works without one, and without Valhalla. */
 export interface Paths {
@@ -30,9 +30,9 @@ export function openPaths(
 ): Paths {
   const closing = new AbortController();
   let valhalla: Valhalla | null | undefined;
-  let current: { folder: string; network: Promise<Network>; retryAtMs: number } | undefined;
+  let current: { folder: string; network: Promise<PathGraph>; retryAtMs: number } | undefined;
 
-  async function buildAndOpen(engine: Valhalla, file: string, folder: string): Promise<Network> {
+  async function buildAndOpen(engine: Valhalla, file: string, folder: string): Promise<PathGraph> {
     try {
       await ensureGraph(folder, {
         pathsFile: file,
@@ -40,7 +40,7 @@ export function openPaths(
         report,
         signal: closing.signal,
       });
-      return await openNetwork(engine, folder);
+      return await openPathGraph(engine, folder);
     } catch (error) {
       if (current?.folder === folder) current.retryAtMs = Date.now() + RETRY_BUILD_AFTER_MS;
       if (!closing.signal.aborted)
@@ -50,7 +50,7 @@ export function openPaths(
   }
 
   /** The network of the paths file as it is now. The first call, and the first after a change, builds it. */
-  async function network(): Promise<Network | null> {
+  async function network(): Promise<PathGraph | null> {
     if (!pathsFile) return null;
     if (valhalla === undefined) {
       valhalla = loadValhalla();
@@ -68,7 +68,7 @@ export function openPaths(
   return {
     async turnsAlong(trace) {
       const known = await network();
-      return turnListsOf(trace, known?.mayCover(trace) ? await surveyTrace(known, trace) : undefined);
+      return turnListsOf(trace, known?.mayCover(trace) ? await matchTrace(known, trace) : undefined);
     },
 
     async wayBetween(from, to, activity) {

@@ -1,7 +1,7 @@
 import type { Position } from '@sentier/core/geo/sphere';
 import { withoutRepeats } from '@sentier/core/geo/trace';
 import type { ActivityKind } from '@sentier/core/route/model';
-import type { Network } from './network';
+import type { PathGraph } from './pathGraph';
 
 /** On the SAC scale, T4 and above are alpine: they need hands, and often a rope. A via ferrata counts as T6. */
 const HARDEST_HIKING_GRADE = 3;
@@ -27,7 +27,7 @@ const COSTINGS: Record<ActivityKind, object[]> = {
   cycle: [byBike({ bicycle_type: 'hybrid' }), byBike({ bicycle_type: 'mountain', avoid_bad_surfaces: 1 })],
 };
 
-async function isSafe(network: Network, way: Position[]): Promise<boolean> {
+async function isSafe(network: PathGraph, way: Position[]): Promise<boolean> {
   const line = withoutRepeats(way);
   if (line.length < 2) return true;
   const answer = await network.match(line, ['edge.sac_scale', 'edge.use', 'edge.names'], 'walk_or_snap');
@@ -41,7 +41,7 @@ async function isSafe(network: Network, way: Position[]): Promise<boolean> {
 
 /** A way between two places that takes no climbing path, or null. */
 export async function safeWay(
-  network: Network,
+  network: PathGraph,
   ends: [Position, Position],
   activity: ActivityKind,
 ): Promise<Position[] | null> {

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Services } from '../services';
 import { photoFiles, removeFiles } from './files';
-import { isLoose } from './usage';
+import { isUnattached } from './usage';
 
 /** Deletes the files, then the rows, of the photos that have no owner and are not being uploaded. */
 export async function purgePhotos({ db, config }: Services): Promise<void> {
@@ -38,7 +38,7 @@ export async function sweepPhotos(services: Services): Promise<void> {
       .set({ ownerId: null })
       .where('id', 'in', ids)
       .where('keptUntil', '<', now)
-      .where(isLoose)
+      .where(isUnattached)
       .execute();
     after = ids[ids.length - 1];
   }

@@ -2,12 +2,12 @@ import { createHash, randomUUID } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Photo } from '@sentier/core/api/photos';
-import { lockUser } from '../accounts/users';
+import { lockUser } from '../users/users';
 import type { Db } from '../db/tables';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { photoFiles, removeFiles, writeDurably } from './files';
-import { isLoose, LOOSE_LIFETIME_MS } from './usage';
+import { isUnattached, UNATTACHED_LIFETIME_MS } from './usage';
 
 const MAX_LOOSE_PHOTOS = 100;
 const UPLOAD_LIFETIME_MS = 3_600_000;
@@ -29,7 +29,7 @@ async function spool(chunks: AsyncIterable<Buffer>, file: string): Promise<strin
 function renewEarlier(db: Db, ownerId: string, uploadHash: string): Promise<Photo | undefined> {
   return db
     .updateTable('photos')
-    .set({ keptUntil: Date.now() + LOOSE_LIFETIME_MS })
+    .set({ keptUntil: Date.now() + UNATTACHED_LIFETIME_MS })
     .where((eb) => eb.and({ ownerId, uploadHash }))
     .returning(['id', 'width', 'height'])
     .executeTakeFirst();
@@ -41,7 +41,7 @@ async function checkRoom(db: Db, ownerId: string): Promise<void> {
     .select((eb) => eb.fn.countAll<number>().as('loose'))
     .where('ownerId', '=', ownerId)
     .where('keptUntil', '>', Date.now())
-    .where(isLoose)
+    .where(isUnattached)
     .executeTakeFirstOrThrow();
   if (loose < MAX_LOOSE_PHOTOS) return;
   const message = `${MAX_LOOSE_PHOTOS} of your photos are on no route or review: attach them, or wait a day`;
@@ -76,7 +76,7 @@ export async function receivePhoto(
       if (twin) return twin;
       await trx
         .updateTable('photos')
-        .set({ ownerId, uploadHash, width, height, keptUntil: Date.now() + LOOSE_LIFETIME_MS })
+        .set({ ownerId, uploadHash, width, height, keptUntil: Date.now() + UNATTACHED_LIFETIME_MS })
         .where('id', '=', id)
         .execute();
       return { id, width, height };

@@ -4,7 +4,7 @@ import type { Db, Tables } from '../db/tables';
 import { Refusal } from '../http/refusal';
 
 /** How long an upload waits for a route or a review to use it. */
-export const LOOSE_LIFETIME_MS = 24 * 3_600_000;
+export const UNATTACHED_LIFETIME_MS = 24 * 3_600_000;
 
 type Photos = ExpressionBuilder<Tables, 'photos'>;
 type Test = Expression<SqlBool>;
@@ -42,7 +42,7 @@ function onReview(
   );
 }
 
-export function isLoose(photos: Photos): Test {
+export function isUnattached(photos: Photos): Test {
   return photos.not(photos.or([onRoute(photos), onReview(photos)]));
 }
 
@@ -66,7 +66,7 @@ export async function claimPhotos(trx: Db, ownerId: string, photoIds: string[]):
   if (ids.length === 0) return ids;
   const { numUpdatedRows } = await trx
     .updateTable('photos')
-    .set({ keptUntil: Date.now() + LOOSE_LIFETIME_MS })
+    .set({ keptUntil: Date.now() + UNATTACHED_LIFETIME_MS })
     .where('ownerId', '=', ownerId)
     .where('id', 'in', ids)
     .executeTakeFirst();

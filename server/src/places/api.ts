@@ -1,12 +1,12 @@
 import { suggestPlaces } from '@sentier/core/api/places';
 import { positionIn } from '@sentier/core/api/query';
-import { followDatabase } from '../db/follower';
+import { startChangePoller } from '../db/changePoller';
 import type { Feature } from '../http/api';
 import { CurrentGazetteer } from './current';
 
 export const placesApi: Feature = async (api, { db, report }) => {
   const gazetteer = new CurrentGazetteer(db);
-  const follower = await followDatabase('Place search', () => gazetteer.catchUp(), report);
+  const follower = await startChangePoller('Place search', () => gazetteer.catchUp(), report);
   api.app.addHook('onClose', () => follower.stop());
   api.app.addHook('onListen', async () => void (await gazetteer.get()));
 

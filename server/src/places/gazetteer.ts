@@ -3,11 +3,11 @@ import type { SuggestedPlace } from '@sentier/core/api/places';
 import type { Position } from '@sentier/core/geo/sphere';
 import type { BundledTable } from './bundledTable';
 import { locatePlaces, type Locality } from './locate';
-import { keysOf, type Worth } from './nameKeys';
-import { Podium } from './podium';
+import { keysOf, type MatchScores } from './nameKeys';
+import { TopResults } from './topResults';
 import type { PostalTable } from './postalTable';
 import { PrefixIndex } from './prefixIndex';
-import { isLink, nameKey, spelledOut, withoutArticle, wordsOf } from './words';
+import { isStopWord, nameKey, spelledOut, withoutArticle, wordsOf } from './words';
 
 const PLACES_PER_SLICE = 2_000;
 /** Shorter texts are one slip away from too many names. */
@@ -46,7 +46,7 @@ export class Gazetteer {
   private readonly departmentsByKey: Map<string, string>;
 
   private constructor(
-    private readonly names: PrefixIndex<Entry & { worth: Worth }>,
+    private readonly names: PrefixIndex<Entry & { worth: MatchScores }>,
     private readonly postalCodes: PrefixIndex<Entry>,
     private readonly departments: BundledTable['departments'],
   ) {
@@ -55,7 +55,7 @@ export class Gazetteer {
 
   /** Takes about half a second, in slices that let other requests through. */
   static async build(bundled: BundledTable, postal: PostalTable): Promise<Gazetteer> {
-    const names: (Entry & { worth: Worth })[] = [];
+    const names: (Entry & { worth: MatchScores })[] = [];
     const postalCodes: Entry[] = [];
     for (const [i, place] of locatePlaces(bundled, postal).entries()) {
       if (i % PLACES_PER_SLICE === 0) await yieldToRequests();
@@ -70,7 +70,7 @@ export class Gazetteer {
     const { words, name, digits } = readTyped(text);
     const fits = (code: string): boolean => code.startsWith(digits);
 
-    const podium = new Podium(near);
+    const podium = new TopResults(near);
     this.matchName(words, podium);
     if (name.length > 0 && name.length < words.length) {
       this.matchName(name, podium, (place) => (place.postalCodes.some(fits) ? 0 : -WRONG_CODE_COST));
@@ -78,7 +78,7 @@ export class Gazetteer {
     for (let split = 1; split < name.length; split++) {
       const code = this.departmentsByKey.get(withoutArticle(name.slice(split)).join(''));
       // In "Val-d'Isère" the department is part of the name.
-      if (!code || isLink(name[split - 1])) continue;
+      if (!code || isStopWord(name[split - 1])) continue;
       this.matchName(name.slice(0, split), podium, (place) =>
         place.departmentCode === code ? 0 : -Infinity,
       );
@@ -99,11 +99,11 @@ export class Gazetteer {
     }));
   }
 
-  private matchName(words: string[], podium: Podium, bonus: (place: Locality) => number = () => 0): void {
+  private matchName(words: string[], podium: TopResults, bonus: (place: Locality) => number = () => 0): void {
     const full = spelledOut(words);
     // "st" may be short for Saint, or the beginning of Strasbourg.
     const texts = new Map([
-      [full.filter((word) => !isLink(word)).join(''), REWORDING_COST],
+      [full.filter((word) => !isStopWord(word)).join(''), REWORDING_COST],
       [withoutArticle(full).join(''), REWORDING_COST],
       [words.join('').replace(/^st(?=...)/, 'saint'), REWORDING_COST],
       [words.join(''), 0],
@@ -114,7 +114,7 @@ export class Gazetteer {
       this.names.each(text, ({ key, place, worth, size }) => {
         const extra = bonus(place) - cost;
         const sameWords = key === text && wordsOf(place.name).length === words.length;
-        const score = (key === text ? worth.whole : worth.begun) + (sameWords ? SAME_WORDS_BONUS : 0);
+        const score = (key === text ? worth.whole : worth.prefix) + (sameWords ? SAME_WORDS_BONUS : 0);
         podium.offer(place, score + size + extra, cost > 0 || extra < 0);
       });
       if (cost > 0 || text.length < SLIP_FROM_LETTERS.whole) continue;
@@ -123,7 +123,7 @@ export class Gazetteer {
           if (key !== corrected && text.length < SLIP_FROM_LETTERS.begun) return;
           podium.offer(
             place,
-            (key === corrected ? worth.wholeWithSlip : worth.begunWithSlip) + size + bonus(place),
+            (key === corrected ? worth.wholeWithTypo : worth.prefixWithTypo) + size + bonus(place),
             true,
           );
         });

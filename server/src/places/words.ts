@@ -52,13 +52,13 @@ export function withoutArticle(words: readonly string[]): readonly string[] {
   return ARTICLES.has(words[0]) && words.length > 1 ? words.slice(1) : words;
 }
 
-export const isLink = (word: string): boolean => LINKS.has(word);
+export const isStopWord = (word: string): boolean => LINKS.has(word);
 export const isSaint = (word: string): boolean => SAINTS.has(word);
 
 /** La Poste writes in capitals: `ST MARTIN DE BELLEVILLE` gives `Saint Martin de Belleville`. */
 export function fromCapitals(name: string): string {
   return spelledOut(wordsOf(name))
-    .map((word, i) => (i > 0 && isLink(word) ? word : word[0].toUpperCase() + word.slice(1)))
+    .map((word, i) => (i > 0 && isStopWord(word) ? word : word[0].toUpperCase() + word.slice(1)))
     .join(' ')
     .replace(/\b([dl]) /gi, '$1’');
 }

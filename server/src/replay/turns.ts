@@ -9,7 +9,7 @@ import { packageFile } from '../packageFile';
 async function entersSample(trace: Trace): Promise<boolean> {
   const basemap = await openBasemap(packageFile('sample/basemap.mbtiles'));
   basemap.close();
-  const [west, south, east, north] = basemap.coverage.bounds;
+  const [west, south, east, north] = basemap.range.bounds;
   return trace.some(({ lat, lng }) => lng >= west && lng <= east && lat >= south && lat <= north);
 }
 

@@ -1,11 +1,11 @@
 import type { Page, PageQuery } from '@sentier/core/api/page';
 import { FLAGS_TO_HIDE, type FlaggedReview } from '@sentier/core/api/reviews';
-import { lockUser } from '../accounts/users';
+import { lockUser } from '../users/users';
 import { toFlag } from '../db/columns';
 import { newestFirst } from '../db/newestFirst';
 import type { Db } from '../db/tables';
 import { notFound, Refusal } from '../http/refusal';
-import { keepingRating } from './rating';
+import { withRatingUpdate } from './rating';
 import { selectReviews, toReview, type ReviewRow } from './read';
 
 function requireReview(db: Db, reviewId: string): Promise<ReviewRow> {
@@ -19,7 +19,7 @@ export function raiseFlag(db: Db, userId: string, reviewId: string): Promise<voi
     await lockUser(trx, userId);
     const { routeId, authorId } = await requireReview(trx, reviewId);
     if (authorId === userId) throw new Refusal(403, 'own_review', 'You cannot flag your own review');
-    await keepingRating(trx, routeId, async () => {
+    await withRatingUpdate(trx, routeId, async () => {
       // Read again, now that nobody else can change it.
       if ((await requireReview(trx, reviewId)).hidden) return;
       const raised = await trx
@@ -70,11 +70,11 @@ export async function flaggedReviews(db: Db, page: PageQuery): Promise<Page<Flag
   };
 }
 
-/** A moderator's verdict: hides or restores a flagged review, and takes it off the queue. Safe to repeat. */
+/** A moderator's decision: hides or restores a flagged review, and takes it off the queue. Safe to repeat. */
 export function settleReview(db: Db, reviewId: string, { hidden }: { hidden: boolean }): Promise<void> {
   return db.transaction().execute(async (trx) => {
     const { routeId } = await requireReview(trx, reviewId);
-    await keepingRating(trx, routeId, async () => {
+    await withRatingUpdate(trx, routeId, async () => {
       const review = await requireReview(trx, reviewId);
       if (!review.flagged && review.hidden !== toFlag(hidden))
         throw new Refusal(409, 'review_settled', 'Another moderator has already decided otherwise');

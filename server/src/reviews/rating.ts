@@ -23,7 +23,7 @@ export async function recountRatings(trx: Db, which: RouteFilter): Promise<void>
 }
 
 /** Runs a change to one route's reviews alone, then brings its rating, and search, up to date. */
-export async function keepingRating<Result>(
+export async function withRatingUpdate<Result>(
   trx: Db,
   routeId: string,
   change: () => Promise<Result>,

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { ParsedRequestOf } from '@sentier/core/api/endpoint';
 import type { putReview, Review } from '@sentier/core/api/reviews';
-import { lockUser } from '../accounts/users';
+import { lockUser } from '../users/users';
 import { requirePublished } from '../catalog/read';
 import type { Db } from '../db/tables';
 import { Refusal } from '../http/refusal';
 import { claimPhotos } from '../photos/usage';
-import { keepingRating } from './rating';
+import { withRatingUpdate } from './rating';
 import { findOwnReview, hasActivityOn, toReview } from './read';
 
 export function writeReview(
@@ -33,7 +33,7 @@ export function writeReview(
     if (earlier && earlier.writtenAt > writtenAt)
       throw new Refusal(409, 'newer_review', 'You have written a newer review of this route');
 
-    return keepingRating(trx, routeId, async () => {
+    return withRatingUpdate(trx, routeId, async () => {
       const content = { stars, text, photoIds, writtenAt, createdAt };
       const row = await trx
         .insertInto('reviews')
@@ -53,7 +53,7 @@ export function writeReview(
         )
         .returningAll()
         .executeTakeFirstOrThrow();
-      // The moderator's verdict was on other words, so those who flagged them may flag these.
+      // The moderator's decision was on other words, so those who flagged them may flag these.
       await trx.deleteFrom('reviewFlags').where('reviewId', '=', row.id).where('settled', '=', 1).execute();
       return toReview({ ...row, authorName: author.displayName });
     });
@@ -62,7 +62,7 @@ export function writeReview(
 
 export function removeReview(db: Db, authorId: string, routeId: string): Promise<void> {
   return db.transaction().execute((trx) =>
-    keepingRating(trx, routeId, async () => {
+    withRatingUpdate(trx, routeId, async () => {
       const review = await findOwnReview(trx, authorId, routeId);
       // Deleting it and writing it again would undo the hiding.
       if (review?.hidden)

@@ -1,21 +1,21 @@
 import { positionIn } from '@sentier/core/api/query';
-import { findRoutes, getCensus, getNearestArea, getPins } from '@sentier/core/api/search';
+import { findRoutes, getFacetCounts, getNearestArea, getPins } from '@sentier/core/api/search';
 import { encodePins } from '@sentier/core/search/pins';
-import { followDatabase } from '../db/follower';
+import { startChangePoller } from '../db/changePoller';
 import type { Feature } from '../http/api';
 import { nearestCommuneName } from '../places/nearestCommune';
 import { readCursor } from './cursor';
-import { CatalogMirror } from './mirror';
+import { CatalogReplica } from './catalogReplica';
 import { createPageWriter } from './pages';
-import { toMetres } from './span';
+import { toMetres } from './squaredChord';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 const URGENT = { urgent: true };
 
 export const searchApi: Feature = async (api, { db, region, report }) => {
-  const mirror = new CatalogMirror(db, region.isSample);
+  const mirror = new CatalogReplica(db, region.isSample);
   const { index } = mirror;
-  const follower = await followDatabase('Search', () => mirror.catchUp(), report);
+  const follower = await startChangePoller('Search', () => mirror.catchUp(), report);
   api.app.addHook('onClose', () => follower.stop());
   const writePage = createPageWriter(db, mirror, follower);
 
@@ -29,11 +29,11 @@ export const searchApi: Feature = async (api, { db, region, report }) => {
   );
 
   api.serve(
-    getCensus,
+    getFacetCounts,
     async ({ query, reply }) => {
       await follower.fresh();
       // Checking thousands of numbers against the schema would take longer than counting them.
-      return reply.type(JSON_TYPE).send(JSON.stringify({ census: index.census(query) }));
+      return reply.type(JSON_TYPE).send(JSON.stringify({ census: index.facetCounts(query) }));
     },
     URGENT,
   );
@@ -60,7 +60,7 @@ export const searchApi: Feature = async (api, { db, region, report }) => {
         name,
         lat: route.lat,
         lng: route.lng,
-        awayM: nearest ? Math.round(toMetres(nearest.span)) : null,
+        awayM: nearest ? Math.round(toMetres(nearest.squaredChord)) : null,
       },
     };
   });

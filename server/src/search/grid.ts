@@ -1,5 +1,5 @@
 import { EARTH_RADIUS_M, RAD_PER_DEG, type Position } from '@sentier/core/geo/sphere';
-import { toUnitVector } from './span';
+import { toUnitVector } from './squaredChord';
 
 const CELL_DEG = 0.125;
 const COLUMNS = 360 / CELL_DEG;

@@ -1,11 +1,11 @@
 import { LRUCache } from 'lru-cache';
 import { selectLive, toSummary } from '../catalog/read';
-import type { Follower } from '../db/follower';
+import type { ChangePoller } from '../db/changePoller';
 import type { Db } from '../db/tables';
 import { toCursor } from './cursor';
-import type { CatalogMirror } from './mirror';
-import type { Listed, Rank, Search } from './routeIndex';
-import { toMetres } from './span';
+import type { CatalogReplica } from './catalogReplica';
+import type { IndexedRoute, Rank, Search } from './routeIndex';
+import { toMetres } from './squaredChord';
 
 const CACHE_BYTES = 64 * 2 ** 20;
 const MAX_ATTEMPTS = 3;
@@ -38,17 +38,19 @@ function joinPage(
 }
 
 /** Titles and descriptions are too large for the index: they are read on first use, and kept as JSON. */
-export function createPageWriter(db: Db, mirror: CatalogMirror, follower: Follower): PageWriter {
+export function createPageWriter(db: Db, mirror: CatalogReplica, follower: ChangePoller): PageWriter {
   // Each value lacks its closing brace, for `awayM` to follow. A changed route is a new key.
-  const summaries = new LRUCache<Listed, Buffer>({
+  const summaries = new LRUCache<IndexedRoute, Buffer>({
     maxSize: CACHE_BYTES,
     sizeCalculation: (json) => json.length,
   });
 
   /** Leaves out the routes that the database no longer has, and says whether it is ahead of the index. */
-  async function read(routes: Listed[]): Promise<{ found: Map<Listed, Buffer>; isAhead: boolean }> {
-    const found = new Map<Listed, Buffer>();
-    const wanted = new Map<string, Listed>();
+  async function read(
+    routes: IndexedRoute[],
+  ): Promise<{ found: Map<IndexedRoute, Buffer>; isAhead: boolean }> {
+    const found = new Map<IndexedRoute, Buffer>();
+    const wanted = new Map<string, IndexedRoute>();
     for (const route of routes) {
       const json = summaries.get(route);
       if (json) found.set(route, json);
@@ -82,8 +84,9 @@ export function createPageWriter(db: Db, mirror: CatalogMirror, follower: Follow
       }
 
       const last = matches.at(-1);
-      const nextCursor = hasMore && last ? toCursor(search, { span: last.span, id: last.route.id }) : null;
-      const items = matches.flatMap(({ route, span }) => {
+      const nextCursor =
+        hasMore && last ? toCursor(search, { squaredChord: last.squaredChord, id: last.route.id }) : null;
+      const items = matches.flatMap(({ route, squaredChord: span }) => {
         const json = found.get(route);
         return json ? { json, awayM: Math.round(toMetres(span)) } : [];
       });

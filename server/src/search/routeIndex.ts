@@ -1,13 +1,15 @@
 import { EARTH_RADIUS_M, type Position } from '@sentier/core/geo/sphere';
 import type { Criteria } from '@sentier/core/search/criteria';
 import type { RouteTraits } from '@sentier/core/search/filters';
-import { profileOf, ruledOutBy } from '@sentier/core/search/profile';
-import { MAX_RADIUS_KM, RADIUS_STEP_KM, radiusKmOf, reachM, RING_COUNT } from '@sentier/core/search/radius';
-import type { Census } from '@sentier/core/search/tally';
+import { filterMaskOf, exclusionMaskOf } from '@sentier/core/search/filterMask';
+import { MAX_RADIUS_KM, RADIUS_STEP_KM, radiusKmOf, maxAwayM, RING_COUNT } from '@sentier/core/search/radius';
+import type { FacetCounts } from '@sentier/core/search/facetCounts';
 import { Grid, STRIDE } from './grid';
-import { spanTo, toSpan, toUnitVector } from './span';
+import { squaredChordTo, toSquaredChord, toUnitVector } from './squaredChord';
 
-const RING_SPANS = Float64Array.from({ length: RING_COUNT }, (_, ring) => toSpan(reachM(radiusKmOf(ring))));
+const RING_SPANS = Float64Array.from({ length: RING_COUNT }, (_, ring) =>
+  toSquaredChord(maxAwayM(radiusKmOf(ring))),
+);
 const RINGS_PER_CHORD = EARTH_RADIUS_M / (RADIUS_STEP_KM * 1000);
 
 /** The first ring that reaches this far, which must be within the last. */
@@ -18,32 +20,36 @@ function ringAt(span: number): number {
 }
 
 /** A listed route, at its start. */
-export interface Listed extends Position {
+export interface IndexedRoute extends Position {
   id: string;
   revision: number;
   isSample: boolean;
 }
 
 export interface Match {
-  route: Listed;
-  span: number;
+  route: IndexedRoute;
+  squaredChord: number;
 }
 
 /** A place in the order of results: by distance, then by ID, since many routes share a start. */
 export interface Rank {
-  span: number;
+  squaredChord: number;
   id: string;
 }
 
 export type Search = Position & Criteria;
 
-const BEFORE_ALL: Rank = { span: -1, id: '' };
+const BEFORE_ALL: Rank = { squaredChord: -1, id: '' };
 
 function insertInOrder(matches: Match[], match: Match, limit: number): void {
   let at = matches.length;
   for (; at > 0; at--) {
     const other = matches[at - 1];
-    if (other.span < match.span || (other.span === match.span && other.route.id < match.route.id)) break;
+    if (
+      other.squaredChord < match.squaredChord ||
+      (other.squaredChord === match.squaredChord && other.route.id < match.route.id)
+    )
+      break;
     if (at < limit) matches[at] = other;
   }
   if (at < limit) matches[at] = match;
@@ -51,15 +57,15 @@ function insertInOrder(matches: Match[], match: Match, limit: number): void {
 
 /** The listed routes, with just what it takes to filter, count and sort them. */
 export class RouteIndex {
-  private readonly grid = new Grid<Listed>();
-  private readonly routes = new Map<string, Listed>();
+  private readonly grid = new Grid<IndexedRoute>();
+  private readonly routes = new Map<string, IndexedRoute>();
   /** The profiles met so far. A point's tag in the grid is an index into this list. */
   private readonly profiles: number[] = [];
   private readonly tags = new Map<number, number>();
 
-  put(route: Listed, traits: RouteTraits): void {
+  put(route: IndexedRoute, traits: RouteTraits): void {
     this.remove(route.id);
-    const profile = profileOf(traits);
+    const profile = filterMaskOf(traits);
     if (!this.tags.has(profile)) this.tags.set(profile, this.profiles.push(profile) - 1);
     this.routes.set(route.id, route);
     this.grid.add(route, this.tags.get(profile)!);
@@ -80,22 +86,22 @@ export class RouteIndex {
   ): { total: number; matches: Match[]; hasMore: boolean } {
     const { profiles } = this;
     const from = toUnitVector(search);
-    const ruledOut = ruledOutBy(search);
-    const maxSpan = toSpan(reachM(search.radiusKm));
+    const ruledOut = exclusionMaskOf(search);
+    const maxSpan = toSquaredChord(maxAwayM(search.radiusKm));
     const matches: Match[] = [];
     let worstSpan = Infinity;
     let total = 0;
     let remaining = 0;
     for (const { items, points } of this.grid.cellsAround(search, search.radiusKm * 1000)) {
       for (let i = 0; i < items.length; i++) {
-        const span = spanTo(from, points, i * STRIDE);
+        const span = squaredChordTo(from, points, i * STRIDE);
         if (span > maxSpan || profiles[points[i * STRIDE + 3]] & ruledOut) continue;
         total++;
-        if (span < after.span || (span === after.span && items[i].id <= after.id)) continue;
+        if (span < after.squaredChord || (span === after.squaredChord && items[i].id <= after.id)) continue;
         remaining++;
         if (span > worstSpan) continue;
-        insertInOrder(matches, { route: items[i], span }, limit);
-        if (matches.length === limit) worstSpan = matches[limit - 1].span;
+        insertInOrder(matches, { route: items[i], squaredChord: span }, limit);
+        if (matches.length === limit) worstSpan = matches[limit - 1].squaredChord;
       }
     }
     return { total, matches, hasMore: remaining > limit };
@@ -103,26 +109,26 @@ export class RouteIndex {
 
   starts(search: Search): Position[] {
     const from = toUnitVector(search);
-    const ruledOut = ruledOutBy(search);
-    const maxSpan = toSpan(reachM(search.radiusKm));
+    const ruledOut = exclusionMaskOf(search);
+    const maxSpan = toSquaredChord(maxAwayM(search.radiusKm));
     return this.grid
       .cellsAround(search, search.radiusKm * 1000)
       .flatMap(({ items, points }) =>
         items.filter(
           (_, i) =>
-            spanTo(from, points, i * STRIDE) <= maxSpan &&
+            squaredChordTo(from, points, i * STRIDE) <= maxSpan &&
             !(this.profiles[points[i * STRIDE + 3]] & ruledOut),
         ),
       );
   }
 
-  census(centre: Position): Census {
+  facetCounts(centre: Position): FacetCounts {
     const from = toUnitVector(centre);
     const counts = new Int32Array(this.profiles.length * RING_COUNT);
     const ringsUsed = new Uint8Array(this.profiles.length);
     for (const { points } of this.grid.cellsAround(centre, MAX_RADIUS_KM * 1000)) {
       for (let offset = 0; offset < points.length; offset += STRIDE) {
-        const span = spanTo(from, points, offset);
+        const span = squaredChordTo(from, points, offset);
         if (span > RING_SPANS[RING_COUNT - 1]) continue;
         const ring = ringAt(span);
         const tag = points[offset + 3];
@@ -130,7 +136,7 @@ export class RouteIndex {
         if (ring >= ringsUsed[tag]) ringsUsed[tag] = ring + 1;
       }
     }
-    const census: Census = [];
+    const census: FacetCounts = [];
     this.profiles.forEach((profile, tag) => {
       if (ringsUsed[tag] === 0) return;
       const row = [profile];
@@ -145,15 +151,15 @@ export class RouteIndex {
     let best: Match | undefined;
     for (const { items, points } of this.grid.allCells()) {
       items.forEach((route, i) => {
-        const span = spanTo(from, points, i * STRIDE);
-        if (!best || span < best.span) best = { route, span };
+        const span = squaredChordTo(from, points, i * STRIDE);
+        if (!best || span < best.squaredChord) best = { route, squaredChord: span };
       });
     }
     return best;
   }
 
   /** A route of the area that has the most. */
-  inBusiestArea(): Listed | undefined {
+  inBusiestArea(): IndexedRoute | undefined {
     return this.grid.allCells().sort((a, b) => b.items.length - a.items.length)[0]?.items[0];
   }
 }

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import type { Submission } from '@sentier/core/api/submissions';
-import { lockUser } from '../accounts/users';
+import { lockUser } from '../users/users';
 import { prepareRoute } from '../catalog/prepare';
 import { selectVersions, type VersionRow } from '../catalog/read';
 import { putVersion } from '../catalog/write';

@@ -1,7 +1,7 @@
 import { totalsOf } from '../../activity/odometer';
 import { turnListsOf } from '../../route/turns/turnLists';
-import { prepareCourse, seenGoing } from '../course';
-import { turnsGoing } from '../cues';
+import { prepareCourse, progressInDirection } from '../course';
+import { turnsInDirection } from '../cues';
 import { guide, startGuidance } from '../step';
 import { progressOf } from '../view';
 
@@ -47,11 +47,11 @@ function owedCues(course, fixes) {
       Math.abs(truth.alongM - last.truth.alongM) < 1 + fixes[i].walkedM - last.walkedM;
     if (!isUnbroken) return (from = truth);
     const [fromM, lastM, nowM] = [from, last.truth, truth].map(({ alongM }) =>
-      seenGoing(course, truth.way, alongM),
+      progressInDirection(course, truth.way, alongM),
     );
-    turnsGoing(course, truth.way).forEach(({ progressM, maneuver }, index, turns) => {
+    turnsInDirection(course, truth.way).forEach(({ progressM, maneuver }, index, turns) => {
       if (maneuver === 'arrive' || progressM <= lastM || progressM > nowM) return;
-      const atM = Math.round(seenGoing(course, truth.way, progressM));
+      const atM = Math.round(progressInDirection(course, truth.way, progressM));
       const spacingM = progressM - (turns[index - 1]?.progressM ?? 0);
       if (progressM - fromM > 140 && spacingM > 100) owed.push({ atM, maneuver, inM: 100 });
       if (progressM - fromM > 80 && spacingM > 40) owed.push({ atM, maneuver, inM: 20 });

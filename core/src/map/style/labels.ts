@@ -3,7 +3,7 @@ import type {
   LayerSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import { byZoom, classIn, fromLayer, MAP_FONTS, MAP_INKS, RELIEF_LAYERS } from './parts';
+import { byZoom, classIn, fromLayer, MAP_FONTS, MAP_COLORS, RELIEF_LAYERS } from './parts';
 
 const name: ExpressionSpecification = ['coalesce', ['get', 'name:latin'], ['get', 'name'], ''];
 const isNamed: ExpressionSpecification = ['!=', name, ''];
@@ -27,7 +27,7 @@ function label({ id, layer, minzoom, filter, ink, font = 'regular', layout }: La
     minzoom,
     filter,
     layout: { 'text-field': name, 'text-font': [MAP_FONTS[font]], 'text-max-width': 8, ...layout },
-    paint: { 'text-color': ink, 'text-halo-color': MAP_INKS.halo, 'text-halo-width': 1.3 },
+    paint: { 'text-color': ink, 'text-halo-color': MAP_COLORS.halo, 'text-halo-width': 1.3 },
   };
 }
 
@@ -48,7 +48,7 @@ function place(id: string, classes: string[], minzoom: number, size: number, fon
     layer: 'place',
     minzoom,
     filter: classIn(...classes),
-    ink: font === 'italic' ? MAP_INKS.mutedText : MAP_INKS.text,
+    ink: font === 'italic' ? MAP_COLORS.mutedText : MAP_COLORS.text,
     font,
     layout: { 'text-size': byZoom([8, size - 2], [15, size + 2]), 'text-padding': 6 },
   };
@@ -75,7 +75,7 @@ const LABELS: Label[] = [
     layer: RELIEF_LAYERS.contours,
     minzoom: 13,
     filter: ['==', ['get', 'major'], true],
-    ink: MAP_INKS.contourText,
+    ink: MAP_COLORS.contourText,
     font: 'italic',
     layout: {
       'text-field': ['to-string', ['get', 'ele']],
@@ -91,7 +91,7 @@ const LABELS: Label[] = [
     layer: 'transportation_name',
     minzoom: 14,
     filter: isNamed,
-    ink: MAP_INKS.mutedText,
+    ink: MAP_COLORS.mutedText,
     layout: { 'symbol-placement': 'line', 'text-size': 11, 'text-offset': [0, -0.8], 'text-max-angle': 30 },
   },
   {
@@ -99,7 +99,7 @@ const LABELS: Label[] = [
     layer: 'waterway',
     minzoom: 13,
     filter: isNamed,
-    ink: MAP_INKS.waterText,
+    ink: MAP_COLORS.waterText,
     font: 'italic',
     layout: { 'symbol-placement': 'line', 'text-size': 11, 'text-offset': [0, -0.8], 'symbol-spacing': 400 },
   },
@@ -113,7 +113,7 @@ const LABELS: Label[] = [
       isNamed,
       subclassIn('viewpoint', 'shelter', 'camp_site', 'station', 'halt', 'ruins', 'spring'),
     ],
-    ink: MAP_INKS.mutedText,
+    ink: MAP_COLORS.mutedText,
     layout: signed('●', name, 10),
   },
   {
@@ -121,7 +121,7 @@ const LABELS: Label[] = [
     layer: 'water_name',
     minzoom: 11,
     filter: isPoint,
-    ink: MAP_INKS.waterText,
+    ink: MAP_COLORS.waterText,
     font: 'italic',
     layout: { 'text-size': byZoom([11, 10], [15, 13]) },
   },
@@ -131,7 +131,7 @@ const LABELS: Label[] = [
     layer: 'poi',
     minzoom: 12,
     filter: ['all', isNamed, subclassIn('alpine_hut', 'wilderness_hut')],
-    ink: MAP_INKS.path,
+    ink: MAP_COLORS.path,
     layout: signed('■', name, 11),
   },
   {
@@ -139,7 +139,7 @@ const LABELS: Label[] = [
     layer: 'mountain_peak',
     minzoom: 12,
     filter: ['all', isNamed, isPoint, classIn('saddle')],
-    ink: MAP_INKS.peakText,
+    ink: MAP_COLORS.peakText,
     layout: signed('×', nameAndHeight, 10),
   },
   {
@@ -147,7 +147,7 @@ const LABELS: Label[] = [
     layer: 'mountain_peak',
     minzoom: 10,
     filter: ['all', isNamed, isPoint, classIn('peak', 'volcano')],
-    ink: MAP_INKS.peakText,
+    ink: MAP_COLORS.peakText,
     layout: {
       ...signed('▲', nameAndHeight, 11),
       'symbol-sort-key': ['-', 0, ['to-number', ['get', 'ele'], 0]],

@@ -1,5 +1,5 @@
 import type { ExpressionSpecification, LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { byZoom, classIn, fromLayer, MAP_INKS, RELIEF_LAYERS } from './parts';
+import { byZoom, classIn, fromLayer, MAP_COLORS, RELIEF_LAYERS } from './parts';
 
 const isMajor: ExpressionSpecification = ['==', ['get', 'major'], true];
 const isRiver = classIn('river', 'canal');
@@ -48,7 +48,11 @@ export const LAND_LAYERS: LayerSpecification[] = [
     ...fromLayer('landcover'),
     minzoom: 11,
     filter: classIn('ice'),
-    paint: { 'line-color': MAP_INKS.stream, 'line-opacity': 0.6, 'line-width': byZoom([11, 0.4], [16, 1.2]) },
+    paint: {
+      'line-color': MAP_COLORS.stream,
+      'line-opacity': 0.6,
+      'line-width': byZoom([11, 0.4], [16, 1.2]),
+    },
   },
   {
     // The darker a slope, the more of these faint polygons lie over it.
@@ -67,7 +71,7 @@ export const LAND_LAYERS: LayerSpecification[] = [
     ...fromLayer(RELIEF_LAYERS.contours),
     layout: { 'line-join': 'round' },
     paint: {
-      'line-color': MAP_INKS.contour,
+      'line-color': MAP_COLORS.contour,
       'line-opacity': byZoom([11, ['case', isMajor, 0.5, 0.28]], [15, ['case', isMajor, 0.7, 0.42]]),
       'line-width': byZoom([11, ['case', isMajor, 0.7, 0.5]], [16, ['case', isMajor, 1.3, 0.7]]),
     },
@@ -79,7 +83,7 @@ export const LAND_LAYERS: LayerSpecification[] = [
     filter: ['!=', ['get', 'brunnel'], 'tunnel'],
     layout: { 'line-cap': 'round', 'line-join': 'round' },
     paint: {
-      'line-color': MAP_INKS.stream,
+      'line-color': MAP_COLORS.stream,
       'line-opacity': ['case', ['==', ['get', 'intermittent'], 1], 0.5, 1],
       'line-width': byZoom([9, ['case', isRiver, 0.8, 0.2]], [16, ['case', isRiver, 4.5, 1.6]]),
     },
@@ -88,7 +92,7 @@ export const LAND_LAYERS: LayerSpecification[] = [
     id: 'water',
     type: 'fill',
     ...fromLayer('water'),
-    paint: { 'fill-color': MAP_INKS.water, 'fill-outline-color': MAP_INKS.stream },
+    paint: { 'fill-color': MAP_COLORS.water, 'fill-outline-color': MAP_COLORS.stream },
   },
   {
     id: 'building',

@@ -5,7 +5,7 @@ import type {
 } from '@maplibre/maplibre-gl-style-spec';
 import { LABEL_LAYERS } from './labels';
 import { LAND_LAYERS } from './land';
-import { MAP_INKS, MAP_SOURCE } from './parts';
+import { MAP_COLORS, MAP_SOURCE } from './parts';
 import { WAY_LAYERS } from './ways';
 
 /** The licences of the data and of its schema both ask for this on the map. */
@@ -17,7 +17,7 @@ export type TileSource = Omit<VectorSourceSpecification, 'type'>;
 const GROUND: LayerSpecification = {
   id: 'ground',
   type: 'background',
-  paint: { 'background-color': MAP_INKS.ground },
+  paint: { 'background-color': MAP_COLORS.ground },
 };
 
 /**

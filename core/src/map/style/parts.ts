@@ -13,7 +13,7 @@ export const MAP_FONTS = {
   italic: 'Inter-Italic',
 } as const;
 
-export const MAP_INKS = {
+export const MAP_COLORS = {
   ground: '#F5F2E9',
   halo: 'rgba(250, 248, 242, 0.9)',
   water: '#A3D0EC',

@@ -3,7 +3,7 @@ import type {
   LayerSpecification,
   LineLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import { byZoom, classIn, fromLayer, MAP_INKS } from './parts';
+import { byZoom, classIn, fromLayer, MAP_COLORS } from './parts';
 
 const isLine: ExpressionSpecification = [
   'match',
@@ -64,13 +64,17 @@ function footways(prefix: string, layer: string): LineLayerSpecification[] {
     way(
       `${prefix}-track`,
       ['track'],
-      { 'line-color': MAP_INKS.track, 'line-width': byZoom([11, 0.5], [16, 2]), 'line-dasharray': [6, 1.5] },
+      {
+        'line-color': MAP_COLORS.track,
+        'line-width': byZoom([11, 0.5], [16, 2]),
+        'line-dasharray': [6, 1.5],
+      },
       layer,
     ),
     way(
       prefix,
       ['path'],
-      { 'line-color': MAP_INKS.path, 'line-width': byZoom([11, 0.6], [16, 2]), 'line-dasharray': [3, 1.5] },
+      { 'line-color': MAP_COLORS.path, 'line-width': byZoom([11, 0.6], [16, 2]), 'line-dasharray': [3, 1.5] },
       layer,
     ),
   ];

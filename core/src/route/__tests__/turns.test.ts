@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { hairpins, onPlan, planLine, spoken } from '../../__tests__/plan';
-import { shapeIndexes } from '../../geo/simplify';
+import { simplifiedIndexes } from '../../geo/simplify';
 import { travel } from '../../geo/sphere';
 import { cumulativeM, nearestAlong, pointAt, resample, traceLengthM, withoutRepeats } from '../../geo/trace';
 import { maneuverAt } from '../turns/junction';
@@ -181,7 +181,7 @@ describe('turns from the trace alone', () => {
   test('a simplified trace stays within its tolerance of every point', () => {
     fc.assert(
       fc.property(anyTrace, (trace) => {
-        const shape = shapeIndexes(trace, 50).map((i) => trace[i]);
+        const shape = simplifiedIndexes(trace, 50).map((i) => trace[i]);
         const along = cumulativeM(shape);
         fc.pre(along.at(-1) > 0);
         for (const point of trace)

@@ -1,4 +1,4 @@
-import { shapeIndexes } from '../../geo/simplify';
+import { simplifiedIndexes } from '../../geo/simplify';
 import { bearingDeg, metresBetween, turnDeg } from '../../geo/sphere';
 import { nearestAlong, pointAt, type Trace } from '../../geo/trace';
 
@@ -13,7 +13,7 @@ export interface Bend {
 
 /** A corner this sharp stands by itself, unless the next one is so near that noise could have made them. */
 const SQUARE_DEG = 65;
-export const APART_IN_WIGGLES = 2;
+export const MIN_GAP_IN_TOLERANCES = 2;
 
 /** Smaller wiggles are GPS noise or drawing error. The rougher the trace, the larger they can be. */
 const WIGGLE = { leastM: 5, mostM: 13, timesRoughness: 6 };
@@ -29,7 +29,7 @@ const ROUNDED = { spanM: 55, timesShorter: 1.5, straightM: 100 };
 const SLIGHT_DEG = 20;
 
 /** The size of this trace's noise, from how far it typically lies from its own chord. */
-export function wiggleOf(trace: Trace, along: Float64Array): number {
+export function noiseToleranceM(trace: Trace, along: Float64Array): number {
   const { overM, probes } = ROUGHNESS;
   const chordAlong = new Float64Array(2);
   const asideM = Float64Array.from({ length: probes }, (_, i) => {
@@ -43,7 +43,7 @@ export function wiggleOf(trace: Trace, along: Float64Array): number {
 }
 
 function outlineBends(trace: Trace, along: Float64Array, wiggleM: number): Bend[] {
-  const kept = shapeIndexes(trace, wiggleM);
+  const kept = simplifiedIndexes(trace, wiggleM);
   return kept.slice(1, -1).map((index, k) => {
     const [from, at, to] = [trace[kept[k]], trace[index], trace[kept[k + 2]]];
     return {
@@ -115,7 +115,7 @@ function isTight(run: Bend[], spanM: number): boolean {
 export function bendsOf(trace: Trace, along: Float64Array, wiggleM: number): Bend[] {
   function isRounded(run: Bend[], spanM: number): boolean {
     const straightM = Math.min(run[0].beforeM, run[run.length - 1].afterM);
-    const areTwoCorners = run.filter(isSquare).length > 1 && spanM >= APART_IN_WIGGLES * wiggleM;
+    const areTwoCorners = run.filter(isSquare).length > 1 && spanM >= MIN_GAP_IN_TOLERANCES * wiggleM;
     return (
       !areTwoCorners && straightM >= (isOneSided(run) ? ROUNDED.timesShorter * spanM : ROUNDED.straightM)
     );

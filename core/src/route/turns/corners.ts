@@ -1,6 +1,6 @@
 import { metresBetween } from '../../geo/sphere';
 import { nearestAlong, pointAt, type Trace } from '../../geo/trace';
-import { APART_IN_WIGGLES, bendsOf, isSquare, wiggleOf, type Bend } from './bends';
+import { MIN_GAP_IN_TOLERANCES, bendsOf, isSquare, noiseToleranceM, type Bend } from './bends';
 
 /** A change of direction that shows in the trace's shape. */
 export interface Corner {
@@ -77,7 +77,7 @@ function staggeredIn(bends: Bend[], wiggleM: number): Set<Bend> {
     if (bend.afterM < CLEAR.legM && i < bends.length - 1) return;
     const straightsM = run.flatMap(({ beforeM, afterM }) => [beforeM, afterM]);
     const shortestM = straightsM.reduce((least, oneM) => Math.min(least, oneM));
-    const isStaggered = shortestM < CLEAR.legM && shortestM >= APART_IN_WIGGLES * wiggleM;
+    const isStaggered = shortestM < CLEAR.legM && shortestM >= MIN_GAP_IN_TOLERANCES * wiggleM;
     if (isStaggered && run.length <= MAX_STAGGERED && run.every(isSquare))
       for (const one of run) staggered.add(one);
     run = [];
@@ -97,7 +97,7 @@ export function cornersOf(trace: Trace, along: Float64Array): Corner[] {
     return nearestAlong(trace, along, onWayBack, atM - 1.5 * overM, atM - overM / 2).awayM <= withinM;
   }
 
-  const wiggleM = wiggleOf(trace, along);
+  const wiggleM = noiseToleranceM(trace, along);
   const bends = bendsOf(trace, along, wiggleM);
   const switchbacks = switchbacksIn(bends);
   const staggered = staggeredIn(bends, wiggleM);

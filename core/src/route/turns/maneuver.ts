@@ -1,7 +1,7 @@
 import type { Maneuver } from '../model';
 
 /** A maneuver at a distance along the trace as drawn. */
-export interface Mark {
+export interface PlacedManeuver {
   atM: number;
   maneuver: Maneuver;
 }

@@ -2,21 +2,21 @@ import { cumulativeM, pointAt, type Trace } from '../../geo/trace';
 import type { Turn, TurnLists } from '../model';
 import { cornersOf } from './corners';
 import { maneuverAt, type Junction } from './junction';
-import { turnManeuver, type Mark } from './maneuver';
+import { turnManeuver, type PlacedManeuver } from './maneuver';
 
 /** What a path network knows of a trace. */
-export interface Survey {
+export interface NetworkMatch {
   junctions: Junction[];
   /** The stretches that follow a known path, in order, as distances from the start. */
   covered: { fromM: number; toM: number }[];
 }
 
-const NO_SURVEY: Survey = { junctions: [], covered: [] };
+const NO_SURVEY: NetworkMatch = { junctions: [], covered: [] };
 /** A turn this close to either end of the route cannot be announced in time, or is the arrival itself. */
 const END_M = 10;
 const DEG_DECIMALS = 7;
 
-export function isCovered(covered: Survey['covered'], atM: number, slackM = 0): boolean {
+export function isCovered(covered: NetworkMatch['covered'], atM: number, slackM = 0): boolean {
   let [low, high] = [0, covered.length];
   while (low < high) {
     const middle = (low + high) >> 1;
@@ -27,7 +27,7 @@ export function isCovered(covered: Survey['covered'], atM: number, slackM = 0): 
 }
 
 /** The turns for both directions: at junctions where the survey covers the trace, else at its clear corners. */
-export function turnListsOf(trace: Trace, { junctions, covered }: Survey = NO_SURVEY): TurnLists {
+export function turnListsOf(trace: Trace, { junctions, covered }: NetworkMatch = NO_SURVEY): TurnLists {
   const along = cumulativeM(trace);
   const lengthM = along[along.length - 1];
   const corners = cornersOf(trace, along).filter(
@@ -35,7 +35,7 @@ export function turnListsOf(trace: Trace, { junctions, covered }: Survey = NO_SU
   );
 
   function listFor(sign: 1 | -1): Turn[] {
-    const marks = corners.map(({ atM, angleDeg, isReversal }): Mark => ({
+    const marks = corners.map(({ atM, angleDeg, isReversal }): PlacedManeuver => ({
       atM,
       maneuver: isReversal ? 'uturn' : turnManeuver(sign * angleDeg),
     }));
@@ -43,7 +43,7 @@ export function turnListsOf(trace: Trace, { junctions, covered }: Survey = NO_SU
       const maneuver = sign > 0 ? maneuverAt(back, ahead, others) : maneuverAt(ahead, back, others);
       if (maneuver) marks.push({ atM: sign > 0 ? atM : exitM, maneuver });
     }
-    const arrival: Mark = { atM: sign > 0 ? lengthM : 0, maneuver: 'arrive' };
+    const arrival: PlacedManeuver = { atM: sign > 0 ? lengthM : 0, maneuver: 'arrive' };
     return marks
       .filter(({ atM }) => atM >= END_M && atM <= lengthM - END_M)
       .sort((a, b) => sign * (a.atM - b.atM))

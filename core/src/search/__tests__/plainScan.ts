@@ -35,7 +35,7 @@ export function plainScan(routes, criteria) {
   );
 }
 
-export function plainTally(routes, criteria) {
+export function plainCounts(routes, criteria) {
   const counts = (name) =>
     VALUES[name].map((value) => plainScan(routes, { ...criteria, [name]: [value] }).length);
   return {

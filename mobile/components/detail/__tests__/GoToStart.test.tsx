@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { renderInApp } from '../../../__tests__/renderInApp';
 import appConfig from '../../../app.config';
 import { IOS_APPS } from '../../../lib/detail/navigationApps';
-import { forgetKept } from '../../../lib/storage/kept';
+import { removeValues } from '../../../lib/storage/keyValueStore';
 import { GoToStart } from '../GoToStart';
 
 jest.mock('expo-linking', () => ({ canOpenURL: jest.fn(), openURL: jest.fn() }));
@@ -27,7 +27,7 @@ function open(system, start = { lat: 45.9237, lng: 6.8694 }) {
 
 beforeEach(async () => {
   openURL.mockReset().mockResolvedValue(true);
-  await forgetKept('');
+  await removeValues('');
 });
 
 test('acceptance 11: Android chooses the app itself', async () => {

@@ -4,16 +4,16 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { FakeRefusal, installFakeApi } from '../../../__tests__/fakeApi';
 import { renderInApp } from '../../../__tests__/renderInApp';
-import { shelf } from '../../../lib/files/shelf';
+import { fileStore } from '../../../lib/files/fileStore';
 import { outbox } from '../../../lib/outbox/outbox';
 import { readRefused } from '../../../lib/reviews/refused';
-import { tidyReviewPhotos } from '../../../lib/reviews/tidy';
+import { removeUnusedReviewPhotos } from '../../../lib/reviews/unusedPhotos';
 import { ownFolder } from '../../../lib/session/ownData';
 import { setSession } from '../../../lib/session/store';
 import { publishReview } from '../../../lib/reviews/publish';
 import { ReviewEditor } from '../ReviewEditor';
 
-jest.mock('../../../lib/files/shelf', () => jest.requireActual('../../../__tests__/shelfStandIn'));
+jest.mock('../../../lib/files/fileStore', () => jest.requireActual('../../../__tests__/fileStoreStandIn'));
 jest.mock('expo-router', () => ({ router: { canGoBack: () => true, back: jest.fn() } }));
 jest.mock('../../../lib/navigation/useLeaveGuard', () => ({ useLeaveGuard: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -96,13 +96,13 @@ test('tidying spares the photos of queued and refused reviews, and of routes', a
   const paths = ['review-queued', 'review-refused', 'route-draft', 'review-left'].map(
     (name) => `${ownFolder(userId)}/${name}.jpg`,
   );
-  for (const path of paths) await shelf.keep('', path);
+  for (const path of paths) await fileStore.copyIn('', path);
   const review = (path) => ({ stars: 3, text: '', photos: [{ path }], walkedIt: true });
   server.failNext(putReview, new FakeRefusal(410, 'withdrawn'));
   await publishReview(userId, 'gone', review(paths[1]));
   await waitFor(async () => expect(await readRefused(userId)).toHaveLength(1));
   await outbox.sendFor(null);
   await publishReview(userId, 'r', review(paths[0]));
-  await tidyReviewPhotos(userId);
-  expect(await shelf.list(ownFolder(userId))).toEqual(paths.slice(0, 3));
+  await removeUnusedReviewPhotos(userId);
+  expect(await fileStore.list(ownFolder(userId))).toEqual(paths.slice(0, 3));
 });

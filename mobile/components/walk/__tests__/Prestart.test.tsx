@@ -3,8 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { renderInApp } from '../../../__tests__/renderInApp';
-import { keepTrace } from '../../../lib/downloads/store';
-import { discardWalk } from '../../../lib/walk/session';
+import { storeTrace } from '../../../lib/downloads/store';
+import { discardWalk } from '../../../lib/walk/controller';
 import { useWalk } from '../../../lib/walk/store';
 import { Prestart } from '../Prestart';
 
@@ -24,7 +24,7 @@ const go = () => screen.getByRole('button', { name: 'Go' });
 beforeEach(() => {
   resetPhone();
   jest.clearAllMocks();
-  keepTrace.mockResolvedValue(undefined);
+  storeTrace.mockResolvedValue(undefined);
   AppState.addEventListener.mockReturnValue({ remove() {} });
 });
 afterEach(() => act(discardWalk));
@@ -57,7 +57,7 @@ test('Go asks for both permissions, stores the trace and guides from the pocket'
   renderInApp(<Prestart route={ROUTE} />);
   await screen.findByText(/uses your position in the background/);
   expect((await setOff()).feed).toBe('pocket');
-  expect(keepTrace).toHaveBeenCalledWith(ROUTE);
+  expect(storeTrace).toHaveBeenCalledWith(ROUTE);
 });
 
 test('refusing the prompt starts nothing, and says why', async () => {
@@ -70,7 +70,7 @@ test('refusing the prompt starts nothing, and says why', async () => {
 
 test('with background location denied and a full disk, it warns and still starts', async () => {
   phone.background = DENIED;
-  keepTrace.mockRejectedValue(new Error('database or disk is full'));
+  storeTrace.mockRejectedValue(new Error('database or disk is full'));
   renderInApp(<Prestart route={ROUTE} />);
   expect(await screen.findByText('Keep Sentier on screen')).toBeVisible();
   expect((await setOff()).feed).toBe('screen');

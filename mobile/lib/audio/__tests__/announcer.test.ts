@@ -53,7 +53,7 @@ test('hush stops the clip and empties the queue', () => {
   const { log, say, announcer } = setUp();
   say('cue', ['left', 'then']);
   say('weak', ['weak']);
-  announcer.hush();
+  announcer.stop();
   jest.runAllTimers();
   expect(log).toEqual(['play left', 'stop left']);
 });

@@ -44,13 +44,13 @@ test('a download outlives a restart, and deleting it frees its files', async () 
 test('nothing is fetched with less than twice the size free, over the cap, or when the size is refused', async () => {
   const free = jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(17);
   await download();
-  expect(transfer().error.trouble).toEqual({ reason: 'no_space', neededBytes: 18, freeBytes: 17 });
+  expect(transfer().error.detail).toEqual({ reason: 'no_space', neededBytes: 18, freeBytes: 17 });
 
   free.mockReturnValue(1e9);
   expect(await download(async () => false)).toBe('cancelled');
   server.info = () => ({ ...describeMap(''), sizeBytes: 60_000_001 });
   await download();
-  expect(transfer().error.trouble).toEqual({ reason: 'over_cap' });
+  expect(transfer().error.detail).toEqual({ reason: 'over_cap' });
   expect(File.downloadFileAsync).not.toHaveBeenCalled();
   expect(stored()).toBeUndefined();
 });
@@ -100,7 +100,7 @@ describe('with a good copy on the phone and a newer route on the server', () => 
   ])('a file that arrives %s leaves it alone', async (_, text) => {
     server.send = async (file) => file.write(text);
     expect(await download()).toBe('failed');
-    expect(transfer().error.trouble.reason).toBe('damaged');
+    expect(transfer().error.detail.reason).toBe('damaged');
     await expectFirstCopy();
   });
 

@@ -66,7 +66,7 @@ export function restart() {
   jest.resetModules();
   jest.doMock('expo-file-system', () => fileSystem);
   const { ApiFailure } = jest.requireActual('../../api/failure');
-  jest.doMock('../../api/callApi', () => ({
+  jest.doMock('../../session/callApi', () => ({
     urlOf: () => 'https://sentier.test/pack',
     async callApi({ path }) {
       if (server.refusal) throw new ApiFailure(server.refusal.status, server.refusal.problem);
@@ -75,7 +75,7 @@ export function restart() {
   }));
   return Object.assign(
     {},
-    ...['../store', '../transfers', '../upkeep'].map((name) => jest.requireActual(name)),
+    ...['../store', '../transfers', '../../sync/downloadUpkeep'].map((name) => jest.requireActual(name)),
   );
 }
 

@@ -6,20 +6,20 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeRefusal, fakeRoute, installFakeApi } from '../../../__tests__/fakeApi';
 import { renderInApp } from '../../../__tests__/renderInApp';
 import { DraftEditor } from '../../../components/create/DraftEditor';
-import { DrawingBoard } from '../../../components/create/DrawingBoard';
+import { DrawingEditor } from '../../../components/create/DrawingEditor';
 import { TrailMap } from '../../../components/map/TrailMap';
-import { noteReach } from '../../network/reach';
+import { setOnline } from '../../api/online';
 import { eraseOwnData } from '../../session/ownData';
 import { setSession } from '../../session/store';
 import { withDb } from '../../storage/database';
 import { blankForm } from '../draft';
 import { listDrafts, readDraft } from '../storage';
-import { changeDraft, draftNow, openDraft } from '../store';
+import { changeDraft, currentDraft, openDraft } from '../store';
 import { submitDraft } from '../submit';
 import { useDraft } from '../useDraft';
 
 jest.mock('expo-router', () => ({ router: { dismissTo: jest.fn() } }));
-jest.mock('../../files/shelf', () => ({ shelf: { list: async () => [] } }));
+jest.mock('../../files/fileStore', () => ({ fileStore: { list: async () => [] } }));
 jest.mock('../../location/useDevicePosition', () => ({ useDevicePosition: () => ({ position: null }) }));
 jest.mock('../../map/useBaseMap', () => ({ useBaseMap: () => null }));
 jest.mock('../../../components/map/TrailMap', () => ({ TrailMap: () => null }));
@@ -30,7 +30,7 @@ const LEGS = [{ straight: false, points: [north(0), north(800)] }];
 let server, userId, id;
 beforeEach(async () => {
   [userId, id] = [randomUUID(), randomUUID()];
-  noteReach(true);
+  setOnline(true);
   server = installFakeApi();
   server.serve(submitRoute, ({ params }) => ({
     ...fakeRoute(params.id, { status: 'pending' }),
@@ -54,7 +54,7 @@ test('a draft that was opened and left alone is not listed', async () => {
 test('a draft is closed at sign-out, unknown to the next user, and erased with its account', async () => {
   await changeDraft(id);
   await setSession(server.sessionOf('other'));
-  expect(draftNow(id)).toBeUndefined();
+  expect(currentDraft(id)).toBeUndefined();
   expect(await openDraft('other', id)).toBeNull();
   expect(await listDrafts('other')).toEqual([]);
   expect(await stored()).toMatchObject({ legs: LEGS });
@@ -108,7 +108,7 @@ test('the form asks for the climb once the server has no heights for the line', 
 });
 
 test('what is typed while a submission is on its way stays as a draft', async () => {
-  const draft = draftNow(id);
+  const draft = currentDraft(id);
   server.fault = async () => void (await changeDraft(id, { form: { ...draft.form, description: 'Later' } }));
   await submitDraft(draft);
   expect((await stored()).form.description).toBe('Later');
@@ -125,7 +125,7 @@ test('taps and Undo keep their order behind a slow answer, and a failed snap is 
   let answer;
   const faults = [new Promise((resolve) => (answer = resolve)), undefined, 503];
   server.fault = () => faults.shift();
-  renderInApp(<Opened view={DrawingBoard} />);
+  renderInApp(<Opened view={DrawingEditor} />);
   const tap = (metres) => act(async () => screen.UNSAFE_getByType(TrailMap).props.onPress(north(metres)));
   await tap(1000);
   await tap(5000);

@@ -5,7 +5,7 @@ import { renderInApp } from '../../../__tests__/renderInApp';
 import { Heart } from '../../../components/favorites/Heart';
 import { outbox } from '../../outbox/outbox';
 import { setSession } from '../../session/store';
-import { confirmChange, readCopy, syncCopy } from '../copy';
+import { confirmChange, readStoredFavorites, syncFavorites } from '../storedFavorites';
 
 let server, userId;
 let users = 0;
@@ -37,8 +37,8 @@ test('a list that was read before a change does not undo it', async () => {
     }
     return { items, nextCursor: null };
   });
-  await syncCopy(userId);
-  expect(await readCopy(userId)).toEqual([fakeRoute('a')]);
+  await syncFavorites(userId);
+  expect(await readStoredFavorites(userId)).toEqual([fakeRoute('a')]);
 });
 
 test('the copy takes every page, in order, and learns of a withdrawal', async () => {
@@ -47,6 +47,6 @@ test('the copy takes every page, in order, and learns of a withdrawal', async ()
   server.serve(listFavorites, ({ query }) =>
     query.cursor ? { items: [second], nextCursor: null } : { items: [first], nextCursor: '1.a' },
   );
-  await syncCopy(userId);
-  expect(await readCopy(userId)).toEqual([first, second]);
+  await syncFavorites(userId);
+  expect(await readStoredFavorites(userId)).toEqual([first, second]);
 });

@@ -1,6 +1,6 @@
 import { ApiFailure } from '../../api/failure';
 import * as en from '../en';
-import { explain } from '../explain';
+import { explain } from '../../api/explain';
 import * as fr from '../fr';
 import { agoText, distanceText, durationText, sizeText, stopwatchText } from '../units';
 

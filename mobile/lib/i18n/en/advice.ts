@@ -1,1 +1,1 @@
-export const advice = { shelf: 'Ideas and advice' };
+export const advice = { title: 'Ideas and advice' };

@@ -1,3 +1,3 @@
 import type { advice as english } from '../en/advice';
 
-export const advice: typeof english = { shelf: 'Idées et conseils' };
+export const advice: typeof english = { title: 'Idées et conseils' };

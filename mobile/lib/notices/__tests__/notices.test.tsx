@@ -5,14 +5,14 @@ import { router, usePathname } from 'expo-router';
 import { AppState } from 'react-native';
 import { installFakeApi } from '../../../__tests__/fakeApi';
 import { renderInApp } from '../../../__tests__/renderInApp';
-import { noteReach } from '../../network/reach';
+import { setOnline } from '../../api/online';
 import { setSession } from '../../session/store';
 import { collectNotice } from '../collect';
 import { localChannel } from '../pushChannel';
 import { useNotices } from '../useNotices';
 
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() }, usePathname: jest.fn() }));
-jest.mock('../../files/shelf', () => ({}));
+jest.mock('../../files/fileStore', () => ({}));
 
 const REJECTED = {
   id: 'n1',
@@ -27,7 +27,7 @@ let server, userId, waiting;
 beforeEach(async () => {
   AppState.currentState = 'active';
   usePathname.mockReturnValue('/');
-  noteReach(true);
+  setOnline(true);
   userId = randomUUID();
   waiting = [REJECTED, APPROVED];
   server = installFakeApi();

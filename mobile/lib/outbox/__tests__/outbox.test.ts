@@ -3,7 +3,7 @@ import { putReview } from '@sentier/core/api/reviews';
 import fc from 'fast-check';
 import { FakeRefusal, installFakeApi } from '../../../__tests__/fakeApi';
 import { memoryStore } from '../../../__tests__/memoryStore';
-import { callApi } from '../../api/callApi';
+import { callApi } from '../../session/callApi';
 import { setSession } from '../../session/store';
 import { createOutbox } from '../createOutbox';
 import { phoneStore } from '../phoneStore';

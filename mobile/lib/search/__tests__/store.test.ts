@@ -1,5 +1,5 @@
 import { ANY_ROUTE } from '@sentier/core/search/criteria';
-import { keep } from '../../storage/kept';
+import { storeValue } from '../../storage/keyValueStore';
 import { changeCriteria, choosePlace, restoreSearch, toggleOption, useSearchStore } from '../store';
 
 const place = (name) => ({ name, lat: 45, lng: 6 });
@@ -23,6 +23,6 @@ test('the place, the filters and the five latest places survive a restart', asyn
 });
 
 test('kept filters that the server would refuse are dropped, and the place stays', async () => {
-  await keep('search', { place: place('A'), recent: [], query: { length: '3-7' } });
+  await storeValue('search', { place: place('A'), recent: [], query: { length: '3-7' } });
   expect(await restart()).toMatchObject({ place: place('A'), criteria: ANY_ROUTE });
 });

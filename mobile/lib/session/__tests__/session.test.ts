@@ -3,27 +3,27 @@ import { addFavorite } from '@sentier/core/api/favorites';
 import { listReviews } from '@sentier/core/api/reviews';
 import { getItemAsync } from 'expo-secure-store';
 import { FakeRefusal, fakeRoute, installFakeApi } from '../../../__tests__/fakeApi';
-import { callApi } from '../../api/callApi';
-import { queries } from '../../api/queries';
+import { callApi } from '../callApi';
+import { queryClient } from '../../api/queryClient';
 import { setFavorite } from '../../favorites/changes';
-import { confirmChange, readCopy } from '../../favorites/copy';
-import { shelf } from '../../files/shelf';
+import { confirmChange, readStoredFavorites } from '../../favorites/storedFavorites';
+import { fileStore } from '../../files/fileStore';
 import { phoneStore } from '../../outbox/phoneStore';
-import { shelvePhoto } from '../../photos/attachments';
-import { forgetKept, keep, readKept } from '../../storage/kept';
-import { closeAccount, leave } from '../actions';
+import { storePhoto } from '../../photos/attachments';
+import { removeValues, storeValue, readValue } from '../../storage/keyValueStore';
+import { closeAccount, completeSignOut } from '../actions';
 import { ownFolder, ownKey } from '../ownData';
 import { restoreSession } from '../restore';
 import { currentUser, setSession, useSession } from '../store';
 
-jest.mock('../../files/shelf', () => jest.requireActual('../../../__tests__/shelfStandIn'));
+jest.mock('../../files/fileStore', () => jest.requireActual('../../../__tests__/fileStoreStandIn'));
 
 let server;
 beforeEach(async () => {
   server = installFakeApi();
   await setSession(server.sessionOf('lea'));
 });
-afterEach(() => queries.clear());
+afterEach(() => queryClient.clear());
 
 const readReviews = () => callApi(listReviews, { params: { id: 'r' }, query: {} });
 const whoAmI = async () => (await callApi(getAccount, {})).id;
@@ -93,20 +93,20 @@ test('a call for one user is not made while another is signed in', async () => {
 });
 
 test('signing out works offline, and drops the tokens and what was cached', async () => {
-  queries.setQueryData(['history'], ['a walk']);
+  queryClient.setQueryData(['history'], ['a walk']);
   expect(await getItemAsync('sentier.tokens')).toContain('refreshToken');
   server.failNext(signOut, 'timeout');
-  await leave();
+  await completeSignOut();
   await restart();
-  expect([currentUser(), await getItemAsync('sentier.tokens'), queries.getQueryData(['history'])]).toEqual([
-    null,
-    null,
-    undefined,
-  ]);
+  expect([
+    currentUser(),
+    await getItemAsync('sentier.tokens'),
+    queryClient.getQueryData(['history']),
+  ]).toEqual([null, null, undefined]);
 });
 
 test('tokens left in the keychain by an earlier install sign nobody in', async () => {
-  await forgetKept('');
+  await removeValues('');
   await restart();
   expect(currentUser()).toBeNull();
 });
@@ -114,18 +114,18 @@ test('tokens left in the keychain by an earlier install sign nobody in', async (
 describe('deleting the account', () => {
   async function holdings(userId) {
     return [
-      (await readCopy(userId)).length,
+      (await readStoredFavorites(userId)).length,
       (await phoneStore.all()).filter((write) => write.userId === userId).length,
-      (await shelf.list(ownFolder(userId))).length,
-      (await readKept(ownKey(userId, 'stats'))) ?? 0,
+      (await fileStore.list(ownFolder(userId))).length,
+      (await readValue(ownKey(userId, 'stats'))) ?? 0,
     ].map(Boolean);
   }
   beforeEach(async () => {
     for (const userId of ['lea', 'tom']) {
       await confirmChange(userId, { route: fakeRoute('a'), favorite: true });
       await setFavorite(userId, fakeRoute('b'), true);
-      await shelvePhoto('file:///picked.jpg', userId, 'review');
-      await keep(ownKey(userId, 'stats'), 1);
+      await storePhoto('file:///picked.jpg', userId, 'review');
+      await storeValue(ownKey(userId, 'stats'), 1);
     }
   });
   const ALL = [true, true, true, true];

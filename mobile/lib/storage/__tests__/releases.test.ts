@@ -5,7 +5,7 @@ import path from 'node:path';
 import { viewOf } from '@sentier/core/guidance/view';
 import Sqlite from 'better-sqlite3';
 
-jest.mock('../../files/shelf', () => jest.requireActual('../../../__tests__/shelfStandIn'));
+jest.mock('../../files/fileStore', () => jest.requireActual('../../../__tests__/fileStoreStandIn'));
 
 const FOLDER = path.join(__dirname, 'releases');
 const TITLE = 'Ruelles de Saint-Exemple';
@@ -15,10 +15,10 @@ test.each(readdirSync(FOLDER))('the database of %s opens whole', async (name) =>
   globalThis.phoneDatabases = {
     'sentier.db': new Sqlite(':memory:').exec(readFileSync(path.join(FOLDER, name), 'utf8')),
   };
-  const user = await require('../kept').readKept('session/account');
+  const user = await require('../keyValueStore').readKept('session/account');
   expect(user.email).toBe('walker@example.org');
 
-  const [favorite] = await require('../../favorites/copy').readCopy(user.id);
+  const [favorite] = await require('../../favorites/storedFavorites').readCopy(user.id);
   const downloads = require('../../downloads/store');
   await downloads.loadStoredRoutes();
   expect(downloads.useStoredRoutes.getState().byId[favorite.id]).toMatchObject({
@@ -27,7 +27,7 @@ test.each(readdirSync(FOLDER))('the database of %s opens whole', async (name) =>
   });
   expect((await downloads.readStoredDetail(favorite.id)).instructions[0].distanceFromStartM).toBe(455);
 
-  const [activity] = await require('../../activities/answers').listOnPhone(user.id);
+  const [activity] = await require('../../activities/uploadResults').listOnPhone(user.id);
   expect(activity).toMatchObject({ title: TITLE, award: { points: 30 } });
   expect((await require('../../walk/activities').readActivityTrack(activity)).entries.length).toBeGreaterThan(
     100,

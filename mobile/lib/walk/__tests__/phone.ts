@@ -123,7 +123,7 @@ export function launch() {
   require('../backgroundTask');
   const { useWalk } = require('../store');
   return {
-    ...require('../session'),
+    ...require('../controller'),
     ...require('../activities'),
     screen: () => useWalk.getState().walk,
     async goTo(state) {

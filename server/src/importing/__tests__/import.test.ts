@@ -3,7 +3,7 @@ import path from 'node:path';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { startTestServer } from '../../__tests__/testServer';
 import { selectVersions } from '../../catalog/read';
-import { describeTally, importFiles } from '../importFiles';
+import { describeImportCounts, importFiles } from '../importFiles';
 import { loadRegionRoutes } from '../regionRoutes';
 import { CLIMB, collection, feature, gpx, write } from './files';
 
@@ -25,10 +25,9 @@ const reject = () =>
 async function load(features, { name = 'routes.geojson', ...options } = {}) {
   const file = write(server.sandbox.dir, name, collection(...[features].flat()));
   const defaults = { origin: 'import', publish: false, professional: false, activityFor: () => undefined };
-  return describeTally(await importFiles(server.services, [file], { ...defaults, ...options })).replace(
-    'Routes: ',
-    '',
-  );
+  return describeImportCounts(
+    await importFiles(server.services, [file], { ...defaults, ...options }),
+  ).replace('Routes: ', '');
 }
 const loadText = (description, options) => load(feature({ description }), options);
 const publish = { publish: true };

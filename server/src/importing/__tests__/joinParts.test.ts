@@ -4,7 +4,7 @@ import { resample, traceLengthM } from '@sentier/core/geo/trace';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { joinParts } from '../joinParts';
-import { Unusable } from '../sourceRoute';
+import { InvalidRouteError } from '../sourceRoute';
 
 const join = (...parts) => joinParts(parts.map((corners) => planLine(...corners)));
 const SQUARE = [
@@ -50,7 +50,7 @@ test('any parts on a grid give a line over all of them that never leaves them, o
       try {
         line = join(...parts);
       } catch (error) {
-        return void expect(error).toBeInstanceOf(Unusable);
+        return void expect(error).toBeInstanceOf(InvalidRouteError);
       }
       const keyOf = (ends) =>
         ends

@@ -9,8 +9,8 @@ import { sliceFeatures } from '../jsonSlices';
 import { plainText } from '../plainText';
 import { rawRouteOf } from '../rawRoute';
 import { openSourceFile } from '../sourceFile';
-import { Unusable } from '../sourceRoute';
-import { activityIn, difficultyIn, metresIn } from '../wording';
+import { InvalidRouteError } from '../sourceRoute';
+import { parseActivity, parseDifficulty, parseMetres } from '../vocabulary';
 import { CLIMB, collection, feature, gpx, positions, trackPoints, write } from './files';
 
 const dir = mkdtempSync(path.join(tmpdir(), 'sentier-readers-'));
@@ -129,7 +129,7 @@ describe('random input', () => {
   /** A reader may refuse, but only on purpose: a TypeError or a RangeError is a fault. */
   async function expectRoutesOrReason(content) {
     const routes = await read(content).catch((error) => {
-      if (![Error, Unusable].includes(error.constructor)) throw error;
+      if (![Error, InvalidRouteError].includes(error.constructor)) throw error;
       return [];
     });
     for (const { lat, lng } of routes.flatMap(({ line }) => line))
@@ -229,13 +229,13 @@ test("a waymark's colour is no difficulty, and a negative ascent is no ascent", 
 
 test.each(
   [
-    [activityIn, 'Pédestre - Équestre', 'hike'],
-    [activityIn, 'GR de Pays', 'hike'],
-    [activityIn, 'Sentier de découverte', 'hike'],
-    [activityIn, 'Voie verte', 'cycle'],
-    [activityIn, 'Rando quad', 'other'],
-    [difficultyIn, 'TRES_DIFFICILE', 'hard'],
-    [difficultyIn, 'Pas difficile', 'easy'],
+    [parseActivity, 'Pédestre - Équestre', 'hike'],
+    [parseActivity, 'GR de Pays', 'hike'],
+    [parseActivity, 'Sentier de découverte', 'hike'],
+    [parseActivity, 'Voie verte', 'cycle'],
+    [parseActivity, 'Rando quad', 'other'],
+    [parseDifficulty, 'TRES_DIFFICILE', 'hard'],
+    [parseDifficulty, 'Pas difficile', 'easy'],
   ].map(([readWord, word, meaning]) => [word, meaning, readWord]),
 )('"%s" is %s', (word, meaning, readWord) => {
   expect(readWord(word)).toBe(meaning);
@@ -245,7 +245,7 @@ test("a source's words", () => {
   const all = (readWord, ...words) => words.map(readWord);
   expect(
     all(
-      activityIn,
+      parseActivity,
       'Pédestre',
       'trail',
       'A cheval, A pied',
@@ -255,7 +255,7 @@ test("a source's words", () => {
       'mountain_biking',
     ),
   ).toEqual(['hike', 'hike', 'hike', 'cycle', 'cycle', 'cycle', 'cycle']);
-  expect(all(activityIn, 'ski de rando', 'Randonnée équestre', 'raquettes', 'autre')).toEqual([
+  expect(all(parseActivity, 'ski de rando', 'Randonnée équestre', 'raquettes', 'autre')).toEqual([
     'other',
     'other',
     'other',
@@ -263,7 +263,7 @@ test("a source's words", () => {
   ]);
   expect(
     all(
-      difficultyIn,
+      parseDifficulty,
       'Très facile',
       'Vert',
       'Bleu',
@@ -275,7 +275,7 @@ test("a source's words", () => {
     ),
   ).toEqual(['easy', 'easy', 'medium', 'medium', 'medium', 'hard', 'hard', null]);
   expect(
-    all(metresIn, '140 m', '1\u202f250 m', 'D+ 140,5', '-1035', '1035.827', '1.250', '2 km', ''),
+    all(parseMetres, '140 m', '1\u202f250 m', 'D+ 140,5', '-1035', '1035.827', '1.250', '2 km', ''),
   ).toEqual([140, 1250, 140.5, 1035, 1035.827, null, null, null]);
 });
 

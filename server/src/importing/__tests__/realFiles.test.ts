@@ -5,7 +5,7 @@ import { hasRealData, realData } from '@sentier/core/__tests__/realData';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { startTestServer } from '../../__tests__/testServer';
 import { selectVersions } from '../../catalog/read';
-import { describeTally, importFiles } from '../importFiles';
+import { describeImportCounts, importFiles } from '../importFiles';
 
 describe.skipIf(!hasRealData)('published catalogs', () => {
   let server;
@@ -43,7 +43,7 @@ describe.skipIf(!hasRealData)('published catalogs', () => {
   ])('%s: %s, and nothing changes the second time', async (name, outcome) => {
     const files = filesOf(name);
     const first = await load(files);
-    expect(describeTally(first)).toBe(`Routes: ${outcome}`);
+    expect(describeImportCounts(first)).toBe(`Routes: ${outcome}`);
     expect(await load(files)).toEqual({ ...first, added: 0, unchanged: first.added });
     for (const { title, description, gainM } of await selectVersions(server.db).execute()) {
       expect(title + description).not.toMatch(/<\/?\w+>|&\w+;/);

@@ -7,7 +7,7 @@ import { createSandbox } from '../../__tests__/sandbox';
 import { seedRoute } from '../../__tests__/seedRoute';
 import { packageFile } from '../../packageFile';
 import { openBasemap } from '../basemap';
-import { RegionFault } from '../fault';
+import { RegionError } from '../regionError';
 import { drawRelief } from '../terrain/relief';
 import { openTerrain } from '../terrain/terrain';
 import {
@@ -174,7 +174,7 @@ describe('random damage ends in a fault that names the file, or goes unseen', ()
         for (const [at, scribble] of scribbles) Buffer.from(scribble).copy(bytes, at % bytes.length);
         writeFileSync(file, bytes.subarray(0, keepBytes));
         await READERS[name](file).catch((error) => {
-          if (!(error instanceof RegionFault)) throw error;
+          if (!(error instanceof RegionError)) throw error;
           expect(error.message).toContain(name);
           faults++;
         });

@@ -26,7 +26,7 @@ test('two writers keep a folder under its cap, and drop what was used longest ag
 
 test('a draft left by a crash is removed, and one being written is not', () => {
   const cache = new FolderCache({ folder: folderWith(), capBytes: CAP_BYTES });
-  const [abandoned, busy] = [cache.draft(), cache.draft()];
+  const [abandoned, busy] = [cache.tempPath(), cache.tempPath()];
   for (const draft of [abandoned, busy]) writeFileSync(draft, Buffer.alloc(CAP_BYTES));
   utimesSync(abandoned, 0, 0);
   cache.write('file', FILE);

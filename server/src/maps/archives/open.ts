@@ -1,4 +1,4 @@
-import { damaged } from '../fault';
+import { unreadableFileError } from '../regionError';
 import type { Archive } from './archive';
 
 const MAX_ZOOM = 26;
@@ -31,6 +31,6 @@ export async function openArchive<T>(file: string, use: (archive: Archive) => Pr
     return await use(archive);
   } catch (error) {
     archive?.close();
-    throw damaged(file, error);
+    throw unreadableFileError(file, error);
   }
 }

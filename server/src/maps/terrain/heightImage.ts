@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import type { Config } from '../../config';
-import { RegionFault } from '../fault';
+import { RegionError } from '../regionError';
 
 // Decoded tiles are kept as heights, so the image library's own cache would only hold memory.
 sharp.cache(false);
@@ -67,7 +67,7 @@ export async function decodeHeights(bytes: Buffer, encoding: TerrainEncoding): P
   }
   if (impossible > heights.length * MAX_IMPOSSIBLE_SHARE) {
     const other = encoding === 'mapbox' ? 'terrarium' : 'mapbox';
-    throw new RegionFault(
+    throw new RegionError(
       `The region's terrain gives impossible heights, such as ${Math.round(exampleM)} m, in the ${encoding} encoding. ` +
         `If it is in the ${other} encoding, set TERRAIN_ENCODING=${other}.`,
     );

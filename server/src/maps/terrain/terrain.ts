@@ -1,7 +1,7 @@
 import { isOnEarth, toWorld, type TileId } from '@sentier/core/map/tiles';
 import { LRUCache } from 'lru-cache';
 import { openArchive } from '../archives/open';
-import { damaged } from '../fault';
+import { unreadableFileError } from '../regionError';
 import { decodeHeights, type HeightImage, type TerrainEncoding } from './heightImage';
 
 /** Heights at the corners of `cells` × `cells` squares over a tile, and `margin` more on each side. NaN is no data. */
@@ -58,7 +58,7 @@ export function openTerrain(file: string, encoding: TerrainEncoding): Promise<Te
           })
           .catch((error) => {
             images.delete(key);
-            throw damaged(file, error);
+            throw unreadableFileError(file, error);
           });
         images.set(key, image);
       }

@@ -6,7 +6,7 @@ import { hasRealData, realData } from '@sentier/core/__tests__/realData';
 import { traceLengthM } from '@sentier/core/geo/trace';
 import { afterAll, describe, expect, test } from 'vitest';
 import { startTestServer } from '../../__tests__/testServer';
-import { isValhallaInstalled, loadValhalla, openNetwork } from '../network';
+import { isValhallaInstalled, loadValhalla, openPathGraph } from '../pathGraph';
 import { graphFolderFor } from '../graphFolder';
 import { openPaths } from '../paths';
 import { writeOsmFile } from './osmFile';
@@ -199,7 +199,7 @@ describe.skipIf(!isValhallaInstalled())('with Valhalla', () => {
     const andorra = openPaths(file, { DATA_DIR: dir }, () => {});
     await andorra.turnsAlong(planLine(...BEND));
     const valhalla = loadValhalla();
-    const network = await openNetwork(valhalla, graphFolderFor(file, dir, valhalla.VALHALLA_VERSION));
+    const network = await openPathGraph(valhalla, graphFolderFor(file, dir, valhalla.VALHALLA_VERSION));
     const gradeOf = async (way) =>
       Math.max(
         0,

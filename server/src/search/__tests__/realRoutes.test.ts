@@ -4,8 +4,8 @@ import path from 'node:path';
 import { hasRealData, realData } from '@sentier/core/__tests__/realData';
 import { toCriteriaQuery } from '@sentier/core/api/search';
 import { metresBetween } from '@sentier/core/geo/sphere';
-import { anyCriteria, plainScan, plainTally } from '@sentier/core/search/__tests__/plainScan';
-import { tally } from '@sentier/core/search/tally';
+import { anyCriteria, plainScan, plainCounts } from '@sentier/core/search/__tests__/plainScan';
+import { countMatches } from '@sentier/core/search/facetCounts';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startTestServer } from '../../__tests__/testServer';
@@ -42,7 +42,7 @@ describe.skipIf(!hasRealData)('the published routes of the Cévennes and of Gren
 
       await fc.assert(
         fc.asyncProperty(anyCriteria, async (criteria) => {
-          expect(tally(census, criteria)).toEqual(plainTally(routes, criteria));
+          expect(countMatches(census, criteria)).toEqual(plainCounts(routes, criteria));
           const query = new URLSearchParams({ lat, lng, limit: 100, ...toCriteriaQuery(criteria) });
           const expected = plainScan(routes, criteria).sort(
             (a, b) => a.awayM - b.awayM || (a.id < b.id ? -1 : 1),

@@ -1,10 +1,10 @@
 import { metresBetween, travel } from '@sentier/core/geo/sphere';
-import { anyCriteria, anyRoute, plainScan, plainTally } from '@sentier/core/search/__tests__/plainScan';
-import { tally } from '@sentier/core/search/tally';
+import { anyCriteria, anyRoute, plainScan, plainCounts } from '@sentier/core/search/__tests__/plainScan';
+import { countMatches } from '@sentier/core/search/facetCounts';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { RouteIndex } from '../routeIndex';
-import { toMetres } from '../span';
+import { toMetres } from '../squaredChord';
 
 // The Alps, the edge of a cell, Greenwich, Réunion, French Guiana, the date line and the far north.
 const anyCentre = fc.constantFrom(
@@ -46,7 +46,7 @@ test('the live count and every option count equal a plain scan, at band and radi
   fc.assert(
     fc.property(anyCentre, anyChanges, anyCriteria, (centre, changes, criteria) => {
       const { index, routes } = indexed(centre, changes);
-      expect(tally(index.census(centre), criteria)).toEqual(plainTally(routes, criteria));
+      expect(countMatches(index.facetCounts(centre), criteria)).toEqual(plainCounts(routes, criteria));
     }),
     { numRuns: 400 },
   );
@@ -69,7 +69,7 @@ test('pages and pins hold the routes of a plain scan, once each, nearest first',
           const { total, matches, hasMore } = index.page(
             search,
             limit,
-            last && { span: last.span, id: last.route.id },
+            last && { squaredChord: last.squaredChord, id: last.route.id },
           );
           expect(total).toBe(expected.length);
           expect(matches.length).toBe(Math.min(limit, total - paged.length));
@@ -79,7 +79,7 @@ test('pages and pins hold the routes of a plain scan, once each, nearest first',
         const ids = (some) => some.map(({ id }) => id).sort();
         expect(ids(paged.map(({ route }) => route))).toEqual(ids(expected));
         expect(ids(index.starts(search))).toEqual(ids(expected));
-        paged.forEach(({ route, span }, i) => {
+        paged.forEach(({ route, squaredChord: span }, i) => {
           expect(toMetres(span)).toBeCloseTo(metresBetween(centre, route), 5);
           expect(span).toBeGreaterThanOrEqual(paged[i - 1]?.span ?? 0);
         });

@@ -1,0 +1,50 @@
+import type { Relaxation } from '@sentier/core/search/relaxations';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { changeCriteria } from '../../lib/search/store';
+import { relaxationText } from '../../lib/search/wording';
+import { corner, palette, space } from '../../lib/theme';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
+
+/** One button for each way out of a search with no result, with the number of routes that it gives. */
+export function Relaxations({ ways }: { ways: Relaxation[] }): ReactElement[] {
+  const { t } = useTranslation();
+  return ways.map((way) => {
+    const label = relaxationText(way);
+    const routes = t('search.routes', { count: way.total });
+    return (
+      <Tappable
+        key={label}
+        aria-label={`${label}, ${routes}`}
+        style={styles.way}
+        onPress={() => changeCriteria(() => way.criteria)}
+      >
+        <Icon name={way.dropped.length > 0 ? 'close-circle-outline' : 'expand-outline'} tone="action" />
+        <AppText variant="small" strong style={styles.label}>
+          {label}
+        </AppText>
+        <AppText variant="small" strong tone="action">
+          {routes}
+        </AppText>
+      </Tappable>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  way: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: 12,
+    paddingVertical: space.sm,
+    borderRadius: corner.card,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.surface,
+  },
+  label: { flex: 1 },
+});

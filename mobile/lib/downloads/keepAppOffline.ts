@@ -1,2 +1,0 @@
-/** A phone holds the whole app already. */
-export function keepAppOffline(): void {}

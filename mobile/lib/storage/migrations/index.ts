@@ -1,0 +1,4 @@
+import { INITIAL_TABLES } from './0001-initial';
+
+/** Entry n takes the phone's database from `user_version` n to n + 1. A released entry never changes: add another. */
+export const PHONE_MIGRATIONS: string[] = [INITIAL_TABLES];

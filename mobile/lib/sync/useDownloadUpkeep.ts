@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useFavoriteRoutes } from '../favorites/useFavoriteRoutes';
+import { useOnline } from '../api/online';
+import { useUser } from '../session/store';
+import { cacheAppFiles } from '../downloads/cacheAppFiles';
+import { useStoredRoutes } from '../downloads/store';
+import { checkDownloads, dropUnwanted, storeFavorites } from './downloadUpkeep';
+
+/** Each chore runs again at the next change, so one that fails needs no more than that. */
+const untilNextTime = (): void => undefined;
+
+/** Keeps the phone's routes in step with the server and the favorites, for as long as the app is open. */
+export function useDownloadUpkeep(): void {
+  const isOnline = useOnline();
+  const isGuest = !useUser();
+  const { routes: favorites, sync } = useFavoriteRoutes();
+  const areFavoritesKnown = isGuest || sync.isSuccess;
+  const spareCount = useStoredRoutes(
+    ({ byId }) => Object.values(byId).filter((stored) => !stored?.download).length,
+  );
+
+  useEffect(cacheAppFiles, []);
+
+  useEffect(() => {
+    if (!isOnline) return;
+    const control = new AbortController();
+    const check = (): void => void checkDownloads(control.signal).catch(untilNextTime);
+    const appState = AppState.addEventListener('change', (state) => state === 'active' && check());
+    check();
+    return () => {
+      appState.remove();
+      control.abort();
+    };
+  }, [isOnline]);
+
+  useEffect(() => {
+    const control = new AbortController();
+    storeFavorites(favorites, control.signal).catch(untilNextTime);
+    return () => control.abort();
+  }, [favorites, isOnline]);
+
+  useEffect(() => {
+    if (areFavoritesKnown && spareCount > 0) dropUnwanted(favorites).catch(untilNextTime);
+  }, [favorites, areFavoritesKnown, spareCount]);
+}

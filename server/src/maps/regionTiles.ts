@@ -1,0 +1,66 @@
+import { tileExtent, type TileId } from '@sentier/core/map/tiles';
+import { openBasemap, type Basemap, type TileRange } from './basemap';
+import type { FolderCache } from './folderCache';
+import type { MapFiles } from './regionFiles';
+import type { Terrain } from './terrain/terrain';
+import { gzipTile, readCachedTile, tileName } from './tileCache';
+
+/** One edition of the region's archives, open in a worker thread. */
+export interface RegionTiles {
+  edition: string;
+  basemap: Basemap | null;
+  terrain: Terrain | null;
+  /** A gzipped tile of the base map with its relief, from the cache or into it. Null where there is nothing to draw. */
+  tile(tile: TileId): Promise<Buffer | null>;
+  close(): void;
+}
+
+function covers({ minZoom, maxZoom, bounds }: TileRange, tile: TileId): boolean {
+  const [west, south, east, north] = tileExtent(tile);
+  const overlaps = west < bounds[2] && east > bounds[0] && south < bounds[3] && north > bounds[1];
+  return overlaps && tile.z >= minZoom && tile.z <= maxZoom;
+}
+
+export async function openRegionTiles(files: MapFiles, cache: FolderCache): Promise<RegionTiles> {
+  const basemap = files.basemap ? await openBasemap(files.basemap) : null;
+  let terrain: Terrain | null = null;
+  try {
+    if (files.terrain)
+      terrain = await (await import('./terrain/terrain')).openTerrain(files.terrain, files.encoding);
+  } catch (error) {
+    basemap?.close();
+    throw error;
+  }
+
+  async function draw({ read, range: coverage }: Basemap, tile: TileId): Promise<Buffer | null> {
+    const { drawRelief } = await import('./terrain/relief');
+    const base = await read(tile);
+    const relief = terrain && (await drawRelief(terrain, tile, tile.z === coverage.maxZoom));
+    // Two vector tiles end to end are one vector tile.
+    const parts = [base, relief].filter((part) => part !== null);
+    return parts.length ? gzipTile(Buffer.concat(parts)) : null;
+  }
+
+  return {
+    edition: files.edition,
+    basemap,
+    terrain,
+    async tile(tile) {
+      if (!basemap || !covers(basemap.range, tile)) return null;
+      const name = tileName(files.edition, tile);
+      const cached = await readCachedTile(cache, name);
+      if (cached) return cached;
+      const drawn = await draw(basemap, tile);
+      try {
+        if (drawn) cache.write(name, drawn);
+      } catch {
+        // A full disk costs speed, not the map.
+      }
+      return drawn;
+    },
+    close() {
+      basemap?.close();
+      terrain?.close();
+    },
+  };
+}
