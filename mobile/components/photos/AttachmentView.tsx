@@ -6,11 +6,11 @@ import { fileStore } from '../../lib/files/fileStore';
 import type { Attachment } from '../../lib/photos/attachments';
 import { PhotoView } from './PhotoView';
 
-type Look = Pick<ImageProps, 'style' | 'contentFit'>;
+type ImageStyleProps = Pick<ImageProps, 'style' | 'contentFit'>;
 
-function ShelvedPhoto({ path, ...image }: Look & { path: string }): ReactElement {
+function StoredPhoto({ path, ...image }: ImageStyleProps & { path: string }): ReactElement {
   const { data: uri } = useQuery({
-    queryKey: ['shelved', path],
+    queryKey: ['storedPhoto', path],
     queryFn: () => fileStore.uriOf(path),
     staleTime: Infinity,
   });
@@ -23,10 +23,10 @@ export function AttachmentView({
   photo,
   size,
   ...image
-}: Look & { photo: Attachment; size?: PhotoSize }): ReactElement {
+}: ImageStyleProps & { photo: Attachment; size?: PhotoSize }): ReactElement {
   return 'id' in photo ? (
     <PhotoView photoId={photo.id} size={size} {...image} />
   ) : (
-    <ShelvedPhoto path={photo.path} {...image} />
+    <StoredPhoto path={photo.path} {...image} />
   );
 }

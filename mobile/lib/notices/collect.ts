@@ -1,4 +1,5 @@
 import { acknowledgeNotice, listNotices } from '@sentier/core/api/notices';
+import { z } from 'zod';
 import { callApi } from '../session/callApi';
 import { ownKey } from '../session/ownData';
 import { storeValue, readValue } from '../storage/keyValueStore';
@@ -12,7 +13,7 @@ export async function collectNotice(userId: string, canShow: () => boolean): Pro
   const options = { asUser: userId };
   const key = ownKey(userId, 'lastNotice');
   const { items } = await callApi(listNotices, {}, options);
-  const lastId = await readValue<string>(key);
+  const lastId = await readValue(key, z.string());
   const acknowledge = (id: string): Promise<void> => callApi(acknowledgeNotice, { params: { id } }, options);
   if (lastId && items.some(({ id }) => id === lastId)) await acknowledge(lastId);
 

@@ -7,7 +7,7 @@ import type { QueuedWrite, WriteKind, WriteStore } from './types';
 const MAX_SENDING = 3;
 const RATE_LIMIT_PAUSE_MS = 15_000;
 
-interface Setback {
+interface RetryState {
   failures: number;
   failedAt: number;
   retryAt: number;
@@ -19,6 +19,8 @@ interface Outbox {
   /** Every user's, oldest first. */
   writes: StoreApi<QueuedWrite[]>;
   define<Payload>(name: string, kind: WriteKind<Payload>): void;
+  /** Resolves once `writes` holds what was stored. */
+  load(): Promise<void>;
   /** Resolves once the write is stored. */
   add(write: Omit<QueuedWrite, 'id'>): Promise<void>;
   /** Sends this user's writes from now on; with null, nobody's. Call it again when the network is back. */
@@ -30,15 +32,20 @@ export function createOutbox(store: WriteStore): Outbox {
   const writes = createStore<QueuedWrite[]>(() => []);
   const kinds = new Map<string, WriteKind<unknown>>();
   const sending = new Set<QueuedWrite>();
-  const setbacks = new Map<number, Setback>();
+  const retries = new Map<number, RetryState>();
   let sender: string | null = null;
   let pausedUntil = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let loading: Promise<void> | undefined;
 
+  function parsed(write: QueuedWrite): QueuedWrite[] {
+    const result = kinds.get(write.kind)?.stored?.safeParse(write.payload);
+    return result?.error ? [] : [result ? { ...write, payload: result.data } : write];
+  }
+
   function load(): Promise<void> {
     return (loading ??= store.all().then(
-      (stored) => writes.setState(stored, true),
+      (stored) => writes.setState(stored.flatMap(parsed), true),
       (error) => {
         loading = undefined;
         throw error;
@@ -46,12 +53,12 @@ export function createOutbox(store: WriteStore): Outbox {
     ));
   }
 
-  function noteSetback({ id }: QueuedWrite, error: unknown): void {
-    const failures = (setbacks.get(id)?.failures ?? 0) + 1;
+  function scheduleRetry({ id }: QueuedWrite, error: unknown): void {
+    const failures = (retries.get(id)?.failures ?? 0) + 1;
     const failedAt = performance.now();
     const failure = error instanceof ApiFailure ? error : null;
     const serverFault = (failure?.status ?? 0) >= 429;
-    setbacks.set(id, { failures, failedAt, retryAt: failedAt + backoffMs(failures), serverFault });
+    retries.set(id, { failures, failedAt, retryAt: failedAt + backoffMs(failures), serverFault });
     if (failure?.problem?.code === 'rate_limited') pausedUntil = failedAt + RATE_LIMIT_PAUSE_MS;
   }
 
@@ -64,10 +71,10 @@ export function createOutbox(store: WriteStore): Outbox {
         return kind.refused(write.payload, problem, write.userId);
       });
       await store.remove(write.id);
-      setbacks.delete(write.id);
+      retries.delete(write.id);
       writes.setState((all) => all.filter((other) => other !== write), true);
     } catch (error) {
-      noteSetback(write, error);
+      scheduleRetry(write, error);
     }
     sending.delete(write);
     advance();
@@ -85,7 +92,7 @@ export function createOutbox(store: WriteStore): Outbox {
       lanes.add(lane);
       const kind = kinds.get(write.kind);
       if (!kind || sending.has(write)) continue;
-      const dueAt = Math.max(pausedUntil, setbacks.get(write.id)?.retryAt ?? 0);
+      const dueAt = Math.max(pausedUntil, retries.get(write.id)?.retryAt ?? 0);
       if (dueAt > now) nextAt = Math.min(nextAt, dueAt);
       else if ([...sending].filter((other) => other.kind === write.kind).length < MAX_SENDING)
         void deliver(write, kind);
@@ -95,8 +102,10 @@ export function createOutbox(store: WriteStore): Outbox {
 
   return {
     writes,
+    load,
     define(name, kind) {
       kinds.set(name, kind);
+      writes.setState((all) => all.flatMap((write) => (write.kind === name ? parsed(write) : write)), true);
       advance();
     },
     async add(write) {
@@ -107,8 +116,8 @@ export function createOutbox(store: WriteStore): Outbox {
     },
     async sendFor(userId) {
       sender = userId;
-      for (const setback of setbacks.values()) {
-        if (!setback.serverFault) setback.retryAt = setback.failedAt + FIRST_RETRY_MS;
+      for (const retry of retries.values()) {
+        if (!retry.serverFault) retry.retryAt = retry.failedAt + FIRST_RETRY_MS;
       }
       await load();
       advance();

@@ -30,10 +30,11 @@ export function defineWrite<Payload>(name: string, kind: WriteKind<Payload>): Wr
   outbox.define(name, kind);
   return {
     add: (userId, lane, payload) => outbox.add({ userId, kind: name, lane, payload }),
-    read: async (userId) =>
-      (await phoneStore.all())
-        .filter((write) => write.userId === userId && write.kind === name)
-        .map(({ payload }) => payload as Payload),
+    async read(userId) {
+      await outbox.load();
+      const own = outbox.writes.getState().filter((write) => write.userId === userId && write.kind === name);
+      return own.map(({ payload }) => payload as Payload);
+    },
     useWaiting: (lane) =>
       useQueued((write) => write.kind === name && (!lane || write.lane === lane)) as QueuedWrite<Payload>[],
   };

@@ -1,4 +1,6 @@
+import { z } from 'zod';
 import { withDb } from '../storage/database';
+import { parseStored } from '../storage/parseStored';
 import type { QueuedWrite, WriteStore } from './types';
 
 export const phoneStore: WriteStore = {
@@ -6,16 +8,12 @@ export const phoneStore: WriteStore = {
     const rows = await withDb((db) =>
       db.getAllAsync<QueuedWrite<string>>('select * from outbox order by id'),
     );
-    return rows.map((row) => ({ ...row, payload: JSON.parse(row.payload) }));
+    return rows.map((row) => ({ ...row, payload: parseStored(z.unknown(), row.payload) }));
   },
   async add({ userId, kind, lane, payload }) {
+    const sql = 'insert into outbox (userId, kind, lane, payload) values (?, ?, ?, ?)';
     const { lastInsertRowId } = await withDb((db) =>
-      db.runAsync('insert into outbox (userId, kind, lane, payload) values (?, ?, ?, ?)', [
-        userId,
-        kind,
-        lane,
-        JSON.stringify(payload),
-      ]),
+      db.runAsync(sql, userId, kind, lane, JSON.stringify(payload)),
     );
     return lastInsertRowId;
   },

@@ -4,12 +4,12 @@ import { ApiFailure } from '../api/failure';
 export const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 300_000;
 /** These are about the session or the moment, not about the write. */
-const PASSING_STATUSES = [401, 408, 429];
+const TRANSIENT_STATUSES = [401, 408, 429];
 
 /** Why the server will never take a write, or null where another try may succeed. */
 export function refusalIn(error: unknown): Problem | null {
   if (!(error instanceof ApiFailure) || error.status === null) return null;
-  const isFinal = error.status >= 400 && error.status < 500 && !PASSING_STATUSES.includes(error.status);
+  const isFinal = error.status >= 400 && error.status < 500 && !TRANSIENT_STATUSES.includes(error.status);
   return isFinal ? error.problem : null;
 }
 

@@ -32,7 +32,7 @@ async function shrink(uri: string): Promise<string> {
 const isDenial = (error: unknown): boolean => /permission/i.test(String((error as { code?: string }).code));
 
 /** Lets the user choose up to `room` photos. The system's picker needs no access to the whole library. */
-export async function pickPhotos(userId: string, album: PhotoPurpose, room: number): Promise<Picked> {
+export async function pickPhotos(userId: string, purpose: PhotoPurpose, room: number): Promise<Picked> {
   const picked: Picked = { photos: [] };
   try {
     const { assets } = await launchImageLibraryAsync({
@@ -44,7 +44,7 @@ export async function pickPhotos(userId: string, album: PhotoPurpose, room: numb
       // A browser's picker has no limit.
       if (picked.photos.length === room) return { ...picked, problem: 'tooMany' };
       try {
-        picked.photos.push(await storePhoto(await shrink(uri), userId, album));
+        picked.photos.push(await storePhoto(await shrink(uri), userId, purpose));
       } catch {
         picked.problem = 'unreadable';
       }

@@ -29,7 +29,7 @@ export async function completeSignOut(): Promise<void> {
   await setSession(null);
 }
 
-async function adopt(user: Account): Promise<Account> {
+async function storeAccount(user: Account): Promise<Account> {
   const session = currentSession();
   if (session?.user.id === user.id && JSON.stringify(session.user) !== JSON.stringify(user))
     await setSession({ ...session, user });
@@ -37,10 +37,10 @@ async function adopt(user: Account): Promise<Account> {
 }
 
 /** Picks up what changed on the server, such as a role or a loyalty link. */
-export const reloadAccount = async (): Promise<Account> => adopt(await callApi(getAccount, {}));
+export const reloadAccount = async (): Promise<Account> => storeAccount(await callApi(getAccount, {}));
 
 export const setBetaTester = async (betaTester: boolean): Promise<Account> =>
-  adopt(await callApi(updateAccount, { body: { betaTester } }));
+  storeAccount(await callApi(updateAccount, { body: { betaTester } }));
 
 export async function closeAccount(): Promise<void> {
   const before = currentSession();

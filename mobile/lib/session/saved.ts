@@ -1,32 +1,40 @@
 import type { Account, SignedIn } from '@sentier/core/api/accounts';
-import { removeValues, storeValue, readValue } from '../storage/keyValueStore';
+import pLimit from 'p-limit';
+import { z } from 'zod';
+import { readValue, removeValues, storeValue } from '../storage/keyValueStore';
+import { parseStored } from '../storage/parseStored';
 import { dropSecret, readSecret, writeSecret } from './secureStore';
 
 const ACCOUNT_KEY = 'session/account';
 
-async function write(session: SignedIn | null): Promise<void> {
-  if (!session) {
-    await Promise.all([removeValues(ACCOUNT_KEY), dropSecret()]);
-    return;
-  }
-  const { user, ...tokens } = session;
-  await writeSecret(JSON.stringify({ ...tokens, userId: user.id }));
-  await storeValue(ACCOUNT_KEY, user);
-}
+const storedTokens = z.object({ userId: z.string(), accessToken: z.string(), refreshToken: z.string() });
+const storedAccount: z.ZodType<Account> = z.object({
+  id: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  role: z.enum(['walker', 'moderator']),
+  isProfessional: z.boolean(),
+  betaTester: z.boolean(),
+  loyaltyMemberId: z.string().nullable(),
+  createdAt: z.string(),
+});
 
-let lastWrite: Promise<void> = Promise.resolve();
+/** So that a slow refresh never lands after a sign-out. */
+const oneAtATime = pLimit(1);
 
-/** In turn, so that a slow refresh never lands after a sign-out. */
 export function saveSession(session: SignedIn | null): Promise<void> {
-  lastWrite = lastWrite.catch(() => undefined).then(() => write(session));
-  return lastWrite;
+  return oneAtATime(async () => {
+    if (!session) return void (await Promise.all([removeValues(ACCOUNT_KEY), dropSecret()]));
+    const { user, ...tokens } = session;
+    await writeSecret(JSON.stringify({ ...tokens, userId: user.id }));
+    await storeValue(ACCOUNT_KEY, user);
+  });
 }
 
 /** An iOS keychain outlives the app, so tokens with no account beside them sign nobody in. */
 export async function loadSession(): Promise<SignedIn | null> {
-  const user = await readValue<Account>(ACCOUNT_KEY);
-  const secret = user && (await readSecret().catch(() => null));
-  if (!secret) return null;
-  const { userId, ...tokens } = JSON.parse(secret);
-  return userId === user.id ? { ...tokens, user } : null;
+  const user = await readValue(ACCOUNT_KEY, storedAccount);
+  const tokens = user && parseStored(storedTokens, await readSecret().catch(() => null));
+  if (!user || tokens?.userId !== user.id) return null;
+  return { accessToken: tokens.accessToken, refreshToken: tokens.refreshToken, user };
 }

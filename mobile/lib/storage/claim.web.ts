@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { databaseFilesReleased } from './databaseFilesReleased';
 
-const PATIENCE_MS = 1_500;
+const NOTICE_AFTER_MS = 1_500;
 
 /** True while another tab holds the database. */
 export const useWaitingForStorage = create<boolean>(() => false);
@@ -13,7 +13,7 @@ export function claimStorage(): Promise<void> {
   return (claimed ??= new Promise((resolve, reject) => {
     if (!window.isSecureContext)
       throw new Error('A browser stores data only for an https:// address or for localhost.');
-    const timer = setTimeout(() => useWaitingForStorage.setState(true), PATIENCE_MS);
+    const timer = setTimeout(() => useWaitingForStorage.setState(true), NOTICE_AFTER_MS);
     navigator.locks
       .request('sentier-database', () => {
         clearTimeout(timer);

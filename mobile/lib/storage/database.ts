@@ -1,11 +1,12 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import pLimit from 'p-limit';
 import { claimStorage } from './claim';
 import { PHONE_MIGRATIONS } from './migrations';
 
-export type PhoneDb = Pick<SQLiteDatabase, 'runAsync' | 'getAllAsync' | 'getFirstAsync'>;
+export type PhoneDb = Pick<SQLiteDatabase, 'runAsync' | 'getAllAsync' | 'getFirstAsync' | 'prepareAsync'>;
 
 let opened: SQLiteDatabase | undefined;
-let lastInLine: Promise<unknown> = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 async function open(): Promise<SQLiteDatabase> {
   await claimStorage();
@@ -21,23 +22,17 @@ async function open(): Promise<SQLiteDatabase> {
 }
 
 /**
- * Callers take turns, because expo-sqlite would let any query slip into a transaction that is open.
+ * Calls run one at a time, because expo-sqlite would let any query slip into a transaction that is open.
  * So `work` must not itself call `withDb` or `inTransaction`, nor wait for the network.
  */
-function inTurn<T>(work: (db: SQLiteDatabase) => Promise<T>): Promise<T> {
-  const result = lastInLine.then(async () => work((opened ??= await open())));
-  lastInLine = result.catch(() => undefined);
-  return result;
+export function withDb<T>(work: (db: PhoneDb) => Promise<T>): Promise<T> {
+  return oneAtATime(async () => work((opened ??= await open())));
 }
 
-export const withDb: <T>(work: (db: PhoneDb) => Promise<T>) => Promise<T> = inTurn;
-
 export function inTransaction<T>(work: (db: PhoneDb) => Promise<T>): Promise<T> {
-  return inTurn(async (db) => {
+  return withDb(async (db) => {
     let result!: T;
-    await db.withTransactionAsync(async () => {
-      result = await work(db);
-    });
+    await opened?.withTransactionAsync(async () => void (result = await work(db)));
     return result;
   });
 }

@@ -1,6 +1,7 @@
 import { addFavorite } from '@sentier/core/api/favorites';
 import { putReview } from '@sentier/core/api/reviews';
 import fc from 'fast-check';
+import { z } from 'zod';
 import { FakeRefusal, installFakeApi } from '../../../__tests__/fakeApi';
 import { memoryStore } from '../../../__tests__/memoryStore';
 import { callApi } from '../../session/callApi';
@@ -30,10 +31,12 @@ async function launch(store, userId = 'lea') {
   const outbox = createOutbox({ all: store.all, add: store.add, remove: whileAlive(store.remove) });
   const refused = whileAlive((payload, { code }) => void refusals.push([payload, code]));
   outbox.define('favorite', {
+    stored: z.string(),
     send: whileAlive((id, asUser) => callApi(addFavorite, { params: { id } }, { asUser })),
     refused,
   });
   outbox.define('review', {
+    stored: z.object({ id: z.string(), text: z.string() }),
     send: whileAlive(({ id, text }, asUser) =>
       callApi(putReview, { params: { id }, body: { stars: 3, text } }, { asUser }),
     ),
@@ -76,6 +79,16 @@ test('a refusal drops the write with its reason, and the lane goes on', async ()
   await pass(10);
   expect(refusals).toEqual([[{ id: 'a', text: 'first' }, 'withdrawn']]);
   expect([server.reviews.get('a-lea').text, await store.all()]).toEqual(['second', []]);
+});
+
+test('a stored write that cannot be read is kept, and holds up nothing', async () => {
+  const store = memoryStore();
+  await store.add({ userId: 'lea', kind: 'review', lane: 'a', payload: { words: 'of another release' } });
+  const app = await launch(store);
+  await app.review('a', 'readable');
+  await pass(10);
+  expect([server.reviews.get('a-lea').text, app.writes.getState()]).toEqual(['readable', []]);
+  expect(await store.all()).toHaveLength(1);
 });
 
 test('retries thin out to one in five minutes, and a reconnection brings one at once', async () => {
