@@ -6,10 +6,10 @@ const COST = { N: 2 ** 14, r: 8, p: 5 };
 const KEY_BYTES = 32;
 
 // Node has four threads for hashing, files and gzip. A burst of sign-ins leaves two for everyone else.
-const inTurn = pLimit(2);
+const limit = pLimit(2);
 
 function derive(password: string, salt: string, cost: ScryptOptions): Promise<Buffer> {
-  return inTurn(
+  return limit(
     () =>
       new Promise<Buffer>((resolve, reject) => {
         // Keyboards differ in how they compose accented letters.

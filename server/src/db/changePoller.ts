@@ -1,6 +1,8 @@
+import pLimit from 'p-limit';
+
 const POLL_MS = 500;
 /** How long a request waits for the database before it is answered from memory as it stands. */
-const PATIENCE_MS = 1_000;
+const MAX_WAIT_MS = 1_000;
 
 export interface ChangePoller {
   /** Resolves once memory holds every write committed before the call, unless the database is away or slow. */
@@ -18,7 +20,7 @@ export async function startChangePoller(
   report: (line: string) => void,
 ): Promise<ChangePoller> {
   await catchUp();
-  let running = Promise.resolve();
+  const oneAtATime = pLimit(1);
   /** The next round, which has not read anything yet and so can serve every caller until it starts. */
   let queued: Promise<void> | null = null;
   let isBehind = false;
@@ -41,8 +43,8 @@ export async function startChangePoller(
       const timer = setTimeout(() => {
         isBehind = true;
         resolve();
-      }, PATIENCE_MS);
-      running = running.then(round).then(() => {
+      }, MAX_WAIT_MS);
+      void oneAtATime(round).then(() => {
         clearTimeout(timer);
         resolve();
       });
@@ -55,7 +57,7 @@ export async function startChangePoller(
     fresh: () => (isBehind ? Promise.resolve() : queue()),
     stop() {
       clearInterval(poll);
-      return running;
+      return oneAtATime(() => undefined);
     },
   };
 }

@@ -46,7 +46,7 @@ class SharedFileDriver extends SqliteDriver {
 }
 
 /** Kysely would compile each statement again, which takes longer than running most of them. */
-function keepingStatements(file: Sqlite.Database): SqliteDatabase {
+function cachingStatements(file: Sqlite.Database): SqliteDatabase {
   const prepared = new LRUCache<string, Sqlite.Statement<unknown[]>>({
     maxSize: PREPARED_SQL_CHARS,
     sizeCalculation: (_, sql) => sql.length,
@@ -67,7 +67,7 @@ export function sqliteDialect(file: string): Dialect {
   ]) {
     opened.pragma(pragma);
   }
-  const database = keepingStatements(opened);
+  const database = cachingStatements(opened);
   return Object.assign(new SqliteDialect({ database }), {
     createDriver: () => new SharedFileDriver({ database }),
     // SQLite can roll back schema changes, so a migration that is interrupted leaves nothing behind.

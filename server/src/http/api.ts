@@ -4,7 +4,6 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptio
 import type { Viewer } from '../accounts/sessions';
 import type { Services } from '../services';
 import { Refusal } from './refusal';
-import { createLine } from './turns';
 
 export type Call<E extends Endpoint> = ParsedRequestOf<E> & {
   viewer: E extends { personal: true } ? Viewer | null : E['access'] extends 'guest' ? null : Viewer;
@@ -18,7 +17,6 @@ type Handler<E extends Endpoint> = (
 ) => Promise<ResponseOf<E> | FastifyReply> | ResponseOf<E> | FastifyReply;
 
 interface ServeOptions extends Pick<RouteShorthandOptions, 'bodyLimit' | 'config'> {
-  /** Someone is waiting on it at each tap or letter, so under load it goes before other requests. */
   urgent?: boolean;
 }
 
@@ -33,9 +31,8 @@ export type Feature = (api: Api, services: Services) => void | Promise<void>;
 
 export function createApi(app: FastifyInstance, { sessions, config }: Services): Api {
   const viewers = new WeakMap<FastifyRequest, Viewer>();
-  const waitInLine = createLine();
 
-  async function admit(request: FastifyRequest, { access, personal }: Endpoint): Promise<void> {
+  async function authorize(request: FastifyRequest, { access, personal }: Endpoint): Promise<void> {
     const { authorization } = request.headers;
     if (access === 'guest' && !(personal && authorization)) return;
     const viewer = await sessions.identify(authorization?.replace(/^Bearer /i, '') ?? '');
@@ -47,7 +44,7 @@ export function createApi(app: FastifyInstance, { sessions, config }: Services):
 
   return {
     app,
-    serve(endpoint, handler, { urgent, ...options } = {}) {
+    serve(endpoint, handler, options) {
       const { method, path, summary, access, params, query, body, response } = endpoint;
       app.route({
         method,
@@ -63,9 +60,8 @@ export function createApi(app: FastifyInstance, { sessions, config }: Services):
         },
         config: method === 'GET' ? {} : { rateLimit: { max: config.WRITES_PER_MINUTE } },
         ...options,
-        onRequest: (request) => admit(request, endpoint),
+        onRequest: (request) => authorize(request, endpoint),
         async handler(request, reply) {
-          if (!urgent) await waitInLine();
           const viewer = viewers.get(request) ?? null;
           const call = {
             params: request.params,

@@ -4,6 +4,7 @@ import { getPhoto, MAX_PHOTO_MB, uploadPhoto } from '@sentier/core/api/photos';
 import type { FastifyRequest } from 'fastify';
 import type { Feature } from '../http/api';
 import { invalid, notFound, Refusal } from '../http/refusal';
+import { repeatWhileOpen } from '../http/repeat';
 import { sweepPhotos } from './cleanUp';
 import { photoFiles } from './files';
 import { receivePhoto } from './receive';
@@ -11,7 +12,6 @@ import { isVisibleTo } from './usage';
 
 const MAX_PHOTO_BYTES = MAX_PHOTO_MB * 2 ** 20;
 const FORM_OVERHEAD_BYTES = 2 ** 16;
-const FIRST_SWEEP_MS = 60_000;
 const SWEEP_EVERY_MS = 3_600_000;
 
 const tooLarge = (): Refusal =>
@@ -61,16 +61,5 @@ export const photosApi: Feature = async (api, services) => {
       .send(bytes);
   });
 
-  let sweeping = Promise.resolve();
-  const sweep = (): void => {
-    timer = setTimeout(sweep, SWEEP_EVERY_MS).unref();
-    sweeping = sweepPhotos(services).catch((error: Error) =>
-      services.report(`Unused photos were not cleaned up: ${error.message}`),
-    );
-  };
-  let timer = setTimeout(sweep, FIRST_SWEEP_MS).unref();
-  api.app.addHook('onClose', async () => {
-    clearTimeout(timer);
-    await sweeping;
-  });
+  repeatWhileOpen(api.app, SWEEP_EVERY_MS, () => sweepPhotos(services));
 };

@@ -5,13 +5,13 @@ import { isUnattached } from './usage';
 
 /** Deletes the files, then the rows, of the photos that have no owner and are not being uploaded. */
 export async function purgePhotos({ db, config }: Services): Promise<void> {
-  const doomed = await db
+  const ownerless = await db
     .selectFrom('photos')
     .select(['id', 'storagePath'])
     .where('ownerId', 'is', null)
     .where('keptUntil', '<', Date.now())
     .execute();
-  for (const { id, storagePath } of doomed) {
+  for (const { id, storagePath } of ownerless) {
     await removeFiles(photoFiles(config, storagePath));
     await db.deleteFrom('photos').where('id', '=', id).execute();
   }

@@ -14,7 +14,7 @@ sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsFo
 sharp.cache(false);
 
 // One at a time, so that memory does not grow with the number of uploads.
-const inTurn = pLimit(1);
+const limit = pLimit(1);
 
 interface EncodedPhoto {
   sizes: Record<PhotoSize, Buffer>;
@@ -34,8 +34,8 @@ function refuseUnreadable(): never {
 function checkPixels({ width, height, format, isProgressive }: Metadata): void {
   const { megapixels, sidePx } = format === 'jpeg' && !isProgressive ? BASELINE_JPEG_LIMIT : OTHER_LIMIT;
   if (width * height <= megapixels * 1e6 && Math.max(width, height) <= sidePx) return;
-  const limit = `${megapixels} megapixels or ${sidePx} pixels a side, the limit for this kind of file`;
-  throw new Refusal(413, 'photo_too_many_pixels', `photo: ${width} × ${height} is over ${limit}`, 'photo');
+  const allowed = `${megapixels} megapixels or ${sidePx} pixels a side, the limit for this kind of file`;
+  throw new Refusal(413, 'photo_too_many_pixels', `photo: ${width} × ${height} is over ${allowed}`, 'photo');
 }
 
 function fitted(image: Sharp, size: PhotoSize): Sharp {
@@ -50,7 +50,7 @@ export async function encodePhoto(file: string): Promise<EncodedPhoto> {
   // Cameras write JPEGs with harmless quirks, which the default would refuse.
   const image = sharp(file, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
   checkPixels(await image.metadata().catch(refuseUnreadable));
-  return inTurn(async () => {
+  return limit(async () => {
     const { data: full, info } = await fitted(image.flatten({ background: 'white' }), 'full')
       .toBuffer({ resolveWithObject: true })
       .catch(refuseUnreadable);

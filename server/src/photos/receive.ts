@@ -9,7 +9,7 @@ import type { Services } from '../services';
 import { photoFiles, removeFiles, writeDurably } from './files';
 import { isUnattached, UNATTACHED_LIFETIME_MS } from './usage';
 
-const MAX_LOOSE_PHOTOS = 100;
+const MAX_UNATTACHED_PHOTOS = 100;
 const UPLOAD_LIFETIME_MS = 3_600_000;
 
 /** Saves the upload to a file, so that it never sits in memory, and gives its hash. */
@@ -35,16 +35,16 @@ function renewEarlier(db: Db, ownerId: string, uploadHash: string): Promise<Phot
     .executeTakeFirst();
 }
 
-async function checkRoom(db: Db, ownerId: string): Promise<void> {
-  const { loose } = await db
+async function checkUnattachedCount(db: Db, ownerId: string): Promise<void> {
+  const { count } = await db
     .selectFrom('photos')
-    .select((eb) => eb.fn.countAll<number>().as('loose'))
+    .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('ownerId', '=', ownerId)
     .where('keptUntil', '>', Date.now())
     .where(isUnattached)
     .executeTakeFirstOrThrow();
-  if (loose < MAX_LOOSE_PHOTOS) return;
-  const message = `${MAX_LOOSE_PHOTOS} of your photos are on no route or review: attach them, or wait a day`;
+  if (count < MAX_UNATTACHED_PHOTOS) return;
+  const message = `${MAX_UNATTACHED_PHOTOS} of your photos are on no route or review: attach them, or wait a day`;
   throw new Refusal(429, 'too_many_loose_photos', message);
 }
 
@@ -65,15 +65,15 @@ export async function receivePhoto(
     const uploadHash = await spool(chunks, files.upload);
     const earlier = await renewEarlier(db, ownerId, uploadHash);
     if (earlier) return earlier;
-    await checkRoom(db, ownerId);
+    await checkUnattachedCount(db, ownerId);
     const { encodePhoto } = await import('./encode');
     const { sizes, width, height } = await encodePhoto(files.upload);
     await rm(files.upload);
     await writeDurably(files, sizes);
     return await db.transaction().execute(async (trx) => {
       await lockUser(trx, ownerId);
-      const twin = await renewEarlier(trx, ownerId, uploadHash);
-      if (twin) return twin;
+      const duplicate = await renewEarlier(trx, ownerId, uploadHash);
+      if (duplicate) return duplicate;
       await trx
         .updateTable('photos')
         .set({ ownerId, uploadHash, width, height, keptUntil: Date.now() + UNATTACHED_LIFETIME_MS })

@@ -3,11 +3,11 @@ import { startChangePoller } from '../changePoller';
 
 /** Each catch-up after the first hangs until the test ends it. */
 let rounds;
-let follower;
+let poller;
 beforeEach(async () => {
   vi.useFakeTimers();
   rounds = undefined;
-  follower = await startChangePoller(
+  poller = await startChangePoller(
     'Copy',
     async () => rounds && new Promise((end) => rounds.push(end)),
     vi.fn(),
@@ -18,7 +18,7 @@ afterEach(() => vi.useRealTimers());
 
 function waitForFresh() {
   const state = { isDone: false };
-  follower.fresh().then(() => (state.isDone = true));
+  poller.fresh().then(() => (state.isDone = true));
   return state;
 }
 
