@@ -24,24 +24,22 @@ export function hasConstantHeight(line: Trace): boolean {
   return line.every(({ ele }) => ele === line[0].ele);
 }
 
-function believableIndexes(line: Trace): number[] {
-  const known: number[] = [];
-  line.forEach(
-    ({ ele = NaN }, i) => ele > POSSIBLE_HEIGHT_M.least && ele < POSSIBLE_HEIGHT_M.most && known.push(i),
-  );
+function validIndexes(line: Trace): number[] {
+  const { least, most } = POSSIBLE_HEIGHT_M;
+  const known = [...line.keys()].filter((i) => (line[i].ele ?? NaN) > least && (line[i].ele ?? NaN) < most);
   const eleAt = (k: number): number | undefined => line[known[k]]?.ele;
-  const believable: number[] = [];
+  const valid: number[] = [];
   for (let k = 0, end = 1; k < known.length; k = end++) {
     while (eleAt(k) === 0 && eleAt(end) === 0) end++;
     if (eleAt(k) === 0 && Math.max(eleAt(k - 1) ?? 0, eleAt(end) ?? 0) > SHORE_M) continue;
-    while (k < end) believable.push(known[k++]);
+    while (k < end) valid.push(known[k++]);
   }
-  return believable;
+  return valid;
 }
 
 /** The line with its own heights on every point, gaps filled in, or null where too much of it has none. */
 export function withOwnHeights(line: Trace, maxMissingShare = MAX_MISSING_SHARE): Trace | null {
-  const known = believableIndexes(line);
+  const known = validIndexes(line);
   if (known.length === line.length) return line;
   if (known.length < 2) return null;
   const along = cumulativeM(line);
@@ -58,9 +56,9 @@ export function withOwnHeights(line: Trace, maxMissingShare = MAX_MISSING_SHARE)
 }
 
 /** A moving average whose window narrows towards the ends, so that a steady slope keeps its whole rise. */
-function smoothed(heights: number[], reach: number): number[] {
+function movingAverage(heights: number[], radius: number): number[] {
   return heights.map((_, i) => {
-    const half = Math.min(reach, i, heights.length - 1 - i);
+    const half = Math.min(radius, i, heights.length - 1 - i);
     let sum = 0;
     for (let k = i - half; k <= i + half; k++) sum += heights[k];
     return sum / (2 * half + 1);
@@ -76,7 +74,7 @@ export async function withTerrainHeights(line: Trace, heightsAt: HeightSource): 
   const stepM = lengthM / steps || TERRAIN_STEP_M;
   const raw = await heightsAt(resample(line, steps + 1, along));
   if (!raw) return null;
-  const heights = smoothed(raw, Math.round(TERRAIN_SMOOTHING_M / 2 / stepM));
+  const heights = movingAverage(raw, Math.round(TERRAIN_SMOOTHING_M / 2 / stepM));
   const draped = ({ lat, lng }: Position, atM: number): TracePoint => {
     const step = Math.min(steps - 1, Math.floor(atM / stepM));
     const eleM = heights[step] + (heights[step + 1] - heights[step]) * (atM / stepM - step);

@@ -31,16 +31,16 @@ export const importCommand = new Command('import')
   )
   .action((files: string[], { publish = false, professional = false, activity, field }: Flags) =>
     withServices(async (services) => {
-      const { describeImportCounts: describeTally, importFiles } = await import('../importing/importFiles');
-      const tally = await importFiles(services, files, {
+      const { describeImportCounts, importFiles } = await import('../importing/importFiles');
+      const counts = await importFiles(services, files, {
         origin: 'import',
         publish,
         professional,
         fields: field,
         activityFor: () => activity,
       });
-      console.log(describeTally(tally));
-      const { refused, unreadFiles, ...loaded } = tally;
+      console.log(describeImportCounts(counts));
+      const { refused, unreadFiles, ...loaded } = counts;
       if (unreadFiles > 0 || (refused > 0 && !Object.values(loaded).some(Boolean))) process.exitCode = 1;
     }),
   );

@@ -9,7 +9,7 @@ const LINE_TYPES: unknown[] = ['LineString', 'MultiLineString'];
 const READ_BYTES = 1 << 20;
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 
-function parsed(bytes: Uint8Array): unknown {
+function parseJson(bytes: Uint8Array): unknown {
   try {
     return JSON.parse(utf8.decode(bytes));
   } catch (error) {
@@ -51,7 +51,7 @@ function routeOf(feature: unknown, collection: Record<string, unknown>, chosen: 
   const { id } = feature;
   const properties = isRecord(feature.properties) ? feature.properties : {};
   const geometry = 'geometry' in feature ? feature.geometry : feature;
-  const wording = readProperties(properties, collection, chosen);
+  const fields = readProperties(properties, collection, chosen);
   try {
     const parts = partsOf(geometry);
     if (parts.length === 0) {
@@ -60,8 +60,8 @@ function routeOf(feature: unknown, collection: Record<string, unknown>, chosen: 
       throw new InvalidRouteError(`It has no line: its geometry is ${type}`);
     }
     return {
-      ...wording,
-      id: wording.id || (typeof id === 'string' || typeof id === 'number' ? String(id) : ''),
+      ...fields,
+      id: fields.id || (typeof id === 'string' || typeof id === 'number' ? String(id) : ''),
       parts,
       // What converters from GPX call the times of the points.
       recorded:
@@ -69,7 +69,7 @@ function routeOf(feature: unknown, collection: Record<string, unknown>, chosen: 
         (isRecord(properties.coordinateProperties) && 'times' in properties.coordinateProperties),
     };
   } catch (error) {
-    throw error instanceof InvalidRouteError ? new InvalidRouteError(error.message, wording.title) : error;
+    throw error instanceof InvalidRouteError ? new InvalidRouteError(error.message, fields.title) : error;
   }
 }
 
@@ -77,21 +77,21 @@ async function* entriesOf<Read>(
   file: string,
   slices: Slice[],
   read: (feature: unknown) => Read,
-): AsyncGenerator<{ place: string; read(): Read }> {
+): AsyncGenerator<{ label: string; read(): Read }> {
   const handle = await open(file);
-  let held = { start: 0, bytes: Buffer.alloc(0) };
+  let buffered = { start: 0, bytes: Buffer.alloc(0) };
   try {
     for (const [index, { start, end, line, isOversized }] of slices.entries()) {
-      if (!isOversized && end > held.start + held.bytes.length) {
-        const room = Buffer.allocUnsafe(Math.max(READ_BYTES, end - start));
-        const { bytesRead } = await handle.read(room, 0, room.length, start);
-        held = { start, bytes: room.subarray(0, bytesRead) };
+      if (!isOversized && end > buffered.start + buffered.bytes.length) {
+        const buffer = Buffer.allocUnsafe(Math.max(READ_BYTES, end - start));
+        const { bytesRead } = await handle.read(buffer, 0, buffer.length, start);
+        buffered = { start, bytes: buffer.subarray(0, bytesRead) };
       }
-      const bytes = held.bytes.subarray(start - held.start, end - held.start);
+      const bytes = buffered.bytes.subarray(start - buffered.start, end - buffered.start);
       yield {
-        place: line > 1 ? `feature ${index + 1} (line ${line})` : `feature ${index + 1}`,
+        label: line > 1 ? `feature ${index + 1} (line ${line})` : `feature ${index + 1}`,
         read() {
-          if (!isOversized) return read(parsed(bytes));
+          if (!isOversized) return read(parseJson(bytes));
           throw new InvalidRouteError(
             `Too large: the limits are ${MAX_ROUTE_POINTS} points and ${MAX_FEATURE_MB} MB for one route`,
           );
@@ -104,7 +104,7 @@ async function* entriesOf<Read>(
 }
 
 /** A mistyped `--field` would otherwise drop that field from every route, safety advice included. */
-async function requireChosen(
+async function requireFields(
   features: AsyncIterable<{ read(): unknown }> | { read(): unknown }[],
   chosen: FieldNames,
 ): Promise<void> {
@@ -123,13 +123,11 @@ async function requireChosen(
 /** Opens a feature collection, a list of features, one feature or one geometry. */
 export async function openGeoJson(file: string, chosen: FieldNames): Promise<SourceFile> {
   const { rest, features } = await sliceFeatures(file);
-  const top = parsed(rest);
+  const top = parseJson(rest);
   const collection = isRecord(top) ? top : {};
   if (Array.isArray(top) || Array.isArray(collection.features)) {
-    await requireChosen(
-      entriesOf(file, features, (one) => one),
-      chosen,
-    );
+    const asParsed = entriesOf(file, features, (one) => one);
+    await requireFields(asParsed, chosen);
     return {
       count: features.length,
       isNamedByFile: features.length === 1,
@@ -139,10 +137,10 @@ export async function openGeoJson(file: string, chosen: FieldNames): Promise<Sou
   if (!['geometry', 'geometries', 'coordinates'].some((key) => key in collection)) {
     throw new Error('This JSON is not GeoJSON: it has no "features" list and no geometry');
   }
-  await requireChosen([{ read: () => top }], chosen);
+  await requireFields([{ read: () => top }], chosen);
   return {
     count: 1,
     isNamedByFile: true,
-    entries: [{ place: 'feature 1', read: () => routeOf(top, {}, chosen) }],
+    entries: [{ label: 'feature 1', read: () => routeOf(top, {}, chosen) }],
   };
 }

@@ -8,7 +8,7 @@ export type RouteIdentity = Omit<StoredSource, 'routeId' | 'gaveBadge'>;
 const SAME_START_M = 100;
 const SAME_AREA_M = 20_000;
 
-const apartM = (a: RouteIdentity, b: RouteIdentity): number =>
+const startGapM = (a: RouteIdentity, b: RouteIdentity): number =>
   metresBetween({ lat: a.startLat, lng: a.startLng }, { lat: b.startLat, lng: b.startLng });
 
 /**
@@ -17,12 +17,18 @@ const apartM = (a: RouteIdentity, b: RouteIdentity): number =>
  */
 function isSameRoute(a: RouteIdentity, b: RouteIdentity): boolean {
   const sameTitle = a.title === b.title;
-  const sameStart = apartM(a, b) <= SAME_START_M;
+  const sameStart = startGapM(a, b) <= SAME_START_M;
   if (a.sourceId === null || b.sourceId === null) return sameTitle && sameStart;
   if (a.sourceId !== b.sourceId) return false;
   if (a.producer && b.producer) return a.producer === b.producer || (sameTitle && sameStart);
   const isDistinctive = !/^\d{1,4}$/.test(a.sourceId);
-  const signs = [sameTitle, sameStart, apartM(a, b) <= SAME_AREA_M, a.fileName === b.fileName, isDistinctive];
+  const signs = [
+    sameTitle,
+    sameStart,
+    startGapM(a, b) <= SAME_AREA_M,
+    a.fileName === b.fileName,
+    isDistinctive,
+  ];
   return signs.filter(Boolean).length >= 2;
 }
 
@@ -57,11 +63,11 @@ export async function candidatesFor(
 
 /** The stored routes that this one may be, likeliest first. */
 export function matchesOf(identity: RouteIdentity, candidates: StoredSource[]): StoredSource[] {
-  const unlikeness = (source: StoredSource): number[] => [
+  const rank = (source: StoredSource): number[] => [
     Number(source.contentHash !== identity.contentHash),
     Number(source.sourceId !== identity.sourceId),
     Number(source.fileName !== identity.fileName),
-    apartM(source, identity) + Math.abs(source.distanceM - identity.distanceM),
+    startGapM(source, identity) + Math.abs(source.distanceM - identity.distanceM),
   ];
   return candidates
     .filter(
@@ -69,12 +75,7 @@ export function matchesOf(identity: RouteIdentity, candidates: StoredSource[]): 
         (source.title === identity.title || source.sourceId === identity.sourceId) &&
         isSameRoute(source, identity),
     )
-    .sort((a, b) => {
-      const other = unlikeness(b);
-      return (
-        unlikeness(a)
-          .map((value, i) => value - other[i])
-          .find(Boolean) ?? 0
-      );
-    });
+    .map((source) => ({ source, rank: rank(source) }))
+    .sort((a, b) => a.rank.map((value, i) => value - b.rank[i]).find(Boolean) ?? 0)
+    .map(({ source }) => source);
 }

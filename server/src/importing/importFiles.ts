@@ -24,7 +24,7 @@ export type ImportCounts = Record<ImportOutcome | 'refused' | 'unreadFiles', num
 
 /** A batch is one transaction, short enough for a running server's writes not to notice the wait. */
 const BATCH = { routes: 100, bytes: 10_000_000 };
-/** Enough to keep the terrain's and the paths' threads busy. With more, their working data outlives the cheap collections. */
+/** Enough to keep the terrain's and the paths' threads busy. More would push short-lived data into V8's old space. */
 const ROUTES_AT_ONCE = 6;
 const BYTES_PER_POINT = 100;
 const PROGRESS_EVERY_MS = 2000;
@@ -41,17 +41,17 @@ const OUTCOME_WORDS: Record<ImportOutcome | 'refused', string> = {
 
 /** Such as "181 added, 4 refused". */
 export function describeImportCounts({ unreadFiles, ...routes }: ImportCounts): string {
-  const counts = Object.entries(routes).flatMap(([key, count]) =>
+  const parts = Object.entries(routes).flatMap(([key, count]) =>
     count ? `${count} ${OUTCOME_WORDS[key as ImportOutcome]}` : [],
   );
   const files = unreadFiles
     ? `; ${unreadFiles} ${unreadFiles === 1 ? 'file' : 'files'} could not be read`
     : '';
-  return `Routes: ${counts.join(', ') || 'none'}${files}`;
+  return `Routes: ${parts.join(', ') || 'none'}${files}`;
 }
 
-function bytesOf({ parts, ...wording }: SourceRoute): number {
-  const texts = Object.values(wording).flat().map(String);
+function bytesOf({ parts, ...fields }: SourceRoute): number {
+  const texts = Object.values(fields).flat().map(String);
   return (
     parts.reduce((sum, part) => sum + part.length * BYTES_PER_POINT, 0) +
     texts.reduce((sum, text) => sum + text.length, 0)
@@ -60,7 +60,7 @@ function bytesOf({ parts, ...wording }: SourceRoute): number {
 
 const keyOf = (text: string): string => foldText(plainLine(text.slice(0, MAX_KEY_CHARS)));
 
-async function prepared(
+async function prepareImport(
   services: Services,
   source: SourceRoute,
   file: string,
@@ -101,18 +101,11 @@ export async function importFiles(
   options: ImportOptions,
 ): Promise<ImportCounts> {
   const { db, report } = services;
-  const tally: ImportCounts = {
-    added: 0,
-    updated: 0,
-    unchanged: 0,
-    repeated: 0,
-    awaiting: 0,
-    rejected: 0,
-    refused: 0,
-    unreadFiles: 0,
-  };
+  const counts = Object.fromEntries(
+    [...Object.keys(OUTCOME_WORDS), 'unreadFiles'].map((key) => [key, 0]),
+  ) as ImportCounts;
   const store = new RouteStore(db, options);
-  const inTurn = pLimit(ROUTES_AT_ONCE);
+  const limit = pLimit(ROUTES_AT_ONCE);
   const unknownDifficulties = new Set<string>();
   const idsInFile = new Set<string>();
   let batch: Promise<ImportedRoute | null | Error>[] = [];
@@ -126,10 +119,10 @@ export async function importFiles(
       if (one instanceof Error) throw one;
       return one ?? [];
     });
-    if (routes.length > 0) for (const outcome of await store.store(routes)) tally[outcome]++;
+    if (routes.length > 0) for (const outcome of await store.store(routes)) counts[outcome]++;
   }
 
-  async function take(
+  async function importEntry(
     file: string,
     entry: SourceEntry,
     fallbackTitle: string,
@@ -143,24 +136,19 @@ export async function importFiles(
       const scopedId = JSON.stringify([keyOf(source.producer), source.id.slice(0, MAX_KEY_CHARS)]);
       if (idsInFile.has(scopedId)) source.id = '';
       idsInFile.add(scopedId);
-      const route = await inTurn(() => prepared(services, source, file, options));
-      if (
-        source.difficulty &&
-        !route.content.difficultyStated &&
-        !unknownDifficulties.has(quoted(source.difficulty))
-      ) {
-        unknownDifficulties.add(quoted(source.difficulty));
-        report(
-          `${file}: the difficulty ${quoted(source.difficulty)} is not known, so distance and gain decide`,
-        );
+      const route = await limit(() => prepareImport(services, source, file, options));
+      const level = source.difficulty && !route.content.difficultyStated && quoted(source.difficulty);
+      if (level && !unknownDifficulties.has(level)) {
+        unknownDifficulties.add(level);
+        report(`${file}: the difficulty ${level} is not known, so distance and gain decide`);
       }
       return route;
     } catch (error) {
       if (!(error instanceof InvalidRouteError)) return error as Error;
-      tally.refused++;
+      counts.refused++;
       title ||= error.title;
       report(
-        `Refused ${title && `${quoted(title, MAX_KEY_CHARS)}, `}${entry.place} of ${file}: ${error.message}`,
+        `Refused ${title && `${quoted(title, MAX_KEY_CHARS)}, `}${entry.label} of ${file}: ${error.message}`,
       );
       return null;
     }
@@ -168,14 +156,14 @@ export async function importFiles(
 
   for (const [index, file] of files.entries()) {
     const source = await openSourceFile(file, options.fields).catch((error: Error) => {
-      tally.unreadFiles++;
+      counts.unreadFiles++;
       report(`Cannot read ${file}: ${error.message}`);
     });
     if (!source) continue;
     idsInFile.clear();
     let done = 0;
     for await (const entry of source.entries) {
-      batch.push(take(file, entry, source.isNamedByFile ? path.parse(file).name : ''));
+      batch.push(importEntry(file, entry, source.isNamedByFile ? path.parse(file).name : ''));
       done++;
       if (batch.length >= BATCH.routes || batchBytes >= BATCH.bytes) await flush();
       if (performance.now() >= progressAtMs) {
@@ -185,5 +173,5 @@ export async function importFiles(
     }
   }
   await flush();
-  return tally;
+  return counts;
 }

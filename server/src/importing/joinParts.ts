@@ -5,6 +5,7 @@ import { InvalidRouteError } from './sourceRoute';
 import { MAX_GAP_M, buildRouteGraph } from './routeGraph';
 import { traverseRouteGraph } from './traversal';
 
+/** Ends this close are one place, drawn twice. */
 const TOUCHING_M = 10;
 /** A recording that was paused may go on this far away. */
 const PAUSE_GAP_M = 300;
@@ -58,7 +59,7 @@ function lacksWayBack(parts: Trace[]): boolean {
   );
 }
 
-/** One line through all the parts of a route, whatever their order and direction. Throws an `Unusable` if there is none. */
+/** One line through all the parts of a route, in any order and direction, or an `InvalidRouteError`. */
 export function joinParts(given: Trace[]): Trace {
   const points = given.reduce((sum, part) => sum + part.length, 0);
   if (points > MAX_ROUTE_POINTS)

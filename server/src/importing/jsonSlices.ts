@@ -18,7 +18,7 @@ interface SlicedJson {
 export const MAX_FEATURE_MB = 24;
 const MAX_FEATURE_BYTES = MAX_FEATURE_MB * 1e6;
 /** Each array, object and key costs far more memory than its few bytes. The longest route allowed has a quarter of this. */
-const MAX_FEATURE_NESTS = 400_000;
+const MAX_FEATURE_TOKENS = 400_000;
 const MAX_FEATURES = 500_000;
 const MAX_DEPTH = 64;
 const READ_BYTES = 1 << 20;
@@ -28,7 +28,7 @@ const FEATURES_KEY = Buffer.from('features');
 
 /**
  * Finds the features of a GeoJSON file without parsing them, so that a catalog of any size is read one route at a
- * time. It only follows strings and brackets: `JSON.parse` checks each piece afterwards.
+ * time. `JSON.parse` checks each piece afterwards. Streaming JSON libraries take three times as long.
  */
 export async function sliceFeatures(file: string): Promise<SlicedJson> {
   const features: Slice[] = [];
@@ -40,17 +40,17 @@ export async function sliceFeatures(file: string): Promise<SlicedJson> {
   let offset = 0;
   let inString = false;
   let escaped = false;
-  // How much of "features" the last string spelt, or -1.
-  let spelt = -1;
+  // How many bytes of "features" the last string matched, or -1.
+  let keyMatched = -1;
   let feature: Slice | null = null;
-  let nests = 0;
+  let tokens = 0;
   let restBytes = 0;
-  let restNests = 0;
+  let restTokens = 0;
 
   function endFeature(end: number): void {
     if (!feature) return;
     feature.end = end;
-    feature.isOversized = end - feature.start > MAX_FEATURE_BYTES || nests > MAX_FEATURE_NESTS;
+    feature.isOversized = end - feature.start > MAX_FEATURE_BYTES || tokens > MAX_FEATURE_TOKENS;
     if (features.push(feature) > MAX_FEATURES)
       throw new Error(`The file has over ${MAX_FEATURES} features; split it`);
     feature = null;
@@ -62,7 +62,7 @@ export async function sliceFeatures(file: string): Promise<SlicedJson> {
       const byte = chunk[i];
       if (inString) {
         if (!escaped && byte === QUOTE) inString = false;
-        else if (spelt >= 0) spelt = byte === FEATURES_KEY[spelt] ? spelt + 1 : -1;
+        else if (keyMatched >= 0) keyMatched = byte === FEATURES_KEY[keyMatched] ? keyMatched + 1 : -1;
         escaped = !escaped && byte === BACKSLASH;
         continue;
       }
@@ -73,26 +73,29 @@ export async function sliceFeatures(file: string): Promise<SlicedJson> {
       const closes = byte === CLOSE_LIST || byte === CLOSE_OBJECT;
       if (listDepth && depth === listDepth) {
         if (closes || byte === COMMA) endFeature(offset + i);
-        else if (!feature) [feature, nests] = [{ start: offset + i, end: 0, line, isOversized: false }, 0];
+        else if (!feature) [feature, tokens] = [{ start: offset + i, end: 0, line, isOversized: false }, 0];
         if (closes) [listDepth, restFrom] = [0, i];
       }
       if (closes) {
         depth--;
       } else if (byte === COLON) {
-        if (listDepth) nests++;
-        else restNests++;
+        if (listDepth) tokens++;
+        else restTokens++;
       } else if (byte === QUOTE) {
-        [inString, spelt] = [true, 0];
+        [inString, keyMatched] = [true, 0];
       } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
         if (++depth > MAX_DEPTH) throw new Error(`Line ${line}: values are nested over ${MAX_DEPTH} deep`);
         if (listDepth) {
-          nests++;
-        } else if (byte === OPEN_LIST && (depth === 1 || (depth === 2 && spelt === FEATURES_KEY.length))) {
+          tokens++;
+        } else if (
+          byte === OPEN_LIST &&
+          (depth === 1 || (depth === 2 && keyMatched === FEATURES_KEY.length))
+        ) {
           listDepth = depth;
           keep(chunk.subarray(restFrom, i + 1));
           restFrom = -1;
         } else {
-          restNests++;
+          restTokens++;
         }
       }
     }
@@ -104,8 +107,8 @@ export async function sliceFeatures(file: string): Promise<SlicedJson> {
     restBytes += bytes.length;
     if (
       restBytes > MAX_FEATURE_BYTES ||
-      restNests > MAX_FEATURE_NESTS ||
-      rest.push(Buffer.from(bytes)) > MAX_FEATURE_NESTS
+      restTokens > MAX_FEATURE_TOKENS ||
+      rest.push(Buffer.from(bytes)) > MAX_FEATURE_TOKENS
     ) {
       throw new Error(
         `Too large for one route: over ${MAX_FEATURE_MB} MB, or too many points, outside a list of features`,

@@ -40,7 +40,7 @@ const USUAL_NAMES: Record<Field | 'producer' | 'licence' | 'link', string[]> = {
 };
 const MAX_NAME_CHARS = 64;
 
-type Wording = Omit<SourceRoute, 'parts' | 'recorded'>;
+type SourceFields = Omit<SourceRoute, 'parts' | 'recorded'>;
 
 export function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -77,7 +77,7 @@ export function readProperties(
   properties: Record<string, unknown>,
   collection: Record<string, unknown>,
   chosen: FieldNames,
-): Wording {
+): SourceFields {
   const { all, first, named } = readerOf(properties, chosen);
   const ofFile = readerOf(collection, {}).first;
   // Where a source could not measure a route, it writes 0 for its highest point as well as for its ascent.

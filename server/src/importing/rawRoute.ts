@@ -40,7 +40,7 @@ function descriptionOf({ description, advice }: SourceRoute, title: string): str
   return [...paragraphs].filter(Boolean).join('\n\n');
 }
 
-/** Turns a source's words into Sentier's, and its parts into one line. Throws an `Unusable`. */
+/** Turns a source's words into Sentier's, and its parts into one line. Throws an `InvalidRouteError`. */
 export function rawRouteOf(source: SourceRoute, fallbackActivity?: ActivityKind): RawRoute {
   const activity = activityOf(source, fallbackActivity);
   const texts = [source.title, source.advice, source.credit, ...source.description];

@@ -39,14 +39,14 @@ export async function loadRegionRoutes(services: Services): Promise<void> {
   const { regionStamp } = await db.selectFrom('importState').select('regionStamp').executeTakeFirstOrThrow();
   if (files.length === 0 || stamp === regionStamp) return;
 
-  const { describeImportCounts: describeTally, importFiles } = await import('./importFiles');
-  const tally = await importFiles(services, files, {
+  const { describeImportCounts, importFiles } = await import('./importFiles');
+  const counts = await importFiles(services, files, {
     origin: region.isSample ? 'sample' : 'region',
     publish: true,
     professional: false,
     activityFor: (file) => ACTIVITY_KINDS.find((kind) => kind === path.basename(path.dirname(file))),
   });
-  report(describeTally(tally));
+  report(describeImportCounts(counts));
   // A file that could not be read may become readable with no change to its size or date.
-  if (tally.unreadFiles === 0) await db.updateTable('importState').set({ regionStamp: stamp }).execute();
+  if (counts.unreadFiles === 0) await db.updateTable('importState').set({ regionStamp: stamp }).execute();
 }

@@ -4,7 +4,7 @@ import KDBush from 'kdbush';
 import { UnionFind } from './unionFind';
 import { InvalidRouteError } from './sourceRoute';
 
-/** A piece of a route between two places where parts end or meet. It runs the way that it was drawn. */
+/** The line between two nodes, where parts end or meet. It runs the way that it was drawn. */
 export interface Edge {
   id: number;
   from: number;
@@ -13,13 +13,15 @@ export interface Edge {
   lengthM: number;
 }
 
-/** The widest gap that is bridged to keep a route in one piece. */
+/** The widest gap that is bridged to keep a route in one component. */
 export const MAX_GAP_M = 100;
 /** A loose end this close to another part was meant to touch it. */
 const NEAR_MISS_M = 35;
 /** Two loose ends belong together sooner than a loose end and the middle of a part. */
 const MIDDLE_PENALTY = 3;
+/** Bounds the search for bridges, which is quadratic where all parts end in one place. */
 const MAX_NEIGHBOURS = 2000;
+/** Points that agree to six decimals, about 10 cm, are one vertex. */
 const SAME_POINT_PER_DEG = 1e6;
 
 interface Vertex {
@@ -31,15 +33,15 @@ interface Vertex {
 /** The parts as lists of vertices. Points in the same place are one vertex, and a segment drawn twice counts once. */
 function verticesOf(parts: Trace[]): { vertices: Vertex[]; runs: number[][] } {
   const vertices: Vertex[] = [];
-  const byPlace = new Map<string, number>();
+  const byPosition = new Map<string, number>();
   const segments = new Set<string>();
   const runs: number[][] = [];
   parts.forEach((line, part) => {
     let run: number[] = [];
     for (const point of line) {
       const place = `${Math.round(point.lat * SAME_POINT_PER_DEG)} ${Math.round(point.lng * SAME_POINT_PER_DEG)}`;
-      const vertex = byPlace.get(place) ?? vertices.push({ point, neighbours: [], part }) - 1;
-      byPlace.set(place, vertex);
+      const vertex = byPosition.get(place) ?? vertices.push({ point, neighbours: [], part }) - 1;
+      byPosition.set(place, vertex);
       const last = run.at(-1);
       if (last === vertex) continue;
       if (last === undefined || segments.has(`${last} ${vertex}`)) {
@@ -55,10 +57,10 @@ function verticesOf(parts: Trace[]): { vertices: Vertex[]; runs: number[][] } {
   return { vertices, runs: runs.filter((run) => run.length > 1) };
 }
 
-/** The links that close near misses and bring every part into one piece, shortest first. */
+/** The links that close near misses and bring every part into one component, shortest first. */
 function bridgesBetween(vertices: Vertex[], runs: number[][]): number[][] {
-  const pieces = new UnionFind();
-  for (const run of runs) for (const vertex of run) pieces.unite(run[0], vertex);
+  const components = new UnionFind();
+  for (const run of runs) for (const vertex of run) components.union(run[0], vertex);
   const mPerDegLng = M_PER_DEG_LAT * Math.cos(vertices[0].point.lat * RAD_PER_DEG);
   const flat = ({ point }: Vertex): [number, number] => [point.lng * mPerDegLng, point.lat * M_PER_DEG_LAT];
   const index = new KDBush(vertices.length);
@@ -86,12 +88,12 @@ function bridgesBetween(vertices: Vertex[], runs: number[][]): number[][] {
   const bridges: number[][] = [];
   for (const { from, to, gapM } of candidates.sort((a, b) => a.cost - b.cost)) {
     const closesNearMiss = gapM <= NEAR_MISS_M && isLoose(from) && !vertices[from].neighbours.includes(to);
-    if (!pieces.unite(from, to) && !closesNearMiss) continue;
+    if (!components.union(from, to) && !closesNearMiss) continue;
     vertices[from].neighbours.push(to);
     vertices[to].neighbours.push(from);
     bridges.push([from, to]);
   }
-  const count = new Set(vertices.map((_, vertex) => pieces.find(vertex))).size;
+  const count = new Set(vertices.map((_, vertex) => components.find(vertex))).size;
   if (count > 1) {
     throw new InvalidRouteError(
       `Its parts cannot be joined: the line is in ${count} pieces, over ${MAX_GAP_M} m from one another`,
@@ -100,18 +102,18 @@ function bridgesBetween(vertices: Vertex[], runs: number[][]): number[][] {
   return bridges;
 }
 
-/** Cuts parts where they meet and bridges their gaps. Throws an `Unusable` unless that makes one piece. */
+/** Cuts parts where they meet and bridges their gaps. Throws unless that makes a connected graph. */
 export function buildRouteGraph(parts: Trace[]): Edge[] {
   const { vertices, runs } = verticesOf(parts);
   if (runs.length === 0) return [];
-  const stretches: Edge[] = [];
+  const edges: Edge[] = [];
   for (const run of [...runs, ...bridgesBetween(vertices, runs)]) {
     let from = 0;
     for (let i = 1; i < run.length; i++) {
       if (i < run.length - 1 && vertices[run[i]].neighbours.length === 2) continue;
       const line = run.slice(from, i + 1).map((vertex) => vertices[vertex].point);
-      stretches.push({
-        id: stretches.length,
+      edges.push({
+        id: edges.length,
         from: run[from],
         to: run[i],
         line,
@@ -120,5 +122,5 @@ export function buildRouteGraph(parts: Trace[]): Edge[] {
       from = i;
     }
   }
-  return stretches;
+  return edges;
 }

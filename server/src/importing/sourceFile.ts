@@ -65,7 +65,7 @@ async function openGpx(file: string): Promise<SourceFile> {
   return {
     count: lines.length,
     isNamedByFile: true,
-    entries: lines.map((line, index) => ({ place: `track ${index + 1}`, read: () => routeOf(line) })),
+    entries: lines.map((line, index) => ({ label: `track ${index + 1}`, read: () => routeOf(line) })),
   };
 }
 

@@ -15,7 +15,7 @@ export type Field = (typeof FIELDS)[number];
 /** The property that holds each field, where the operator names it. */
 export type FieldNames = Partial<Record<Field, string>>;
 
-/** A route as its file words it. A text is empty where the file gives none, and may hold HTML. */
+/** A route as its file states it. A text is empty where the file gives none, and may hold HTML. */
 export interface SourceRoute extends Record<Exclude<Field, 'description'>, string> {
   /** Its paragraphs, in reading order. */
   description: string[];
@@ -25,10 +25,10 @@ export interface SourceRoute extends Record<Exclude<Field, 'description'>, strin
   recorded: boolean;
 }
 
-/** One route of a file. `read` throws an `Unusable` where the route cannot be read. */
+/** One route of a file. `read` throws an `InvalidRouteError` where the route cannot be read. */
 export interface SourceEntry {
   /** Where it is in the file, such as "feature 3". */
-  place: string;
+  label: string;
   read(): SourceRoute;
 }
 

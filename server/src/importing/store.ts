@@ -17,16 +17,16 @@ export interface StoreOptions {
 }
 
 /** A route with its row of `routeSources` as it will be, and as it was unless the route is new. */
-interface Placed {
+interface MatchedRoute {
   content: RouteContent;
   source: StoredSource;
   before?: StoredSource;
 }
 
-const idsOf = (placed: Placed[]): string[] => placed.map(({ source }) => source.routeId);
+const idsOf = (matched: MatchedRoute[]): string[] => matched.map(({ source }) => source.routeId);
 
-async function writeSources(trx: Db, placed: Placed[]): Promise<void> {
-  const changed = placed.filter(({ source, before }) =>
+async function writeSources(trx: Db, matched: MatchedRoute[]): Promise<void> {
+  const changed = matched.filter(({ source, before }) =>
     Object.entries(source).some(([column, value]) => before?.[column as keyof StoredSource] !== value),
   );
   if (changed.length === 0) return;
@@ -61,19 +61,19 @@ export class RouteStore {
   /** Stores a batch in one transaction, and gives the outcomes, in no set order. */
   store(routes: ImportedRoute[]): Promise<ImportOutcome[]> {
     return this.db.transaction().execute(async (trx) => {
-      // Imports take turns, or two could each find a route missing and both add it.
+      // Imports lock this row, or two could each find a route missing and both add it.
       await trx
         .updateTable('importState')
         .set((eb) => ({ regionStamp: eb.ref('regionStamp') }))
         .execute();
-      const placed = await this.place(trx, routes);
-      const outcomes = await this.write(trx, placed);
-      return [...outcomes, ...Array<ImportOutcome>(routes.length - placed.length).fill('repeated')];
+      const matched = await this.match(trx, routes);
+      const outcomes = await this.write(trx, matched);
+      return [...outcomes, ...Array<ImportOutcome>(routes.length - matched.length).fill('repeated')];
     });
   }
 
-  /** Finds each route's place in the catalog, and leaves out those that this import has given already. */
-  private async place(trx: Db, routes: ImportedRoute[]): Promise<Placed[]> {
+  /** Matches each route to a stored one, and leaves out those that this import has given already. */
+  private async match(trx: Db, routes: ImportedRoute[]): Promise<MatchedRoute[]> {
     const identities = routes.map(({ identity }) => identity);
     const stored = await candidatesFor(trx, identities, this.options.origin === 'sample');
     const candidates = new Map(stored.map((source) => [source.routeId, source]));
@@ -94,13 +94,13 @@ export class RouteStore {
     });
   }
 
-  private async write(trx: Db, placed: Placed[]): Promise<ImportOutcome[]> {
+  private async write(trx: Db, matched: MatchedRoute[]): Promise<ImportOutcome[]> {
     const { origin, publish } = this.options;
-    const stored = await lockVersions(trx, idsOf(placed.filter(({ before }) => before)));
-    const badged = idsOf(placed.filter(({ source, before }) => source.gaveBadge && !before?.gaveBadge));
+    const stored = await lockVersions(trx, idsOf(matched.filter(({ before }) => before)));
+    const badged = idsOf(matched.filter(({ source, before }) => source.gaveBadge && !before?.gaveBadge));
     const versions: NewVersion[] = [];
     const dropped: string[] = [];
-    const outcomes = placed.map(({ content, source: { routeId, contentHash }, before }): ImportOutcome => {
+    const outcomes = matched.map(({ content, source: { routeId, contentHash }, before }): ImportOutcome => {
       const [live, work] = ['live', 'work'].map((slot) =>
         stored.find((row) => row.routeId === routeId && row.slot === slot),
       );
@@ -111,13 +111,13 @@ export class RouteStore {
       return outcome === 'unchanged' && badged.includes(routeId) ? 'updated' : outcome;
     });
 
-    const added = idsOf(placed.filter(({ before }) => !before)).map((id) => ({
+    const added = idsOf(matched.filter(({ before }) => !before)).map((id) => ({
       id,
       origin,
       createdAt: Date.now(),
     }));
     if (added.length > 0) await trx.insertInto('routes').values(added).execute();
-    await writeSources(trx, placed);
+    await writeSources(trx, matched);
     if (dropped.length > 0) await trx.deleteFrom('routeVersions').where('id', 'in', dropped).execute();
     await putVersions(trx, versions);
     if (badged.length > 0)

@@ -1,4 +1,4 @@
-/** Numbers gathered into groups (union-find). */
+/** Disjoint sets of numbers, with path splitting. */
 export class UnionFind {
   private readonly parents = new Map<number, number>();
 
@@ -12,8 +12,8 @@ export class UnionFind {
     return root;
   }
 
-  /** False where the two were in one group already. */
-  unite(a: number, b: number): boolean {
+  /** False where the two were in one set already. */
+  union(a: number, b: number): boolean {
     const [rootA, rootB] = [this.find(a), this.find(b)];
     if (rootA !== rootB) this.parents.set(rootB, rootA);
     return rootA !== rootB;
