@@ -4,6 +4,8 @@ import { z } from 'zod';
 const folder = z.string().transform((value) => path.resolve(value));
 const count = z.coerce.number().int().positive();
 const webAddress = z.url({ protocol: /^https?$/ });
+const list = z.string().transform((text) => text.split(',').map((item) => item.trim()));
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected addresses or ranges');
 
 /** Secrets are sent there, so only this machine may be reached without TLS. */
 const secureAddress = webAddress.regex(
@@ -19,18 +21,7 @@ const settingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   PHOTO_DIR: folder.optional(),
   PUBLIC_URL: webAddress.optional(),
-  TRUST_PROXY: z
-    .string()
-    .transform((list) => list.split(',').map((address) => address.trim()))
-    .pipe(
-      z.array(
-        z.union(
-          [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
-          'Expected the addresses or ranges of your proxies',
-        ),
-      ),
-    )
-    .optional(),
+  TRUST_PROXY: list.pipe(z.array(proxyAddress)).optional(),
   TERRAIN_ENCODING: z.enum(['mapbox', 'terrarium']).default('mapbox'),
   TILE_CACHE_MB: count.default(500),
   PACK_CACHE_MB: count.default(2000),

@@ -36,7 +36,7 @@ export function PhotoPicker({ album, max, value, onChange }: Props): ReactElemen
     mutationFn: (userId: string) => pickPhotos(userId, album, max - value.length),
     onSuccess: ({ photos }) => photos.length > 0 && onChange([...value, ...photos]),
   });
-  const trouble = picking.data?.problem;
+  const problem = picking.data?.problem;
   return (
     <View style={styles.field}>
       <AppText variant="small" strong>
@@ -71,9 +71,9 @@ export function PhotoPicker({ album, max, value, onChange }: Props): ReactElemen
           </Tappable>
         )}
       </Wrap>
-      {trouble && (
-        <Callout intent="warning" text={t(`photos.trouble.${trouble}`, { max })}>
-          {trouble === 'denied' && (
+      {problem && (
+        <Callout intent="warning" text={t(`photos.pickProblems.${problem}`, { max })}>
+          {problem === 'denied' && (
             <Button kind="plain" label={t('common.openSettings')} onPress={() => openSettings()} />
           )}
         </Callout>

@@ -1,4 +1,5 @@
 import { randomBytes, scrypt, timingSafeEqual, type ScryptOptions } from 'node:crypto';
+import { promisify } from 'node:util';
 import pLimit from 'p-limit';
 
 /** 16 MiB and five passes: one of the settings of OWASP's Password Storage Cheat Sheet. */
@@ -8,16 +9,11 @@ const KEY_BYTES = 32;
 // Node has four threads for hashing, files and gzip. A burst of sign-ins leaves two for everyone else.
 const limit = pLimit(2);
 
+const scryptAsync = promisify<string, string, number, ScryptOptions, Buffer>(scrypt);
+
 function derive(password: string, salt: string, cost: ScryptOptions): Promise<Buffer> {
-  return limit(
-    () =>
-      new Promise<Buffer>((resolve, reject) => {
-        // Keyboards differ in how they compose accented letters.
-        scrypt(password.normalize('NFKC'), salt, KEY_BYTES, cost, (error, key) =>
-          error ? reject(error) : resolve(key),
-        );
-      }),
-  );
+  // Keyboards differ in how they compose accented letters.
+  return limit(() => scryptAsync(password.normalize('NFKC'), salt, KEY_BYTES, cost));
 }
 
 export async function hashPassword(password: string): Promise<string> {

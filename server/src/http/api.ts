@@ -62,22 +62,11 @@ export function createApi(app: FastifyInstance, { sessions, config }: Services):
         ...options,
         onRequest: (request) => authorize(request, endpoint),
         async handler(request, reply) {
-          const viewer = viewers.get(request) ?? null;
-          const call = {
-            params: request.params,
-            query: request.query,
-            body: request.body,
-            viewer,
-            request,
-            reply,
-          };
+          const { params, query, body } = request;
+          const call = { params, query, body, viewer: viewers.get(request) ?? null, request, reply };
           const answer = await handler(call as unknown as Call<typeof endpoint>);
-          return answer === undefined &&
-            !response &&
-            reply.statusCode === 200 &&
-            !reply.getHeader('content-type')
-            ? reply.status(204).send()
-            : answer;
+          const isEmpty = !response && reply.statusCode === 200 && !reply.getHeader('content-type');
+          return answer === undefined && isEmpty ? reply.status(204).send() : answer;
         },
       });
     },

@@ -24,15 +24,9 @@ export async function sweepPhotos(services: Services): Promise<void> {
   const { db } = services;
   const now = Date.now();
   for (let after = ''; ; await setImmediate()) {
-    const batch = await db
-      .selectFrom('photos')
-      .select('id')
-      .where('id', '>', after)
-      .orderBy('id')
-      .limit(BATCH_ROWS)
-      .execute();
-    if (batch.length === 0) break;
-    const ids = batch.map(({ id }) => id);
+    const next = db.selectFrom('photos').select('id').where('id', '>', after).orderBy('id').limit(BATCH_ROWS);
+    const ids = (await next.execute()).map(({ id }) => id);
+    if (ids.length === 0) break;
     await db
       .updateTable('photos')
       .set({ ownerId: null })

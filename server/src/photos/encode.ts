@@ -23,12 +23,8 @@ interface EncodedPhoto {
 }
 
 function refuseUnreadable(): never {
-  throw new Refusal(
-    415,
-    'photo_unreadable',
-    'photo: Not a JPEG, PNG or WebP image, or a damaged one',
-    'photo',
-  );
+  const message = 'photo: Not a JPEG, PNG or WebP image, or a damaged one';
+  throw new Refusal(415, 'photo_unreadable', message, 'photo');
 }
 
 function checkPixels({ width, height, format, isProgressive }: Metadata): void {

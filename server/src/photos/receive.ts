@@ -83,13 +83,8 @@ export async function receivePhoto(
     });
   } finally {
     // The database is asked, because a commit can succeed and still report a lost connection.
-    const unowned = await db
-      .selectFrom('photos')
-      .select('id')
-      .where('id', '=', id)
-      .where('ownerId', 'is', null)
-      .executeTakeFirst();
-    if (unowned) {
+    const row = await db.selectFrom('photos').select('ownerId').where('id', '=', id).executeTakeFirst();
+    if (row?.ownerId === null) {
       await removeFiles(files);
       await db.deleteFrom('photos').where('id', '=', id).execute();
     }

@@ -12,48 +12,35 @@ type Test = Expression<SqlBool>;
 // Only its owner can attach a photo, so its uses are found through the indexes on authors.
 const listsThePhoto = sql<SqlBool>`"photoIds" like '%"' || "photos"."id" || '"%'`;
 
-function onRoute(
-  photos: Photos,
-  test: (eb: ExpressionBuilder<Tables, 'routes' | 'routeVersions'>) => Test = (eb) => eb.and([]),
-): Test {
-  return photos.exists(
-    photos
-      .selectFrom('routes')
-      .innerJoin('routeVersions', 'routeVersions.routeId', 'routes.id')
-      .select('routes.id')
-      .whereRef('routes.authorId', '=', 'photos.ownerId')
-      .where(listsThePhoto)
-      .where(test),
-  );
+function routesUsing(photos: Photos) {
+  return photos
+    .selectFrom('routes')
+    .innerJoin('routeVersions', 'routeVersions.routeId', 'routes.id')
+    .select('routes.id')
+    .whereRef('routes.authorId', '=', 'photos.ownerId')
+    .where(listsThePhoto);
 }
 
-function onReview(
-  photos: Photos,
-  test: (eb: ExpressionBuilder<Tables, 'routes' | 'reviews'>) => Test = (eb) => eb.and([]),
-): Test {
-  return photos.exists(
-    photos
-      .selectFrom('reviews')
-      .innerJoin('routes', 'routes.id', 'reviews.routeId')
-      .select('reviews.id')
-      .whereRef('reviews.authorId', '=', 'photos.ownerId')
-      .where(listsThePhoto)
-      .where(test),
-  );
+function reviewsUsing(photos: Photos) {
+  return photos
+    .selectFrom('reviews')
+    .innerJoin('routes', 'routes.id', 'reviews.routeId')
+    .select('reviews.id')
+    .whereRef('reviews.authorId', '=', 'photos.ownerId')
+    .where(listsThePhoto);
 }
 
 export function isUnattached(photos: Photos): Test {
-  return photos.not(photos.or([onRoute(photos), onReview(photos)]));
+  return photos.not(photos.or([photos.exists(routesUsing(photos)), photos.exists(reviewsUsing(photos))]));
 }
 
 export function isVisibleTo(photos: Photos, viewer: Viewer | null): Test {
-  if (viewer?.role === 'moderator') {
-    return photos.or([photos('ownerId', '=', viewer.id), onRoute(photos), onReview(photos)]);
-  }
+  const isOwn = viewer ? [photos('ownerId', '=', viewer.id)] : [];
+  if (viewer?.role === 'moderator') return photos.or([...isOwn, photos.not(isUnattached(photos))]);
   return photos.or([
-    ...(viewer ? [photos('ownerId', '=', viewer.id)] : []),
-    onRoute(photos, (eb) => eb.and({ slot: 'live', hidden: 0 })),
-    onReview(photos, (eb) => eb.and({ 'reviews.hidden': 0, 'routes.hidden': 0 })),
+    ...isOwn,
+    photos.exists(routesUsing(photos).where((eb) => eb.and({ slot: 'live', hidden: 0 }))),
+    photos.exists(reviewsUsing(photos).where((eb) => eb.and({ 'reviews.hidden': 0, 'routes.hidden': 0 }))),
   ]);
 }
 
@@ -71,10 +58,6 @@ export async function claimPhotos(trx: Db, ownerId: string, photoIds: string[]):
     .where('id', 'in', ids)
     .executeTakeFirst();
   if (Number(numUpdatedRows) === ids.length) return ids;
-  throw new Refusal(
-    400,
-    'photo_unknown',
-    'photoIds: Not a photo of yours, or one that has expired',
-    'photoIds',
-  );
+  const message = 'photoIds: Not a photo of yours, or one that has expired';
+  throw new Refusal(400, 'photo_unknown', message, 'photoIds');
 }

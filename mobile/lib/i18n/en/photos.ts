@@ -6,7 +6,7 @@ export const photos = {
   remove: 'Remove photo {{n}}',
   open: 'Open photo {{n}}',
   viewer: 'Photo',
-  trouble: {
+  pickProblems: {
     denied: 'Sentier may not open your photos. You can go on without them.',
     unreadable: 'A photo could not be read or saved. Try another.',
     tooMany: 'Only {{max}} photos fit, so the others were left out.',

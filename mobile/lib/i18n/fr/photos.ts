@@ -6,7 +6,7 @@ export const photos: typeof english = {
   remove: 'Retirer la photo {{n}}',
   open: 'Ouvrir la photo {{n}}',
   viewer: 'Photo',
-  trouble: {
+  pickProblems: {
     denied: 'Sentier n’a pas accès à vos photos. Vous pouvez continuer sans elles.',
     unreadable: 'Une photo n’a pas pu être lue ou enregistrée. Essayez-en une autre.',
     tooMany: '{{max}} photos au plus\u00a0: les autres n’ont pas été ajoutées.',

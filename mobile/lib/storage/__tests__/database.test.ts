@@ -14,7 +14,7 @@ test('a transaction that fails takes no other write down with it', async () => {
   expect([await readValue('inside'), await readValue('beside')]).toEqual([null, 2]);
 });
 
-test('a kept answer serves offline, but not once the server refuses', async () => {
+test('a stored answer serves offline, but not once the server refuses', async () => {
   await networkFirst('page/1', async () => 'fresh');
   expect(await networkFirst('page/1', () => Promise.reject(new ApiFailure(null, null)))).toBe('fresh');
   const gone = new ApiFailure(404, { code: 'not_found', message: 'gone' });
