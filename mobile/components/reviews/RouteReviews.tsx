@@ -1,17 +1,15 @@
 import type { RouteSummary } from '@sentier/core/route/model';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { explain } from '../../lib/api/explain';
 import { useOnline } from '../../lib/api/online';
 import { useOwnReview } from '../../lib/reviews/useOwnReview';
 import { useReviewPages } from '../../lib/reviews/useReviewPages';
 import { useUser } from '../../lib/session/store';
 import { Rating } from '../route/Rating';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
-import { Pending } from '../ui/Pending';
+import { PagesFooter } from '../ui/PagesFooter';
 import { FlagControl } from './FlagControl';
 import { OwnReview } from './OwnReview';
 import { ReviewEntry } from './ReviewEntry';
@@ -21,15 +19,14 @@ function ReviewsCard({ route }: { route: RouteSummary }): ReactElement {
   const online = useOnline();
   const userId = useUser()?.id;
   const { queued, published } = useOwnReview(route.id);
-  const list = useReviewPages(route.id);
-  const pages = list.data?.pages;
-  const { ratingAvg, ratingCount } = pages?.[0] ?? route;
-  const others = pages?.flatMap(({ items }) => items).filter(({ authorId }) => authorId !== userId);
+  const pages = useReviewPages(route.id);
+  const { ratingAvg, ratingCount } = pages.query.data?.pages[0] ?? route;
+  const others = pages.items?.filter(({ authorId }) => authorId !== userId);
 
   return (
     <Card title={t('reviews.title')}>
       <Rating ratingAvg={ratingAvg} ratingCount={ratingCount} />
-      {pages && ratingCount === 0 && !queued && !published && (
+      {others && ratingCount === 0 && !queued && !published && (
         <AppText tone="muted">{t('reviews.none')}</AppText>
       )}
       <OwnReview routeId={route.id} />
@@ -44,16 +41,7 @@ function ReviewsCard({ route }: { route: RouteSummary }): ReactElement {
       {!online && (
         <Callout icon="cloud-offline-outline" title={t('common.offline')} text={t('common.offlineHint')} />
       )}
-      {online && !pages && <Pending query={list} height={64} />}
-      {online && list.isFetchNextPageError && <Callout intent="danger" text={explain(list.error)} />}
-      {online && list.hasNextPage && (
-        <Button
-          kind="quiet"
-          label={t('common.more')}
-          busy={list.isFetchingNextPage}
-          onPress={() => list.fetchNextPage()}
-        />
-      )}
+      {online && <PagesFooter pages={pages} height={64} />}
     </Card>
   );
 }

@@ -6,19 +6,19 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-export interface Pages<Item> {
-  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+export interface Pages<Item, Extra = unknown> {
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item> & Extra>>;
   /** Undefined until the first page has come. */
   items: Item[] | undefined;
   /** For a list's `onEndReached`. */
   loadMore(): void;
 }
 
-/** A list that the server gives a page at a time. */
-export function usePages<Item>(
+/** A list that the server gives a page at a time. `Extra` is what else each page holds. */
+export function usePages<Item, Extra = unknown>(
   queryKey: QueryKey,
-  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
-): Pages<Item> {
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item> & Extra>,
+): Pages<Item, Extra> {
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),

@@ -10,13 +10,10 @@ import { showToast } from '../prompts/toast';
 import type { ReviewValues } from './form';
 import { ownReviewKey, refreshReviews } from './keys';
 import { removeRefused, saveRefused } from './refused';
+import { storedQueuedReview } from './storedTypes';
 
-interface QueuedReview extends ReviewValues {
-  routeId: string;
-  writtenAt: string;
-}
-
-export const queuedReviews = defineWrite<QueuedReview>('review', {
+export const queuedReviews = defineWrite('review', {
+  stored: storedQueuedReview,
   async send({ routeId, photos, ...words }, asUser) {
     const body = { ...words, photoIds: await uploadPhotos(photos, asUser) };
     const review = await callApi(putReview, { params: { id: routeId }, body }, { asUser });

@@ -1,17 +1,9 @@
-import type { Problem } from '@sentier/core/api/problem';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { queryClient } from '../api/queryClient';
 import { useUser } from '../session/store';
 import { withDb } from '../storage/database';
-import type { ReviewValues } from './form';
-
-/** A review that the server turned down, kept so that its author can edit it again. */
-export interface RefusedReview {
-  userId: string;
-  routeId: string;
-  values: ReviewValues;
-  problem: Problem;
-}
+import { parseStored } from '../storage/parseStored';
+import { storedRefusedReview, type RefusedReview } from './storedTypes';
 
 const refusedKey = (userId?: string): unknown[] => ['refusedReviews', userId];
 
@@ -19,7 +11,7 @@ export async function readRefused(userId: string): Promise<RefusedReview[]> {
   const rows = await withDb((db) =>
     db.getAllAsync<{ review: string }>('select review from refusedReviews where userId = ?', userId),
   );
-  return rows.map(({ review }) => JSON.parse(review));
+  return rows.flatMap(({ review }) => parseStored(storedRefusedReview, review) ?? []);
 }
 
 export async function saveRefused(review: RefusedReview): Promise<void> {

@@ -8,7 +8,8 @@ import { listActivities, PHONE_ACTIVITIES } from '../walk/activities';
 import type { ReviewValues } from './form';
 import { ownReviewKey, refreshReviews } from './keys';
 import { queuedReviews } from './publish';
-import { useRefusedReviews, type RefusedReview } from './refused';
+import { useRefusedReviews } from './refused';
+import { storedOwnReview, type RefusedReview } from './storedTypes';
 
 /** The forms that the user's review of a route can be in, latest first. */
 interface OwnReview {
@@ -24,8 +25,10 @@ export function useOwnReview(routeId: string): OwnReview {
     queryKey: ownReviewKey(userId, routeId),
     queryFn: userId
       ? () =>
-          networkFirst(ownKey(userId, `review/${routeId}`), () =>
-            callApi(getOwnReview, { params: { id: routeId } }, { asUser: userId }),
+          networkFirst(
+            ownKey(userId, `review/${routeId}`),
+            () => callApi(getOwnReview, { params: { id: routeId } }, { asUser: userId }),
+            storedOwnReview,
           )
       : skipToken,
   });
