@@ -1,3 +1,5 @@
+import { partitionPoint } from '../binarySearch';
+import { projectOnSegment } from './segment';
 import { M_PER_DEG_LAT, metresBetween, RAD_PER_DEG, type Position } from './sphere';
 
 /** A point of a line, with its height above sea level in metres where that is known. */
@@ -23,14 +25,7 @@ export function traceLengthM(trace: Trace): number {
 
 /** The index of the point that starts the segment holding `atM`. Needs two points or more. */
 export function segmentAt(along: Float64Array, atM: number): number {
-  let low = 0;
-  let high = along.length - 2;
-  while (low < high) {
-    const middle = (low + high + 1) >> 1;
-    if (along[middle] <= atM) low = middle;
-    else high = middle - 1;
-  }
-  return low;
+  return partitionPoint(along.length - 2, (i) => along[i + 1] <= atM);
 }
 
 /** The point `atM` from the start, held within the trace's ends. `along` comes from `cumulativeM`. */
@@ -82,15 +77,17 @@ export function nearestAlong(
   const mPerDegLng = M_PER_DEG_LAT * Math.cos(place.lat * RAD_PER_DEG);
   let nearest = { atM: fromM, awayM: Infinity };
   for (let i = segmentAt(along, fromM); i + 1 < trace.length && along[i] <= toM; i++) {
-    const x = (place.lng - trace[i].lng) * mPerDegLng;
-    const y = (place.lat - trace[i].lat) * M_PER_DEG_LAT;
     const spanM = along[i + 1] - along[i];
     if (spanM === 0) continue;
-    const unitX = ((trace[i + 1].lng - trace[i].lng) * mPerDegLng) / spanM;
-    const unitY = ((trace[i + 1].lat - trace[i].lat) * M_PER_DEG_LAT) / spanM;
-    const inM = Math.min(spanM, toM - along[i], Math.max(0, fromM - along[i], x * unitX + y * unitY));
-    const awayM = Math.sqrt((x - inM * unitX) ** 2 + (y - inM * unitY) ** 2);
-    if (awayM < nearest.awayM) nearest = { atM: along[i] + inM, awayM };
+    const { share, distance } = projectOnSegment(
+      (place.lng - trace[i].lng) * mPerDegLng,
+      (place.lat - trace[i].lat) * M_PER_DEG_LAT,
+      (trace[i + 1].lng - trace[i].lng) * mPerDegLng,
+      (trace[i + 1].lat - trace[i].lat) * M_PER_DEG_LAT,
+      Math.max(0, (fromM - along[i]) / spanM),
+      Math.min(1, (toM - along[i]) / spanM),
+    );
+    if (distance < nearest.awayM) nearest = { atM: along[i] + share * spanM, awayM: distance };
   }
   return nearest;
 }

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { partitionPoint } from '../../binarySearch';
+import { simplifiedIndexes } from '../simplify';
 import { bearingDeg, metresBetween, travel, turnDeg } from '../sphere';
-import { cumulativeM, extentOf, pointAt, resample, traceLengthM } from '../trace';
+import { cumulativeM, extentOf, nearestAlong, pointAt, resample, traceLengthM } from '../trace';
 
 const between = (min, max) => fc.double({ min, max, noNaN: true });
 const position = fc.record({ lat: between(-60, 60), lng: between(-170, 170) });
@@ -55,4 +57,33 @@ test('resampling keeps the ends and interpolates heights', () => {
   );
   expect(points.map(({ ele }) => Math.round(ele))).toEqual([100, 125, 150, 175, 200]);
   expect(extentOf(points)).toEqual([6, 45, 6, 45.01]);
+});
+
+test('simplifying leaves no point beyond the tolerance', () => {
+  fc.assert(
+    fc.property(trace, between(1, 100), (points, toleranceM) => {
+      const kept = simplifiedIndexes(points, toleranceM).map((index) => points[index]);
+      fc.pre(traceLengthM(kept) > 0);
+      for (const point of points) {
+        const { awayM } = nearestAlong(kept, cumulativeM(kept), point, 0, Infinity);
+        expect(awayM).toBeLessThan(toleranceM + 1);
+      }
+    }),
+  );
+});
+
+test('simplifying keeps a doubling back along the line only when asked', () => {
+  const line = [0, 100, 60, 200].map((metres) => travel({ lat: 45, lng: 6 }, 0, metres));
+  expect(simplifiedIndexes(line, 2)).toEqual([0, 3]);
+  expect(simplifiedIndexes(line, 2, { reversalM: 5 })).toEqual([0, 1, 2, 3]);
+});
+
+test('binary search finds what a scan finds', () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(20)), fc.nat(21), (values, wanted) => {
+      values.sort((a, b) => a - b);
+      const before = values.filter((value) => value < wanted);
+      expect(partitionPoint(values.length, (i) => values[i] < wanted)).toBe(before.length);
+    }),
+  );
 });
