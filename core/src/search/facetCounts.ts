@@ -4,7 +4,7 @@ import { bitOf, FILTER_MASK_BITS, exclusionMaskOf } from './filterMask';
 import { RING_COUNT, ringOf } from './radius';
 
 /**
- * How many routes of each profile start in each ring around a place. A row is a profile, then its counts from the
+ * How many routes of each filter mask start in each ring around a place. A row is a mask, then its counts from the
  * innermost ring outwards, less the zeros at the end.
  */
 export type FacetCounts = number[][];
@@ -16,13 +16,13 @@ export interface MatchCounts {
 }
 
 /** Counts with no request. The radius must be a step of the slider. */
-export function countMatches(census: FacetCounts, criteria: Criteria): MatchCounts {
-  const ruledOut = exclusionMaskOf(criteria);
+export function countMatches(facetCounts: FacetCounts, criteria: Criteria): MatchCounts {
+  const excluded = exclusionMaskOf(criteria);
   const lastColumn = ringOf(criteria.radiusKm) + 1;
   const byBit = new Int32Array(FILTER_MASK_BITS);
   let total = 0;
-  for (const row of census) {
-    const failed = row[0] & ruledOut;
+  for (const row of facetCounts) {
+    const failed = row[0] & excluded;
     // A route that fails two filters counts nowhere. One that fails a single filter counts for its value there.
     if (failed & (failed - 1)) continue;
     let count = 0;
@@ -34,11 +34,11 @@ export function countMatches(census: FacetCounts, criteria: Criteria): MatchCoun
 }
 
 /** The number of matches at each step of the radius slider. */
-export function totalsByRadius(census: FacetCounts, choices: Choices): number[] {
-  const ruledOut = exclusionMaskOf(choices);
+export function totalsByRadius(facetCounts: FacetCounts, choices: Choices): number[] {
+  const excluded = exclusionMaskOf(choices);
   const totals = new Array<number>(RING_COUNT).fill(0);
-  for (const row of census) {
-    if (row[0] & ruledOut) continue;
+  for (const row of facetCounts) {
+    if (row[0] & excluded) continue;
     for (let column = 1; column < row.length; column++) totals[column - 1] += row[column];
   }
   for (let ring = 1; ring < RING_COUNT; ring++) totals[ring] += totals[ring - 1];

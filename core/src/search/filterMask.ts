@@ -1,6 +1,6 @@
 import { FILTER_NAMES, FILTERS, type Choices, type FilterName, type RouteTraits } from './filters';
 
-// A route's profile is its combination of filter values, as a set of bits. Each filter has one bit for each of its
+// A route's filter mask is its combination of filter values, as a set of bits. Each filter has one bit for each of its
 // values and a last one for none of them, and exactly one of those is set.
 
 const FIRST_BIT = {} as Record<FilterName, number>;
@@ -10,8 +10,10 @@ for (const name of FILTER_NAMES) {
   bitCount += FILTERS[name].values.length + 1;
 }
 export const FILTER_MASK_BITS = bitCount;
+// JavaScript's shifts wrap at 32 bits, so one value too many would silently share another's bit.
+if (bitCount > 32) throw new Error(`FILTERS needs ${bitCount} bits, and a filter mask has 32`);
 
-/** The place in a profile of a filter's value, given by its index. */
+/** The place in a mask of a filter's value, given by its index. */
 export function bitOf(name: FilterName, index: number): number {
   return FIRST_BIT[name] + (index < 0 ? FILTERS[name].values.length : index);
 }
@@ -20,7 +22,7 @@ export function filterMaskOf(route: RouteTraits): number {
   return FILTER_NAMES.reduce((bits, name) => bits | (1 << bitOf(name, FILTERS[name].indexFor(route))), 0);
 }
 
-/** The bits that rule a route out: it matches when its profile has none of them. */
+/** The bits that rule a route out: it matches when its mask has none of them. */
 export function exclusionMaskOf(choices: Choices): number {
   let bits = 0;
   for (const name of FILTER_NAMES) {

@@ -16,10 +16,10 @@ function subsetsOf<T>(items: readonly T[]): T[][] {
 }
 
 /** Drops these filters, then widens the radius no further than it takes to find a route. */
-function relax(census: FacetCounts, criteria: Criteria, dropped: FilterName[]): Relaxation[] {
+function relax(facetCounts: FacetCounts, criteria: Criteria, dropped: FilterName[]): Relaxation[] {
   const relaxed = withoutFilters(criteria, dropped);
   const now = ringOf(criteria.radiusKm);
-  const totals = totalsByRadius(census, relaxed);
+  const totals = totalsByRadius(facetCounts, relaxed);
   const ring = totals.findIndex((total, at) => at >= now && total > 0);
   if (ring < 0) return [];
   return [
@@ -37,12 +37,12 @@ function relax(census: FacetCounts, criteria: Criteria, dropped: FilterName[]): 
  * Where neither helps alone, the fewest filters to drop, with a wider radius if that is needed too.
  * Empty only when no route at all starts within the largest radius.
  */
-export function relaxationsOf(census: FacetCounts, criteria: Criteria): Relaxation[] {
+export function relaxationsOf(facetCounts: FacetCounts, criteria: Criteria): Relaxation[] {
   const subsets = subsetsOf(activeFilters(criteria));
   const dropping = (count: number): Relaxation[] =>
     subsets
       .filter((names) => names.length === count)
-      .flatMap((names) => relax(census, criteria, names))
+      .flatMap((names) => relax(facetCounts, criteria, names))
       .sort((a, b) => a.criteria.radiusKm - b.criteria.radiusKm || b.total - a.total)
       .slice(0, 1);
 

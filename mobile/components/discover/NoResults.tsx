@@ -11,17 +11,17 @@ import { EmptyState } from '../ui/EmptyState';
 interface Props {
   centre: Position;
   criteria: Criteria;
-  census: FacetCounts;
+  facetCounts: FacetCounts;
 }
 
-export function NoResults({ centre, criteria, census }: Props): ReactElement {
+export function NoResults({ centre, criteria, facetCounts }: Props): ReactElement {
   const { t } = useTranslation();
   const { radiusKm } = criteria;
-  const ways = <Relaxations ways={relaxationsOf(census, criteria)} />;
-  if (countMatches(census, { ...ANY_ROUTE, radiusKm }).total > 0) {
+  const relaxations = <Relaxations relaxations={relaxationsOf(facetCounts, criteria)} />;
+  if (countMatches(facetCounts, { ...ANY_ROUTE, radiusKm }).total > 0) {
     return (
       <EmptyState icon="options-outline" title={t('search.home.noneMatching')}>
-        {ways}
+        {relaxations}
       </EmptyState>
     );
   }
@@ -29,9 +29,9 @@ export function NoResults({ centre, criteria, census }: Props): ReactElement {
     <EmptyState
       icon="map-outline"
       title={t('search.home.noneInRange', { km: radiusKm })}
-      hint={census.length > 0 ? t('search.home.noneInRangeHint') : undefined}
+      hint={facetCounts.length > 0 ? t('search.home.noneInRangeHint') : undefined}
     >
-      {ways}
+      {relaxations}
       <NearestArea centre={centre} />
     </EmptyState>
   );

@@ -32,7 +32,7 @@ interface Props {
 
 /** The map and the cards of a search. A tap on a pin narrows the cards to the routes that start there. */
 export function ResultList({ centre, criteria, results, position, searchKey }: Props): ReactElement {
-  const { pages, routes, total, pins, facetCounts: census } = results;
+  const { pages, routes, total, pins, facetCounts } = results;
   const list = useRef<FlatList<FoundRoute>>(null);
   const [listHeightPt, setListHeightPt] = useState(0);
   const [isLarge, setLarge] = useState(false);
@@ -67,9 +67,9 @@ export function ResultList({ centre, criteria, results, position, searchKey }: P
   const header = (
     <View style={styles.stack}>
       {/* Above the map, so that the ways out are in view on a small phone. */}
-      {isEmpty && census.data && <NoResults centre={centre} criteria={criteria} census={census.data} />}
-      {isEmpty && !census.data && <Pending query={census} blocks={1} />}
-      {census.data?.length !== 0 && map}
+      {isEmpty && facetCounts.data && <NoResults centre={centre} criteria={criteria} facetCounts={facetCounts.data} />}
+      {isEmpty && !facetCounts.data && <Pending query={facetCounts} blocks={1} />}
+      {facetCounts.data?.length !== 0 && map}
       {pin ? (
         <PinCount count={atPin.data?.length} onShowAll={() => onPin(null)} />
       ) : total ? (

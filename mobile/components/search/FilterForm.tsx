@@ -19,23 +19,23 @@ import { RadiusControl } from './RadiusControl';
 import { ShowButton } from './ShowButton';
 import { Relaxations } from './Relaxations';
 
-/** Every count here is worked out while rendering, from the place's census: no tap waits for the server. */
+/** Every count here is worked out while rendering, from the place's facet counts: no tap waits for the server. */
 export function FilterForm({ origin, onEditPlace }: { origin: Origin; onEditPlace(): void }): ReactElement {
   const { t } = useTranslation();
   const { place, criteria } = useSearchStore();
   const { centre, device } = origin;
   const isOnline = useOnline();
-  const { data: census, error, refetch } = useFacetCounts(centre);
-  const counts = census && countMatches(census, criteria);
+  const { data: facetCounts, error, refetch } = useFacetCounts(centre);
+  const counts = facetCounts && countMatches(facetCounts, criteria);
 
   const footer =
     !centre && device.status !== 'locating' ? (
       <Button label={t('search.place.choose')} onPress={() => onEditPlace()} />
-    ) : census?.length === 0 ? (
+    ) : facetCounts?.length === 0 ? (
       <NearestArea centre={centre} />
     ) : (
       <>
-        {census && counts?.total === 0 && <Relaxations ways={relaxationsOf(census, criteria)} />}
+        {facetCounts && counts?.total === 0 && <Relaxations relaxations={relaxationsOf(facetCounts, criteria)} />}
         <ShowButton total={counts?.total} />
       </>
     );
@@ -54,12 +54,12 @@ export function FilterForm({ origin, onEditPlace }: { origin: Origin; onEditPlac
       {!isOnline && (
         <Callout icon="cloud-offline-outline" title={t('common.offline')} text={t('common.offlineHint')} />
       )}
-      {isOnline && error && !census && (
+      {isOnline && error && !facetCounts && (
         <Callout intent="danger" text={explain(error)}>
           <Button kind="plain" label={t('common.retry')} onPress={() => refetch()} />
         </Callout>
       )}
-      <RadiusControl radiusKm={criteria.radiusKm} totals={census && totalsByRadius(census, criteria)} />
+      <RadiusControl radiusKm={criteria.radiusKm} totals={facetCounts && totalsByRadius(facetCounts, criteria)} />
       {FILTER_NAMES.map((name) => (
         <FilterGroup key={name} name={name} choices={criteria} counts={counts?.options[name]} />
       ))}

@@ -10,19 +10,19 @@ import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 
 /** One button for each way out of a search with no result, with the number of routes that it gives. */
-export function Relaxations({ ways }: { ways: Relaxation[] }): ReactElement[] {
+export function Relaxations({ relaxations }: { relaxations: Relaxation[] }): ReactElement[] {
   const { t } = useTranslation();
-  return ways.map((way) => {
-    const label = relaxationText(way);
-    const routes = t('search.routes', { count: way.total });
+  return relaxations.map((relaxation) => {
+    const label = relaxationText(relaxation);
+    const routes = t('search.routes', { count: relaxation.total });
     return (
       <Tappable
         key={label}
         aria-label={`${label}, ${routes}`}
-        style={styles.way}
-        onPress={() => changeCriteria(() => way.criteria)}
+        style={styles.relaxation}
+        onPress={() => changeCriteria(() => relaxation.criteria)}
       >
-        <Icon name={way.dropped.length > 0 ? 'close-circle-outline' : 'expand-outline'} tone="action" />
+        <Icon name={relaxation.dropped.length > 0 ? 'close-circle-outline' : 'expand-outline'} tone="action" />
         <AppText variant="small" strong style={styles.label}>
           {label}
         </AppText>
@@ -35,7 +35,7 @@ export function Relaxations({ ways }: { ways: Relaxation[] }): ReactElement[] {
 }
 
 const styles = StyleSheet.create({
-  way: {
+  relaxation: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

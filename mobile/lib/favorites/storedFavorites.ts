@@ -6,7 +6,7 @@ import { queryClient } from '../api/queryClient';
 import { inTransaction, withDb, type PhoneDb } from '../storage/database';
 import { applyChange, type FavoriteChange } from './applyChange';
 
-export const storedFavoritesKey = (userId?: string): unknown[] => ['favorites', userId, 'copy'];
+export const storedFavoritesKey = (userId?: string): unknown[] => ['favorites', userId, 'stored'];
 
 let confirmedChanges = 0;
 
@@ -50,7 +50,7 @@ async function fetchAll(asUser: string): Promise<RouteSummary[]> {
   return routes;
 }
 
-/** Replaces the copy with the server's list. */
+/** Replaces the stored list with the server's. */
 export async function syncFavorites(userId: string): Promise<null> {
   const confirmedBefore = confirmedChanges;
   const routes = await fetchAll(userId);

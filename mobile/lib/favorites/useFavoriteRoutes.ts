@@ -9,16 +9,16 @@ import { storedFavoritesKey, readStoredFavorites, syncFavorites } from './stored
 const NONE: RouteSummary[] = [];
 
 interface FavoriteRoutes {
-  /** Newest first, with the changes that are still queued. The phone's copy serves at once, online or not. */
+  /** Newest first, with the changes that are still queued. The stored list serves at once, online or not. */
   routes: RouteSummary[];
-  /** The fetch that keeps the copy up to date. */
+  /** The fetch that keeps the stored list up to date. */
   sync: UseQueryResult<null>;
 }
 
 /** With `routeId`, only that route's queued changes are applied: enough for its heart. */
 export function useFavoriteRoutes(routeId?: string): FavoriteRoutes {
   const userId = useUser()?.id;
-  const { data: copy = NONE } = useQuery({
+  const { data: stored = NONE } = useQuery({
     queryKey: storedFavoritesKey(userId),
     queryFn: userId ? () => readStoredFavorites(userId) : skipToken,
     staleTime: Infinity,
@@ -29,8 +29,8 @@ export function useFavoriteRoutes(routeId?: string): FavoriteRoutes {
   });
   const waiting = favoriteChanges.useWaiting(routeId);
   const routes = useMemo(
-    () => waiting.map(({ payload }) => payload).reduce(applyChange, copy),
-    [copy, waiting],
+    () => waiting.map(({ payload }) => payload).reduce(applyChange, stored),
+    [stored, waiting],
   );
   return { routes, sync };
 }

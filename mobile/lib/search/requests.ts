@@ -43,7 +43,7 @@ const matchesQuery = (centre: Position, criteria: Criteria) => ({
 export function useFacetCounts(centre: Position | null): UseQueryResult<FacetCounts> {
   const query = centre && at(centre);
   return useQuery({
-    queryKey: [SEARCH_KEY, 'census', query],
+    queryKey: [SEARCH_KEY, 'counts', query],
     queryFn: query
       ? async ({ signal }) => (await callApi(getFacetCounts, { query }, { signal })).census
       : skipToken,

@@ -53,11 +53,11 @@ export function useResults(centre: Position | null, criteria: Criteria): Results
   const client = useQueryClient();
   const pages = useRoutePages(centre, criteria);
   const pins = usePins(centre, criteria);
-  const census = useFacetCounts(centre);
+  const facetCounts = useFacetCounts(centre);
 
   const counted = useMemo(
-    () => census.data && countMatches(census.data, criteria).total,
-    [census.data, criteria],
+    () => facetCounts.data && countMatches(facetCounts.data, criteria).total,
+    [facetCounts.data, criteria],
   );
   // A route that is edited while the list is being paged can come twice.
   const routes = useMemo(
@@ -70,7 +70,7 @@ export function useResults(centre: Position | null, criteria: Criteria): Results
 
   // The three are separate requests, and the catalog may change between them.
   const totals = [listed, pins.data?.length, counted].filter((total) => total !== undefined);
-  const isSettled = !pages.isFetching && !pins.isFetching && !census.isFetching;
+  const isSettled = !pages.isFetching && !pins.isFetching && !facetCounts.isFetching;
   const disagreement = isSettled && new Set(totals).size > 1 ? totals.join() : null;
   const lastDisagreement = useRef<string | null>(null);
   useEffect(() => {
@@ -96,7 +96,7 @@ export function useResults(centre: Position | null, criteria: Criteria): Results
     routes,
     total: listed ?? counted,
     pins: pins.data,
-    facetCounts: census,
+    facetCounts,
     isSlow: useLasting(pages.isLoading, SLOW_AFTER_MS),
   };
 }

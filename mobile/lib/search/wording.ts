@@ -32,8 +32,8 @@ export function optionText(option: FilterOption, style: BandStyle = 'band'): str
 
 export function relaxationText({ dropped, isWider, criteria }: Relaxation): string {
   const filters = dropped
-    .map((name) => i18n.t('search.ways.filter', { name: i18n.t(`search.names.${name}`) }))
+    .map((name) => i18n.t('search.relaxations.filter', { name: i18n.t(`search.names.${name}`) }))
     .join(', ');
   const form = dropped.length === 0 ? 'wider' : isWider ? 'both' : 'drop';
-  return i18n.t(`search.ways.${form}`, { filters, km: criteria.radiusKm });
+  return i18n.t(`search.relaxations.${form}`, { filters, km: criteria.radiusKm });
 }

@@ -6,16 +6,12 @@ import { CurrentGazetteer } from './current';
 
 export const placesApi: Feature = async (api, { db, report }) => {
   const gazetteer = new CurrentGazetteer(db);
-  const follower = await startChangePoller('Place search', () => gazetteer.catchUp(), report);
-  api.app.addHook('onClose', () => follower.stop());
+  const poller = await startChangePoller('Place search', () => gazetteer.catchUp(), report);
+  api.app.addHook('onClose', () => poller.stop());
   api.app.addHook('onListen', async () => void (await gazetteer.get()));
 
-  api.serve(
-    suggestPlaces,
-    async ({ query }) => {
-      await follower.fresh();
+  api.serve(suggestPlaces, async ({ query }) => {
+      await poller.fresh();
       return { items: (await gazetteer.get()).suggest(query.q, positionIn(query)) };
-    },
-    { urgent: true },
-  );
+  });
 };

@@ -10,8 +10,8 @@ import { PrefixIndex } from './prefixIndex';
 import { isStopWord, nameKey, spelledOut, withoutArticle, wordsOf } from './words';
 
 const PLACES_PER_SLICE = 2_000;
-/** Shorter texts are one slip away from too many names. */
-const SLIP_FROM_LETTERS = { whole: 3, begun: 5 };
+/** Shorter texts are one typo away from too many names. */
+const MIN_LETTERS_FOR_TYPO = { whole: 3, prefix: 5 };
 /** Taken off when the text matches only once its articles are dropped, or an "st" is split from it. */
 const REWORDING_COST = 2;
 /** Taken off when the code that was typed beside the name is not the place's. */
@@ -37,16 +37,18 @@ function readTyped(text: string): { words: string[]; name: string[]; digits: str
 interface Entry {
   key: string;
   place: Locality;
-  /** The part of a score that comes from the population. */
-  size: number;
+  populationScore: number;
 }
 
-/** Finds places by name or postal code, as people type them. */
+/**
+ * Finds places by name or postal code, as people type them. Each name is indexed under a few normalised keys. The text is
+ * looked up as a prefix, as typed and at an edit distance of one, and a hit scores by its kind of match and its population.
+ */
 export class Gazetteer {
   private readonly departmentsByKey: Map<string, string>;
 
   private constructor(
-    private readonly names: PrefixIndex<Entry & { worth: MatchScores }>,
+    private readonly names: PrefixIndex<Entry & { scores: MatchScores }>,
     private readonly postalCodes: PrefixIndex<Entry>,
     private readonly departments: BundledTable['departments'],
   ) {
@@ -55,13 +57,13 @@ export class Gazetteer {
 
   /** Takes about half a second, in slices that let other requests through. */
   static async build(bundled: BundledTable, postal: PostalTable): Promise<Gazetteer> {
-    const names: (Entry & { worth: MatchScores })[] = [];
+    const names: (Entry & { scores: MatchScores })[] = [];
     const postalCodes: Entry[] = [];
     for (const [i, place] of locatePlaces(bundled, postal).entries()) {
       if (i % PLACES_PER_SLICE === 0) await yieldToRequests();
-      const size = Math.log10(place.population + 10);
-      for (const [key, worth] of keysOf(place.name)) names.push({ key, place, size, worth });
-      if (!place.commune) for (const key of place.postalCodes) postalCodes.push({ key, place, size });
+      const populationScore = Math.log10(place.population + 10);
+      for (const [key, scores] of keysOf(place.name)) names.push({ key, place, populationScore, scores });
+      if (!place.commune) for (const key of place.postalCodes) postalCodes.push({ key, place, populationScore });
     }
     return new Gazetteer(new PrefixIndex(names), new PrefixIndex(postalCodes), bundled.departments);
   }
@@ -70,24 +72,24 @@ export class Gazetteer {
     const { words, name, digits } = readTyped(text);
     const fits = (code: string): boolean => code.startsWith(digits);
 
-    const podium = new TopResults(near);
-    this.matchName(words, podium);
+    const top = new TopResults(near);
+    this.matchName(words, top);
     if (name.length > 0 && name.length < words.length) {
-      this.matchName(name, podium, (place) => (place.postalCodes.some(fits) ? 0 : -WRONG_CODE_COST));
+      this.matchName(name, top, (place) => (place.postalCodes.some(fits) ? 0 : -WRONG_CODE_COST));
     }
     for (let split = 1; split < name.length; split++) {
       const code = this.departmentsByKey.get(withoutArticle(name.slice(split)).join(''));
       // In "Val-d'Isère" the department is part of the name.
       if (!code || isStopWord(name[split - 1])) continue;
-      this.matchName(name.slice(0, split), podium, (place) =>
+      this.matchName(name.slice(0, split), top, (place) =>
         place.departmentCode === code ? 0 : -Infinity,
       );
     }
-    if (digits && (name.length === 0 || podium.places().length === 0)) {
-      this.postalCodes.each(digits, ({ place, size }) => podium.offer(place, size, false));
+    if (digits && (name.length === 0 || top.places().length === 0)) {
+      this.postalCodes.each(digits, ({ place, populationScore }) => top.offer(place, populationScore, false));
     }
 
-    return podium.places().map(({ name, postalCodes, departmentCode, commune, lat, lng, approximate }) => ({
+    return top.places().map(({ name, postalCodes, departmentCode, commune, lat, lng, approximate }) => ({
       name,
       postalCode: postalCodes.find(fits) ?? postalCodes[0],
       department: this.departments[departmentCode],
@@ -99,7 +101,7 @@ export class Gazetteer {
     }));
   }
 
-  private matchName(words: string[], podium: TopResults, bonus: (place: Locality) => number = () => 0): void {
+  private matchName(words: string[], top: TopResults, bonus: (place: Locality) => number = () => 0): void {
     const full = spelledOut(words);
     // "st" may be short for Saint, or the beginning of Strasbourg.
     const texts = new Map([
@@ -111,19 +113,19 @@ export class Gazetteer {
     ]);
     texts.delete('');
     for (const [text, cost] of texts) {
-      this.names.each(text, ({ key, place, worth, size }) => {
+      this.names.each(text, ({ key, place, scores, populationScore }) => {
         const extra = bonus(place) - cost;
         const sameWords = key === text && wordsOf(place.name).length === words.length;
-        const score = (key === text ? worth.whole : worth.prefix) + (sameWords ? SAME_WORDS_BONUS : 0);
-        podium.offer(place, score + size + extra, cost > 0 || extra < 0);
+        const score = (key === text ? scores.whole : scores.prefix) + (sameWords ? SAME_WORDS_BONUS : 0);
+        top.offer(place, score + populationScore + extra, cost > 0 || extra < 0);
       });
-      if (cost > 0 || text.length < SLIP_FROM_LETTERS.whole) continue;
+      if (cost > 0 || text.length < MIN_LETTERS_FOR_TYPO.whole) continue;
       for (const corrected of this.names.corrections(text)) {
-        this.names.each(corrected, ({ key, place, worth, size }) => {
-          if (key !== corrected && text.length < SLIP_FROM_LETTERS.begun) return;
-          podium.offer(
+        this.names.each(corrected, ({ key, place, scores, populationScore }) => {
+          if (key !== corrected && text.length < MIN_LETTERS_FOR_TYPO.prefix) return;
+          top.offer(
             place,
-            (key === corrected ? worth.wholeWithTypo : worth.prefixWithTypo) + size + bonus(place),
+            (key === corrected ? scores.wholeWithTypo : scores.prefixWithTypo) + populationScore + bonus(place),
             true,
           );
         });

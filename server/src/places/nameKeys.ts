@@ -1,7 +1,7 @@
 import { isStopWord, isSaint, spelledOut, withoutArticle, wordsOf } from './words';
 
 /**
- * What it is worth to match a key whole or by its beginning, as typed or with one slip. Each point is worth ten times
+ * The score for matching a key whole or by a prefix, as typed or with one typo. Each point is worth ten times
  * the population: a name typed whole beats a larger town that only begins so, and "Lion" still finds Lyon.
  */
 export interface MatchScores {
@@ -24,9 +24,9 @@ export function keysOf(name: string): Map<string, MatchScores> {
   const words = spelledOut(wordsOf(name));
   const keys = new Map([[words.join(''), NAME]]);
   if (words.length === 1) return keys;
-  const add = (some: readonly string[], worth: MatchScores): void => {
+  const add = (some: readonly string[], scores: MatchScores): void => {
     const key = some.join('');
-    if (key && !keys.has(key)) keys.set(key, worth);
+    if (key && !keys.has(key)) keys.set(key, scores);
   };
   const bare = withoutArticle(words);
   add(bare, NAME);

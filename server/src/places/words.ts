@@ -11,7 +11,7 @@ const ABBREVIATIONS = new Map(
   }),
 );
 const ARTICLES = new Set(['le', 'la', 'les', 'l']);
-const LINKS = new Set([
+const STOP_WORDS = new Set([
   ...ARTICLES,
   'de',
   'des',
@@ -52,7 +52,7 @@ export function withoutArticle(words: readonly string[]): readonly string[] {
   return ARTICLES.has(words[0]) && words.length > 1 ? words.slice(1) : words;
 }
 
-export const isStopWord = (word: string): boolean => LINKS.has(word);
+export const isStopWord = (word: string): boolean => STOP_WORDS.has(word);
 export const isSaint = (word: string): boolean => SAINTS.has(word);
 
 /** La Poste writes in capitals: `ST MARTIN DE BELLEVILLE` gives `Saint Martin de Belleville`. */

@@ -10,46 +10,33 @@ import { createPageWriter } from './pages';
 import { toMetres } from './squaredChord';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
-const URGENT = { urgent: true };
 
 export const searchApi: Feature = async (api, { db, region, report }) => {
-  const mirror = new CatalogReplica(db, region.isSample);
-  const { index } = mirror;
-  const follower = await startChangePoller('Search', () => mirror.catchUp(), report);
-  api.app.addHook('onClose', () => follower.stop());
-  const writePage = createPageWriter(db, mirror, follower);
+  const replica = new CatalogReplica(db, region.isSample);
+  const { index } = replica;
+  const poller = await startChangePoller('Search', () => replica.catchUp(), report);
+  api.app.addHook('onClose', () => poller.stop());
+  const writePage = createPageWriter(db, replica, poller);
 
-  api.serve(
-    findRoutes,
-    async ({ query, reply }) => {
+  api.serve(findRoutes, async ({ query, reply }) => {
       const after = query.cursor ? readCursor(query, query.cursor) : undefined;
       return reply.type(JSON_TYPE).send(await writePage(query, query.limit, after));
-    },
-    URGENT,
-  );
+  });
 
-  api.serve(
-    getFacetCounts,
-    async ({ query, reply }) => {
-      await follower.fresh();
+  api.serve(getFacetCounts, async ({ query, reply }) => {
+      await poller.fresh();
       // Checking thousands of numbers against the schema would take longer than counting them.
       return reply.type(JSON_TYPE).send(JSON.stringify({ census: index.facetCounts(query) }));
-    },
-    URGENT,
-  );
+  });
 
-  api.serve(
-    getPins,
-    async ({ query }) => {
-      await follower.fresh();
+  api.serve(getPins, async ({ query }) => {
+      await poller.fresh();
       const starts = index.starts(query);
       return { total: starts.length, pins: encodePins(starts) };
-    },
-    URGENT,
-  );
+  });
 
   api.serve(getNearestArea, async ({ query }) => {
-    await follower.fresh();
+    await poller.fresh();
     const position = positionIn(query);
     const nearest = position && index.nearest(position);
     const route = nearest?.route ?? index.inBusiestArea();

@@ -13,32 +13,16 @@ const MAX_ATTEMPTS = 3;
 /** Gives the JSON of a page of results. */
 export type PageWriter = (search: Search, limit: number, after?: Rank) => Promise<Buffer>;
 
-/** More than the JSON around one item, or around the page less its cursor, can take. */
-const FRAME_BYTES = 64;
-
-function joinPage(
-  total: number,
-  items: { json: Buffer; awayM: number }[],
-  nextCursor: string | null,
-): Buffer {
-  const page = Buffer.allocUnsafe(
-    items.reduce(
-      (bytes, { json }) => bytes + json.length + FRAME_BYTES,
-      FRAME_BYTES + (nextCursor?.length ?? 0),
-    ),
-  );
-  let end = page.write(`{"total":${total},"items":[`);
-  items.forEach(({ json, awayM }, i) => {
-    page.set(json, end);
-    end += json.length;
-    end += page.write(`,"awayM":${awayM}}${i < items.length - 1 ? ',' : ''}`, end);
-  });
-  end += page.write(`],"nextCursor":${JSON.stringify(nextCursor)}}`, end);
-  return page.subarray(0, end);
+function joinPage(total: number, items: { json: Buffer; awayM: number }[], nextCursor: string | null): Buffer {
+  return Buffer.concat([
+    Buffer.from(`{"total":${total},"items":[`),
+    ...items.flatMap(({ json, awayM }, i) => [json, Buffer.from(`,"awayM":${awayM}}${i < items.length - 1 ? ',' : ''}`)]),
+    Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`),
+  ]);
 }
 
 /** Titles and descriptions are too large for the index: they are read on first use, and kept as JSON. */
-export function createPageWriter(db: Db, mirror: CatalogReplica, follower: ChangePoller): PageWriter {
+export function createPageWriter(db: Db, replica: CatalogReplica, poller: ChangePoller): PageWriter {
   // Each value lacks its closing brace, for `awayM` to follow. A changed route is a new key.
   const summaries = new LRUCache<IndexedRoute, Buffer>({
     maxSize: CACHE_BYTES,
@@ -75,20 +59,20 @@ export function createPageWriter(db: Db, mirror: CatalogReplica, follower: Chang
 
   return async (search, limit, after) => {
     for (let attempt = 1; ; attempt++) {
-      await follower.fresh();
-      const { total, matches, hasMore } = mirror.index.page(search, limit, after);
+      await poller.fresh();
+      const { total, matches, hasMore } = replica.index.page(search, limit, after);
       const { found, isAhead } = await read(matches.map(({ route }) => route));
       if (isAhead && attempt < MAX_ATTEMPTS) {
-        mirror.suspectDeletions();
+        replica.suspectDeletions();
         continue;
       }
 
       const last = matches.at(-1);
       const nextCursor =
         hasMore && last ? toCursor(search, { squaredChord: last.squaredChord, id: last.route.id }) : null;
-      const items = matches.flatMap(({ route, squaredChord: span }) => {
+      const items = matches.flatMap(({ route, squaredChord }) => {
         const json = found.get(route);
-        return json ? { json, awayM: Math.round(toMetres(span)) } : [];
+        return json ? { json, awayM: Math.round(toMetres(squaredChord)) } : [];
       });
       return joinPage(total, items, nextCursor);
     }

@@ -7,16 +7,16 @@ import type { FacetCounts } from '@sentier/core/search/facetCounts';
 import { Grid, STRIDE } from './grid';
 import { squaredChordTo, toSquaredChord, toUnitVector } from './squaredChord';
 
-const RING_SPANS = Float64Array.from({ length: RING_COUNT }, (_, ring) =>
+const RING_SQUARED_CHORDS = Float64Array.from({ length: RING_COUNT }, (_, ring) =>
   toSquaredChord(maxAwayM(radiusKmOf(ring))),
 );
 const RINGS_PER_CHORD = EARTH_RADIUS_M / (RADIUS_STEP_KM * 1000);
 
 /** The first ring that reaches this far, which must be within the last. */
-function ringAt(span: number): number {
+function ringAt(squaredChord: number): number {
   // A chord is a few metres shorter than its arc at most, so it names this ring or the one before.
-  const ring = Math.floor(Math.sqrt(span) * RINGS_PER_CHORD);
-  return span > RING_SPANS[ring] ? ring + 1 : ring;
+  const ring = Math.floor(Math.sqrt(squaredChord) * RINGS_PER_CHORD);
+  return squaredChord > RING_SQUARED_CHORDS[ring] ? ring + 1 : ring;
 }
 
 /** A listed route, at its start. */
@@ -55,20 +55,20 @@ function insertInOrder(matches: Match[], match: Match, limit: number): void {
   if (at < limit) matches[at] = match;
 }
 
-/** The listed routes, with just what it takes to filter, count and sort them. */
+/** The listed routes in a spatial grid. A search scans the cells that its circle touches, and tests each route's filter mask. */
 export class RouteIndex {
   private readonly grid = new Grid<IndexedRoute>();
   private readonly routes = new Map<string, IndexedRoute>();
-  /** The profiles met so far. A point's tag in the grid is an index into this list. */
-  private readonly profiles: number[] = [];
+  /** The filter masks met so far. A point's tag in the grid is an index into this list. */
+  private readonly filterMasks: number[] = [];
   private readonly tags = new Map<number, number>();
 
   put(route: IndexedRoute, traits: RouteTraits): void {
     this.remove(route.id);
-    const profile = filterMaskOf(traits);
-    if (!this.tags.has(profile)) this.tags.set(profile, this.profiles.push(profile) - 1);
+    const filterMask = filterMaskOf(traits);
+    if (!this.tags.has(filterMask)) this.tags.set(filterMask, this.filterMasks.push(filterMask) - 1);
     this.routes.set(route.id, route);
-    this.grid.add(route, this.tags.get(profile)!);
+    this.grid.add(route, this.tags.get(filterMask)!);
   }
 
   remove(id: string): void {
@@ -84,24 +84,24 @@ export class RouteIndex {
     limit: number,
     after: Rank = BEFORE_ALL,
   ): { total: number; matches: Match[]; hasMore: boolean } {
-    const { profiles } = this;
+    const { filterMasks } = this;
     const from = toUnitVector(search);
-    const ruledOut = exclusionMaskOf(search);
-    const maxSpan = toSquaredChord(maxAwayM(search.radiusKm));
+    const excluded = exclusionMaskOf(search);
+    const maxSquaredChord = toSquaredChord(maxAwayM(search.radiusKm));
     const matches: Match[] = [];
-    let worstSpan = Infinity;
+    let worstSquaredChord = Infinity;
     let total = 0;
     let remaining = 0;
     for (const { items, points } of this.grid.cellsAround(search, search.radiusKm * 1000)) {
       for (let i = 0; i < items.length; i++) {
-        const span = squaredChordTo(from, points, i * STRIDE);
-        if (span > maxSpan || profiles[points[i * STRIDE + 3]] & ruledOut) continue;
+        const squaredChord = squaredChordTo(from, points, i * STRIDE);
+        if (squaredChord > maxSquaredChord || filterMasks[points[i * STRIDE + 3]] & excluded) continue;
         total++;
-        if (span < after.squaredChord || (span === after.squaredChord && items[i].id <= after.id)) continue;
+        if (squaredChord < after.squaredChord || (squaredChord === after.squaredChord && items[i].id <= after.id)) continue;
         remaining++;
-        if (span > worstSpan) continue;
-        insertInOrder(matches, { route: items[i], squaredChord: span }, limit);
-        if (matches.length === limit) worstSpan = matches[limit - 1].squaredChord;
+        if (squaredChord > worstSquaredChord) continue;
+        insertInOrder(matches, { route: items[i], squaredChord }, limit);
+        if (matches.length === limit) worstSquaredChord = matches[limit - 1].squaredChord;
       }
     }
     return { total, matches, hasMore: remaining > limit };
@@ -109,41 +109,41 @@ export class RouteIndex {
 
   starts(search: Search): Position[] {
     const from = toUnitVector(search);
-    const ruledOut = exclusionMaskOf(search);
-    const maxSpan = toSquaredChord(maxAwayM(search.radiusKm));
+    const excluded = exclusionMaskOf(search);
+    const maxSquaredChord = toSquaredChord(maxAwayM(search.radiusKm));
     return this.grid
       .cellsAround(search, search.radiusKm * 1000)
       .flatMap(({ items, points }) =>
         items.filter(
           (_, i) =>
-            squaredChordTo(from, points, i * STRIDE) <= maxSpan &&
-            !(this.profiles[points[i * STRIDE + 3]] & ruledOut),
+            squaredChordTo(from, points, i * STRIDE) <= maxSquaredChord &&
+            !(this.filterMasks[points[i * STRIDE + 3]] & excluded),
         ),
       );
   }
 
   facetCounts(centre: Position): FacetCounts {
     const from = toUnitVector(centre);
-    const counts = new Int32Array(this.profiles.length * RING_COUNT);
-    const ringsUsed = new Uint8Array(this.profiles.length);
+    const counts = new Int32Array(this.filterMasks.length * RING_COUNT);
+    const ringsUsed = new Uint8Array(this.filterMasks.length);
     for (const { points } of this.grid.cellsAround(centre, MAX_RADIUS_KM * 1000)) {
       for (let offset = 0; offset < points.length; offset += STRIDE) {
-        const span = squaredChordTo(from, points, offset);
-        if (span > RING_SPANS[RING_COUNT - 1]) continue;
-        const ring = ringAt(span);
+        const squaredChord = squaredChordTo(from, points, offset);
+        if (squaredChord > RING_SQUARED_CHORDS[RING_COUNT - 1]) continue;
+        const ring = ringAt(squaredChord);
         const tag = points[offset + 3];
         counts[tag * RING_COUNT + ring]++;
         if (ring >= ringsUsed[tag]) ringsUsed[tag] = ring + 1;
       }
     }
-    const census: FacetCounts = [];
-    this.profiles.forEach((profile, tag) => {
+    const facetCounts: FacetCounts = [];
+    this.filterMasks.forEach((filterMask, tag) => {
       if (ringsUsed[tag] === 0) return;
-      const row = [profile];
+      const row = [filterMask];
       for (let ring = 0; ring < ringsUsed[tag]; ring++) row.push(counts[tag * RING_COUNT + ring]);
-      census.push(row);
+      facetCounts.push(row);
     });
-    return census;
+    return facetCounts;
   }
 
   nearest(position: Position): Match | undefined {
@@ -151,8 +151,8 @@ export class RouteIndex {
     let best: Match | undefined;
     for (const { items, points } of this.grid.allCells()) {
       items.forEach((route, i) => {
-        const span = squaredChordTo(from, points, i * STRIDE);
-        if (!best || span < best.squaredChord) best = { route, squaredChord: span };
+        const squaredChord = squaredChordTo(from, points, i * STRIDE);
+        if (!best || squaredChord < best.squaredChord) best = { route, squaredChord };
       });
     }
     return best;

@@ -1,7 +1,7 @@
 import { EARTH_RADIUS_M, RAD_PER_DEG, type Position } from '@sentier/core/geo/sphere';
 
-// A span is the square of the straight line between two points of the unit sphere. It grows with their great-circle
-// distance and takes three products, so a search compares spans and turns only those of its page into metres.
+// A squared chord is the square of the straight line between two points of the unit sphere. It grows with their great-circle
+// distance and takes three products, so a search compares squared chords and turns only those of its page into metres.
 
 export type UnitVector = [number, number, number];
 
@@ -26,6 +26,6 @@ export function toSquaredChord(distanceM: number): number {
   return (2 * Math.sin(distanceM / (2 * EARTH_RADIUS_M))) ** 2;
 }
 
-export function toMetres(span: number): number {
-  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(span) / 2));
+export function toMetres(squaredChord: number): number {
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(squaredChord) / 2));
 }

@@ -41,7 +41,7 @@ test('a list that was read before a change does not undo it', async () => {
   expect(await readStoredFavorites(userId)).toEqual([fakeRoute('a')]);
 });
 
-test('the copy takes every page, in order, and learns of a withdrawal', async () => {
+test('the stored list takes every page, in order, and learns of a withdrawal', async () => {
   await confirmChange(userId, { route: fakeRoute('b'), favorite: true });
   const [first, second] = [fakeRoute('a'), fakeRoute('b', { status: 'hidden' })];
   server.serve(listFavorites, ({ query }) =>

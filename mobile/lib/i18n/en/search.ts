@@ -43,7 +43,7 @@ export const search = {
     locationOff: 'Location is off. Allow it in the settings, or type a place.',
     sample: 'Sample valley',
   },
-  ways: {
+  relaxations: {
     wider: 'Widen to {{km}} km',
     drop: 'Remove {{filters}}',
     both: 'Remove {{filters}} and widen to {{km}} km',

@@ -48,7 +48,7 @@ export const search: typeof english = {
     locationOff: 'La localisation est désactivée. Autorisez-la dans les réglages, ou saisissez un lieu.',
     sample: 'Vallée d’exemple',
   },
-  ways: {
+  relaxations: {
     wider: 'Élargir à {{km}} km',
     drop: 'Retirer {{filters}}',
     both: 'Retirer {{filters}} et élargir à {{km}} km',

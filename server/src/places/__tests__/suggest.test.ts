@@ -48,7 +48,7 @@ test.each([
   ['with a letter too many', 'annnecy', 'Annecy'],
   ['with a wrong first letter', 'krenoble', 'Grenoble'],
   ['with two letters swapped', 'grenobel', 'Grenoble'],
-  ['with a slip and St', 'st ettienne', 'Saint-Étienne'],
+  ['with a typo and St', 'st ettienne', 'Saint-Étienne'],
   ['with a figure for a word', 'les 2 alpes', 'Les Deux Alpes'],
   ['that is a district', 'lyon 3e', 'Lyon 3e Arrondissement'],
   ['that is a former commune', 'florac', 'Florac'],
@@ -73,7 +73,7 @@ test('ranks homonyms by population, and takes a department to choose between the
 });
 
 test('ranks homonyms of one size by nearness', async () => {
-  const twin = (code, lat) => ({
+  const namesake = (code, lat) => ({
     code,
     name: 'Beaulieu',
     postalCodes: [code],
@@ -82,7 +82,7 @@ test('ranks homonyms of one size by nearness', async () => {
   });
   const table = {
     departments: { 15: 'Cantal', 58: 'Nièvre' },
-    communes: [twin('15020', 45), twin('58026', 47)],
+    communes: [namesake('15020', 45), namesake('58026', 47)],
   };
   const gazetteer = await Gazetteer.build(table, {});
   expect(gazetteer.suggest('beaulieu', { lat: 44, lng: 3 })[0].department).toBe('Cantal');

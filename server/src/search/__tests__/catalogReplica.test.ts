@@ -41,14 +41,14 @@ test('another process sees a write in its very next search', async () => {
 });
 
 test('a route that is hidden and deleted between two catch-ups goes, even as another arrives', async () => {
-  const mirror = new CatalogReplica(server.db, false);
+  const replica = new CatalogReplica(server.db, false);
   const gone = await seedRoute(server.db);
-  await mirror.catchUp();
+  await replica.catchUp();
   await change(gone, { hidden: 1 });
   await remove(gone);
   const added = await seedRoute(server.db);
-  await mirror.catchUp();
-  expect(mirror.index.starts({ ...HERE, ...ANY_ROUTE })).toMatchObject([{ id: added }]);
+  await replica.catchUp();
+  expect(replica.index.starts({ ...HERE, ...ANY_ROUTE })).toMatchObject([{ id: added }]);
 });
 
 test('a route deleted with no revision goes once a page needs it', async () => {
@@ -79,9 +79,9 @@ test('more changes than one batch holds are all copied', async () => {
     await touchRoutes(server.db, (eb) => eb('revision', '=', 0));
   }
   const last = await seedRoute(server.db);
-  const mirror = new CatalogReplica(server.db, false);
-  await mirror.catchUp();
-  expect(mirror.index.starts({ ...HERE, ...ANY_ROUTE })).toMatchObject([{ id: first }, { id: last }]);
+  const replica = new CatalogReplica(server.db, false);
+  await replica.catchUp();
+  expect(replica.index.starts({ ...HERE, ...ANY_ROUTE })).toMatchObject([{ id: first }, { id: last }]);
 });
 
 test('search answers from memory while the database fails, says so once, and catches up afterwards', async () => {
@@ -114,8 +114,8 @@ test('the nearest area is named after its commune, and the busiest serves when t
 test('the sample’s routes are listed only while it is the region in use', async () => {
   await seedRoute(server.db, { route: { origin: 'sample' } });
   for (const listsSample of [true, false]) {
-    const mirror = new CatalogReplica(server.db, listsSample);
-    await mirror.catchUp();
-    expect(mirror.index.starts({ ...HERE, ...ANY_ROUTE })).toHaveLength(listsSample ? 1 : 0);
+    const replica = new CatalogReplica(server.db, listsSample);
+    await replica.catchUp();
+    expect(replica.index.starts({ ...HERE, ...ANY_ROUTE })).toHaveLength(listsSample ? 1 : 0);
   }
 });

@@ -79,9 +79,9 @@ test('pages and pins hold the routes of a plain scan, once each, nearest first',
         const ids = (some) => some.map(({ id }) => id).sort();
         expect(ids(paged.map(({ route }) => route))).toEqual(ids(expected));
         expect(ids(index.starts(search))).toEqual(ids(expected));
-        paged.forEach(({ route, squaredChord: span }, i) => {
-          expect(toMetres(span)).toBeCloseTo(metresBetween(centre, route), 5);
-          expect(span).toBeGreaterThanOrEqual(paged[i - 1]?.span ?? 0);
+        paged.forEach(({ route, squaredChord }, i) => {
+          expect(toMetres(squaredChord)).toBeCloseTo(metresBetween(centre, route), 5);
+          expect(squaredChord).toBeGreaterThanOrEqual(paged[i - 1]?.squaredChord ?? 0);
         });
       },
     ),
