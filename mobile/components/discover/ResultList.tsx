@@ -67,7 +67,9 @@ export function ResultList({ centre, criteria, results, position, searchKey }: P
   const header = (
     <View style={styles.stack}>
       {/* Above the map, so that the ways out are in view on a small phone. */}
-      {isEmpty && facetCounts.data && <NoResults centre={centre} criteria={criteria} facetCounts={facetCounts.data} />}
+      {isEmpty && facetCounts.data && (
+        <NoResults centre={centre} criteria={criteria} facetCounts={facetCounts.data} />
+      )}
       {isEmpty && !facetCounts.data && <Pending query={facetCounts} blocks={1} />}
       {facetCounts.data?.length !== 0 && map}
       {pin ? (

@@ -35,7 +35,9 @@ export function FilterForm({ origin, onEditPlace }: { origin: Origin; onEditPlac
       <NearestArea centre={centre} />
     ) : (
       <>
-        {facetCounts && counts?.total === 0 && <Relaxations relaxations={relaxationsOf(facetCounts, criteria)} />}
+        {facetCounts && counts?.total === 0 && (
+          <Relaxations relaxations={relaxationsOf(facetCounts, criteria)} />
+        )}
         <ShowButton total={counts?.total} />
       </>
     );
@@ -59,7 +61,10 @@ export function FilterForm({ origin, onEditPlace }: { origin: Origin; onEditPlac
           <Button kind="plain" label={t('common.retry')} onPress={() => refetch()} />
         </Callout>
       )}
-      <RadiusControl radiusKm={criteria.radiusKm} totals={facetCounts && totalsByRadius(facetCounts, criteria)} />
+      <RadiusControl
+        radiusKm={criteria.radiusKm}
+        totals={facetCounts && totalsByRadius(facetCounts, criteria)}
+      />
       {FILTER_NAMES.map((name) => (
         <FilterGroup key={name} name={name} choices={criteria} counts={counts?.options[name]} />
       ))}

@@ -16,22 +16,10 @@ import { Menu } from '../ui/Menu';
 import { Pending } from '../ui/Pending';
 import { SuggestionRow } from './SuggestionRow';
 
-function toChosen({
-  name,
-  commune,
-  postalCode,
-  department,
-  lat,
-  lng,
-  approximate,
-}: SuggestedPlace): ChosenPlace {
-  return {
-    name,
-    detail: [postalCode, commune, department].filter(Boolean).join(' · '),
-    lat,
-    lng,
-    approximate,
-  };
+function toChosen(place: SuggestedPlace): ChosenPlace {
+  const { name, commune, postalCode, department, lat, lng, approximate } = place;
+  const detail = [postalCode, commune, department].filter(Boolean).join(' · ');
+  return { name, detail, lat, lng, approximate };
 }
 
 /** The place field with its suggestions, "Near me" and the recent places. */

@@ -22,7 +22,10 @@ export function Relaxations({ relaxations }: { relaxations: Relaxation[] }): Rea
         style={styles.relaxation}
         onPress={() => changeCriteria(() => relaxation.criteria)}
       >
-        <Icon name={relaxation.dropped.length > 0 ? 'close-circle-outline' : 'expand-outline'} tone="action" />
+        <Icon
+          name={relaxation.dropped.length > 0 ? 'close-circle-outline' : 'expand-outline'}
+          tone="action"
+        />
         <AppText variant="small" strong style={styles.label}>
           {label}
         </AppText>

@@ -4,6 +4,8 @@ import type { RouteSummary } from '@sentier/core/route/model';
 import { callApi } from '../session/callApi';
 import { queryClient } from '../api/queryClient';
 import { inTransaction, withDb, type PhoneDb } from '../storage/database';
+import { parseStored } from '../storage/parseStored';
+import { storedRouteSummary } from '../storage/storedRouteSummary';
 import { applyChange, type FavoriteChange } from './applyChange';
 
 export const storedFavoritesKey = (userId?: string): unknown[] => ['favorites', userId, 'stored'];
@@ -22,7 +24,7 @@ export async function readStoredFavorites(userId: string): Promise<RouteSummary[
       userId,
     ),
   );
-  return rows.map(({ route }) => JSON.parse(route));
+  return rows.flatMap(({ route }) => parseStored(storedRouteSummary, route) ?? []);
 }
 
 /** Records a change that the server has taken. */

@@ -2,10 +2,11 @@ import { criteriaQuery, toCriteriaQuery } from '@sentier/core/api/search';
 import type { Position } from '@sentier/core/geo/sphere';
 import { ANY_ROUTE, withToggled, type Criteria } from '@sentier/core/search/criteria';
 import type { FilterOption } from '@sentier/core/search/filters';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { storeValue, readValue } from '../storage/keyValueStore';
 
-const KEPT_KEY = 'search';
+const STORAGE_KEY = 'search';
 const RECENT_PLACES = 5;
 
 export interface ChosenPlace extends Position {
@@ -24,19 +25,31 @@ export interface SearchState {
 
 export const useSearchStore = create<SearchState>(() => ({ place: null, criteria: ANY_ROUTE, recent: [] }));
 
-/** Brings back the last search. Criteria are kept as a query, so that values which no longer exist are noticed. */
+const storedPlace: z.ZodType<ChosenPlace> = z.object({
+  name: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  detail: z.string().optional(),
+  approximate: z.boolean().optional(),
+});
+/** Criteria are stored as a query, so that values which no longer exist are noticed. */
+const storedSearch = z
+  .object({
+    place: storedPlace.nullable(),
+    recent: z.array(storedPlace),
+    query: criteriaQuery.catch(() => criteriaQuery.parse({})),
+  })
+  .transform(({ query, ...places }): SearchState => ({ ...places, criteria: query }));
+
 export async function restoreSearch(): Promise<void> {
-  const kept = await readValue<Omit<SearchState, 'criteria'> & { query: unknown }>(KEPT_KEY);
-  if (!kept) return;
-  const criteria = criteriaQuery.safeParse(kept.query).data ?? ANY_ROUTE;
-  useSearchStore.setState({ place: kept.place, recent: kept.recent, criteria });
+  useSearchStore.setState((await readValue(STORAGE_KEY, storedSearch)) ?? {});
 }
 
 function change(changed: Partial<SearchState>): void {
   useSearchStore.setState(changed);
   const { criteria, ...rest } = useSearchStore.getState();
   // With a full disk, the search still holds until the app is closed.
-  storeValue(KEPT_KEY, { ...rest, query: toCriteriaQuery(criteria) }).catch(() => undefined);
+  storeValue(STORAGE_KEY, { ...rest, query: toCriteriaQuery(criteria) }).catch(() => undefined);
 }
 
 export function changeCriteria(update: (criteria: Criteria) => Criteria): void {

@@ -11,7 +11,7 @@ export const placesApi: Feature = async (api, { db, report }) => {
   api.app.addHook('onListen', async () => void (await gazetteer.get()));
 
   api.serve(suggestPlaces, async ({ query }) => {
-      await poller.fresh();
-      return { items: (await gazetteer.get()).suggest(query.q, positionIn(query)) };
+    await poller.fresh();
+    return { items: (await gazetteer.get()).suggest(query.q, positionIn(query)) };
   });
 };

@@ -63,7 +63,8 @@ export class Gazetteer {
       if (i % PLACES_PER_SLICE === 0) await yieldToRequests();
       const populationScore = Math.log10(place.population + 10);
       for (const [key, scores] of keysOf(place.name)) names.push({ key, place, populationScore, scores });
-      if (!place.commune) for (const key of place.postalCodes) postalCodes.push({ key, place, populationScore });
+      if (!place.commune)
+        for (const key of place.postalCodes) postalCodes.push({ key, place, populationScore });
     }
     return new Gazetteer(new PrefixIndex(names), new PrefixIndex(postalCodes), bundled.departments);
   }
@@ -81,9 +82,7 @@ export class Gazetteer {
       const code = this.departmentsByKey.get(withoutArticle(name.slice(split)).join(''));
       // In "Val-d'Isère" the department is part of the name.
       if (!code || isStopWord(name[split - 1])) continue;
-      this.matchName(name.slice(0, split), top, (place) =>
-        place.departmentCode === code ? 0 : -Infinity,
-      );
+      this.matchName(name.slice(0, split), top, (place) => (place.departmentCode === code ? 0 : -Infinity));
     }
     if (digits && (name.length === 0 || top.places().length === 0)) {
       this.postalCodes.each(digits, ({ place, populationScore }) => top.offer(place, populationScore, false));
@@ -125,7 +124,9 @@ export class Gazetteer {
           if (key !== corrected && text.length < MIN_LETTERS_FOR_TYPO.prefix) return;
           top.offer(
             place,
-            (key === corrected ? scores.wholeWithTypo : scores.prefixWithTypo) + populationScore + bonus(place),
+            (key === corrected ? scores.wholeWithTypo : scores.prefixWithTypo) +
+              populationScore +
+              bonus(place),
             true,
           );
         });

@@ -19,20 +19,20 @@ export const searchApi: Feature = async (api, { db, region, report }) => {
   const writePage = createPageWriter(db, replica, poller);
 
   api.serve(findRoutes, async ({ query, reply }) => {
-      const after = query.cursor ? readCursor(query, query.cursor) : undefined;
-      return reply.type(JSON_TYPE).send(await writePage(query, query.limit, after));
+    const after = query.cursor ? readCursor(query, query.cursor) : undefined;
+    return reply.type(JSON_TYPE).send(await writePage(query, query.limit, after));
   });
 
   api.serve(getFacetCounts, async ({ query, reply }) => {
-      await poller.fresh();
-      // Checking thousands of numbers against the schema would take longer than counting them.
-      return reply.type(JSON_TYPE).send(JSON.stringify({ census: index.facetCounts(query) }));
+    await poller.fresh();
+    // Checking thousands of numbers against the schema would take longer than counting them.
+    return reply.type(JSON_TYPE).send(JSON.stringify({ census: index.facetCounts(query) }));
   });
 
   api.serve(getPins, async ({ query }) => {
-      await poller.fresh();
-      const starts = index.starts(query);
-      return { total: starts.length, pins: encodePins(starts) };
+    await poller.fresh();
+    const starts = index.starts(query);
+    return { total: starts.length, pins: encodePins(starts) };
   });
 
   api.serve(getNearestArea, async ({ query }) => {

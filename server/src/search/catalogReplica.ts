@@ -61,24 +61,13 @@ export class CatalogReplica {
       .$narrowType<Record<'activity' | 'difficulty' | 'distanceM' | 'durationMin' | 'gainM', NotNull>>()
       .execute();
     for (const row of rows) {
-      const {
-        id,
-        revision,
-        startLat: lat,
-        startLng: lng,
-        activity,
-        difficulty,
-        distanceM,
-        durationMin,
-        gainM,
-      } = row;
+      const { id, revision, startLat: lat, startLng: lng } = row;
       const isSample = row.origin === 'sample';
       this.known.add(id);
       if (lat === null || lng === null || row.hidden || (isSample && !this.listsSample)) {
         this.index.remove(id);
       } else {
-        const traits = { activity, difficulty, isLoop: row.isLoop === 1, distanceM, durationMin, gainM };
-        this.index.put({ id, revision, lat, lng, isSample }, traits);
+        this.index.put({ id, revision, lat, lng, isSample }, { ...row, isLoop: row.isLoop === 1 });
       }
     }
     this.copiedRevision = upTo;

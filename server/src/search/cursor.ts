@@ -10,7 +10,10 @@ const CHECKSUM_CHARS = 12;
  * Its checksum ties it to its search. It guards nothing private and needs no secret, so any process can go on from it.
  */
 export function toCursor(search: Search, { squaredChord, id }: Rank): string {
-  const checksum = hash('sha256', JSON.stringify([search.lat, search.lng, toCriteriaQuery(search), squaredChord, id]));
+  const checksum = hash(
+    'sha256',
+    JSON.stringify([search.lat, search.lng, toCriteriaQuery(search), squaredChord, id]),
+  );
   return Buffer.from(`${squaredChord} ${id} ${checksum.slice(0, CHECKSUM_CHARS)}`).toString('base64url');
 }
 

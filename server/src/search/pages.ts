@@ -13,10 +13,17 @@ const MAX_ATTEMPTS = 3;
 /** Gives the JSON of a page of results. */
 export type PageWriter = (search: Search, limit: number, after?: Rank) => Promise<Buffer>;
 
-function joinPage(total: number, items: { json: Buffer; awayM: number }[], nextCursor: string | null): Buffer {
+function joinPage(
+  total: number,
+  items: { json: Buffer; awayM: number }[],
+  nextCursor: string | null,
+): Buffer {
   return Buffer.concat([
     Buffer.from(`{"total":${total},"items":[`),
-    ...items.flatMap(({ json, awayM }, i) => [json, Buffer.from(`,"awayM":${awayM}}${i < items.length - 1 ? ',' : ''}`)]),
+    ...items.flatMap(({ json, awayM }, i) => [
+      json,
+      Buffer.from(`,"awayM":${awayM}}${i < items.length - 1 ? ',' : ''}`),
+    ]),
     Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`),
   ]);
 }

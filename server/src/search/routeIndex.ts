@@ -97,7 +97,11 @@ export class RouteIndex {
         const squaredChord = squaredChordTo(from, points, i * STRIDE);
         if (squaredChord > maxSquaredChord || filterMasks[points[i * STRIDE + 3]] & excluded) continue;
         total++;
-        if (squaredChord < after.squaredChord || (squaredChord === after.squaredChord && items[i].id <= after.id)) continue;
+        if (
+          squaredChord < after.squaredChord ||
+          (squaredChord === after.squaredChord && items[i].id <= after.id)
+        )
+          continue;
         remaining++;
         if (squaredChord > worstSquaredChord) continue;
         insertInOrder(matches, { route: items[i], squaredChord }, limit);

@@ -22,7 +22,12 @@ test('the place, the filters and the five latest places survive a restart', asyn
   });
 });
 
-test('kept filters that the server would refuse are dropped, and the place stays', async () => {
+test('stored filters that the server would refuse are dropped, and the place stays', async () => {
   await storeValue('search', { place: place('A'), recent: [], query: { length: '3-7' } });
   expect(await restart()).toMatchObject({ place: place('A'), criteria: ANY_ROUTE });
+});
+
+test('an unreadable stored search leaves the default one', async () => {
+  await storeValue('search', { place: { name: 'A' }, recent: 3 });
+  expect(await restart()).toEqual(useSearchStore.getInitialState());
 });
