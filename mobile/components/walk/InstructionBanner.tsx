@@ -33,7 +33,7 @@ export function InstructionBanner({
     <View
       accessible
       role={isAlert ? 'alert' : 'group'}
-      testID="signboard"
+      testID="instruction"
       style={[styles.board, { backgroundColor: palette[background] }]}
     >
       <View style={styles.main}>

@@ -8,14 +8,14 @@ import { Callout } from '../ui/Callout';
 /** Why guidance cannot start, and the way to put it right. Nothing where it can. */
 export function LocationRefused(): ReactElement | null {
   const { t } = useTranslation();
-  const obstacle = locationProblem(useLocationAccess());
-  if (!obstacle) return null;
+  const problem = locationProblem(useLocationAccess());
+  if (!problem) return null;
   return (
     <Callout
       intent="danger"
       icon="location-outline"
-      title={t(`walk.location.${obstacle}`)}
-      text={t(`walk.location.${obstacle}Hint`)}
+      title={t(`walk.location.${problem}`)}
+      text={t(`walk.location.${problem}Hint`)}
     >
       {Platform.OS === 'web' ? (
         <Button kind="plain" label={t('common.retry')} onPress={askForLocation} />
@@ -24,7 +24,7 @@ export function LocationRefused(): ReactElement | null {
           kind="plain"
           label={t('common.openSettings')}
           onPress={() =>
-            Platform.OS === 'android' && obstacle === 'switchedOff'
+            Platform.OS === 'android' && problem === 'switchedOff'
               ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
               : Linking.openSettings()
           }

@@ -56,8 +56,8 @@ export function LocationReadiness(): ReactElement | null {
       <ReadinessRow
         icon="phone-portrait-outline"
         state={staysOnScreen ? 'warning' : background === 'granted' ? 'ready' : 'open'}
-        title={t(staysOnScreen ? 'walk.pocket.warning' : 'walk.pocket.title')}
-        text={t(`walk.pocket.${background}`)}
+        title={t(staysOnScreen ? 'walk.background.warning' : 'walk.background.title')}
+        text={t(`walk.background.${background}`)}
       >
         {background === 'denied' && (
           <Button kind="plain" label={t('common.openSettings')} onPress={() => Linking.openSettings()} />

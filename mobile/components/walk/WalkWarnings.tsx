@@ -31,7 +31,7 @@ export function WalkWarnings({ walk: { view, feed, isSaved } }: { walk: WalkSnap
       {!isSaved && <Warning icon="save" text={t('walk.guidance.unsaved')} />}
       <Wrap style={styles.tags}>
         {feed === 'screen' && (
-          <Tag intent="warning" icon="phone-portrait-outline" label={t('walk.pocket.warning')} />
+          <Tag intent="warning" icon="phone-portrait-outline" label={t('walk.background.warning')} />
         )}
         {!online && <Tag intent="plain" icon="cloud-offline-outline" label={t('walk.guidance.offline')} />}
       </Wrap>

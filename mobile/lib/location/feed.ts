@@ -5,24 +5,24 @@ import type { ServiceNotification } from './receiverTypes';
 import { simulateFixes, type SimulatedWalk } from './simulation';
 
 /** Where a walk's fixes come from. `screen` gives them only while the app is in front. */
-export type FeedKind = 'pocket' | 'screen' | 'simulated';
+export type FeedKind = 'background' | 'screen' | 'simulated';
 
 interface FeedRequest {
-  notice: ServiceNotification;
+  notification: ServiceNotification;
   simulated: SimulatedWalk | null;
-  /** Gets every kind of fix but the pocket's, which go to the background task. */
+  /** Not called for the `background` feed, whose fixes go to the background task. */
   onFixes: (fixes: Fix[]) => void;
 }
 
 let stopLocalFeed: (() => void) | null = null;
 
 /** Starts the best feed that the user allows, in place of any other. Two never run together. */
-export async function openFeed({ notice, simulated, onFixes }: FeedRequest): Promise<FeedKind> {
+export async function openFeed({ notification, simulated, onFixes }: FeedRequest): Promise<FeedKind> {
   if (!simulated && (await askIfUnanswered()).background === 'granted') {
     try {
-      await receiver.startBackgroundFixes(notice);
+      await receiver.startBackgroundFixes(notification);
       replaceLocalFeed(null);
-      return 'pocket';
+      return 'background';
     } catch {
       // Android refuses unless the app is in front. The walker is warned, and it is tried again on their return.
     }

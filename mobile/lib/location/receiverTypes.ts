@@ -24,8 +24,8 @@ export interface Receiver {
   askBackground(): Promise<void>;
   /** Gives fixes while the app is on screen. Returns the function that stops it. */
   watch(purpose: WatchPurpose, onFix: (fix: Fix) => void): () => void;
-  /** Has fixes delivered to `POCKET_TASK`, on screen or not, until `stopPocketFixes`. Outlives the process. */
-  startBackgroundFixes(notice: ServiceNotification): Promise<void>;
+  /** Has fixes delivered to `BACKGROUND_TASK`, on screen or not, until `stopBackgroundFixes`. Outlives the process. */
+  startBackgroundFixes(notification: ServiceNotification): Promise<void>;
   stopBackgroundFixes(): Promise<void>;
 }
 

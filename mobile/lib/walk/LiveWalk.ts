@@ -5,8 +5,9 @@ import type { Position } from '@sentier/core/geo/sphere';
 import { prepareCourse, type Course } from '@sentier/core/guidance/course';
 import type { GuidanceEvent } from '@sentier/core/guidance/events';
 import { guide, startGuidance, type GuidanceInput, type GuidanceState } from '@sentier/core/guidance/step';
+import { viewOf } from '@sentier/core/guidance/view';
 import { breadcrumbsFrom, lineOf, withBreadcrumb, type Breadcrumbs } from './breadcrumbs';
-import { openJournal, readBreadcrumbs, readOpenWalk, type Journal, type StoredWalk } from './journal';
+import { openJournal, readBreadcrumbs, readEntries, readOpenWalk, type Journal } from './journal';
 import type { WalkPlan } from './plan';
 
 /** Within this, the phone's clock and the fixes' are taken to agree. */
@@ -14,42 +15,57 @@ const CLOCK_SLACK_MS = 5000;
 /** After a longer interruption the walker may well have driven home: what they did meanwhile is left out. */
 const LONG_INTERRUPTION_MS = 15 * 60_000;
 
+/** Whether the engine can show a stored state, and take a fix from it. */
+function isWorkable(course: Course | null, state: GuidanceState): boolean {
+  try {
+    const fix = { type: 'fix', lat: 0, lng: 0, ...state.position, accuracyM: 5 } as const;
+    const after = guide(course, state, { ...fix, timeMs: state.nowMs + 1000 }).state;
+    return Number.isFinite(after.nowMs + viewOf(course, after).totals.distanceM);
+  } catch {
+    return false;
+  }
+}
+
 /** One walk: it runs each input through guidance and has it stored. It knows nothing of screens, sound or the receiver. */
 export class LiveWalk {
-  readonly plan: WalkPlan;
   readonly course: Course | null;
   state: GuidanceState;
   breadcrumbs: Breadcrumbs = breadcrumbsFrom([]);
   /** False while the phone's storage refuses the walk. It is then held in memory, and guidance goes on. */
   isSaved = true;
 
-  private readonly journal: Journal | null;
-  private fromPocket: boolean;
-  private newestFixMs: number | null;
+  private journal: Journal | null = null;
+  private isBackground = false;
+  private newestFixMs: number | null = null;
   private clockAheadMs = 0;
   private saving = Promise.resolve();
 
-  private constructor(stored: StoredWalk, isStored: boolean) {
-    const { plan, checkpoint, tail } = stored;
-    this.plan = plan;
+  private constructor(readonly plan: WalkPlan) {
     this.course = plan.route && prepareCourse(plan.route);
-    this.state = tail.reduce((state, entry) => guide(this.course, state, entry).state, checkpoint.state);
-    this.journal = plan.simulated ? null : openJournal(stored, isStored);
-    this.fromPocket = checkpoint.fromPocket;
-    this.newestFixMs = this.state.position?.timeMs ?? null;
+    this.state = startGuidance(plan.activity, plan.startedAtMs);
   }
 
   static begin(plan: WalkPlan): LiveWalk {
-    const checkpoint = { state: startGuidance(plan.activity, plan.startedAtMs), fromPocket: false };
-    const walk = new LiveWalk({ plan, checkpoint, entryCount: 0, tail: [] }, false);
+    const walk = new LiveWalk(plan);
+    if (!plan.simulated) walk.journal = openJournal(plan, null);
     walk.run([]);
     return walk;
   }
 
-  /** The walk that an earlier run of the app left open, as it stood after its last stored fix. */
+  /** The walk that an earlier run of the app left open. With no checkpoint to start from, its whole track is replayed. */
   static async restore(): Promise<LiveWalk | null> {
     const stored = await readOpenWalk();
-    return stored && new LiveWalk(stored, true);
+    if (!stored) return null;
+    const { plan, checkpoint, isBackground } = stored;
+    const walk = new LiveWalk(plan);
+    const { state, entryCount } =
+      checkpoint && isWorkable(walk.course, checkpoint.state) ? checkpoint : { ...walk, entryCount: 0 };
+    const entries = await readEntries(plan.id, entryCount);
+    walk.state = entries.reduce((before, entry) => guide(walk.course, before, entry).state, state);
+    walk.journal = openJournal(plan, entryCount + entries.length);
+    walk.isBackground = isBackground;
+    walk.newestFixMs = walk.state.position?.timeMs ?? null;
+    return walk;
   }
 
   /** Puts back the line walked before a restore. It grows with the walk, so nothing waits for it. Call it before any fix. */
@@ -100,10 +116,10 @@ export class LiveWalk {
   }
 
   /** On iOS the background task's heights are some 50 m above the others, which must not count as a climb. */
-  noteSource(fromPocket: boolean): void {
-    if (fromPocket === this.fromPocket) return;
+  setSource(isBackground: boolean): void {
+    if (isBackground === this.isBackground) return;
     if (this.state.position) this.skipGap();
-    this.fromPocket = fromPocket;
+    this.isBackground = isBackground;
     this.run([]);
   }
 
@@ -121,21 +137,17 @@ export class LiveWalk {
   }
 
   private run(entries: TrackEntry[]): GuidanceEvent[] {
-    const dropped: Position[] = [];
+    const added: Position[] = [];
     const events = entries.flatMap((entry) => {
       const stepEvents = this.step(entry);
       const counted = countedPosition(this.state.odometer);
-      const crumbs = counted ? withBreadcrumb(this.breadcrumbs, counted) : this.breadcrumbs;
-      if (counted && crumbs !== this.breadcrumbs) dropped.push(counted);
-      this.breadcrumbs = crumbs;
+      const breadcrumbs = counted ? withBreadcrumb(this.breadcrumbs, counted) : this.breadcrumbs;
+      if (counted && breadcrumbs !== this.breadcrumbs) added.push(counted);
+      this.breadcrumbs = breadcrumbs;
       return stepEvents;
     });
-    if (this.journal) {
-      const checkpoint = { state: this.state, fromPocket: this.fromPocket };
-      this.saving = this.journal(entries, dropped, checkpoint).then((isSaved) => {
-        this.isSaved = isSaved;
-      });
-    }
+    const saving = this.journal?.(entries, added, { state: this.state, fromPocket: this.isBackground });
+    if (saving) this.saving = saving.then((isSaved) => void (this.isSaved = isSaved));
     return events;
   }
 }

@@ -17,11 +17,11 @@ export function lineOf({ settled, recent }: Breadcrumbs): Position[] {
   return [...settled.slice(0, -1), ...recent];
 }
 
-/** The same object where the walker has not moved far enough to leave a crumb. */
-export function withBreadcrumb(crumbs: Breadcrumbs, position: Position): Breadcrumbs {
-  const { settled, recent } = crumbs;
+/** The same object where the walker has not moved far enough to add a point. */
+export function withBreadcrumb(breadcrumbs: Breadcrumbs, position: Position): Breadcrumbs {
+  const { settled, recent } = breadcrumbs;
   if (recent.length > 0 && metresBetween(recent[recent.length - 1], position) < BREADCRUMB_SPACING_M)
-    return crumbs;
+    return breadcrumbs;
   if (recent.length < MAX_RECENT) return { settled, recent: [...recent, position] };
-  return breadcrumbsFrom([...lineOf(crumbs), position]);
+  return breadcrumbsFrom([...lineOf(breadcrumbs), position]);
 }

@@ -4,6 +4,7 @@ import type { Fix } from '@sentier/core/activity/track';
 import type { GuidanceEvent } from '@sentier/core/guidance/events';
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import { i18n } from '../i18n';
 import { closeFeed, openFeed, type FeedKind } from '../location/feed';
@@ -22,13 +23,11 @@ const TICK_MS = 1000;
 let walk: LiveWalk | null = null;
 let running: { feed: FeedKind; stop: () => void } | null = null;
 let restoring: Promise<void> | null = null;
-let lastChange: Promise<unknown> = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 /** Starts, stops and changes of feed wait for one another, so that none leaves the receiver running for no walk. */
-function inTurn<T>(change: () => Promise<T>): Promise<T> {
-  const result = lastChange.then(restoreWalk).then(change);
-  lastChange = result.catch(() => undefined);
-  return result;
+function serialized<T>(change: () => Promise<T>): Promise<T> {
+  return oneAtATime(() => restoreWalk().then(change));
 }
 
 function publish(): void {
@@ -52,7 +51,8 @@ function run(live: LiveWalk, feed: FeedKind): void {
     if (state !== 'active') return;
     publish();
     // The walker may have been to the settings, to allow background location or to switch location back on.
-    if (feed !== 'simulated') void inTurn(async () => (walk === live && running ? connect(live) : undefined));
+    if (feed !== 'simulated')
+      void serialized(async () => (walk === live && running ? connect(live) : undefined));
   });
   const stop = (): void => {
     clearInterval(timer);
@@ -62,7 +62,7 @@ function run(live: LiveWalk, feed: FeedKind): void {
   running = { feed, stop };
   // Fails where there is no screen to keep awake.
   activateKeepAwakeAsync().catch(() => undefined);
-  live.noteSource(feed === 'pocket');
+  live.setSource(feed === 'background');
   publish();
 }
 
@@ -70,7 +70,7 @@ async function connect(live: LiveWalk): Promise<void> {
   const { route, activity, simulated } = live.plan;
   const standsStill = (): boolean => isPaused(live.state.odometer.pauses);
   const feed = await openFeed({
-    notice: { title: walkTitle(live.plan), body: i18n.t('walk.pocketNotice') },
+    notification: { title: walkTitle(live.plan), body: i18n.t('walk.serviceNotification') },
     simulated: simulated && route ? { trace: route.geometry, activity, standsStill } : null,
     onFixes: takeFixes,
   });
@@ -101,19 +101,19 @@ export function restoreWalk(): Promise<void> {
 }
 
 /** Does nothing while another walk is open: that one must be finished or discarded first. */
-export function startWalk(wish: Omit<WalkPlan, 'id' | 'startedAtMs'>): Promise<void> {
-  return inTurn(async () => {
+export function startWalk(outing: Omit<WalkPlan, 'id' | 'startedAtMs'>): Promise<void> {
+  return serialized(async () => {
     if (walk) return;
     await prepareVoice();
-    walk = LiveWalk.begin({ ...wish, id: randomUUID(), startedAtMs: Date.now() });
+    walk = LiveWalk.begin({ ...outing, id: randomUUID(), startedAtMs: Date.now() });
     await connect(walk);
-    if (wish.route) sayStarted();
+    if (outing.route) sayStarted();
   });
 }
 
-/** Takes up an interrupted walk, paused or not as it was left. */
+/** Resumes an interrupted walk, paused or not as it was left. */
 export function resumeInterruptedWalk(): Promise<void> {
-  return inTurn(async () => {
+  return serialized(async () => {
     if (!walk || running) return;
     await prepareVoice();
     if (walk.isStale()) walk.skipGap();
@@ -123,15 +123,15 @@ export function resumeInterruptedWalk(): Promise<void> {
 
 /** A batch from the background task, which may be the first thing that a restarted process does. */
 export async function takeBackgroundFixes(fixes: Fix[]): Promise<void> {
-  if (running?.feed !== 'pocket') {
-    await inTurn(async () => {
+  if (running?.feed !== 'background') {
+    await serialized(async () => {
       if (running) return;
       if (!walk || walk.isStale()) return closeFeed();
       await prepareVoice();
-      run(walk, 'pocket');
+      run(walk, 'background');
     });
   }
-  if (running?.feed !== 'pocket') return;
+  if (running?.feed !== 'background') return;
   takeFixes(fixes);
   await walk?.flush();
 }
@@ -147,7 +147,7 @@ export function pressPause(press: 'pause' | 'resume'): void {
  * Where storage refuses it, this throws and the walk stays open, paused.
  */
 export function finishWalk(): Promise<PhoneActivity | null> {
-  return inTurn(async () => {
+  return serialized(async () => {
     if (!walk) return null;
     walk.press('pause', running ? walk.nowMs() : walk.state.nowMs);
     publish();
@@ -168,11 +168,11 @@ async function discard(): Promise<void> {
 }
 
 export function discardWalk(): Promise<void> {
-  return inTurn(discard);
+  return serialized(discard);
 }
 
 // A walk outlives a sign-out, and stays its walker's. Deleting the account erases it from storage, and so ends it.
 onUserChange(() => {
   if (!walk?.plan.userId) return;
-  void inTurn(async () => (walk?.isSaved && !(await readOpenWalk()) ? discard() : undefined));
+  void serialized(async () => (walk?.isSaved && !(await readOpenWalk()) ? discard() : undefined));
 });

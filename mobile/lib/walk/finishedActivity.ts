@@ -9,9 +9,9 @@ export async function finishedActivityOf({
   plan,
   course,
   state,
-  breadcrumbs: crumbs,
+  breadcrumbs,
 }: LiveWalk): Promise<PhoneActivity> {
-  const line = plan.simulated ? lineOf(crumbs) : await readBreadcrumbs(plan.id);
+  const line = plan.simulated ? lineOf(breadcrumbs) : await readBreadcrumbs(plan.id);
   return {
     id: plan.id,
     userId: plan.userId,

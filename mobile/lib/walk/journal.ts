@@ -1,140 +1,110 @@
+// A walk in storage: its plan, every track entry as it comes, and now and then a checkpoint. The track is the record.
+// A checkpoint only spares a resume from replaying all of it. A finished activity keeps its walk's ID and track rows.
 import type { TrackEntry } from '@sentier/core/activity/track';
 import type { Position } from '@sentier/core/geo/sphere';
 import type { GuidanceState } from '@sentier/core/guidance/step';
-import { inTransaction, withDb, type PhoneDb } from '../storage/database';
-import type { WalkPlan } from './plan';
+import pLimit from 'p-limit';
+import { z } from 'zod';
+import { version } from '../../package.json';
+import { inTransaction, withDb } from '../storage/database';
+import { parseStored } from '../storage/parseStored';
+import { storedPlan, type WalkPlan } from './plan';
 
 /** A resume replays about this many entries at most, however long the walk. */
 const CHECKPOINT_EVERY = 60;
 /** Bounds the work of each failed attempt while the disk is full. */
 const MAX_ENTRIES_PER_ROW = 200;
 
-/** The walk as it stood after some number of entries. */
-interface Checkpoint {
-  state: GuidanceState;
+/** The engine's state has no stored type, so only the release that wrote it reads it back. */
+const storedCheckpoint = z.object({
+  version: z.string().optional(),
+  state: z.custom<GuidanceState>(),
   /** Whether fixes came from the background task, whose heights have another datum on iOS. */
-  fromPocket: boolean;
-}
+  fromPocket: z.boolean(),
+});
+type Checkpoint = z.infer<typeof storedCheckpoint>;
 
-export interface StoredWalk {
+interface StoredWalk {
   plan: WalkPlan;
-  checkpoint: Checkpoint;
-  /** How many entries led to the checkpoint, and those that came after it. */
-  entryCount: number;
-  tail: TrackEntry[];
+  /** The state after `entryCount` entries. Null where it is absent, unreadable or another release's. */
+  checkpoint: { state: GuidanceState; entryCount: number } | null;
+  isBackground: boolean;
 }
 
-/**
- * Stores entries, the points that they added to the walked line and, now and then, the state that they led to.
- * False if that failed: all is kept for the next call.
- */
-export type Journal = (entries: TrackEntry[], crumbs: Position[], after: Checkpoint) => Promise<boolean>;
+/** Stores entries, the breadcrumbs that they added and the state after them. False if that failed: all is kept for the next call. */
+export type Journal = (entries: TrackEntry[], added: Position[], after: Checkpoint) => Promise<boolean>;
 
-/** A kill between any two writes leaves a walk that can be resumed. `isStored` is false for a new walk. */
-export function openJournal({ plan, checkpoint, entryCount, tail }: StoredWalk, isStored: boolean): Journal {
+/** A kill between any two writes leaves a walk that can be resumed. `storedCount` is null for a new walk. */
+export function openJournal(plan: WalkPlan, storedCount: number | null): Journal {
+  const oneAtATime = pLimit(1);
   const unsaved: TrackEntry[] = [];
-  const unsavedCrumbs: Position[] = [];
-  let begun = isStored;
-  let savedCount = entryCount + tail.length;
-  let checkpointed = { entryCount, fromPocket: checkpoint.fromPocket };
-  let latest = checkpoint;
-  let writing = Promise.resolve(true);
+  const unsavedBreadcrumbs: Position[] = [];
+  let isBegun = storedCount !== null;
+  let savedCount = storedCount ?? 0;
+  let checkpointed = { entryCount: -Infinity, fromPocket: false };
+  let latest: Checkpoint;
+  const write = (sql: string, ...values: (string | number | null)[]): Promise<unknown> =>
+    withDb((db) => db.runAsync(sql, [plan.id, ...values]));
 
-  async function saveCheckpoint(db: PhoneDb, saved: Checkpoint): Promise<void> {
-    await db.runAsync(
-      'insert or replace into walkCheckpoints values (?, ?, ?)',
-      plan.id,
-      savedCount,
-      JSON.stringify(saved),
-    );
-    checkpointed = { entryCount: savedCount, fromPocket: saved.fromPocket };
-  }
-
-  async function catchUp(): Promise<void> {
-    if (!begun) {
-      await inTransaction(async (db) => {
-        await db.runAsync(
-          'insert into openWalks values (?, ?, ?)',
-          plan.id,
-          plan.userId,
-          JSON.stringify(plan),
-        );
-        await saveCheckpoint(db, checkpoint);
-      });
-      begun = true;
-    }
+  async function catchUp(): Promise<boolean> {
+    if (!isBegun) await write('insert into openWalks values (?, ?, ?)', plan.userId, JSON.stringify(plan));
+    isBegun = true;
     while (unsaved.length > 0) {
       const entries = unsaved.slice(0, MAX_ENTRIES_PER_ROW);
-      const crumbs = unsavedCrumbs.slice(0, MAX_ENTRIES_PER_ROW);
-      const row = [
-        plan.id,
-        savedCount,
-        JSON.stringify(entries),
-        crumbs.length > 0 ? JSON.stringify(crumbs) : null,
-      ];
-      await withDb((db) => db.runAsync('insert into trackEntries values (?, ?, ?, ?)', row));
-      unsavedCrumbs.splice(0, crumbs.length);
+      const breadcrumbs = unsavedBreadcrumbs.slice(0, MAX_ENTRIES_PER_ROW);
+      const line = breadcrumbs.length > 0 ? JSON.stringify(breadcrumbs) : null;
+      await write('insert into trackEntries values (?, ?, ?, ?)', savedCount, JSON.stringify(entries), line);
+      unsavedBreadcrumbs.splice(0, breadcrumbs.length);
       unsaved.splice(0, entries.length);
       savedCount += entries.length;
     }
-    // Taken now: more entries may come while the write waits its turn.
-    const caughtUp = latest;
-    if (
-      savedCount - checkpointed.entryCount >= CHECKPOINT_EVERY ||
-      caughtUp.fromPocket !== checkpointed.fromPocket
-    )
-      await withDb((db) => saveCheckpoint(db, caughtUp));
+    const { fromPocket } = latest;
+    if (savedCount - checkpointed.entryCount >= CHECKPOINT_EVERY || fromPocket !== checkpointed.fromPocket) {
+      const checkpoint = JSON.stringify({ ...latest, version });
+      await write('insert or replace into walkCheckpoints values (?, ?, ?)', savedCount, checkpoint);
+      checkpointed = { entryCount: savedCount, fromPocket };
+    }
+    return true;
   }
 
-  return (entries, crumbs, after) => {
-    for (const crumb of crumbs) unsavedCrumbs.push(crumb);
+  return (entries, added, after) => {
+    for (const breadcrumb of added) unsavedBreadcrumbs.push(breadcrumb);
     for (const entry of entries) unsaved.push(entry);
     latest = after;
-    writing = writing.then(catchUp).then(
-      () => true,
-      () => false,
-    );
-    return writing;
+    return oneAtATime(catchUp).catch(() => false);
   };
 }
 
-export async function readEntries(walkId: string, fromIndex = 0): Promise<TrackEntry[]> {
-  const rows = await withDb((db) =>
-    db.getAllAsync<{ entries: string }>(
-      'select entries from trackEntries where walkId = ? and firstIndex >= ? order by firstIndex',
-      walkId,
-      fromIndex,
-    ),
-  );
-  return rows.flatMap(({ entries }) => JSON.parse(entries) as TrackEntry[]);
+async function readColumn<T>(column: 'entries' | 'crumbs', walkId: string, fromIndex: number): Promise<T[]> {
+  const sql = `select ${column} as json from trackEntries
+    where walkId = ? and firstIndex >= ? and json is not null order by firstIndex`;
+  const rows = await withDb((db) => db.getAllAsync<{ json: string }>(sql, walkId, fromIndex));
+  return rows.flatMap(({ json }) => JSON.parse(json) as T[]);
 }
+
+export const readEntries = (walkId: string, fromIndex = 0): Promise<TrackEntry[]> =>
+  readColumn('entries', walkId, fromIndex);
 
 /** The line that was walked, without GPS jumps or drift at rest. */
-export async function readBreadcrumbs(walkId: string): Promise<Position[]> {
-  const rows = await withDb((db) =>
-    db.getAllAsync<{ crumbs: string }>(
-      'select crumbs from trackEntries where walkId = ? and crumbs is not null order by firstIndex',
-      walkId,
-    ),
-  );
-  return rows.flatMap(({ crumbs }) => JSON.parse(crumbs) as Position[]);
-}
+export const readBreadcrumbs = (walkId: string): Promise<Position[]> => readColumn('crumbs', walkId, 0);
 
-/** The walk that was neither finished nor discarded, if any. */
+/** The walk that was neither finished nor discarded, if any. One whose plan is unreadable goes on as a recording. */
 export async function readOpenWalk(): Promise<StoredWalk | null> {
   const row = await withDb((db) =>
-    db.getFirstAsync<{ plan: string; checkpoint: string; entryCount: number }>(
-      'select plan, checkpoint, entryCount from openWalks join walkCheckpoints on walkId = id',
+    db.getFirstAsync<Pick<WalkPlan, 'id' | 'userId'> & { plan: string; json?: string; entryCount: number }>(
+      'select id, userId, plan, checkpoint as json, entryCount from openWalks left join walkCheckpoints on walkId = id',
     ),
   );
   if (!row) return null;
-  const plan = JSON.parse(row.plan) as WalkPlan;
-  return {
-    plan,
-    checkpoint: JSON.parse(row.checkpoint) as Checkpoint,
-    entryCount: row.entryCount,
-    tail: await readEntries(plan.id, row.entryCount),
-  };
+  const { id, userId, entryCount } = row;
+  const saved = parseStored(storedCheckpoint, row.json);
+  const isBackground = saved?.fromPocket ?? false;
+  const plan = parseStored(storedPlan, row.plan);
+  const checkpoint = saved?.version === version ? { state: saved.state, entryCount } : null;
+  if (plan) return { plan, checkpoint, isBackground };
+  const startedAtMs = (await readEntries(id))[0]?.timeMs ?? Date.now();
+  const recording = { id, userId, activity: 'hike', route: null, startedAtMs, simulated: false } as const;
+  return { plan: recording, checkpoint: null, isBackground };
 }
 
 /** Also removes the rows written since an account's deletion took the walk away. */

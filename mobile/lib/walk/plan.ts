@@ -1,7 +1,5 @@
-import type { ActivityKind, RouteDetail } from '@sentier/core/route/model';
-
-/** What a walk keeps of its route, so that it goes on even if the download is updated or deleted meanwhile. */
-type WalkedRoute = Pick<RouteDetail, 'id' | 'title' | 'geometry' | 'instructions' | 'reverseInstructions'>;
+import { MANEUVERS, type ActivityKind, type RouteDetail, type TurnLists } from '@sentier/core/route/model';
+import { z } from 'zod';
 
 /** All that is settled when a walk starts. */
 export interface WalkPlan {
@@ -9,18 +7,29 @@ export interface WalkPlan {
   id: string;
   userId: string | null;
   activity: ActivityKind;
-  /** Null when the walker is recording a route of their own. */
-  route: WalkedRoute | null;
+  /** A copy, so that the walk goes on if the download is updated or deleted. Null for a recording. */
+  route: (Pick<RouteDetail, 'id' | 'title' | 'geometry'> & TurnLists) | null;
   startedAtMs: number;
   simulated: boolean;
 }
 
-export function walkedRouteOf({
-  id,
-  title,
-  geometry,
-  instructions,
-  reverseInstructions,
-}: RouteDetail): WalkedRoute {
-  return { id, title, geometry, instructions, reverseInstructions };
-}
+const position = z.object({ lat: z.number(), lng: z.number() });
+const turns = z.array(position.extend({ distanceFromStartM: z.number(), maneuver: z.enum(MANEUVERS) }));
+
+/** Parsing a route's detail with this leaves only what guidance needs. */
+export const storedPlanRoute = z.object({
+  id: z.string(),
+  title: z.string(),
+  geometry: z.array(position.extend({ ele: z.number().optional() })).min(2),
+  instructions: turns,
+  reverseInstructions: turns,
+});
+
+export const storedPlan: z.ZodType<WalkPlan> = z.object({
+  id: z.string(),
+  userId: z.string().nullable(),
+  activity: z.enum(['hike', 'cycle']),
+  route: storedPlanRoute.nullable(),
+  startedAtMs: z.number(),
+  simulated: z.boolean(),
+});

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { storeTrace } from '../downloads/store';
 import { askForGuidanceAccess } from '../location/access';
 import { currentUser } from '../session/store';
-import { walkedRouteOf } from './plan';
+import { storedPlanRoute } from './plan';
 import { startWalk } from './controller';
 
 export interface Outing {
@@ -18,6 +18,6 @@ export async function startOuting({ activity, route }: Outing, simulated: boolea
   // The walk has its own copy, so a full disk costs only the next one.
   if (route && !simulated) await storeTrace(route).catch(() => undefined);
   const userId = simulated ? null : (currentUser()?.id ?? null);
-  await startWalk({ activity, route: route && walkedRouteOf(route), userId, simulated });
+  await startWalk({ activity, route: route && storedPlanRoute.parse(route), userId, simulated });
   router.replace('/guidance');
 }

@@ -29,14 +29,14 @@ export const useWalk = create<{ isKnown: boolean; walk: WalkSnapshot | null }>((
 export const useSimulatedActivity = create<PhoneActivity | null>(() => null);
 
 export function snapshotOf(walk: LiveWalk, feed: FeedKind | null): WalkSnapshot {
-  const { plan, course, state, breadcrumbs: crumbs, isSaved } = walk;
+  const { plan, course, state, breadcrumbs, isSaved } = walk;
   const elapsed = elapsedSec(state, feed ? walk.nowMs() : state.nowMs);
   return {
     plan,
     course,
     view: viewOf(course, state),
     elapsedSec: elapsed,
-    breadcrumbs: crumbs,
+    breadcrumbs,
     feed,
     isSaved,
   };

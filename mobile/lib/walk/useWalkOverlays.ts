@@ -52,14 +52,14 @@ function marksOverlay(id: string, trace: readonly Position[], type: 'symbol' | '
 }
 
 /** Done and remaining trace with its arrows and the way back to it, or else the line being recorded. */
-export function useWalkOverlays({ course, view, breadcrumbs: crumbs }: WalkSnapshot): Overlay[] {
+export function useWalkOverlays({ course, view, breadcrumbs }: WalkSnapshot): Overlay[] {
   const { alongM, position, wayBack } = view;
   const way = view.direction === 'forward' ? 1 : -1;
   const progressM = course && alongM !== null ? Math.max(0, progressInDirection(course, way, alongM)) : 0;
   const startM = pieceStartM(progressM);
   const arrowsFromM = Math.ceil(progressM / ARROWS_STEP_M) * ARROWS_STEP_M;
-  const settled = course ? NOWHERE : crumbs.settled;
-  const recent = course ? NOWHERE : crumbs.recent;
+  const settled = course ? NOWHERE : breadcrumbs.settled;
+  const recent = course ? NOWHERE : breadcrumbs.recent;
 
   const far = useMemo(
     () => linesOverlay('far', course ? farProgress(course, way, startM) : { ahead: settled }),

@@ -22,7 +22,7 @@ export function prepareVoice(): Promise<void> {
   return speaker.prepare(Object.values(CLIPS)).catch(() => undefined);
 }
 
-/** Lets the walker hear, before they pocket the phone, whether the volume will do. */
+/** Lets the walker hear, before they put the phone away, whether the volume will do. */
 export function sayStarted(): void {
   announcer.announce([{ topic: 'started', assets: [CLIPS.started], urgent: false, stillTrue: () => true }]);
 }

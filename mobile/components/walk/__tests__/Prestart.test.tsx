@@ -13,7 +13,7 @@ jest.mock('../../downloads/DownloadControl', () => ({ DownloadControl: () => nul
 jest.mock('../../../lib/downloads/store', () => ({
   useDownload: () => null,
   packOf: () => null,
-  keepTrace: jest.fn(),
+  storeTrace: jest.fn(),
 }));
 
 const ROUTE = { ...DOGLEG, status: 'published', distanceM: 900, durationMin: 11, gainM: 0 };
@@ -29,7 +29,7 @@ beforeEach(() => {
 });
 afterEach(() => act(discardWalk));
 
-async function setOff() {
+async function tapGo() {
   fireEvent.press(go());
   await waitFor(() => expect(router.replace).toHaveBeenCalledWith('/guidance'));
   return useWalk.getState().walk;
@@ -52,11 +52,11 @@ test.each([
   expect(go()).toBeEnabled();
 });
 
-test('Go asks for both permissions, stores the trace and guides from the pocket', async () => {
+test('Go asks for both permissions, stores the trace and guides in the background', async () => {
   Object.assign(phone, { foreground: UNASKED, background: UNASKED });
   renderInApp(<Prestart route={ROUTE} />);
   await screen.findByText(/uses your position in the background/);
-  expect((await setOff()).feed).toBe('pocket');
+  expect((await tapGo()).feed).toBe('background');
   expect(storeTrace).toHaveBeenCalledWith(ROUTE);
 });
 
@@ -73,13 +73,13 @@ test('with background location denied and a full disk, it warns and still starts
   storeTrace.mockRejectedValue(new Error('database or disk is full'));
   renderInApp(<Prestart route={ROUTE} />);
   expect(await screen.findByText('Keep Sentier on screen')).toBeVisible();
-  expect((await setOff()).feed).toBe('screen');
+  expect((await tapGo()).feed).toBe('screen');
 });
 
 test('a withdrawn route is warned about, and an open walk is never replaced', async () => {
   renderInApp(<Prestart route={{ ...ROUTE, status: 'hidden' }} />);
   expect(await screen.findByText('This route has been withdrawn')).toBeVisible();
-  await setOff();
+  await tapGo();
   expect(await screen.findByRole('button', { name: 'Back to my outing' })).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Go' })).toBeNull();
 });

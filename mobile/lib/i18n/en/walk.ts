@@ -1,6 +1,6 @@
 export const walk = {
   recording: 'Recording',
-  pocketNotice: 'Sentier is following your position. Open it to pause or stop.',
+  serviceNotification: 'Sentier is following your position. Open it to pause or stop.',
   prestart: {
     title: 'Before you go',
     recordTitle: 'Record a route',
@@ -27,7 +27,7 @@ export const walk = {
     approximate: 'Location is only approximate',
     approximateHint: 'Guidance needs your precise position. Allow it for Sentier in the settings.',
   },
-  pocket: {
+  background: {
     title: 'With the screen off',
     granted: 'Guidance and recording go on with the phone in your pocket.',
     unasked:

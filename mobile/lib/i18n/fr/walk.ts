@@ -2,7 +2,7 @@ import type { walk as english } from '../en/walk';
 
 export const walk: typeof english = {
   recording: 'Enregistrement',
-  pocketNotice: 'Sentier suit votre position. Ouvrez-le pour faire une pause ou arrêter.',
+  serviceNotification: 'Sentier suit votre position. Ouvrez-le pour faire une pause ou arrêter.',
   prestart: {
     title: 'Avant de partir',
     recordTitle: 'Enregistrer un itinéraire',
@@ -33,7 +33,7 @@ export const walk: typeof english = {
     approximateHint:
       'Le guidage a besoin de votre position exacte. Autorisez-la pour Sentier dans les réglages.',
   },
-  pocket: {
+  background: {
     title: 'Écran éteint',
     granted: 'Le guidage et l’enregistrement continuent, téléphone en poche.',
     unasked:

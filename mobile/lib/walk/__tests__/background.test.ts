@@ -7,7 +7,7 @@ import {
   resetPhone,
   routeThrough,
   stopTimers,
-  wishFor,
+  outingOn,
 } from './phone';
 import { figuresOf } from '../../../../core/src/guidance/__tests__/run';
 import { offset, simulateWalk, START_MS } from '../../../../core/src/guidance/__tests__/walker';
@@ -29,7 +29,7 @@ beforeEach(() => {
 });
 
 test('a walk is spoken, recorded and saved with no screen', async () => {
-  await app.startWalk(wishFor(DOGLEG, { userId: 'ada' }));
+  await app.startWalk(outingOn(DOGLEG, { userId: 'ada' }));
   expect(phone.taskOptions).toMatchObject({
     accuracy: 6,
     timeInterval: 1000,
@@ -61,7 +61,7 @@ test('a walk is spoken, recorded and saved with no screen', async () => {
 });
 
 test('late, batched, shuffled and repeated fixes give the same cues and the same track', async () => {
-  await app.startWalk(wishFor(DOGLEG));
+  await app.startWalk(outingOn(DOGLEG));
   await deliver(fixes.slice(0, 1));
   for (let i = 1; i < fixes.length; i += 6) {
     const batch = fixes.slice(Math.max(0, i - 2), i + 6).reverse();
@@ -77,7 +77,7 @@ test('late, batched, shuffled and repeated fixes give the same cues and the same
 });
 
 test('a batch that reaches past a turn speaks only of the next one', async () => {
-  await app.startWalk(wishFor(DOGLEG));
+  await app.startWalk(outingOn(DOGLEG));
   await deliverEach(upTo(150));
   await deliver(from(150).filter(({ walkedM }) => walkedM < 515));
   expect(phone.heard.filter((clip) => clip !== 'weak_gps')).toEqual(['started', 'left_100']);
@@ -96,14 +96,14 @@ test('turns close together are chained, one clip at a time', async () => {
       [215, 'left'],
     ],
   );
-  await app.startWalk(wishFor(zigzag));
+  await app.startWalk(outingOn(zigzag));
   await deliverEach(simulateWalk(zigzag.geometry, { startMs: START_MS + 1000 }).slice(0, 175));
   expect(phone.heard).toEqual(['started', 'right_100', 'right_20', 'then_left']);
   expect(phone.mostAtOnce).toBe(1);
 });
 
 test('the off-route alert repeats by fix times while timers are stopped', async () => {
-  await app.startWalk(wishFor(DOGLEG));
+  await app.startWalk(outingOn(DOGLEG));
   await deliverEach(upTo(50));
   stopTimers();
   const newTimers = jest.spyOn(globalThis, 'setTimeout').mockReturnValue(0);
@@ -114,7 +114,7 @@ test('the off-route alert repeats by fix times while timers are stopped', async 
 });
 
 test('"Weak GPS signal" is said once when fixes stop, and clears with the next', async () => {
-  await app.startWalk(wishFor(DOGLEG));
+  await app.startWalk(outingOn(DOGLEG));
   await deliverEach(upTo(20));
   await phone.task({ data: null, error: { code: 0 } });
   await jest.advanceTimersByTimeAsync(29_000);
@@ -126,7 +126,7 @@ test('"Weak GPS signal" is said once when fixes stop, and clears with the next',
 });
 
 test.each([-10, 10])('a phone whose clock is %i minutes out still guides', async (minutes) => {
-  await app.startWalk(wishFor(DOGLEG));
+  await app.startWalk(outingOn(DOGLEG));
   for (const fix of fixes) {
     await jest.advanceTimersByTimeAsync(1000);
     const { lat, lng, timeMs } = fix;
@@ -139,7 +139,7 @@ test.each([-10, 10])('a phone whose clock is %i minutes out still guides', async
 });
 
 test("the receiver's remembered position from an hour ago is not part of the walk", async () => {
-  await app.startWalk(wishFor(DOGLEG));
+  await app.startWalk(outingOn(DOGLEG));
   await deliver([fixAt(4000, 0, -3600)]);
   await deliverEach(upTo(100));
   expect((await app.finishWalk()).distanceM).toBeLessThan(120);
@@ -147,7 +147,7 @@ test("the receiver's remembered position from an hour ago is not part of the wal
 
 test.each(['throws', 'errs', 'hangs'])('a clip that %s silences nothing after it', async (fault) => {
   phone.audioFault = fault;
-  await app.startWalk(wishFor(DOGLEG));
+  await app.startWalk(outingOn(DOGLEG));
   await deliverEach(upTo(250));
   phone.audioFault = null;
   await deliverEach(from(250));
@@ -155,7 +155,7 @@ test.each(['throws', 'errs', 'hangs'])('a clip that %s silences nothing after it
 });
 
 test('a pause is silent and adds nothing', async () => {
-  await app.startWalk(wishFor(DOGLEG));
+  await app.startWalk(outingOn(DOGLEG));
   await deliverEach(upTo(150));
   app.pressPause('pause');
   const { elapsedSec, view } = app.screen();
@@ -172,7 +172,7 @@ describe('without the background task', () => {
     ['refused by the system', { refusesTask: true }],
   ])('%s, guidance goes on in the foreground', async (_cause, settings) => {
     Object.assign(phone, settings);
-    await app.startWalk(wishFor(DOGLEG));
+    await app.startWalk(outingOn(DOGLEG));
     expect([app.screen().feed, phone.taskOptions]).toEqual(['screen', null]);
     await deliverEach(fixes);
     expect(phone.heard).toEqual(ALL_CLIPS);
@@ -180,13 +180,13 @@ describe('without the background task', () => {
     expect(phone.watchers.size).toBe(0);
   });
 
-  test('allowing it midway moves to the pocket, and the other height datum is no climb', async () => {
+  test('allowing it midway moves to the background, and the other height datum is no climb', async () => {
     phone.background = { status: 'denied', granted: false };
-    await app.startWalk(wishFor(null));
+    await app.startWalk(outingOn(null));
     await deliverEach(upTo(300).map((fix) => ({ ...fix, ele: 1000 })));
     phone.background = { status: 'granted', granted: true };
     await app.goTo('active');
-    expect([app.screen().feed, phone.watchers.size]).toEqual(['pocket', 0]);
+    expect([app.screen().feed, phone.watchers.size]).toEqual(['background', 0]);
     await deliverEach(from(300).map((fix) => ({ ...fix, ele: 1050 })));
     const { gainM, distanceM } = await app.finishWalk();
     expect(gainM).toBe(0);
@@ -214,7 +214,7 @@ test('on Android a task stays pending until silence has been noticed, and is ren
 
 test('a simulated walk is spoken, can stray, and stores nothing', async () => {
   const { useSimulation } = require('../../location/simulation');
-  await app.startWalk(wishFor(DOGLEG, { simulated: true }));
+  await app.startWalk(outingOn(DOGLEG, { simulated: true }));
   expect([phone.taskOptions, phone.watchers.size]).toEqual([null, 0]);
   await jest.advanceTimersByTimeAsync(10_000);
   useSimulation.setState({ straying: true });
@@ -250,5 +250,5 @@ test('a lapsed "Only this time" on Android is asked for again, and a refusal is 
 
   launch();
   Object.assign(phone, { foreground: lapsed, answers: { foreground: lapsed } });
-  expect(await require('../../location/access').answeredAccess()).toMatchObject({ foreground: 'denied' });
+  expect(await require('../../location/access').askIfUnanswered()).toMatchObject({ foreground: 'denied' });
 });

@@ -186,7 +186,7 @@ export const DOGLEG = routeThrough(
   ],
 );
 
-export const wishFor = (route, more = {}) => ({
+export const outingOn = (route, more = {}) => ({
   activity: 'hike',
   route,
   userId: null,

@@ -7,7 +7,7 @@ import {
   phoneDb,
   resetPhone,
   routeThrough,
-  wishFor,
+  outingOn,
 } from './phone';
 import { traceLengthM } from '@sentier/core/geo/trace';
 import { offset, simulateWalk, START_MS } from '../../../../core/src/guidance/__tests__/walker';
@@ -37,7 +37,7 @@ async function killAndReopen() {
 }
 
 test('killed after any fix, paused or not, the walk is found on the same leg with the same totals', async () => {
-  await app.startWalk(wishFor(OUT_AND_BACK));
+  await app.startWalk(outingOn(OUT_AND_BACK));
   const { LiveWalk } = require('../LiveWalk');
   const { snapshotOf } = require('../store');
   for (const [i, fix] of walkOf(OUT_AND_BACK).entries()) {
@@ -51,20 +51,20 @@ test('killed after any fix, paused or not, the walk is found on the same leg wit
   expect(app.screen().view.arrived).toBe(true);
 });
 
-test('a walk taken up after a kill ends as if nothing had happened, and repeats no cue', async () => {
+test('a walk resumed after a kill ends as if nothing had happened, and repeats no cue', async () => {
   const fixes = walkOf(OUT_AND_BACK);
-  await app.startWalk(wishFor(OUT_AND_BACK));
+  await app.startWalk(outingOn(OUT_AND_BACK));
   await deliverEach(fixes);
   const { movingSec, distanceM } = await app.finishWalk();
   const heard = phone.heard;
 
   resetPhone();
   app = launch();
-  await app.startWalk(wishFor(OUT_AND_BACK));
+  await app.startWalk(outingOn(OUT_AND_BACK));
   await deliverEach(fixes.slice(0, 290));
   await killAndReopen();
   expect(app.screen().feed).toBeNull();
-  await app.takeUpWalk();
+  await app.resumeInterruptedWalk();
   await deliverEach(fixes.slice(285, 500));
   // This time the system restarts the process for the task alone.
   app = launch();
@@ -75,7 +75,7 @@ test('a walk taken up after a kill ends as if nothing had happened, and repeats 
 });
 
 test('a walk found the next day waits to be resumed, and the drive home is not counted', async () => {
-  await app.startWalk(wishFor(DOGLEG));
+  await app.startWalk(outingOn(DOGLEG));
   await deliverEach(walkOf(DOGLEG).slice(0, 150));
   const { view, elapsedSec } = app.screen();
   app = launch();
@@ -84,14 +84,14 @@ test('a walk found the next day waits to be resumed, and the drive home is not c
   await deliver(atHome());
   expect([phone.taskOptions, app.screen().feed, phone.heard]).toEqual([null, null, ['started']]);
 
-  await app.takeUpWalk();
+  await app.resumeInterruptedWalk();
   await deliver(atHome());
   expect(app.screen().view.totals.distanceM - view.totals.distanceM).toBeLessThan(15);
   expect(app.screen().elapsedSec - elapsedSec).toBeLessThan(5);
 });
 
 test('an interrupted walk that is finished later ends when it was interrupted', async () => {
-  await app.startWalk(wishFor(DOGLEG));
+  await app.startWalk(outingOn(DOGLEG));
   await deliverEach(walkOf(DOGLEG).slice(0, 150));
   const endedAt = new Date().toISOString();
   await killAndReopen();
@@ -99,11 +99,11 @@ test('an interrupted walk that is finished later ends when it was interrupted', 
   expect(await app.finishWalk()).toMatchObject({ endedAt, elapsedSec: 150 });
 });
 
-test('a permission that has lapsed is asked for again when a walk is taken up', async () => {
-  await app.startWalk(wishFor(DOGLEG));
+test('a permission that has lapsed is asked for again when a walk is resumed', async () => {
+  await app.startWalk(outingOn(DOGLEG));
   await killAndReopen();
   phone.foreground = { status: 'undetermined' };
-  await app.takeUpWalk();
+  await app.resumeInterruptedWalk();
   expect(phone.foreground.status).toBe('granted');
 });
 
@@ -120,7 +120,7 @@ test.each([0, 50])(
     await app.restoreWalk();
     const fillDisk = () => phoneDb().pragma('query_only = on');
     if (firstRefused === 0) fillDisk();
-    await app.startWalk(wishFor(DOGLEG));
+    await app.startWalk(outingOn(DOGLEG));
     await deliverEach(fixes.slice(0, firstRefused));
     fillDisk();
     await deliverEach(fixes.slice(firstRefused));
@@ -138,27 +138,27 @@ test.each([0, 50])(
 test('a recording keeps its line across a kill, without the jump or the rest', async () => {
   const fixes = walkOf(DOGLEG, { noiseM: 1, rests: [{ atM: 200, sec: 300 }] });
   fixes[100] = { ...fixes[100], ...offset(900, 0) };
-  await app.startWalk(wishFor(null));
+  await app.startWalk(outingOn(null));
   await deliverEach(fixes.slice(0, 700));
   await killAndReopen();
-  await app.takeUpWalk();
+  await app.resumeInterruptedWalk();
   await deliverEach(fixes.slice(700));
-  const { settled, recent } = app.screen().crumbs;
-  const trace = await require('../journal').readCrumbs((await app.finishWalk()).id);
+  const { settled, recent } = app.screen().breadcrumbs;
+  const trace = await require('../journal').readBreadcrumbs((await app.finishWalk()).id);
   expect(trace).toEqual([...settled.slice(0, -1), ...recent]);
   expect(Math.abs(traceLengthM(trace) - 900)).toBeLessThan(30);
   expect(phone.heard).toEqual([]);
 });
 
 test('a second start, or a double tap on Stop, changes nothing', async () => {
-  await Promise.all([app.startWalk(wishFor(DOGLEG)), app.startWalk(wishFor(OUT_AND_BACK))]);
+  await Promise.all([app.startWalk(outingOn(DOGLEG)), app.startWalk(outingOn(OUT_AND_BACK))]);
   expect(app.screen().plan.route).toBe(DOGLEG);
   const [first, second] = await Promise.all([app.finishWalk(), app.finishWalk()]);
   expect([await app.listActivities(null), second]).toEqual([[first], null]);
 });
 
 test('a discarded walk leaves nothing behind', async () => {
-  await app.startWalk(wishFor(DOGLEG));
+  await app.startWalk(outingOn(DOGLEG));
   await deliverEach(walkOf(DOGLEG).slice(0, 100));
   await app.discardWalk();
   expect(['openWalks', 'walkCheckpoints', 'trackEntries', 'activities'].map(rowsIn)).toEqual([0, 0, 0, 0]);
@@ -168,15 +168,15 @@ test('a discarded walk leaves nothing behind', async () => {
 test("deleting an account erases its tracks and ends its walk, and leaves a guest's", async () => {
   const { useSession } = require('../../session/store');
   const fixes = walkOf(DOGLEG);
-  await app.startWalk(wishFor(DOGLEG));
+  await app.startWalk(outingOn(DOGLEG));
   await deliverEach(fixes.slice(0, 10));
   await app.finishWalk();
   const guestRows = rowsIn('trackEntries');
   useSession.setState({ session: { user: { id: 'ada' } } });
-  await app.startWalk(wishFor(DOGLEG, { userId: 'ada' }));
+  await app.startWalk(outingOn(DOGLEG, { userId: 'ada' }));
   await deliverEach(fixes.slice(10, 20));
   await app.finishWalk();
-  await app.startWalk(wishFor(DOGLEG, { userId: 'ada' }));
+  await app.startWalk(outingOn(DOGLEG, { userId: 'ada' }));
   await deliverEach(fixes.slice(20, 30));
 
   phoneDb().exec("delete from activities where userId = 'ada'; delete from openWalks where userId = 'ada'");
@@ -192,7 +192,7 @@ test('what is written for a fix, and read for a resume, does not grow with the w
     [0, 9000],
   ]);
   const fixes = walkOf(long).slice(0, 7200);
-  await app.startWalk(wishFor(long));
+  await app.startWalk(outingOn(long));
   let bytes = 0;
   const prepare = phoneDb().prepare.bind(phoneDb());
   const sizeOf = (value) => (bytes += JSON.stringify(value ?? '').length) && value;
