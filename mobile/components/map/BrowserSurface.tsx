@@ -55,10 +55,10 @@ export default function BrowserSurface(props: SurfaceProps): ReactElement {
     );
     if (!overlay) return onPress?.(finger);
     const features = near.filter(({ source }) => source === overlay.id);
-    const group = pressOverlay(overlay, features, finger);
-    if (!group) return;
-    const zoom = await target.getSource<GeoJSONSource>(overlay.id)?.getClusterExpansionZoom(group.clusterId);
-    target.easeTo({ center: group.center, zoom, duration: CAMERA_MOVE_MS });
+    const tapped = pressOverlay(overlay, features, finger);
+    if (!tapped) return;
+    const zoom = await target.getSource<GeoJSONSource>(overlay.id)?.getClusterExpansionZoom(tapped.clusterId);
+    target.easeTo({ center: tapped.center, zoom, duration: CAMERA_MOVE_MS });
   };
 
   if (startFailure) throw startFailure;

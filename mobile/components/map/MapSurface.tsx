@@ -84,11 +84,11 @@ const OverlaySource = memo(function OverlaySource({ overlay, beforeId, zoomInOn 
   const handlePress: GeoJSONSourceProps['onPress'] = (event) => {
     event.stopPropagation();
     const { features, lngLat } = event.nativeEvent;
-    const group = pressOverlay(overlay, features, { lng: lngLat[0], lat: lngLat[1] });
-    if (!group) return;
+    const tapped = pressOverlay(overlay, features, { lng: lngLat[0], lat: lngLat[1] });
+    if (!tapped) return;
     void sourceRef.current
-      ?.getClusterExpansionZoom(group.clusterId)
-      .then((zoom) => zoomInOn(group.center, zoom));
+      ?.getClusterExpansionZoom(tapped.clusterId)
+      .then((zoom) => zoomInOn(tapped.center, zoom));
   };
 
   return (

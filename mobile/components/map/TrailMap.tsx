@@ -15,7 +15,7 @@ import { MapSurface } from './MapSurface';
 interface Props {
   /**
    * The map moves when this changes in value, and otherwise stays where the user leaves it. To come back to the
-   * same aim after a pan, pass null from `onUserPan` until then.
+   * same target after a pan, pass null from `onUserPan` until then.
    */
   camera: CameraTarget | null;
   inset?: MapInset;

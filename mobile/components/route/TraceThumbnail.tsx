@@ -18,7 +18,7 @@ const RIPPLES = [-10, 16, 40, 68, 92, 122]
   .join('');
 
 /** The picture of a route that has no photo: its own trace, north up, with a dot at the start. */
-export const TraceThumbnail = memo(function TraceSketch({ outline }: { outline: string }): ReactElement {
+export const TraceThumbnail = memo(function TraceThumbnail({ outline }: { outline: string }): ReactElement {
   const points = decodeOutline(outline);
   const [west, south, east, north] = extentOf(points);
   const narrowing = Math.cos(north * RAD_PER_DEG);

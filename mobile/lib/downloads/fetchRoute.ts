@@ -10,27 +10,27 @@ export function isGone(error: unknown): error is ApiFailure {
   return error instanceof ApiFailure && ['withdrawn', 'not_found'].includes(error.problem?.code ?? '');
 }
 
-async function note(
+async function recordServerState(
   routeId: string,
-  news: Pick<StoredRoute, 'isWithdrawn'> & { latestVersion?: string },
+  state: Pick<StoredRoute, 'isWithdrawn'> & { latestVersion?: string },
 ): Promise<void> {
   await updateStoredRoute(routeId, (current) => {
     if (!current) return current;
-    const next = { ...current, ...news };
+    const next = { ...current, ...state };
     const isSame = next.isWithdrawn === current.isWithdrawn && next.latestVersion === current.latestVersion;
     return isSame ? current : next;
-    // A full disk costs the note, not the answer.
+    // A full disk costs the record, not the answer.
   }).catch(() => undefined);
 }
 
-/** Asks the server for a route, and notes on the phone's copy whether it has changed or been withdrawn. */
+/** Asks the server for a route, and records on the phone's copy whether it has changed or been withdrawn. */
 export async function fetchRoute(routeId: string, signal?: AbortSignal): Promise<RouteDetail> {
   try {
     const route = await callApi(getRoute, { params: { id: routeId } }, { signal });
-    await note(routeId, { isWithdrawn: false, latestVersion: route.updatedAt });
+    await recordServerState(routeId, { isWithdrawn: false, latestVersion: route.updatedAt });
     return route;
   } catch (error) {
-    if (isGone(error)) await note(routeId, { isWithdrawn: true });
+    if (isGone(error)) await recordServerState(routeId, { isWithdrawn: true });
     throw error;
   }
 }

@@ -62,18 +62,18 @@ export async function readStoredDetail(routeId: string): Promise<RouteDetail | n
 }
 
 /** The entry that replaces the current one: the same to leave it, or none to delete it. */
-type Revision = (current: StoredRoute | undefined) => StoredRoute | undefined;
+type Update = (current: StoredRoute | undefined) => StoredRoute | undefined;
 
 /** One statement makes each change, so an entry, its trace and its map's name always change together. */
 export async function updateStoredRoute(
   routeId: string,
-  revise: Revision,
+  update: Update,
   detailJson?: string,
 ): Promise<void> {
   await loadStoredRoutes();
   await withDb(async (db) => {
     const { [routeId]: current, ...others } = useStoredRoutes.getState().byId;
-    const next = revise(current);
+    const next = update(current);
     if (next === current) return;
     const entry = JSON.stringify(next);
     if (!next) await db.runAsync('delete from stored_routes where route_id = ?', routeId);
@@ -84,7 +84,7 @@ export async function updateStoredRoute(
 
     const replaced = packOf(current)?.path;
     if (!replaced || replaced === packOf(next)?.path) return;
-    // If this fails, the next start sweeps the file away.
+    // If this fails, the next start deletes the file.
     setTimeout(() => fileStore.remove(replaced).catch(() => undefined), PACK_RELEASE_MS);
   });
 }

@@ -22,10 +22,10 @@ function atLeastViewable([west, south, east, north]: Extent): Extent {
   return [west - moreLng, south - moreLat, east + moreLng, north + moreLat];
 }
 
-/** France stands in for no aim, and for the extent of an empty trace. */
-function viewFor(aim: CameraTarget | null, padding: Required<MapInset>): CameraView {
-  if (aim && 'center' in aim) {
-    const { center, zoom, bearingDeg = 0 } = aim;
+/** France stands in for no target, and for the extent of an empty trace. */
+function viewFor(target: CameraTarget | null, padding: Required<MapInset>): CameraView {
+  if (target && 'center' in target) {
+    const { center, zoom, bearingDeg = 0 } = target;
     // The native side takes a key that is present as a number, so an absent zoom must have no key.
     return {
       center: [center.lng, center.lat],
@@ -34,31 +34,31 @@ function viewFor(aim: CameraTarget | null, padding: Required<MapInset>): CameraV
       padding,
     };
   }
-  const bounds = aim?.extent.every(Number.isFinite) ? atLeastViewable(aim.extent) : FRANCE;
+  const bounds = target?.extent.every(Number.isFinite) ? atLeastViewable(target.extent) : FRANCE;
   return { bounds, bearing: 0, padding };
 }
 
 const FIRST_ZOOM = 15;
 
 /** The view that a map opens on, where it has no zoom yet to keep. */
-export function firstViewFor(aim: CameraTarget | null, padding: Required<MapInset>): CameraView {
-  const view = viewFor(aim, padding);
+export function firstViewFor(target: CameraTarget | null, padding: Required<MapInset>): CameraView {
+  const view = viewFor(target, padding);
   return 'center' in view ? { zoom: FIRST_ZOOM, ...view } : view;
 }
 
-/** Calls `move` each time the aim changes in value, never for a mere new render, which would undo the user's pan. */
+/** Calls `move` each time the target changes in value, never for a mere new render, which would undo the user's pan. */
 export function useCameraMoves(
-  aim: CameraTarget | null,
+  target: CameraTarget | null,
   padding: Required<MapInset>,
   isReady: boolean,
   move: (view: CameraView) => void,
 ): void {
-  const wanted = aim && JSON.stringify([aim, padding]);
+  const wanted = target && JSON.stringify([target, padding]);
   const shown = useRef(wanted);
-  const moveToAim = useEffectEvent(() => move(viewFor(aim, padding)));
+  const moveToTarget = useEffectEvent(() => move(viewFor(target, padding)));
   useEffect(() => {
     if (!isReady || wanted === shown.current) return;
     shown.current = wanted;
-    if (wanted) moveToAim();
+    if (wanted) moveToTarget();
   }, [wanted, isReady]);
 }

@@ -12,7 +12,7 @@ export interface TappedCluster {
   center: [number, number];
 }
 
-/** Hands the nearest of the features under a finger to its overlay, or returns it where it is a group to open. */
+/** Hands the nearest of the features under a finger to its overlay, or returns it where it is a cluster to open. */
 export function pressOverlay(overlay: Overlay, features: Feature[], finger: Position): TappedCluster | null {
   const awayM = ({ geometry }: Feature): number =>
     geometry.type === 'Point'

@@ -28,7 +28,7 @@ export interface Overlay {
   data: GeoJSON;
   /** Bottom first. Their IDs are unique on the map. */
   layers: OverlayLayer[];
-  /** Groups points, which then carry `point_count`. A tap on a group zooms in until it splits. */
+  /** Groups points, which then carry `point_count`. A tap on a cluster zooms in until it splits. */
   cluster?: { radiusPt: number; maxZoom: number };
   /** Called in place of the map's own `onPress`, with the feature nearest to the finger. */
   onPress?: (feature: Feature) => void;

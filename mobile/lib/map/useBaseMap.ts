@@ -11,7 +11,7 @@ import { packSource, prepareGlyphs } from './localSources';
 
 const MAP_INFO_FRESH_MS = 600_000;
 /** How long a map waits to learn where its tiles are, so that it is seldom built twice. */
-const PATIENCE_MS = 1_500;
+const INFO_WAIT_MS = 1_500;
 
 export interface BaseMap {
   /** Changes with the style. */
@@ -36,14 +36,14 @@ export function useBaseMap(routeId: string | undefined): BaseMap | null {
     queryFn: () => networkFirst('map-info', () => callApi(getMapInfo, {})),
     staleTime: MAP_INFO_FRESH_MS,
   });
-  const [isPatient, setPatient] = useState(true);
+  const [mayWait, setMayWait] = useState(true);
   useEffect(() => {
-    const timer = setTimeout(() => setPatient(false), PATIENCE_MS);
+    const timer = setTimeout(() => setMayWait(false), INFO_WAIT_MS);
     return () => clearTimeout(timer);
   }, []);
 
   const online = pack ? null : info.data?.tiles;
-  const isWaiting = !isLoaded || (!pack && !info.isFetched && isPatient);
+  const isWaiting = !isLoaded || (!pack && !info.isFetched && mayWait);
   return useMemo(() => {
     if (isWaiting || !glyphsUrl) return null;
     const source = pack ? packSource(pack) : online ? serverSource(online) : null;

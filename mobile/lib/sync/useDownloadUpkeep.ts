@@ -7,8 +7,8 @@ import { cacheAppFiles } from '../downloads/cacheAppFiles';
 import { useStoredRoutes } from '../downloads/store';
 import { checkDownloads, dropUnwanted, storeFavorites } from './downloadUpkeep';
 
-/** Each chore runs again at the next change, so one that fails needs no more than that. */
-const untilNextTime = (): void => undefined;
+/** Each task runs again at the next change, so a failure needs no handling. */
+const ignoreFailure = (): void => undefined;
 
 /** Keeps the phone's routes in step with the server and the favorites, for as long as the app is open. */
 export function useDownloadUpkeep(): void {
@@ -25,7 +25,7 @@ export function useDownloadUpkeep(): void {
   useEffect(() => {
     if (!isOnline) return;
     const control = new AbortController();
-    const check = (): void => void checkDownloads(control.signal).catch(untilNextTime);
+    const check = (): void => void checkDownloads(control.signal).catch(ignoreFailure);
     const appState = AppState.addEventListener('change', (state) => state === 'active' && check());
     check();
     return () => {
@@ -36,11 +36,11 @@ export function useDownloadUpkeep(): void {
 
   useEffect(() => {
     const control = new AbortController();
-    storeFavorites(favorites, control.signal).catch(untilNextTime);
+    storeFavorites(favorites, control.signal).catch(ignoreFailure);
     return () => control.abort();
   }, [favorites, isOnline]);
 
   useEffect(() => {
-    if (areFavoritesKnown && spareCount > 0) dropUnwanted(favorites).catch(untilNextTime);
+    if (areFavoritesKnown && spareCount > 0) dropUnwanted(favorites).catch(ignoreFailure);
   }, [favorites, areFavoritesKnown, spareCount]);
 }

@@ -6,7 +6,7 @@ import { flipRow, tileExtent, type TileId } from '@sentier/core/map/tiles';
 import Sqlite from 'better-sqlite3';
 import { MBTILES_SCHEMA } from './archives/mbtiles';
 import type { RegionTiles } from './regionTiles';
-import type { Basemap } from './basemap';
+import type { Basemap, TileRange } from './basemap';
 
 export interface PackZooms {
   minZoom: number;
@@ -19,10 +19,10 @@ const TILES_AT_ONCE = 4;
 
 /** Whether the base map has anything fit to walk by, near the trace. */
 export async function isMapped(
-  { range: coverage, read }: Basemap,
+  { range, read }: Basemap,
   trace: readonly Position[],
 ): Promise<boolean> {
-  const z = Math.max(coverage.minZoom, Math.min(coverage.maxZoom, DETAIL_ZOOM));
+  const z = Math.max(range.minZoom, Math.min(range.maxZoom, DETAIL_ZOOM));
   for (const tile of corridorTiles(trace, z)) if (await read(tile)) return true;
   return false;
 }
@@ -33,8 +33,8 @@ export async function isMapped(
  */
 export async function cutPack(
   file: string,
-  atlas: Pick<RegionTiles, 'tile'>,
-  coverage: Basemap['range'],
+  regionTiles: Pick<RegionTiles, 'tile'>,
+  range: TileRange,
   trace: readonly Position[],
   capBytes: number,
 ): Promise<PackZooms> {
@@ -52,7 +52,7 @@ export async function cutPack(
       db.exec('begin');
       for (let from = 0; from < tiles.length; from += TILES_AT_ONCE) {
         const batch = tiles.slice(from, from + TILES_AT_ONCE);
-        const drawn = await Promise.all(batch.map(atlas.tile));
+        const drawn = await Promise.all(batch.map(regionTiles.tile));
         batch.forEach((tile, i) => drawn[i] && insert.run(tile.z, tile.x, flipRow(tile), drawn[i]));
         if ((size.get() ?? 0) > capBytes) {
           db.exec('rollback');
@@ -63,9 +63,9 @@ export async function cutPack(
       return true;
     }
 
-    const minZoom = Math.max(coverage.minZoom, Math.min(coverage.maxZoom, OVERVIEW_ZOOM));
+    const minZoom = Math.max(range.minZoom, Math.min(range.maxZoom, OVERVIEW_ZOOM));
     let maxZoom = minZoom - 1;
-    while (maxZoom < coverage.maxZoom && (await addZoom([...corridorTiles(trace, maxZoom + 1)]))) maxZoom++;
+    while (maxZoom < range.maxZoom && (await addZoom([...corridorTiles(trace, maxZoom + 1)]))) maxZoom++;
 
     const corners = [...corridorTiles(trace, minZoom)]
       .map(tileExtent)
@@ -84,7 +84,7 @@ export async function cutPack(
     };
     const describe = db.prepare('insert into metadata values (?, ?)');
     for (const [name, value] of Object.entries(metadata)) describe.run(name, String(value));
-    return { minZoom, maxZoom, reduced: maxZoom < coverage.maxZoom };
+    return { minZoom, maxZoom, reduced: maxZoom < range.maxZoom };
   } finally {
     db.close();
   }

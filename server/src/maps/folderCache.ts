@@ -12,8 +12,8 @@ export interface CacheSettings {
 const TRIM_EVERY = 0.05;
 const TRIM_TO = 0.85;
 const BLOCK_BYTES = 4096;
-const DRAFT_SUFFIX = '.part';
-/** A draft that nobody has written to for this long was left by a crash. */
+const TEMP_SUFFIX = '.part';
+/** A temporary file that nobody has written to for this long was left by a crash. */
 const ABANDONED_MS = 3_600_000;
 
 const onDisk = (bytes: number): number => Math.ceil(bytes / BLOCK_BYTES) * BLOCK_BYTES;
@@ -40,25 +40,25 @@ export class FolderCache {
     );
   }
 
-  /** A path to write to, unseen by readers until it is passed to `keep`. */
+  /** A path to write to, unseen by readers until it is passed to `commit`. */
   tempPath(): string {
     mkdirSync(this.settings.folder, { recursive: true });
-    return this.pathOf(randomUUID() + DRAFT_SUFFIX);
+    return this.pathOf(randomUUID() + TEMP_SUFFIX);
   }
 
-  commit(draft: string, name: string): void {
-    this.addedBytes += onDisk(statSync(draft).size);
+  commit(tempFile: string, name: string): void {
+    this.addedBytes += onDisk(statSync(tempFile).size);
     if (this.addedBytes >= this.settings.capBytes * TRIM_EVERY) this.trim();
-    renameSync(draft, this.pathOf(name));
+    renameSync(tempFile, this.pathOf(name));
   }
 
   write(name: string, bytes: Uint8Array): void {
-    const draft = this.tempPath();
+    const tempFile = this.tempPath();
     try {
-      writeFileSync(draft, bytes);
-      this.commit(draft, name);
+      writeFileSync(tempFile, bytes);
+      this.commit(tempFile, name);
     } finally {
-      rmSync(draft, { force: true });
+      rmSync(tempFile, { force: true });
     }
   }
 
@@ -73,7 +73,7 @@ export class FolderCache {
     let totalBytes = 0;
     for (const { name, bytes, usedAtMs } of newestFirst) {
       totalBytes += bytes;
-      const unwanted = name.endsWith(DRAFT_SUFFIX)
+      const unwanted = name.endsWith(TEMP_SUFFIX)
         ? Date.now() - usedAtMs > ABANDONED_MS
         : totalBytes > this.settings.capBytes * TRIM_TO;
       if (unwanted) rmSync(this.pathOf(name), { force: true });

@@ -16,11 +16,11 @@ const tileCache = new FolderCache(settings.tiles);
 const packCache = new FolderCache(settings.packs);
 
 const JOBS = {
-  coverage: async (atlas: RegionTiles) => atlas.basemap?.range ?? null,
-  heights: async (atlas: RegionTiles, latLngs: Float64Array) => atlas.terrain?.heightsAt(latLngs) ?? null,
+  range: async (regionTiles: RegionTiles) => regionTiles.basemap?.range ?? null,
+  heights: async (regionTiles: RegionTiles, latLngs: Float64Array) => regionTiles.terrain?.heightsAt(latLngs) ?? null,
   // A copy, because a small Buffer would take the whole block that it lies in to the main thread.
-  tile: async (atlas: RegionTiles, tile: TileId) => new Uint8Array((await atlas.tile(tile)) ?? []),
-  pack: (atlas: RegionTiles, geometry: Uint8Array) => providePack(atlas, packCache, geometry),
+  tile: async (regionTiles: RegionTiles, tile: TileId) => new Uint8Array((await regionTiles.tile(tile)) ?? []),
+  pack: (regionTiles: RegionTiles, geometry: Uint8Array) => providePack(regionTiles, packCache, geometry),
 };
 
 export type JobName = keyof typeof JOBS;
@@ -34,38 +34,38 @@ interface Job {
 }
 
 /** An error loses its class and its code on the way out of a thread, so those that matter travel as values. */
-export type Outcome<T> = { result: T } | { fault: string } | { failure: string; code: string };
+export type Outcome<T> = { result: T } | { regionError: string } | { failure: string; code: string };
 
 /** An edition stays open until a newer one is in use and its own jobs have ended. */
-const editions = new Map<string, { atlas: Promise<RegionTiles>; jobs: number }>();
+const editions = new Map<string, { regionTiles: Promise<RegionTiles>; jobs: number }>();
 let latest = '';
 
-async function withAtlas<T>(files: MapFiles, work: (atlas: RegionTiles) => Promise<T>): Promise<T> {
+async function withRegionTiles<T>(files: MapFiles, work: (regionTiles: RegionTiles) => Promise<T>): Promise<T> {
   latest = files.edition;
-  const open = editions.get(latest) ?? { atlas: openRegionTiles(files, tileCache), jobs: 0 };
+  const open = editions.get(latest) ?? { regionTiles: openRegionTiles(files, tileCache), jobs: 0 };
   editions.set(latest, open);
   open.jobs++;
   try {
-    const atlas = await open.atlas.catch((error) => {
+    const regionTiles = await open.regionTiles.catch((error) => {
       editions.delete(files.edition);
       throw error;
     });
-    return await work(atlas);
+    return await work(regionTiles);
   } finally {
     open.jobs--;
-    for (const [edition, { atlas, jobs }] of editions) {
+    for (const [edition, { regionTiles, jobs }] of editions) {
       if (edition === latest || jobs > 0) continue;
       editions.delete(edition);
-      (await atlas).close();
+      (await regionTiles).close();
     }
   }
 }
 
 export default async function runJob({ name, files, input }: Job): Promise<Outcome<unknown>> {
   try {
-    return { result: await withAtlas<unknown>(files, (atlas) => JOBS[name](atlas, input)) };
+    return { result: await withRegionTiles<unknown>(files, (regionTiles) => JOBS[name](regionTiles, input)) };
   } catch (error) {
-    if (error instanceof RegionError) return { fault: error.message };
+    if (error instanceof RegionError) return { regionError: error.message };
     const { message, code } = error as NodeJS.ErrnoException;
     if (code) return { failure: message, code };
     throw error;

@@ -32,26 +32,26 @@ async function readDetails(cache: FolderCache, name: string): Promise<Pack | nul
 
 /** The pack of a stored geometry, from the cache or into it. Null where the region has no map of it. */
 export async function providePack(
-  atlas: RegionTiles,
+  regionTiles: RegionTiles,
   cache: FolderCache,
   geometry: Uint8Array,
 ): Promise<CachedPack | null> {
-  const name = `${atlas.edition}-${createHash('sha256').update(geometry).digest('hex').slice(0, 32)}`;
+  const name = `${regionTiles.edition}-${createHash('sha256').update(geometry).digest('hex').slice(0, 32)}`;
   const file = cache.pathOf(`${name}.mbtiles`);
   const cached = await readDetails(cache, name);
   if (cached) return { file, pack: cached };
 
   const trace = traceFromBytes(geometry);
-  if (!atlas.basemap || !(await isMapped(atlas.basemap, trace))) return null;
-  const draft = cache.tempPath();
+  if (!regionTiles.basemap || !(await isMapped(regionTiles.basemap, trace))) return null;
+  const tempFile = cache.tempPath();
   try {
-    const zooms = await cutPack(draft, atlas, atlas.basemap.range, trace, PACK_CAP_BYTES);
+    const zooms = await cutPack(tempFile, regionTiles, regionTiles.basemap.range, trace, PACK_CAP_BYTES);
     if (zooms.maxZoom < zooms.minZoom) return null;
-    const pack = { sizeBytes: statSync(draft).size, md5: await md5Of(draft), ...zooms };
+    const pack = { sizeBytes: statSync(tempFile).size, md5: await md5Of(tempFile), ...zooms };
     cache.write(`${name}.json`, Buffer.from(JSON.stringify(pack)));
-    cache.commit(draft, `${name}.mbtiles`);
+    cache.commit(tempFile, `${name}.mbtiles`);
     return { file, pack };
   } finally {
-    rmSync(draft, { force: true });
+    rmSync(tempFile, { force: true });
   }
 }

@@ -8,7 +8,7 @@ import type { MapCaches } from './maps.worker';
 import { checkFolder, entryIn, findMapFiles, type MapFiles } from './regionFiles';
 import { createMapWorkers, type MapWorkers } from './workers';
 
-/** The archives as they are now, checked. `coverage` is null without a base map. */
+/** The archives as they are now, checked. `range` is null without a base map. */
 export interface RegionMap {
   files: MapFiles;
   range: TileRange | null;
@@ -55,9 +55,9 @@ export async function openRegion(config: Config, report: (line: string) => void)
       throw new Refusal(503, 'map_damaged', (error as Error).message);
     }
     if (files.edition === known?.files.edition) return known;
-    const coverage = files.basemap || files.terrain ? await workers.run('coverage', files, undefined) : null;
+    const range = files.basemap || files.terrain ? await workers.run('range', files, undefined) : null;
     if (known) report("The region's map files have changed: tiles and packs will be made again.");
-    return (known = { files, range: coverage });
+    return (known = { files, range });
   }
 
   let checked: Promise<RegionMap>;

@@ -32,10 +32,10 @@ export async function openRegionTiles(files: MapFiles, cache: FolderCache): Prom
     throw error;
   }
 
-  async function draw({ read, range: coverage }: Basemap, tile: TileId): Promise<Buffer | null> {
+  async function draw({ read, range }: Basemap, tile: TileId): Promise<Buffer | null> {
     const { drawRelief } = await import('./terrain/relief');
     const base = await read(tile);
-    const relief = terrain && (await drawRelief(terrain, tile, tile.z === coverage.maxZoom));
+    const relief = terrain && (await drawRelief(terrain, tile, tile.z === range.maxZoom));
     // Two vector tiles end to end are one vector tile.
     const parts = [base, relief].filter((part) => part !== null);
     return parts.length ? gzipTile(Buffer.concat(parts)) : null;

@@ -33,8 +33,8 @@ export const servePacks: Feature = (api, { db, region }) => {
 
   async function packOf(routeId: string): Promise<CachedPack | null> {
     const { id: versionId } = await requirePublished(db, routeId);
-    const { files, range: coverage } = await region.map();
-    if (!coverage) return null;
+    const { files, range } = await region.map();
+    if (!range) return null;
     const fetch = (forceRefresh: boolean) =>
       recent.forceFetch(`${files.edition} ${versionId}`, { context: { files, versionId }, forceRefresh });
     const { stored } = await fetch(false);

@@ -22,17 +22,17 @@ export const serveTiles: Feature = (api, { region }) => {
   });
 
   api.serve(getMapInfo, async ({ reply }) => {
-    const { files, range: coverage } = await region.map();
+    const { files, range } = await region.map();
     const path = `${getTile.path.replace(/:(\w)/g, '{$1}')}?v=${files.edition}`;
     reply.header('cache-control', 'no-cache');
-    return { isSample: region.isSample, tiles: coverage && { path, ...coverage } };
+    return { isSample: region.isSample, tiles: range && { path, ...range } };
   });
 
   api.serve(getTile, async ({ params: tile, query, request, reply }) => {
     if (!isOnEarth(tile)) throw notFound('tile');
-    const { files, range: coverage } = await region.map();
+    const { files, range } = await region.map();
     const bytes =
-      coverage && (await inMemory.fetch(tileName(files.edition, tile), { context: { files, tile } }));
+      range && (await inMemory.fetch(tileName(files.edition, tile), { context: { files, tile } }));
     reply.header(
       'cache-control',
       query.v === files.edition ? 'public, max-age=31536000, immutable' : 'no-cache',

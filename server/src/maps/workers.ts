@@ -47,7 +47,7 @@ export function createMapWorkers(caches: MapCaches): MapWorkers {
       pools.set(kind, pool);
 
       const outcome: Outcome<JobResult<typeof name>> = await pool.run({ name, files, input });
-      if ('fault' in outcome) throw new Refusal(503, 'map_damaged', outcome.fault);
+      if ('regionError' in outcome) throw new Refusal(503, 'map_damaged', outcome.regionError);
       if ('failure' in outcome) throw Object.assign(new Error(outcome.failure), { code: outcome.code });
       return outcome.result;
     },

@@ -14,12 +14,12 @@ interface Label {
   layer: string;
   minzoom: number;
   filter: ExpressionSpecification;
-  ink: string;
+  color: string;
   font?: keyof typeof MAP_FONTS;
   layout: SymbolLayerSpecification['layout'];
 }
 
-function label({ id, layer, minzoom, filter, ink, font = 'regular', layout }: Label): LayerSpecification {
+function label({ id, layer, minzoom, filter, color, font = 'regular', layout }: Label): LayerSpecification {
   return {
     id,
     type: 'symbol',
@@ -27,12 +27,12 @@ function label({ id, layer, minzoom, filter, ink, font = 'regular', layout }: La
     minzoom,
     filter,
     layout: { 'text-field': name, 'text-font': [MAP_FONTS[font]], 'text-max-width': 8, ...layout },
-    paint: { 'text-color': ink, 'text-halo-color': MAP_COLORS.halo, 'text-halo-width': 1.3 },
+    paint: { 'text-color': color, 'text-halo-color': MAP_COLORS.halo, 'text-halo-width': 1.3 },
   };
 }
 
 /** A sign on the spot with words under it. Signs are characters, so the style needs no images. */
-function signed(sign: string, words: ExpressionSpecification, size: number): Label['layout'] {
+function withSign(sign: string, words: ExpressionSpecification, size: number): Label['layout'] {
   return {
     'text-field': ['concat', `${sign}\n`, words],
     'text-size': byZoom([11, size - 1], [15, size + 1]),
@@ -48,7 +48,7 @@ function place(id: string, classes: string[], minzoom: number, size: number, fon
     layer: 'place',
     minzoom,
     filter: classIn(...classes),
-    ink: font === 'italic' ? MAP_COLORS.mutedText : MAP_COLORS.text,
+    color: font === 'italic' ? MAP_COLORS.mutedText : MAP_COLORS.text,
     font,
     layout: { 'text-size': byZoom([8, size - 2], [15, size + 2]), 'text-padding': 6 },
   };
@@ -75,7 +75,7 @@ const LABELS: Label[] = [
     layer: RELIEF_LAYERS.contours,
     minzoom: 13,
     filter: ['==', ['get', 'major'], true],
-    ink: MAP_COLORS.contourText,
+    color: MAP_COLORS.contourText,
     font: 'italic',
     layout: {
       'text-field': ['to-string', ['get', 'ele']],
@@ -91,7 +91,7 @@ const LABELS: Label[] = [
     layer: 'transportation_name',
     minzoom: 14,
     filter: isNamed,
-    ink: MAP_COLORS.mutedText,
+    color: MAP_COLORS.mutedText,
     layout: { 'symbol-placement': 'line', 'text-size': 11, 'text-offset': [0, -0.8], 'text-max-angle': 30 },
   },
   {
@@ -99,7 +99,7 @@ const LABELS: Label[] = [
     layer: 'waterway',
     minzoom: 13,
     filter: isNamed,
-    ink: MAP_COLORS.waterText,
+    color: MAP_COLORS.waterText,
     font: 'italic',
     layout: { 'symbol-placement': 'line', 'text-size': 11, 'text-offset': [0, -0.8], 'symbol-spacing': 400 },
   },
@@ -113,15 +113,15 @@ const LABELS: Label[] = [
       isNamed,
       subclassIn('viewpoint', 'shelter', 'camp_site', 'station', 'halt', 'ruins', 'spring'),
     ],
-    ink: MAP_COLORS.mutedText,
-    layout: signed('●', name, 10),
+    color: MAP_COLORS.mutedText,
+    layout: withSign('●', name, 10),
   },
   {
     id: 'lake-label',
     layer: 'water_name',
     minzoom: 11,
     filter: isPoint,
-    ink: MAP_COLORS.waterText,
+    color: MAP_COLORS.waterText,
     font: 'italic',
     layout: { 'text-size': byZoom([11, 10], [15, 13]) },
   },
@@ -131,25 +131,25 @@ const LABELS: Label[] = [
     layer: 'poi',
     minzoom: 12,
     filter: ['all', isNamed, subclassIn('alpine_hut', 'wilderness_hut')],
-    ink: MAP_COLORS.path,
-    layout: signed('■', name, 11),
+    color: MAP_COLORS.path,
+    layout: withSign('■', name, 11),
   },
   {
     id: 'pass-label',
     layer: 'mountain_peak',
     minzoom: 12,
     filter: ['all', isNamed, isPoint, classIn('saddle')],
-    ink: MAP_COLORS.peakText,
-    layout: signed('×', nameAndHeight, 10),
+    color: MAP_COLORS.peakText,
+    layout: withSign('×', nameAndHeight, 10),
   },
   {
     id: 'peak-label',
     layer: 'mountain_peak',
     minzoom: 10,
     filter: ['all', isNamed, isPoint, classIn('peak', 'volcano')],
-    ink: MAP_COLORS.peakText,
+    color: MAP_COLORS.peakText,
     layout: {
-      ...signed('▲', nameAndHeight, 11),
+      ...withSign('▲', nameAndHeight, 11),
       'symbol-sort-key': ['-', 0, ['to-number', ['get', 'ele'], 0]],
     },
   },

@@ -27,7 +27,7 @@ function show(props) {
 
 beforeEach(() => native.setStop.mockClear());
 
-test('the camera moves once the style has loaded, and then only when its aim changes', async () => {
+test('the camera moves once the style has loaded, and then only when its target changes', async () => {
   const change = show({});
   expect(nativeViews('Camera')[0].props.initialViewState).toMatchObject({ center: [6.87, 45.92], zoom: 15 });
   const there = () => ({ camera: { center: { lat: 46, lng: 7 } }, padding: { ...PADDING } });
@@ -72,7 +72,7 @@ test('a trace goes under the live position, and a new fix does not serialise it 
   expect(JSON.parse(nativeViews('GeoJSONSource')[0].props.data).features).toHaveLength(2);
 });
 
-test('a tap goes to the nearest pin, or opens a group', async () => {
+test('a tap goes to the nearest pin, or opens a cluster', async () => {
   const pin = (lng, properties) => ({
     type: 'Feature',
     properties,

@@ -158,8 +158,8 @@ describe('with a good copy on the phone and a newer route on the server', () => 
   });
 
   test('Go stores the new trace, and keeps the old map with its old version', async () => {
-    await app.keepTrace(routeOn(2));
-    await app.keepTrace(routeOn(1));
+    await app.storeTrace(routeOn(2));
+    await app.storeTrace(routeOn(1));
     expect(await storedTitle()).toBe('Lake, day 2');
     expect(stored().download).toMatchObject({ routeVersion: routeOn(1).updatedAt, map: { sizeBytes: 9 } });
   });

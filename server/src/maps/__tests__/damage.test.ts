@@ -125,7 +125,7 @@ describe('a running server', () => {
   });
 });
 
-describe('random damage ends in a fault that names the file, or goes unseen', () => {
+describe('random damage ends in an error that names the file, or goes unseen', () => {
   const HOME = tileAt(VILLAGE, 12);
   const baseTiles = BASE_TILES.filter(({ z }) => z <= 12);
   const READERS = {

@@ -24,10 +24,10 @@ test('two writers keep a folder under its cap, and drop what was used longest ag
   expect(await cache.read('file-170')).toHaveLength(FILE.length);
 });
 
-test('a draft left by a crash is removed, and one being written is not', () => {
+test('a temporary file left by a crash is removed, and one being written is not', () => {
   const cache = new FolderCache({ folder: folderWith(), capBytes: CAP_BYTES });
   const [abandoned, busy] = [cache.tempPath(), cache.tempPath()];
-  for (const draft of [abandoned, busy]) writeFileSync(draft, Buffer.alloc(CAP_BYTES));
+  for (const file of [abandoned, busy]) writeFileSync(file, Buffer.alloc(CAP_BYTES));
   utimesSync(abandoned, 0, 0);
   cache.write('file', FILE);
   expect([abandoned, busy, cache.pathOf('file')].map(existsSync)).toEqual([false, true, true]);

@@ -118,10 +118,10 @@ test('the pack of a hidden route is refused, cached or not', async () => {
 });
 
 describe('the size cap', () => {
-  const atlas = { tile: async () => Buffer.alloc(10_000, 1) };
+  const regionTiles = { tile: async () => Buffer.alloc(10_000, 1) };
   async function cut(capBytes, maxZoom = 16) {
     const file = path.join(folderWith(), 'pack.mbtiles');
-    const zooms = await cutPack(file, atlas, { minZoom: 0, maxZoom }, LINE, capBytes);
+    const zooms = await cutPack(file, regionTiles, { minZoom: 0, maxZoom }, LINE, capBytes);
     return { ...zooms, sizeBytes: statSync(file).size, ...readMbtiles(file) };
   }
 

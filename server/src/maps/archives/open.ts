@@ -3,7 +3,7 @@ import type { Archive } from './archive';
 
 const MAX_ZOOM = 26;
 
-function checkCoverage({ minZoom, maxZoom, bounds }: Archive): void {
+function checkRange({ minZoom, maxZoom, bounds }: Archive): void {
   const [west, south, east, north] = bounds;
   if (!(Number.isInteger(minZoom) && minZoom >= 0 && Number.isInteger(maxZoom) && maxZoom <= MAX_ZOOM))
     throw new Error('its zooms are impossible');
@@ -20,14 +20,14 @@ function checkCoverage({ minZoom, maxZoom, bounds }: Archive): void {
     throw new Error('its bounds are impossible');
 }
 
-/** Opens a `.pmtiles` or `.mbtiles` file and hands it to `use`. Any failure becomes a fault that names the file. */
+/** Opens a `.pmtiles` or `.mbtiles` file and hands it to `use`. Any failure becomes an error that names the file. */
 export async function openArchive<T>(file: string, use: (archive: Archive) => Promise<T>): Promise<T> {
   let archive: Archive | undefined;
   try {
     archive = file.endsWith('.pmtiles')
       ? await (await import('./pmtiles')).openPmtiles(file)
       : await (await import('./mbtiles')).openMbtiles(file);
-    checkCoverage(archive);
+    checkRange(archive);
     return await use(archive);
   } catch (error) {
     archive?.close();
