@@ -1,3 +1,4 @@
+import { projectOnSegment } from '../geo/segment';
 import type { Position } from '../geo/sphere';
 import { isOnEarth, toWorld, worldWidthM, type TileId, type WorldPoint } from './tiles';
 
@@ -10,26 +11,16 @@ export const DETAIL_ZOOM = 12;
 /** The map is shown up to this zoom. Past the top zoom of the base map, its last tiles are enlarged. */
 export const MAP_MAX_ZOOM = 16;
 
-function pointToSegment(x: number, y: number, a: WorldPoint, b: WorldPoint): number {
-  const dx = b.x - a.x;
-  const dy = b.y - a.y;
-  const share = Math.max(0, Math.min(1, ((x - a.x) * dx + (y - a.y) * dy) / (dx * dx + dy * dy) || 0));
-  return Math.hypot(a.x + share * dx - x, a.y + share * dy - y);
-}
-
 function pointToSquare(point: WorldPoint, x: number, y: number): number {
   return Math.hypot(Math.max(x - point.x, 0, point.x - x - 1), Math.max(y - point.y, 0, point.y - y - 1));
 }
 
 /** Holds for a segment shorter than `reach`: one that crosses the square then has an end within reach of it. */
 function reaches(a: WorldPoint, b: WorldPoint, reach: number, x: number, y: number): boolean {
-  return (
-    pointToSquare(a, x, y) <= reach ||
-    pointToSquare(b, x, y) <= reach ||
-    [x, x + 1].some((cornerX) =>
-      [y, y + 1].some((cornerY) => pointToSegment(cornerX, cornerY, a, b) <= reach),
-    )
-  );
+  const passesNear = (cornerX: number, cornerY: number): boolean =>
+    projectOnSegment(cornerX - a.x, cornerY - a.y, b.x - a.x, b.y - a.y).distance <= reach;
+  if (pointToSquare(a, x, y) <= reach || pointToSquare(b, x, y) <= reach) return true;
+  return passesNear(x, y) || passesNear(x + 1, y) || passesNear(x, y + 1) || passesNear(x + 1, y + 1);
 }
 
 /** Every tile of zoom `z` that touches the buffer around a trace, once each, in the order that the trace meets them. */

@@ -5,7 +5,7 @@ import { callApi } from '../session/callApi';
 import { urlOf } from '../api/urlOf';
 import { fileStore } from '../files/fileStore';
 import { PACKS_FOLDER } from './store';
-import type { StoredPack } from './types';
+import type { StoredPack } from './storedRoute';
 
 /** A connection that has carried nothing for this long is given up. */
 const STALL_MS = 30_000;

@@ -3,7 +3,7 @@ import type { RouteDetail } from '@sentier/core/route/model';
 import { callApi } from '../session/callApi';
 import { ApiFailure } from '../api/failure';
 import { updateStoredRoute } from './store';
-import type { StoredRoute } from './types';
+import type { StoredRoute } from './storedRoute';
 
 /** By the code and not the status, which a captive portal or a proxy could also send. */
 export function isGone(error: unknown): error is ApiFailure {

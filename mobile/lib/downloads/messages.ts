@@ -5,7 +5,7 @@ import { i18n } from '../i18n';
 import { explain } from '../api/explain';
 import { sizeText } from '../i18n/units';
 import { PackFailure } from './fetchPack';
-import type { NoMapReason } from './types';
+import type { NoMapReason } from './storedRoute';
 
 export function failureText(error: unknown): string {
   if (error instanceof ApiFailure) return explain(error);

@@ -4,18 +4,22 @@ import { useMemo } from 'react';
 import { create } from 'zustand';
 import { fileStore } from '../files/fileStore';
 import { withDb } from '../storage/database';
-import type { Download, DownloadedRoute, StoredPack, StoredRoute } from './types';
+import { parseStored } from '../storage/parseStored';
+import {
+  storedRoute,
+  type Download,
+  type DownloadedRoute,
+  type StoredPack,
+  type StoredRoute,
+} from './storedRoute';
+import { storedRouteDetail } from './storedRouteDetail';
 
 export const PACKS_FOLDER = 'packs';
 /** The native map aborts the app if a file goes while it is being opened, so it gets time to let go. */
 const PACK_RELEASE_MS = 1_000;
 
-export const useStoredRoutes = create<{ isLoaded: boolean; byId: Partial<Record<string, StoredRoute>> }>(
-  () => ({
-    isLoaded: false,
-    byId: {},
-  }),
-);
+type StoredRoutes = { isLoaded: boolean; byId: Partial<Record<string, StoredRoute>> };
+export const useStoredRoutes = create<StoredRoutes>(() => ({ isLoaded: false, byId: {} }));
 
 export function packOf(stored: StoredRoute | null | undefined): StoredPack | null {
   const map = stored?.download?.map;
@@ -33,7 +37,8 @@ async function withoutLostPack(stored: StoredRoute): Promise<StoredRoute> {
 
 async function load(): Promise<void> {
   const rows = await withDb((db) => db.getAllAsync<{ entry: string }>('select entry from stored_routes'));
-  const routes = await Promise.all(rows.map(({ entry }) => withoutLostPack(JSON.parse(entry))));
+  const entries = rows.flatMap(({ entry }) => parseStored(storedRoute, entry) ?? []);
+  const routes = await Promise.all(entries.map(withoutLostPack));
   useStoredRoutes.setState({
     isLoaded: true,
     byId: Object.fromEntries(routes.map((stored) => [stored.summary.id, stored])),
@@ -58,18 +63,14 @@ export async function readStoredDetail(routeId: string): Promise<RouteDetail | n
   const row = await withDb((db) =>
     db.getFirstAsync<{ detail: string }>('select detail from stored_routes where route_id = ?', routeId),
   );
-  return row && JSON.parse(row.detail);
+  return parseStored(storedRouteDetail, row?.detail);
 }
 
 /** The entry that replaces the current one: the same to leave it, or none to delete it. */
 type Update = (current: StoredRoute | undefined) => StoredRoute | undefined;
 
 /** One statement makes each change, so an entry, its trace and its map's name always change together. */
-export async function updateStoredRoute(
-  routeId: string,
-  update: Update,
-  detailJson?: string,
-): Promise<void> {
+export async function updateStoredRoute(routeId: string, update: Update, detailJson?: string): Promise<void> {
   await loadStoredRoutes();
   await withDb(async (db) => {
     const { [routeId]: current, ...others } = useStoredRoutes.getState().byId;

@@ -5,7 +5,7 @@ import { fileStore } from '../files/fileStore';
 import { describePack, fetchPack, isIntact, requireRoomFor } from './fetchPack';
 import { fetchRoute } from './fetchRoute';
 import { loadStoredRoutes, packOf, updateStoredRoute, storeRoute, useStoredRoutes } from './store';
-import type { StoredPack } from './types';
+import type { StoredPack } from './storedRoute';
 
 export type TransferStep =
   | { phase: 'preparing' }

@@ -3,7 +3,7 @@ import { MAP_FONTS } from '@sentier/core/map/style/parts';
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { GLYPH_ASSETS } from '../../assets/glyphs';
-import type { StoredPack } from '../downloads/types';
+import type { StoredPack } from '../downloads/storedRoute';
 
 const GLYPHS_PER_RANGE = 256;
 const LAST_GLYPH = 0xffff;

@@ -1,5 +1,5 @@
 import type { TileSource } from '@sentier/core/map/style/outdoor';
-import type { StoredPack } from '../downloads/types';
+import type { StoredPack } from '../downloads/storedRoute';
 
 // `browserSources.ts` answers both protocols.
 

@@ -3,6 +3,7 @@ import { getMapInfo, type TileSet } from '@sentier/core/api/maps';
 import { outdoorStyle, type TileSource } from '@sentier/core/map/style/outdoor';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
+import { z } from 'zod';
 import { callApi } from '../session/callApi';
 import { SERVER_URL } from '../api/serverUrl';
 import { packOf, useStoredRoutes } from '../downloads/store';
@@ -12,6 +13,11 @@ import { packSource, prepareGlyphs } from './localSources';
 const MAP_INFO_FRESH_MS = 600_000;
 /** How long a map waits to learn where its tiles are, so that it is seldom built twice. */
 const INFO_WAIT_MS = 1_500;
+
+const bounds = z.tuple([z.number(), z.number(), z.number(), z.number()]);
+const storedMapInfo = z.object({
+  tiles: z.object({ path: z.string(), minZoom: z.number(), maxZoom: z.number(), bounds }).nullable(),
+});
 
 export interface BaseMap {
   /** Changes with the style. */
@@ -33,7 +39,7 @@ export function useBaseMap(routeId: string | undefined): BaseMap | null {
   const glyphsUrl = useQuery({ queryKey: ['glyphs'], queryFn: prepareGlyphs, staleTime: Infinity }).data;
   const info = useQuery({
     queryKey: ['map-info'],
-    queryFn: () => networkFirst('map-info', () => callApi(getMapInfo, {})),
+    queryFn: () => networkFirst('map-info', () => callApi(getMapInfo, {}), storedMapInfo),
     staleTime: MAP_INFO_FRESH_MS,
   });
   const [mayWait, setMayWait] = useState(true);

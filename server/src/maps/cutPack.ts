@@ -18,10 +18,7 @@ export interface PackZooms {
 const TILES_AT_ONCE = 4;
 
 /** Whether the base map has anything fit to walk by, near the trace. */
-export async function isMapped(
-  { range, read }: Basemap,
-  trace: readonly Position[],
-): Promise<boolean> {
+export async function isMapped({ range, read }: Basemap, trace: readonly Position[]): Promise<boolean> {
   const z = Math.max(range.minZoom, Math.min(range.maxZoom, DETAIL_ZOOM));
   for (const tile of corridorTiles(trace, z)) if (await read(tile)) return true;
   return false;

@@ -17,9 +17,11 @@ const packCache = new FolderCache(settings.packs);
 
 const JOBS = {
   range: async (regionTiles: RegionTiles) => regionTiles.basemap?.range ?? null,
-  heights: async (regionTiles: RegionTiles, latLngs: Float64Array) => regionTiles.terrain?.heightsAt(latLngs) ?? null,
+  heights: async (regionTiles: RegionTiles, latLngs: Float64Array) =>
+    regionTiles.terrain?.heightsAt(latLngs) ?? null,
   // A copy, because a small Buffer would take the whole block that it lies in to the main thread.
-  tile: async (regionTiles: RegionTiles, tile: TileId) => new Uint8Array((await regionTiles.tile(tile)) ?? []),
+  tile: async (regionTiles: RegionTiles, tile: TileId) =>
+    new Uint8Array((await regionTiles.tile(tile)) ?? []),
   pack: (regionTiles: RegionTiles, geometry: Uint8Array) => providePack(regionTiles, packCache, geometry),
 };
 
@@ -40,7 +42,10 @@ export type Outcome<T> = { result: T } | { regionError: string } | { failure: st
 const editions = new Map<string, { regionTiles: Promise<RegionTiles>; jobs: number }>();
 let latest = '';
 
-async function withRegionTiles<T>(files: MapFiles, work: (regionTiles: RegionTiles) => Promise<T>): Promise<T> {
+async function withRegionTiles<T>(
+  files: MapFiles,
+  work: (regionTiles: RegionTiles) => Promise<T>,
+): Promise<T> {
   latest = files.edition;
   const open = editions.get(latest) ?? { regionTiles: openRegionTiles(files, tileCache), jobs: 0 };
   editions.set(latest, open);

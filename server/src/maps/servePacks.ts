@@ -58,11 +58,7 @@ export const servePacks: Feature = (api, { db, region }) => {
     if (!stored) throw new Refusal(404, 'no_map', 'The region has no map of this route');
     const { md5, sizeBytes } = stored.pack;
     if (query.md5 && query.md5 !== md5)
-      throw new Refusal(
-        409,
-        'pack_changed',
-        'The route or its map has changed: ask for the details of its pack again',
-      );
+      throw new Refusal(409, 'pack_changed', 'The pack has changed: ask for its details again');
     const file = await open(stored.file).catch(() => {
       throw new Refusal(503, 'unavailable', 'The pack has just left the cache: ask again');
     });

@@ -3,7 +3,7 @@ import type {
   LayerSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import { byZoom, classIn, fromLayer, MAP_FONTS, MAP_COLORS, RELIEF_LAYERS } from './parts';
+import { byZoom, classIn, fromLayer, isOneOf, MAP_FONTS, MAP_COLORS, RELIEF_LAYERS } from './parts';
 
 const name: ExpressionSpecification = ['coalesce', ['get', 'name:latin'], ['get', 'name'], ''];
 const isNamed: ExpressionSpecification = ['!=', name, ''];
@@ -60,13 +60,7 @@ const nameAndHeight: ExpressionSpecification = [
   ['concat', name, '\n', ['get', 'ele'], ' m'],
   name,
 ];
-const subclassIn = (...kinds: string[]): ExpressionSpecification => [
-  'match',
-  ['get', 'subclass'],
-  kinds,
-  true,
-  false,
-];
+const subclassIn = (...kinds: string[]): ExpressionSpecification => isOneOf(['get', 'subclass'], kinds);
 
 /** Where two labels collide, the later one wins. */
 const LABELS: Label[] = [

@@ -3,6 +3,14 @@ import { byZoom, classIn, fromLayer, MAP_COLORS, RELIEF_LAYERS } from './parts';
 
 const isMajor: ExpressionSpecification = ['==', ['get', 'major'], true];
 const isRiver = classIn('river', 'canal');
+const COVER_COLORS = {
+  grass: '#E3EDCB',
+  farmland: '#F1F0D6',
+  wetland: '#D3E8DD',
+  sand: '#F3E9C9',
+  rock: '#E8E5E0',
+  ice: '#F1FAFF',
+};
 
 export const LAND_LAYERS: LayerSpecification[] = [
   {
@@ -16,24 +24,8 @@ export const LAND_LAYERS: LayerSpecification[] = [
     id: 'landcover',
     type: 'fill',
     ...fromLayer('landcover'),
-    filter: classIn('grass', 'farmland', 'wetland', 'sand', 'rock', 'ice'),
-    paint: {
-      'fill-color': [
-        'match',
-        ['get', 'class'],
-        'grass',
-        '#E3EDCB',
-        'farmland',
-        '#F1F0D6',
-        'wetland',
-        '#D3E8DD',
-        'sand',
-        '#F3E9C9',
-        'ice',
-        '#F1FAFF',
-        '#E8E5E0',
-      ],
-    },
+    filter: classIn(...Object.keys(COVER_COLORS)),
+    paint: { 'fill-color': ['to-color', ['get', ['get', 'class'], ['literal', COVER_COLORS]]] },
   },
   {
     id: 'wood',

@@ -37,6 +37,8 @@ export function byZoom(...stops: [number, number | ExpressionSpecification][]): 
   return ['interpolate', ['exponential', 1.3], ['zoom'], ...stops.flat()] as ExpressionSpecification;
 }
 
-export function classIn(...classes: string[]): ExpressionSpecification {
-  return ['match', ['get', 'class'], classes, true, false];
+export function isOneOf(input: ExpressionSpecification, values: string[]): ExpressionSpecification {
+  return ['match', input, values, true, false];
 }
+
+export const classIn = (...names: string[]): ExpressionSpecification => isOneOf(['get', 'class'], names);

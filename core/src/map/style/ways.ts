@@ -3,15 +3,9 @@ import type {
   LayerSpecification,
   LineLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import { byZoom, classIn, fromLayer, MAP_COLORS } from './parts';
+import { byZoom, classIn, fromLayer, isOneOf, MAP_COLORS } from './parts';
 
-const isLine: ExpressionSpecification = [
-  'match',
-  ['geometry-type'],
-  ['LineString', 'MultiLineString'],
-  true,
-  false,
-];
+const isLine = isOneOf(['geometry-type'], ['LineString', 'MultiLineString']);
 const fadeTunnels: ExpressionSpecification = ['case', ['==', ['get', 'brunnel'], 'tunnel'], 0.3, 1];
 
 function way(

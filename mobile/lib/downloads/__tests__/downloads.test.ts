@@ -196,3 +196,13 @@ test("a favorite's trace is kept, follows the server, and goes with the heart", 
   await app.dropUnwanted([]);
   expect(await storedTitle()).toBeUndefined();
 });
+
+test('a row that cannot be read costs that route alone', async () => {
+  await download();
+  const database = globalThis.phoneDatabases['sentier.db'];
+  database.exec(`insert into stored_routes values ('torn', '{"summary":', '{}')`);
+  app = restart();
+  await app.loadStoredRoutes();
+  expect(Object.keys(app.useStoredRoutes.getState().byId)).toEqual(['lake']);
+  expect([await app.readStoredDetail('torn'), await storedTitle()]).toEqual([null, 'Lake, day 1']);
+});

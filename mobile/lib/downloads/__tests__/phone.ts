@@ -67,7 +67,6 @@ export function restart() {
   jest.doMock('expo-file-system', () => fileSystem);
   const { ApiFailure } = jest.requireActual('../../api/failure');
   jest.doMock('../../session/callApi', () => ({
-    urlOf: () => 'https://sentier.test/pack',
     async callApi({ path }) {
       if (server.refusal) throw new ApiFailure(server.refusal.status, server.refusal.problem);
       return path.endsWith('/info') ? server.info() : server.route;

@@ -78,7 +78,7 @@ test('without a base map there are heights, and no tiles', async () => {
   const { guest, region } = await serverOn(folderWith('terrain.mbtiles'));
   expect((await guest.get('/api/map')).body).toEqual({ isSample: false, tiles: null });
   expect((await guest.get(tileUrl(TILE))).status).toBe(204);
-  expect((await region.heightsAt([VILLAGE]))[0]).toBeCloseTo(790, -2);
+  expect((await region.heightsAt([VILLAGE]))[0]).toSatisfy((heightM) => Math.abs(heightM - 790) <= 15);
 });
 
 test('tiles follow the files while the server runs, under a new address', async () => {

@@ -8,15 +8,8 @@ function checkRange({ minZoom, maxZoom, bounds }: Archive): void {
   if (!(Number.isInteger(minZoom) && minZoom >= 0 && Number.isInteger(maxZoom) && maxZoom <= MAX_ZOOM))
     throw new Error('its zooms are impossible');
   if (minZoom > maxZoom) throw new Error('its lowest zoom is above its highest');
-  if (!(
-    bounds.length === 4 &&
-    west >= -180 &&
-    west < east &&
-    east <= 180 &&
-    south >= -90 &&
-    south < north &&
-    north <= 90
-  ))
+  const isOnEarth = west >= -180 && east <= 180 && south >= -90 && north <= 90;
+  if (!(bounds.length === 4 && isOnEarth && west < east && south < north))
     throw new Error('its bounds are impossible');
 }
 
