@@ -1,4 +1,5 @@
-/** Turns a route's profile, and the receiver's altitude where there is none, into one unbroken height. */
+// One unbroken height, from the route's profile where there is one, else from changes in the receiver's altitude.
+// That altitude goes through an exponential filter, whose strength follows its measured noise.
 export interface Altimeter {
   /** Height above where the activity began. */
   heightM: number;
@@ -27,15 +28,14 @@ interface HeightReading {
 
 export const NO_HEIGHT: Altimeter = { heightM: 0, profile: null, receiver: null };
 
-const SMOOTHING_SEC_PER_ROUGH_M = 60;
-const MAX_SMOOTHING_SEC = 120;
+const SMOOTHING_SEC_PER_ROUGH_M = 60; // The filter's time constant, for each metre of noise.
+const MAX_SMOOTHING_SEC = 120; // Longer, and the height on screen trails too far.
 /** Smoothing over more ground than this would flatten real hills. */
 const MAX_SMOOTHING_M = 100;
-const ROUGHNESS_READINGS = 10;
+const ROUGHNESS_READINGS = 10; // Noise is averaged over about this many.
 /** No slope explains a change beyond these, so the rest of it is the receiver's. */
 const MAX_STEP_M = 15;
 const MAX_RISE_MPS = 1.5;
-
 /** Making up all of the lag would overshoot each summit; making up none would shave it. */
 const LAG_MADE_UP = 0.6;
 

@@ -1,7 +1,6 @@
 import type { Earning } from './points';
+import { MAX_EARNING_AGE_DAYS, MAX_POINTS_PER_DAY } from './rules';
 
-export const MAX_POINTS_PER_DAY = 1000;
-export const MAX_EARNING_AGE_DAYS = 30;
 export const MAX_EARNING_AGE_MS = MAX_EARNING_AGE_DAYS * 24 * 3_600_000;
 /** A phone's clock and the server's may disagree by this much. */
 const CLOCK_SLACK_MS = 60_000;
@@ -60,9 +59,8 @@ export function awardFor(earning: Earning, span: TimeSpan, member: Membership | 
   if (span.startedAt > nowMs + CLOCK_SLACK_MS) return nothing('in_future');
   if (span.startedAt < nowMs - MAX_EARNING_AGE_MS) return nothing('too_old');
   if (span.startedAt < member.linkedAt - CLOCK_SLACK_MS) return nothing('before_link');
-  if (member.earned.some((other) => other.startedAt < span.endedAt && span.startedAt < other.endedAt)) {
+  if (member.earned.some((other) => other.startedAt < span.endedAt && span.startedAt < other.endedAt))
     return nothing('overlap');
-  }
   const day = parisDay(span.startedAt);
   const sameDay = member.earned.filter((other) => parisDay(other.startedAt) === day);
   const left = sameDay.reduce((rest, other) => rest - other.points, MAX_POINTS_PER_DAY);

@@ -1,6 +1,6 @@
-// A receiver's error makes a line of fixes longer than the walk. A bend changes only the walker's direction, and a
-// change of pace only their speed, while error scatters both alike. So the lesser of the two scatters measures it.
-import { lengthOf } from './jumps';
+// Path length with the bias of GPS error removed. Error makes a line of fixes longer than the walk. A bend changes only
+// direction, and a change of pace only speed, while error scatters both alike: the lesser scatter estimates it.
+import { lengthOf } from '../geo/segment';
 
 /** Metres east and north, on a clock that runs only on the move. */
 export interface Waypoint {
@@ -11,7 +11,7 @@ export interface Waypoint {
 
 /** Speed is taken between points this far apart in time: the least that stands clear of the error. */
 const SPANS_SEC = [0, 9, 14, 19, 29, 39, 59];
-const MIN_SPEED_PER_SCATTER = 2.6;
+const MIN_SPEED_PER_SCATTER = 2.6; // The signal-to-noise ratio from which the correction holds.
 /** An error lasts a while, so a few steps lie between the chords compared. */
 const APART = { steps: 3, sec: 16 };
 /** The standard deviation of a normal variable, over the mean gap between two draws of it. */

@@ -1,3 +1,6 @@
+// An outlier filter on position: a fix that the walker could hardly have reached is a suspect, until the next one
+// bears it out or comes back.
+import { lengthOf } from '../geo/segment';
 import { M_PER_DEG_LAT, RAD_PER_DEG, type Position } from '../geo/sphere';
 import type { ActivityKind } from '../route/model';
 
@@ -34,51 +37,47 @@ const SPEED_MPS: Record<ActivityKind, { brisk: number; utmost: number; lasting: 
   hike: { brisk: 1.5, utmost: 4, lasting: 1.8 },
   cycle: { brisk: 10, utmost: 22, lasting: 11 },
 };
-const SLACK_M = 8;
-const VELOCITY_MEMORY_SEC = 8;
+const MAX_SPEED_UP = 1.5; // Whoever is already going fast may speed up by this factor.
+const SLACK_M = 8; // Added to the stated accuracies, which hold only two times in three.
+const VELOCITY_MEMORY_SEC = 8; // Long enough to average out noise, short enough to follow a turn.
+/** A move is kept up by one with this ratio of speeds, if the two together get this share of their length away. */
+const KEPT_UP = { minRatio: 0.5, minRatioAfterGap: 0.75, maxRatio: 2, minStraightness: 0.7 };
 /** A gap up to this long is bridged at the recent velocity when the fixes cannot tell the move. */
 export const LONG_GAP_SEC = 120;
 
-function strideBetween(from: Reading, to: Reading): Displacement {
+function moveBetween(from: Reading, to: Reading): Displacement {
   const mPerDegLng = M_PER_DEG_LAT * Math.cos(((from.lat + to.lat) / 2) * RAD_PER_DEG);
-  return {
-    to,
-    sec: to.sec - from.sec,
-    x: (to.lng - from.lng) * mPerDegLng,
-    y: (to.lat - from.lat) * M_PER_DEG_LAT,
-  };
+  const x = (to.lng - from.lng) * mPerDegLng;
+  return { to, sec: to.sec - from.sec, x, y: (to.lat - from.lat) * M_PER_DEG_LAT };
 }
 
-export const lengthOf = (x: number, y: number): number => Math.sqrt(x * x + y * y);
-
-function isWithin(filter: JumpFilter, from: Reading, stride: Displacement, speedMps: number): boolean {
-  const reachM = Math.max(speedMps, 1.5 * lengthOf(filter.vx, filter.vy)) * stride.sec;
-  return lengthOf(stride.x, stride.y) <= reachM + SLACK_M + from.accuracyM + stride.to.accuracyM;
+function isWithin(filter: JumpFilter, from: Reading, move: Displacement, speedMps: number): boolean {
+  const reachM = Math.max(speedMps, MAX_SPEED_UP * lengthOf(filter.vx, filter.vy)) * move.sec;
+  return lengthOf(move.x, move.y) <= reachM + SLACK_M + from.accuracyM + move.to.accuracyM;
 }
 
 /** Whether the latest reading is one that nobody could have reached. */
 export function isJumping(filter: JumpFilter, activity: ActivityKind): boolean {
   const { last, suspect } = filter;
   if (!suspect) return false;
-  const leap = strideBetween(last, suspect);
+  const leap = moveBetween(last, suspect);
   return !isWithin(filter, last, leap, SPEED_MPS[activity][leap.sec > LONG_GAP_SEC ? 'lasting' : 'utmost']);
 }
 
-/** Two strides at a like speed, the second not undoing the first. */
-function keepsGoing(first: Displacement, second: Displacement): boolean {
+function isKeptUp(first: Displacement, second: Displacement): boolean {
   const firstM = lengthOf(first.x, first.y);
   const secondM = lengthOf(second.x, second.y);
   const ratio = secondM / second.sec / (firstM / first.sec);
   const netM = lengthOf(first.x + second.x, first.y + second.y);
-  const likeness = first.sec > LONG_GAP_SEC ? 0.75 : 0.5;
-  return ratio > likeness && ratio < 2 && netM > 0.7 * (firstM + secondM);
+  const minRatio = first.sec > LONG_GAP_SEC ? KEPT_UP.minRatioAfterGap : KEPT_UP.minRatio;
+  return ratio > minRatio && ratio < KEPT_UP.maxRatio && netM > KEPT_UP.minStraightness * (firstM + secondM);
 }
 
 /** What to count for a reading that is still in doubt. */
 export function displacementToSuspect(filter: JumpFilter, activity: ActivityKind): Displacement | null {
   const { last, suspect } = filter;
   return (
-    suspect && (isJumping(filter, activity) ? deadReckoned(filter, suspect) : strideBetween(last, suspect))
+    suspect && (isJumping(filter, activity) ? deadReckoned(filter, suspect) : moveBetween(last, suspect))
   );
 }
 
@@ -89,14 +88,10 @@ export function deadReckoned(filter: JumpFilter, to: Reading): Displacement {
   return { to, sec, x: filter.vx * movingSec, y: filter.vy * movingSec };
 }
 
-function accept({ vx, vy }: JumpFilter, stride: Displacement): JumpFilter {
-  const weight = 1 / (stride.sec + VELOCITY_MEMORY_SEC);
-  return {
-    last: stride.to,
-    suspect: null,
-    vx: (vx * VELOCITY_MEMORY_SEC + stride.x) * weight,
-    vy: (vy * VELOCITY_MEMORY_SEC + stride.y) * weight,
-  };
+function accept({ vx, vy }: JumpFilter, move: Displacement): JumpFilter {
+  const weight = 1 / (move.sec + VELOCITY_MEMORY_SEC);
+  const blend = (mps: number, movedM: number): number => (mps * VELOCITY_MEMORY_SEC + movedM) * weight;
+  return { last: move.to, suspect: null, vx: blend(vx, move.x), vy: blend(vy, move.y) };
 }
 
 /**
@@ -107,24 +102,24 @@ export function filterJumps(
   filter: JumpFilter,
   activity: ActivityKind,
   reading: Reading,
-): { filter: JumpFilter; strides: Displacement[] } {
+): { filter: JumpFilter; moves: Displacement[] } {
   const { last, suspect } = filter;
-  const direct = strideBetween(last, reading);
+  const direct = moveBetween(last, reading);
   const isNear = isWithin(filter, last, direct, SPEED_MPS[activity].brisk);
   if (!suspect) {
-    if (isNear) return { filter: accept(filter, direct), strides: [direct] };
-    return { filter: { ...filter, suspect: reading }, strides: [] };
+    if (isNear) return { filter: accept(filter, direct), moves: [direct] };
+    return { filter: { ...filter, suspect: reading }, moves: [] };
   }
 
-  const leap = strideBetween(last, suspect);
-  const onward = strideBetween(suspect, reading);
-  if (keepsGoing(leap, onward))
-    return { filter: accept(accept(filter, leap), onward), strides: [leap, onward] };
+  const leap = moveBetween(last, suspect);
+  const onward = moveBetween(suspect, reading);
+  if (isKeptUp(leap, onward)) return { filter: accept(accept(filter, leap), onward), moves: [leap, onward] };
   const isJump = isJumping(filter, activity);
   if (isNear && (isJump || lengthOf(direct.x, direct.y) < lengthOf(onward.x, onward.y))) {
-    return { filter: accept(filter, direct), strides: [direct] };
+    return { filter: accept(filter, direct), moves: [direct] };
   }
   const first = isJump ? deadReckoned(filter, suspect) : leap;
   const next = filterJumps(accept(filter, first), activity, reading);
-  return { filter: next.filter, strides: [first, ...next.strides] };
+  return { filter: next.filter, moves: [first, ...next.moves] };
 }
+export { lengthOf };

@@ -1,3 +1,5 @@
+// Each fix goes through the jump filter, the altimeter and the sampler, which finds rests and adds up all else.
+import { lengthOf } from '../geo/segment';
 import type { Position } from '../geo/sphere';
 import { climbTo } from '../route/climb';
 import type { ActivityKind } from '../route/model';
@@ -5,7 +7,6 @@ import { latestHeightM, NO_HEIGHT, readHeight, type Altimeter } from './altimete
 import {
   deadReckoned,
   filterJumps,
-  lengthOf,
   displacementToSuspect,
   type JumpFilter,
   type Reading,
@@ -38,44 +39,27 @@ export function pauseOrResume(odometer: Odometer, press: 'pause' | 'resume', tim
   return { ...odometer, pauses: afterPress(odometer.pauses, press, timeMs) };
 }
 
-function speedOf({ vx, vy }: JumpFilter): number {
-  return lengthOf(vx, vy);
-}
+const speedOf = ({ vx, vy }: JumpFilter): number => lengthOf(vx, vy);
 
-function withStrides(
-  odometer: Odometer,
-  lastMs: number,
-  filter: JumpFilter,
-  strides: Displacement[],
-): Odometer {
+function withMoves(odometer: Odometer, lastMs: number, filter: JumpFilter, moves: Displacement[]): Odometer {
   const { activity, pauses } = odometer;
   const speedMps = speedOf(filter);
   let { altimeter, sampler } = odometer;
-  for (const stride of strides) {
-    const { sec, to } = stride;
-    altimeter = readHeight(altimeter, {
-      sec,
-      coveredM: speedMps * sec,
-      eleM: to.eleM,
-      profileM: to.profileM,
-    });
-    sampler = addDisplacement(sampler, activity, stride, altimeter.heightM, speedMps);
+  for (const move of moves) {
+    const { eleM, profileM } = move.to;
+    altimeter = readHeight(altimeter, { sec: move.sec, coveredM: speedMps * move.sec, eleM, profileM });
+    sampler = addDisplacement(sampler, activity, move, altimeter.heightM, speedMps);
   }
   return { activity, pauses, lastMs, filter, altimeter, sampler };
 }
 
 /** Starts from a fix that is the first, or the first after a pause: the way to it was not part of the activity. */
-function setOff(odometer: Odometer, timeMs: number, reading: Reading): Odometer {
+function startFrom(odometer: Odometer, timeMs: number, reading: Reading): Odometer {
   const { activity, filter } = odometer;
   let sampler = filter ? odometer.sampler : { ...odometer.sampler, accuracyM: reading.accuracyM };
   if (filter && reading.sec > filter.last.sec) {
-    sampler = addDisplacement(
-      sampler,
-      activity,
-      deadReckoned(filter, reading),
-      sampler.point.z,
-      speedOf(filter),
-    );
+    const move = deadReckoned(filter, reading);
+    sampler = addDisplacement(sampler, activity, move, sampler.point.z, speedOf(filter));
   }
   const { eleM, profileM } = reading;
   return {
@@ -95,16 +79,16 @@ export function countFix(odometer: Odometer, fix: UsableFix, profileM: number | 
   if (fallsInPause(pauses, timeMs)) return odometer;
   const reading: Reading = { lat, lng, sec: 0, accuracyM, profileM };
   if (Number.isFinite(fix.ele)) reading.eleM = fix.ele;
-  if (lastMs === null || !filter) return setOff(odometer, timeMs, reading);
+  if (lastMs === null || !filter) return startFrom(odometer, timeMs, reading);
 
   const lastSec = (filter.suspect ?? filter.last).sec;
   const activeSec = (timeMs - lastMs - pausedMsBetween(pauses, lastMs, timeMs)) / 1000;
   if (pauses.some(({ toMs }) => toMs !== null && toMs <= timeMs)) {
-    return setOff(odometer, timeMs, { ...reading, sec: lastSec + Math.min(activeSec, AROUND_PAUSE_SEC) });
+    return startFrom(odometer, timeMs, { ...reading, sec: lastSec + Math.min(activeSec, AROUND_PAUSE_SEC) });
   }
   reading.sec = lastSec + activeSec;
   const filtered = filterJumps(filter, activity, reading);
-  return withStrides(odometer, timeMs, filtered.filter, filtered.strides);
+  return withMoves(odometer, timeMs, filtered.filter, filtered.moves);
 }
 
 export function totalsOf(odometer: Odometer): Totals {

@@ -1,4 +1,6 @@
-import { lengthOf } from './jumps';
+// Stay-point detection: a rest is a stretch of samples whose radius of gyration is too small for any walk of that
+// duration. It is recognised after the fact, then trimmed of the last steps in and the first steps out.
+import { lengthOf } from '../geo/segment';
 
 /** The mean of a few seconds of fixes, in metres east, north and up from where the activity began. */
 export interface Sample {
@@ -10,7 +12,7 @@ export interface Sample {
   rested: boolean;
 }
 
-const MIN_REST_SEC = 20;
+const MIN_REST_SEC = 20; // A shorter stop cannot be told from noise.
 /** Slower than this over a whole stretch of time is a rest. A 1.5 km/h climb that doubles back still makes 0.2. */
 const REST_MPS = 0.15;
 /** Drift can cancel a slow walk for a while, so a stretch shorter than this must be stiller in proportion. */
@@ -19,7 +21,8 @@ const SURE_REST_SEC = 160;
 const BRISK = { samples: 8, overMps: 0.65, maxRestMps: 0.39 };
 /** Points spread evenly along a line lie this share of its length from their middle (root mean square). */
 const SPREAD_PER_LENGTH = 1 / Math.sqrt(12);
-const TRIM_ROUNDS = 4;
+const SEARCH_DRIFTS = 2; // A stretch spread this many times wider than drift will not narrow again.
+const TRIM_ROUNDS = 4; // Each trim moves the centre; by then it has stopped moving.
 
 /** Sums over a stretch of samples, weighted by time. */
 class Spread {
@@ -49,9 +52,8 @@ class Spread {
   }
 
   fromMiddleM(sample: Sample): number {
-    const x = sample.x - this.origin.x - this.x / this.sec;
-    const y = sample.y - this.origin.y - this.y / this.sec;
-    return Math.sqrt(x * x + y * y);
+    const { origin, sec, x, y } = this;
+    return lengthOf(sample.x - origin.x - x / sec, sample.y - origin.y - y / sec);
   }
 }
 
@@ -64,15 +66,15 @@ function stoppedMpsBeside(samples: readonly Sample[], last: number): number {
   return Math.min(BRISK.maxRestMps, paceMps - BRISK.overMps);
 }
 
-/** Where the longest stretch starts that ends at `last` and is too compact for a walk. */
-function restStart(samples: readonly Sample[], last: number, driftM: number): number | null {
+/** Where the longest stretch starts that ends at `last` and is too compact for a walk: `last` if none is. */
+function restStart(samples: readonly Sample[], last: number, driftM: number): number {
   const spread = new Spread(samples[last]);
   const afterMps = stoppedMpsBeside(samples, last + BRISK.samples);
-  let start: number | null = null;
+  let start = last;
   for (let i = last - 1; i >= 0; i--) {
     spread.add(samples[i], samples[i + 1]);
     const radiusM = spread.radiusM();
-    if (radiusM > 2 * driftM) break;
+    if (radiusM > SEARCH_DRIFTS * driftM) break;
     if (spread.sec < MIN_REST_SEC || radiusM >= driftM) continue;
     const restMps = Math.max(
       REST_MPS * Math.min(1, spread.sec / SURE_REST_SEC),
@@ -85,9 +87,7 @@ function restStart(samples: readonly Sample[], last: number, driftM: number): nu
 
 function markRestEnding(samples: Sample[], end: number, driftM: number): Sample[] {
   let first = restStart(samples, end, driftM);
-  if (first === null) return samples;
   let last = end;
-  // The stretch also holds the last steps in and the first steps out.
   for (let round = 0; round < TRIM_ROUNDS && first < last; round++) {
     const spread = new Spread(samples[last]);
     for (let i = first; i < last; i++) spread.add(samples[i], samples[i + 1]);
@@ -98,9 +98,8 @@ function markRestEnding(samples: Sample[], end: number, driftM: number): Sample[
     while (first < last && isOutside(samples[last], samples[last - 1])) last--;
   }
   if (samples[last].sec - samples[first].sec < MIN_REST_SEC / 2) return samples;
-  const start = first;
-  return samples.map((sample, i) =>
-    i > start && i <= last && !sample.rested ? { ...sample, rested: true } : sample,
+  return samples.map((each, i) =>
+    i > first && i <= last && !each.rested ? { ...each, rested: true } : each,
   );
 }
 

@@ -1,13 +1,14 @@
+import { lengthOf } from '../geo/segment';
 import type { ActivityKind } from '../route/model';
-import { lengthOf, type Displacement } from './jumps';
+import type { Displacement } from './jumps';
 import { markRest, type Sample } from './rests';
 import { accumulate, NO_RUNNING_TOTALS, type RunningTotals } from './runningTotals';
 
 type Point = Omit<Sample, 'rested'>;
 
-/** The last few minutes, kept so that a rest can be recognised after the fact, and the tally of all before. */
+/** The last few minutes, kept so that a rest can be recognised after the fact, and the totals of all before. */
 export interface Sampler {
-  /** Where the strides so far lead. */
+  /** Where the moves so far lead. */
   point: Point;
   /** The sum of the points since the last sample. */
   pending: Point & { count: number; startSec: number };
@@ -18,16 +19,19 @@ export interface Sampler {
   roughM: number;
 }
 
-const SAMPLE_SEC = 5;
+const SAMPLE_SEC = 5; // Averages out the noise that changes from one fix to the next.
+const SAMPLE_SEC_PER_ACCURACY_M = 0.5; // A poor receiver takes longer to tell drift from a slow walk.
 /** At speed, samples come sooner, or their means would cut corners. */
 const SAMPLE_M = 6;
-const MAX_SAMPLES = 80;
-const SETTLE_AT_ONCE = 16;
-const MIN_DRIFT_M = 12;
-const DRIFT_PER_ACCURACY = 1.5;
-const ACCURACY_STRIDES = 20;
-const ROUGHNESS_SAMPLES = 16;
-const SHORT_STEP_M = 12;
+const MAX_SAMPLES = 80; // Over five minutes: the longest that a rest takes to show.
+const SETTLE_AT_ONCE = 16; // Samples; spreads the cost of adding up.
+const MIN_DRIFT_M = 12; // Even a receiver that claims better wanders this far at rest.
+const DRIFT_PER_ACCURACY = 1.5; // The stated accuracy holds only two times in three.
+const REST_EXIT_DRIFTS = 1.5; // A walker this far from their last rest has left it.
+const ACCURACY_MOVES = 20; // Accuracy is averaged over about this many moves.
+const ROUGHNESS_SAMPLES = 16; // Likewise for roughness.
+const MAX_STRAY = { roughnesses: 2, marginM: 0.5 }; // Beyond this, a sample is a corner and not noise.
+const SHORT_STEP_M = 12; // Between samples further apart, most of what strays is the path's own bends.
 
 const ORIGIN: Point = { sec: 0, x: 0, y: 0, z: 0 };
 export const NO_SAMPLES: Sampler = {
@@ -40,30 +44,22 @@ export const NO_SAMPLES: Sampler = {
 };
 
 const driftOf = (accuracyM: number): number => Math.max(MIN_DRIFT_M, DRIFT_PER_ACCURACY * accuracyM);
-const toCm = (valueM: number): number => Math.round(valueM * 100) / 100 + 0;
 
-/**
- * Follows the median, so that real corners, which are few, do not pass for noise. Between samples that are far apart,
- * noise adds little distance and most of what strays is the path's own bends.
- */
+/** A running mean with outliers clipped, which follows the median. */
 function roughnessWith(roughM: number, [a, b, c]: Sample[]): number {
   const share = (b.sec - a.sec) / (c.sec - a.sec);
   const strayM = lengthOf(a.x + (c.x - a.x) * share - b.x, a.y + (c.y - a.y) * share - b.y);
   const stepM = (lengthOf(b.x - a.x, b.y - a.y) + lengthOf(c.x - b.x, c.y - b.y)) / 2;
   const noiseM = stepM > SHORT_STEP_M ? strayM * (SHORT_STEP_M / stepM) ** 3 : strayM;
-  return roughM + (Math.min(noiseM, 2 * roughM + 0.5) - roughM) / ROUGHNESS_SAMPLES;
+  const clippedM = Math.min(noiseM, MAX_STRAY.roughnesses * roughM + MAX_STRAY.marginM);
+  return roughM + (clippedM - roughM) / ROUGHNESS_SAMPLES;
 }
 
 function takeSample(sampler: Sampler, activity: ActivityKind): Sampler {
   const { sec, x, y, z, count } = sampler.pending;
   if (count === 0) return sampler;
-  const sample = {
-    sec: sec / count,
-    x: toCm(x / count),
-    y: toCm(y / count),
-    z: toCm(z / count),
-    rested: false,
-  };
+  const meanOf = (sumM: number): number => Math.round((sumM / count) * 100) / 100 + 0;
+  const sample = { sec: sec / count, x: meanOf(x), y: meanOf(y), z: meanOf(z), rested: false };
   let samples = markRest([...sampler.samples, sample], driftOf(sampler.accuracyM));
   let { settled, roughM } = sampler;
   if (samples.length > 2 && !samples[samples.length - 1].rested)
@@ -79,21 +75,14 @@ function takeSample(sampler: Sampler, activity: ActivityKind): Sampler {
 export function addDisplacement(
   before: Sampler,
   activity: ActivityKind,
-  stride: Displacement,
+  move: Displacement,
   heightM: number,
   speedMps: number,
 ): Sampler {
-  // A poor receiver drifts further, and it takes longer to tell that from a slow walk.
-  const sampleSec = Math.max(SAMPLE_SEC, before.accuracyM / 2);
-  const {
-    point: from,
-    pending: sum,
-    samples,
-    settled,
-    accuracyM,
-    roughM,
-  } = stride.sec >= sampleSec ? takeSample(before, activity) : before;
-  const point = { sec: from.sec + stride.sec, x: from.x + stride.x, y: from.y + stride.y, z: heightM };
+  const sampleSec = Math.max(SAMPLE_SEC, before.accuracyM * SAMPLE_SEC_PER_ACCURACY_M);
+  const flushed = move.sec >= sampleSec ? takeSample(before, activity) : before;
+  const { point: from, pending: sum, samples, settled, accuracyM, roughM } = flushed;
+  const point = { sec: from.sec + move.sec, x: from.x + move.x, y: from.y + move.y, z: heightM };
   const sampler = {
     point,
     pending: {
@@ -106,14 +95,14 @@ export function addDisplacement(
     },
     samples,
     settled,
-    accuracyM: accuracyM + (stride.to.accuracyM - accuracyM) / ACCURACY_STRIDES,
+    accuracyM: accuracyM + (move.to.accuracyM - accuracyM) / ACCURACY_MOVES,
     roughM,
   };
   const spanSec = point.sec - sum.startSec;
   return spanSec >= sampleSec || spanSec * speedMps >= SAMPLE_M ? takeSample(sampler, activity) : sampler;
 }
 
-/** The tally of everything up to the latest stride. Its last few minutes may yet turn out to be a rest. */
+/** The totals of everything up to the latest move. Their last few minutes may yet turn out to be a rest. */
 export function runningTotalsOf(sampler: Sampler, activity: ActivityKind): RunningTotals {
   const { point, samples, settled } = sampler;
   const all =
@@ -125,7 +114,7 @@ export function runningTotalsOf(sampler: Sampler, activity: ActivityKind): Runni
 export function isAtRest({ samples, point, accuracyM }: Sampler): boolean {
   for (let i = samples.length - 1; i >= 0; i--) {
     const { x, y, rested } = samples[i];
-    if (lengthOf(point.x - x, point.y - y) > 1.5 * driftOf(accuracyM)) return false;
+    if (lengthOf(point.x - x, point.y - y) > REST_EXIT_DRIFTS * driftOf(accuracyM)) return false;
     if (rested) return true;
   }
   return false;

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { ACTIVITY_KINDS, positionSchema } from '../route/model';
+import { USABLE_ACCURACY_M } from './rules';
 
 export const MAX_TRACK_FIXES = 200_000;
-/** Fixes less accurate than this are ignored. */
-const USABLE_ACCURACY_M = 50;
-
 /** The last moment that a `Date` can hold. */
 const MAX_TIME_MS = 8.64e15;
 const timeMs = z.number().min(0).max(MAX_TIME_MS).describe('Milliseconds since 1970, UTC');
@@ -35,13 +33,8 @@ export type Track = z.infer<typeof trackSchema>;
 export type UsableFix = Fix & { accuracyM: number };
 
 export function isUsable<T extends Fix>(fix: T): fix is T & UsableFix {
-  const { accuracyM } = fix;
-  return (
-    accuracyM !== null &&
-    accuracyM > 0 &&
-    accuracyM <= USABLE_ACCURACY_M &&
-    Number.isFinite(fix.lat + fix.lng)
-  );
+  const accuracyM = fix.accuracyM ?? 0;
+  return accuracyM > 0 && accuracyM <= USABLE_ACCURACY_M && Number.isFinite(fix.lat + fix.lng);
 }
 
 /** An activity's totals, in whole numbers. */

@@ -1,5 +1,4 @@
-import { MAX_EARNING_AGE_DAYS, MAX_POINTS_PER_DAY } from '@sentier/core/activity/award';
-import { MAX_PLAUSIBLE_KMH, MIN_EARNING_SEC } from '@sentier/core/activity/points';
+import * as rules from '@sentier/core/activity/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,11 +27,11 @@ export function PointsCard({ activityId }: { activityId: string }): ReactElement
 
   const { points, pointsStatus, pointsReason } = award;
   const limits = {
-    minutes: MIN_EARNING_SEC / 60,
+    minutes: rules.MIN_EARNING_SEC / 60,
     kmh: decimalText(Math.ceil((activity.distanceM * 36) / Math.max(1, activity.movingSec)) / 10),
-    maxKmh: MAX_PLAUSIBLE_KMH[activity.activity],
-    days: MAX_EARNING_AGE_DAYS,
-    cap: countText(MAX_POINTS_PER_DAY),
+    maxKmh: rules.MAX_PLAUSIBLE_KMH[activity.activity],
+    days: rules.MAX_EARNING_AGE_DAYS,
+    cap: countText(rules.MAX_POINTS_PER_DAY),
   };
   return (
     <Card title={points > 0 ? t('activities.points', { count: points }) : t('activities.noPoints')}>

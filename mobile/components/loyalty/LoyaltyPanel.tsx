@@ -1,5 +1,4 @@
-import { MAX_POINTS_PER_DAY } from '@sentier/core/activity/award';
-import { POINTS_PER_HOUR } from '@sentier/core/activity/points';
+import { MAX_POINTS_PER_DAY, POINTS_PER_HOUR } from '@sentier/core/activity/rules';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

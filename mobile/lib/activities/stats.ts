@@ -1,5 +1,6 @@
 import { getStats, type Stats } from '@sentier/core/api/activities';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { z } from 'zod';
 import { callApi } from '../session/callApi';
 import { isUnanswered } from '../api/failure';
 import { ownKey } from '../session/ownData';
@@ -8,15 +9,17 @@ import { networkFirst } from '../api/networkFirst';
 import { PHONE_ACTIVITIES } from '../walk/activities';
 import { listOnPhone } from './uploadResults';
 
+const storedStats: z.ZodType<Stats> = z.record(
+  z.enum(['activityCount', 'movingSec', 'distanceM', 'gainM', 'points']),
+  z.number(),
+);
 const NO_STATS: Stats = { activityCount: 0, movingSec: 0, distanceM: 0, gainM: 0, points: 0 };
 
 /** Null offline, until the server's totals have been seen once. */
 export function loadServerStats(userId: string): Promise<Stats | null> {
-  return networkFirst(ownKey(userId, 'stats'), () => callApi(getStats, {}, { asUser: userId })).catch(
-    (error) => {
-      if (isUnanswered(error)) return null;
-      throw error;
-    },
+  const fetchStats = (): Promise<Stats> => callApi(getStats, {}, { asUser: userId });
+  return networkFirst(ownKey(userId, 'stats'), fetchStats, storedStats).catch((error) =>
+    isUnanswered(error) ? null : Promise.reject(error),
   );
 }
 

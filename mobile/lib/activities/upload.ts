@@ -1,5 +1,6 @@
 import { putActivity } from '@sentier/core/api/activities';
 import { useQuery } from '@tanstack/react-query';
+import { z } from 'zod';
 import { callApi } from '../session/callApi';
 import { queryClient } from '../api/queryClient';
 import { i18n } from '../i18n';
@@ -14,21 +15,19 @@ import { loadServerStats } from './stats';
 /** A day's track is a few megabytes, and may leave over a weak connection. */
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-async function settle(id: string, answer: UploadResult): Promise<void> {
-  await storeUploadResult(id, answer);
+async function settle(id: string, result: UploadResult): Promise<void> {
+  await storeUploadResult(id, result);
   void queryClient.invalidateQueries({ queryKey: [PHONE_ACTIVITIES] });
 }
 
 const uploads = defineWrite<string>('activity', {
+  stored: z.string(),
   async send(id, asUser) {
     const activity = await readActivity(id);
     if (!activity) return;
     const body = { routeId: activity.routeId, track: await readActivityTrack(activity) };
-    const award = await callApi(
-      putActivity,
-      { params: { id }, body },
-      { asUser, timeout: UPLOAD_TIMEOUT_MS },
-    );
+    const options = { asUser, timeout: UPLOAD_TIMEOUT_MS };
+    const award = await callApi(putActivity, { params: { id }, body }, options);
     // From now on the server's totals count this activity, so the copy kept for offline use must too.
     await loadServerStats(asUser);
     await settle(id, { award });

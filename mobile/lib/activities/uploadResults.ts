@@ -1,6 +1,9 @@
-import type { Award } from '@sentier/core/activity/award';
+import { POINTS_REASONS, POINTS_STATUSES, type Award } from '@sentier/core/activity/award';
 import type { Problem } from '@sentier/core/api/problem';
+import { z } from 'zod';
 import { withDb } from '../storage/database';
+import { parseStored } from '../storage/parseStored';
+import { storedProblem } from '../storage/storedProblem';
 import type { PhoneActivity } from '../walk/activities';
 
 /** What the server said to an upload. */
@@ -9,18 +12,27 @@ export interface UploadResult {
   refusal?: Problem;
 }
 
+const storedAward = z.object({
+  pointsStatus: z.enum(POINTS_STATUSES),
+  points: z.number(),
+  pointsReason: z.enum(POINTS_REASONS).nullable(),
+});
+const storedResult: z.ZodType<UploadResult> = z
+  .object({ award: storedAward, refusal: storedProblem })
+  .partial();
+
 export type ActivityWithResult = PhoneActivity & UploadResult;
 
-export async function storeUploadResult(activityId: string, answer: UploadResult): Promise<void> {
+export async function storeUploadResult(activityId: string, result: UploadResult): Promise<void> {
   // The activity may have gone meanwhile, with its account.
   const sql = 'insert or replace into activityAnswers select id, ? from activities where id = ?';
-  await withDb((db) => db.runAsync(sql, JSON.stringify(answer), activityId));
+  await withDb((db) => db.runAsync(sql, JSON.stringify(result), activityId));
 }
 
 async function select(where: string, value: string | null): Promise<ActivityWithResult[]> {
   const sql = `select activities.*, answer from activities left join activityAnswers on activityId = id where ${where}`;
   const rows = await withDb((db) => db.getAllAsync<PhoneActivity & { answer: string | null }>(sql, value));
-  return rows.map(({ answer, ...activity }) => ({ ...activity, ...JSON.parse(answer ?? '{}') }));
+  return rows.map(({ answer, ...activity }) => ({ ...activity, ...parseStored(storedResult, answer) }));
 }
 
 export const readWithResult = async (id: string): Promise<ActivityWithResult | null> =>

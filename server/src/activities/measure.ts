@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { TimeSpan } from '@sentier/core/activity/award';
 import { isUsable, type Totals, type Track } from '@sentier/core/activity/track';
 import type { Course } from '@sentier/core/guidance/course';
@@ -6,7 +6,7 @@ import { guide, startGuidance } from '@sentier/core/guidance/step';
 import { viewOf } from '@sentier/core/guidance/view';
 import { invalid } from '../http/refusal';
 
-const ENTRIES_PER_TURN = 1000;
+const ENTRIES_PER_SLICE = 1000;
 /** The last moment that ISO 8601 writes with four digits. */
 const LAST_TIME_MS = Date.UTC(9999, 11, 31);
 
@@ -19,13 +19,13 @@ function spanOf({ entries }: Track): TimeSpan {
   return { startedAt: times.reduce((a, b) => Math.min(a, b)), endedAt };
 }
 
-/** Runs a track through the app's own guidance, in turns, so that a long one holds up no other request. */
+/** Runs a track through the app's own guidance, in slices, so that a long one holds up no other request. */
 export async function measure(track: Track, course: Course | null): Promise<TimeSpan & Totals> {
   const span = spanOf(track);
   let state = startGuidance(track.activity, track.entries[0].timeMs);
   for (const [i, entry] of track.entries.entries()) {
     ({ state } = guide(course, state, entry));
-    if (i % ENTRIES_PER_TURN === ENTRIES_PER_TURN - 1) await nextTurn();
+    if (i % ENTRIES_PER_SLICE === ENTRIES_PER_SLICE - 1) await yieldToEventLoop();
   }
   return { ...span, ...viewOf(course, state).totals };
 }

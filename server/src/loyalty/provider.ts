@@ -37,7 +37,7 @@ export interface ProviderSettings {
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 
-/** A provider that signs in by OpenID Connect, and has the points API that docs/loyalty.md describes. */
+/** A provider that signs in by OpenID Connect, and has the points API that docs/accounts.md describes. */
 export function connectProvider(settings: ProviderSettings, send: Fetch = fetch): LoyaltyProvider {
   const { issuer, clientId, clientSecret, apiUrl, rewardsUrl } = settings;
   let discovered: Configuration | undefined;
