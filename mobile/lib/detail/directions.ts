@@ -1,6 +1,7 @@
 import type { Position } from '@sentier/core/geo/sphere';
 import { canOpenURL, openURL } from 'expo-linking';
 import { Platform } from 'react-native';
+import { z } from 'zod';
 import { i18n } from '../i18n';
 import { ask } from '../prompts/ask';
 import { storeValue, readValue } from '../storage/keyValueStore';
@@ -28,7 +29,7 @@ async function chooseAmong(apps: NavigationApp[]): Promise<NavigationApp | undef
 
 /** Whether a choice of app has been remembered, and there is another to make. */
 export async function canChangeApp(): Promise<boolean> {
-  return (await readValue(CHOICE_KEY)) !== null && (await installedApps()).length > 1;
+  return (await readValue(CHOICE_KEY, z.string())) !== null && (await installedApps()).length > 1;
 }
 
 /** Opens the user's navigation app towards a place. Rejects where nothing can be opened. */
@@ -36,7 +37,7 @@ export async function openDirections(to: Position, { askAgain = false } = {}): P
   const inBrowser = (): Promise<true> => openURL(webDirectionsUrl(to));
   if (Platform.OS === 'android') return void (await openURL(geoUri(to)).catch(inBrowser));
 
-  const [apps, chosen] = await Promise.all([installedApps(), readValue<string>(CHOICE_KEY)]);
+  const [apps, chosen] = await Promise.all([installedApps(), readValue(CHOICE_KEY, z.string())]);
   if (apps.length === 0) return void (await inBrowser());
   const remembered = askAgain ? undefined : apps.find(({ scheme }) => scheme === chosen);
   const app = apps.length === 1 ? apps[0] : (remembered ?? (await chooseAmong(apps)));

@@ -1,6 +1,7 @@
 import { inTransaction, withDb } from '../storage/database';
 import type { Draft, DraftForm } from './draft';
 import { joinLegs, type Leg } from './line';
+import { parseForm, parseLegs } from './storedDraft';
 
 export interface DraftSummary {
   id: string;
@@ -10,31 +11,22 @@ export interface DraftSummary {
 }
 
 /** The line that each draft has on disk, so that a change to the form alone does not write it again. */
-const storedLegs = new Map<string, Leg[]>();
+const writtenLegs = new Map<string, Leg[]>();
 
 export async function writeDraft({ id, userId, form, legs }: Draft): Promise<void> {
-  try {
-    await inTransaction(async (db) => {
-      const { changes } = await db.runAsync('update drafts set form = ?, updatedAt = ? where id = ?', [
-        JSON.stringify(form),
-        Date.now(),
-        id,
-      ]);
-      if (changes > 0 && storedLegs.get(id) === legs) return;
-      await db.runAsync('insert or replace into drafts values (?, ?, ?, ?, ?)', [
-        id,
-        userId,
-        JSON.stringify(form),
-        joinLegs(legs).distanceM,
-        Date.now(),
-      ]);
-      await db.runAsync('insert or replace into draftLines values (?, ?)', [id, JSON.stringify(legs)]);
-      storedLegs.set(id, legs);
-    });
-  } catch (error) {
-    storedLegs.delete(id);
+  const [formJson, nowMs] = [JSON.stringify(form), Date.now()];
+  await inTransaction(async (db) => {
+    const update = 'update drafts set form = ?, updatedAt = ? where id = ?';
+    const { changes } = await db.runAsync(update, [formJson, nowMs, id]);
+    if (changes > 0 && writtenLegs.get(id) === legs) return;
+    const row = [id, userId, formJson, joinLegs(legs).distanceM, nowMs];
+    await db.runAsync('insert or replace into drafts values (?, ?, ?, ?, ?)', row);
+    await db.runAsync('insert or replace into draftLines values (?, ?)', [id, JSON.stringify(legs)]);
+    writtenLegs.set(id, legs);
+  }).catch((error) => {
+    writtenLegs.delete(id);
     throw error;
-  }
+  });
 }
 
 export async function readDraft(userId: string, id: string): Promise<Draft | null> {
@@ -44,7 +36,7 @@ export async function readDraft(userId: string, id: string): Promise<Draft | nul
       [id, userId],
     ),
   );
-  return row && { id, userId, form: JSON.parse(row.form), legs: JSON.parse(row.legs) };
+  return row && { id, userId, form: parseForm(row.form), legs: parseLegs(row.legs) };
 }
 
 /** Last changed first. */
@@ -55,10 +47,10 @@ export async function listDrafts(userId: string): Promise<DraftSummary[]> {
       userId,
     ),
   );
-  return rows.map((row) => ({ ...row, form: JSON.parse(row.form) }));
+  return rows.map((row) => ({ ...row, form: parseForm(row.form) }));
 }
 
 export async function deleteDraft(id: string): Promise<void> {
   await withDb((db) => db.runAsync('delete from drafts where id = ?', id));
-  storedLegs.delete(id);
+  writtenLegs.delete(id);
 }

@@ -28,9 +28,9 @@ export async function submitDraft(draft: Draft): Promise<VersionSummary> {
   const line = joinLegs(draft.legs);
   const code = problemOf(line);
   if (code) throw new ApiFailure(422, { code, message: code, field: 'geometry' });
-  const { photos, isLoop, ...wording } = draftFormSchema.parse(draft.form);
+  const { photos, isLoop, ...fields } = draftFormSchema.parse(draft.form);
   const body = {
-    ...wording,
+    ...fields,
     isLoop: isLoop ?? looksLikeLoop(line),
     photoIds: await uploadPhotos(photos, userId),
     geometry: line.trace,

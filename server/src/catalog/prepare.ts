@@ -63,7 +63,11 @@ function checkLine(line: Trace, lengthM: number): void {
   }
 }
 
-async function profileOf(line: Trace, raw: RawRoute, region: Services['region']): Promise<Trace | null> {
+async function withBestHeights(
+  line: Trace,
+  raw: RawRoute,
+  region: Services['region'],
+): Promise<Trace | null> {
   const complete = raw.recorded ? null : withOwnHeights(line, 0);
   if (complete && !hasConstantHeight(complete)) return complete;
   const draped = await withTerrainHeights(line, (points) => region.heightsAt(points));
@@ -86,10 +90,10 @@ export async function prepareRoute(
   const distanceM = Math.round(traceLengthM(line));
   checkLine(line, distanceM);
 
-  const profile = await profileOf(line, raw, region);
+  const withHeights = await withBestHeights(line, raw, region);
   const isLoop = raw.isLoop ?? endsAtStart(line);
-  const climb = profile
-    ? climbOf(profile)
+  const climb = withHeights
+    ? climbOf(withHeights)
     : { gainM: raw.statedAscentM, lossM: raw.statedDescentM ?? (isLoop ? raw.statedAscentM : 0) };
   if (climb.gainM === undefined) {
     const filler =
@@ -113,7 +117,7 @@ export async function prepareRoute(
     lossM: Math.round(climb.lossM ?? 0),
     credit: raw.credit ?? null,
     photoIds: raw.photoIds ?? [],
-    geometry: profile ?? withoutHeights(line),
+    geometry: withHeights ?? withoutHeights(line),
     ...(await paths.turnsAlong(line)),
   };
 }

@@ -64,7 +64,7 @@ export interface CatalogTables {
     /** An import gives the badge once, so that a moderator can take it away. */
     gaveBadge: Generated<Flag>;
   };
-  /** One row, which imports lock to take turns. `regionStamp` names the region files whose routes are loaded. */
+  /** One row, which imports lock to run one at a time. `regionStamp` names the region files whose routes are loaded. */
   importState: { regionStamp: string };
   routeTraces: { versionId: string; turns: JsonText; geometry: Uint8Array };
 }

@@ -9,10 +9,10 @@ import type { VersionStatus } from './tables';
 import { traceToBytes } from './traceBytes';
 
 type Figures = 'distanceM' | 'durationMin' | 'gainM' | 'lossM';
-type Wording = 'title' | 'description' | 'activity' | 'difficulty' | 'isLoop' | 'photoIds';
+type AuthorFields = 'title' | 'description' | 'activity' | 'difficulty' | 'isLoop' | 'photoIds';
 
 /** One version of a route, with its figures and turns worked out. */
-export interface RouteContent extends Pick<RouteSummary, Figures | Wording>, TurnLists {
+export interface RouteContent extends Pick<RouteSummary, Figures | AuthorFields>, TurnLists {
   difficultyStated: boolean;
   credit: string | null;
   geometry: Trace;

@@ -78,8 +78,8 @@ function branchesAfter({ end_node }: Edge): Branch[] {
 }
 
 /** Follows samples of a trace along the network. Where two in a row are not joined by a path, there is no step. */
-export async function stepsAlong(network: PathGraph, samples: Position[]): Promise<MatchStep[]> {
-  const answer = await network.match(samples, ATTRIBUTES, 'map_snap');
+export async function stepsAlong(graph: PathGraph, samples: Position[]): Promise<MatchStep[]> {
+  const answer = await graph.match(samples, ATTRIBUTES, 'map_snap');
   if (!answer?.edges) return [];
   const { edges, matched_points: points } = answer;
   const shape = decodeShape(answer.shape);
@@ -112,10 +112,10 @@ export async function stepsAlong(network: PathGraph, samples: Position[]): Promi
       step.way.push(place);
       if (sides[edge].length === 0) continue;
       const [back, ahead] = [branchAt(edge, -1), branchAt(edge, 1)];
-      const goesRound = edges[edge + 1].roundabout === true;
+      const entersRoundabout = edges[edge + 1].roundabout === true;
       step.junctions.push({
         matchM: endM(edge),
-        entersRoundabout: goesRound,
+        entersRoundabout,
         place,
         back,
         ahead,

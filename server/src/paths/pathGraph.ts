@@ -50,7 +50,7 @@ const ANY_PATH = {
 };
 
 /** The pool has four threads, and files and passwords need one too. */
-const inTurn = pLimit(3);
+const limitQueries = pLimit(3);
 /** The binding caches each thread's state by its actor's address, so a freed actor could pass its graph to a new one. */
 const everyActor: Actor[] = [];
 const require = createRequire(import.meta.url);
@@ -97,14 +97,14 @@ export async function openPathGraph(valhalla: Valhalla, folder: string): Promise
 
     async route(ends, costing) {
       const query = { ...costing, locations: toLocations(ends), directions_type: 'none' };
-      const answer = await inTurn(() => actor.route(query)).catch(nullWithoutPath);
+      const answer = await limitQueries(() => actor.route(query)).catch(nullWithoutPath);
       return answer && decodeShape(answer.trip.legs[0].shape);
     },
 
     match(points, attributes, how) {
       const filters = { action: 'include', attributes };
       const query = { ...ANY_PATH, shape: toLocations(points), shape_match: how, filters };
-      return inTurn(() => actor.traceAttributes(query)).catch(nullWithoutPath);
+      return limitQueries(() => actor.traceAttributes(query)).catch(nullWithoutPath);
     },
   };
 }

@@ -30,7 +30,7 @@ export function openPaths(
 ): Paths {
   const closing = new AbortController();
   let valhalla: Valhalla | null | undefined;
-  let current: { folder: string; network: Promise<PathGraph>; retryAtMs: number } | undefined;
+  let current: { folder: string; graph: Promise<PathGraph>; retryAtMs: number } | undefined;
 
   async function buildAndOpen(engine: Valhalla, file: string, folder: string): Promise<PathGraph> {
     try {
@@ -50,7 +50,7 @@ export function openPaths(
   }
 
   /** The network of the paths file as it is now. The first call, and the first after a change, builds it. */
-  async function network(): Promise<PathGraph | null> {
+  async function graph(): Promise<PathGraph | null> {
     if (!pathsFile) return null;
     if (valhalla === undefined) {
       valhalla = loadValhalla();
@@ -60,20 +60,20 @@ export function openPaths(
     if (!valhalla) return null;
     const folder = graphFolderFor(pathsFile, DATA_DIR, valhalla.VALHALLA_VERSION);
     if (current?.folder !== folder || Date.now() > current.retryAtMs) {
-      current = { folder, network: buildAndOpen(valhalla, pathsFile, folder), retryAtMs: Infinity };
+      current = { folder, graph: buildAndOpen(valhalla, pathsFile, folder), retryAtMs: Infinity };
     }
-    return current.network;
+    return current.graph;
   }
 
   return {
     async turnsAlong(trace) {
-      const known = await network();
+      const known = await graph();
       return turnListsOf(trace, known?.mayCover(trace) ? await matchTrace(known, trace) : undefined);
     },
 
     async wayBetween(from, to, activity) {
       const waited = new AbortController();
-      const known = await Promise.race([network(), sleep(DRAWING_WAIT_MS, null, { signal: waited.signal })])
+      const known = await Promise.race([graph(), sleep(DRAWING_WAIT_MS, null, { signal: waited.signal })])
         .catch(() => null)
         .finally(() => waited.abort());
       return known && safeWay(known, [from, to], activity);
@@ -81,7 +81,7 @@ export function openPaths(
 
     async close() {
       closing.abort();
-      await current?.network.catch(() => null);
+      await current?.graph.catch(() => null);
     },
   };
 }

@@ -27,10 +27,10 @@ const COSTINGS: Record<ActivityKind, object[]> = {
   cycle: [byBike({ bicycle_type: 'hybrid' }), byBike({ bicycle_type: 'mountain', avoid_bad_surfaces: 1 })],
 };
 
-async function isSafe(network: PathGraph, way: Position[]): Promise<boolean> {
+async function isSafe(graph: PathGraph, way: Position[]): Promise<boolean> {
   const line = withoutRepeats(way);
   if (line.length < 2) return true;
-  const answer = await network.match(line, ['edge.sac_scale', 'edge.use', 'edge.names'], 'walk_or_snap');
+  const answer = await graph.match(line, ['edge.sac_scale', 'edge.use', 'edge.names'], 'walk_or_snap');
   return (
     answer?.edges?.every(
       ({ sac_scale = 0, use, names }) =>
@@ -41,13 +41,13 @@ async function isSafe(network: PathGraph, way: Position[]): Promise<boolean> {
 
 /** A way between two places that takes no climbing path, or null. */
 export async function safeWay(
-  network: PathGraph,
+  graph: PathGraph,
   ends: [Position, Position],
   activity: ActivityKind,
 ): Promise<Position[] | null> {
   for (const costing of COSTINGS[activity]) {
-    const way = await network.route(ends, costing);
-    if (!way || (await isSafe(network, way))) return way;
+    const way = await graph.route(ends, costing);
+    if (!way || (await isSafe(graph, way))) return way;
   }
   return null;
 }

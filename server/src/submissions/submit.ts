@@ -36,11 +36,11 @@ export async function storeSubmission(
   authorId: string,
   submission: Submission,
 ): Promise<VersionRow> {
-  const { geometry, ascentM, photoIds, ...wording } = submission;
+  const { geometry, ascentM, photoIds, ...form } = submission;
   const contentHash = hash('sha256', JSON.stringify(submission));
   // The terrain comes first for a drawn line too: its heights were smoothed one segment at a time.
   const content = await prepareRoute(services, {
-    ...wording,
+    ...form,
     line: geometry,
     recorded: true,
     statedAscentM: ascentM ?? undefined,
@@ -49,8 +49,8 @@ export async function storeSubmission(
     await claimRoute(trx, routeId, authorId);
     const versions = selectVersions(trx).where('routes.id', '=', routeId);
     const latest = await latestOf(versions);
-    const stands = latest?.status === 'pending' || (latest?.status === 'published' && !latest.hidden);
-    if (stands && latest.contentHash === contentHash) return latest;
+    const isCurrent = latest?.status === 'pending' || (latest?.status === 'published' && !latest.hidden);
+    if (isCurrent && latest.contentHash === contentHash) return latest;
     const versionId = await putVersion(trx, routeId, 'pending', {
       ...content,
       contentHash,

@@ -1,8 +1,8 @@
 import { simplifiedIndexes } from '../../geo/simplify';
 import { bearingDeg, metresBetween, turnDeg } from '../../geo/sphere';
-import { nearestAlong, pointAt, type Trace } from '../../geo/trace';
+import { cumulativeM, nearestAlong, pointAt, type Trace } from '../../geo/trace';
 
-/** A change of direction in the trace's outline, with the length of the straight on either side. */
+/** A change of direction in the simplified trace, with the length of the straight on either side. */
 export interface Bend {
   atM: number;
   /** Right is positive. */
@@ -11,39 +11,34 @@ export interface Bend {
   afterM: number;
 }
 
-/** A corner this sharp stands by itself, unless the next one is so near that noise could have made them. */
-const SQUARE_DEG = 65;
-export const MIN_GAP_IN_TOLERANCES = 2;
-
-/** Smaller wiggles are GPS noise or drawing error. The rougher the trace, the larger they can be. */
-const WIGGLE = { leastM: 5, mostM: 13, timesRoughness: 6 };
-const ROUGHNESS = { overM: 15, probes: 100 };
-/** Bends the same way this close are one corner. Sharper than this, they are two, unless they are the tip of a spike. */
-const TIGHT = { spanM: 12, angleDeg: 135, tipM: 8 };
-/**
- * Bends are also one corner, rounded or cut between two points, where they are short beside their straights. Between
- * long straights, a wobble to the other side is part of it too.
- */
-const ROUNDED = { spanM: 55, timesShorter: 1.5, straightM: 100 };
-/** A bend under this does not end a straight. */
-const SLIGHT_DEG = 20;
+const SQUARE_DEG = 65; // A bend this sharp is a corner by itself, never part of a rounded one.
+export const MIN_GAP_IN_TOLERANCES = 2; // Noise alone can make two bends that are nearer than this.
+const MIN_TOLERANCE_M = 5; // Even a drawn trace strays this far from its path.
+const MAX_TOLERANCE_M = 13; // Any more would erase a real dog-leg.
+const TOLERANCE_IN_ROUGHNESS = 6; // Noise peaks at about this many times its median.
+const HALF_CHORD_M = 15; // A path is nearly straight over twice this, so the rest is noise.
+const ROUGHNESS_PROBES = 100; // Enough for a steady median, at a fixed cost.
+const TIGHT_SPAN_M = 12; // Bends to one side within this are one corner,
+const TIGHT_MAX_DEG = 135; // unless together they turn more, as a square hairpin does,
+const SPIKE_TIP_M = 8; // and are too far apart to be the tip of a spike.
+const ROUNDED_SPAN_M = 55; // The longest corner that is rounded, or cut between two points.
+const ROUNDED_STRAIGHT_IN_SPANS = 1.5; // With shorter straights on either side, it is a curve.
+const LONG_STRAIGHT_M = 100; // Between straights this long, a wobble to the other side is part of the corner.
+const SLIGHT_DEG = 20; // A bend under this does not end a straight.
 
 /** The size of this trace's noise, from how far it typically lies from its own chord. */
 export function noiseToleranceM(trace: Trace, along: Float64Array): number {
-  const { overM, probes } = ROUGHNESS;
-  const chordAlong = new Float64Array(2);
-  const asideM = Float64Array.from({ length: probes }, (_, i) => {
-    const atM = (along[along.length - 1] * (i + 0.5)) / probes;
-    const chord = [pointAt(trace, along, atM - overM), pointAt(trace, along, atM + overM)];
-    chordAlong[1] = metresBetween(chord[0], chord[1]);
-    return nearestAlong(chord, chordAlong, pointAt(trace, along, atM), 0, Infinity).awayM;
+  const asideM = Float64Array.from({ length: ROUGHNESS_PROBES }, (_, i) => {
+    const atM = (along[along.length - 1] * (i + 0.5)) / ROUGHNESS_PROBES;
+    const chord = [pointAt(trace, along, atM - HALF_CHORD_M), pointAt(trace, along, atM + HALF_CHORD_M)];
+    return nearestAlong(chord, cumulativeM(chord), pointAt(trace, along, atM), 0, Infinity).awayM;
   });
-  const roughnessM = asideM.sort()[probes >> 1];
-  return Math.min(WIGGLE.mostM, Math.max(WIGGLE.leastM, WIGGLE.timesRoughness * roughnessM));
+  const roughnessM = asideM.sort()[ROUGHNESS_PROBES >> 1];
+  return Math.min(MAX_TOLERANCE_M, Math.max(MIN_TOLERANCE_M, TOLERANCE_IN_ROUGHNESS * roughnessM));
 }
 
-function outlineBends(trace: Trace, along: Float64Array, wiggleM: number): Bend[] {
-  const kept = simplifiedIndexes(trace, wiggleM);
+function simplifiedBends(trace: Trace, along: Float64Array, toleranceM: number): Bend[] {
+  const kept = simplifiedIndexes(trace, toleranceM);
   return kept.slice(1, -1).map((index, k) => {
     const [from, at, to] = [trace[kept[k]], trace[index], trace[kept[k + 2]]];
     return {
@@ -108,18 +103,17 @@ function merged(bends: Bend[], mostM: number, isOne: (run: Bend[], spanM: number
 }
 
 function isTight(run: Bend[], spanM: number): boolean {
-  return isOneSided(run) && (spanM < TIGHT.tipM || Math.abs(netDeg(run)) <= TIGHT.angleDeg);
+  return isOneSided(run) && (spanM < SPIKE_TIP_M || Math.abs(netDeg(run)) <= TIGHT_MAX_DEG);
 }
 
-/** The trace's bends, in order, with wiggles under `wiggleM` left out and each rounded corner as one. */
-export function bendsOf(trace: Trace, along: Float64Array, wiggleM: number): Bend[] {
+/** The trace's bends, in order, with noise under `toleranceM` left out and each rounded corner as one. */
+export function bendsOf(trace: Trace, along: Float64Array, toleranceM: number): Bend[] {
   function isRounded(run: Bend[], spanM: number): boolean {
     const straightM = Math.min(run[0].beforeM, run[run.length - 1].afterM);
-    const areTwoCorners = run.filter(isSquare).length > 1 && spanM >= MIN_GAP_IN_TOLERANCES * wiggleM;
-    return (
-      !areTwoCorners && straightM >= (isOneSided(run) ? ROUNDED.timesShorter * spanM : ROUNDED.straightM)
-    );
+    const areTwoCorners = run.filter(isSquare).length > 1 && spanM >= MIN_GAP_IN_TOLERANCES * toleranceM;
+    const minStraightM = isOneSided(run) ? ROUNDED_STRAIGHT_IN_SPANS * spanM : LONG_STRAIGHT_M;
+    return !areTwoCorners && straightM >= minStraightM;
   }
-  const tight = merged(outlineBends(trace, along, wiggleM), TIGHT.spanM, isTight);
-  return merged(withoutSlight(tight), ROUNDED.spanM, isRounded);
+  const tight = merged(simplifiedBends(trace, along, toleranceM), TIGHT_SPAN_M, isTight);
+  return merged(withoutSlight(tight), ROUNDED_SPAN_M, isRounded);
 }

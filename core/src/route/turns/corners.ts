@@ -11,19 +11,16 @@ export interface Corner {
   isReversal: boolean;
 }
 
-const CLEAR = { angleDeg: 55, legM: 35 };
-const CLEAR_BETWEEN_STRAIGHTS = { angleDeg: 40, legM: 100 };
-/** On a rough trace, a straight must be longer before it is believed. */
-const LEG_IN_WIGGLES = 5;
-/** More square corners than this in quick succession are a scribble, such as a receiver draws at rest. */
-const MAX_STAGGERED = 4;
-const HAIRPIN = { angleDeg: 115, widthM: 30, legM: 150, inSeries: 3 };
-const TIGHT_HAIRPIN = { angleDeg: 140, legM: 400 };
-const REVERSAL_DEG = 150;
-/**
- * The way back is the way out if it stays this close at each of these distances: drawn, or recorded. It must also get
- * `awayM` from the tip, which the drift of a rest does not.
- */
+const CLEAR = { angleDeg: 55, legM: 35 }; // A walker sees this as a corner, and not as the path winding.
+const CLEAR_BETWEEN_STRAIGHTS = { angleDeg: 40, legM: 100 }; // Long straights make a gentler one stand out.
+const MIN_LEG_IN_TOLERANCES = 5; // Noise alone can draw a shorter straight.
+const MAX_STAGGERED_CORNERS = 4; // More in quick succession are a scribble, such as a receiver draws at rest.
+const HAIRPIN = { angleDeg: 115, widthM: 30, legM: 150 }; // Street corners are squarer, or farther apart.
+const TIGHT_HAIRPIN = { angleDeg: 140, legM: 400 }; // A mountain road's hairpins are sharper, with longer legs.
+const MIN_SWITCHBACK_HAIRPINS = 3; // Two may be a Z between two junctions.
+const REVERSAL_DEG = 150; // Noise opens a true turn-back by up to 30°.
+const RETRACE_SLACK_SHARE = 0.5; // Noise lengthens the way out and the way back unequally, by up to this.
+/** The way back is the way out if it is `withinM` of it at each of `overM`. A rest's drift never gets `awayM` away. */
 const RETRACED = [
   { withinM: 1, overM: [10, 20], awayM: 18 },
   { withinM: 2, overM: [15, 30], awayM: 20 },
@@ -51,17 +48,17 @@ function switchbacksIn(bends: Bend[]): Set<Bend> {
     const { legM } = Math.abs(hairpin.angleDeg) < TIGHT_HAIRPIN.angleDeg ? HAIRPIN : TIGHT_HAIRPIN;
     if (next?.angleDeg * hairpin.angleDeg < 0 && next.bends[0].atM - hairpin.bends[0].atM <= legM) return;
     const series = hairpins.slice(first, i + 1);
-    if (series.length >= HAIRPIN.inSeries)
+    if (series.length >= MIN_SWITCHBACK_HAIRPINS)
       for (const one of series) one.bends.forEach((bend) => silent.add(bend));
     first = i + 1;
   });
   return silent;
 }
 
-function isClear({ angleDeg, beforeM, afterM }: Bend, wiggleM: number): boolean {
+function isClear({ angleDeg, beforeM, afterM }: Bend, toleranceM: number): boolean {
   const legM = Math.min(beforeM, afterM);
   return (
-    legM >= LEG_IN_WIGGLES * wiggleM &&
+    legM >= MIN_LEG_IN_TOLERANCES * toleranceM &&
     [CLEAR, CLEAR_BETWEEN_STRAIGHTS].some(
       (least) => Math.abs(angleDeg) >= least.angleDeg && legM >= least.legM,
     )
@@ -69,38 +66,37 @@ function isClear({ angleDeg, beforeM, afterM }: Bend, wiggleM: number): boolean 
 }
 
 /** Square corners in quick succession, such as a dog-leg: the short legs between them do not make them unclear. */
-function staggeredIn(bends: Bend[], wiggleM: number): Set<Bend> {
+function staggeredIn(bends: Bend[], toleranceM: number): Set<Bend> {
   const staggered = new Set<Bend>();
   let run: Bend[] = [];
   bends.forEach((bend, i) => {
     run.push(bend);
     if (bend.afterM < CLEAR.legM && i < bends.length - 1) return;
-    const straightsM = run.flatMap(({ beforeM, afterM }) => [beforeM, afterM]);
-    const shortestM = straightsM.reduce((least, oneM) => Math.min(least, oneM));
-    const isStaggered = shortestM < CLEAR.legM && shortestM >= MIN_GAP_IN_TOLERANCES * wiggleM;
-    if (isStaggered && run.length <= MAX_STAGGERED && run.every(isSquare))
+    const shortestM = run.reduce((least, one) => Math.min(least, one.beforeM, one.afterM), Infinity);
+    const isStaggered = shortestM < CLEAR.legM && shortestM >= MIN_GAP_IN_TOLERANCES * toleranceM;
+    if (isStaggered && run.length <= MAX_STAGGERED_CORNERS && run.every(isSquare))
       for (const one of run) staggered.add(one);
     run = [];
   });
   return staggered;
 }
 
-/** The trace's clear turns and its reversals, in order. Curves, wiggles and switchbacks are left out. */
+/** The trace's clear corners and its reversals, in order. Curves, noise and switchbacks are left out. */
 export function cornersOf(trace: Trace, along: Float64Array): Corner[] {
   const apartM = (aM: number, bM: number): number =>
     metresBetween(pointAt(trace, along, aM), pointAt(trace, along, bM));
 
-  /** Noise lengthens the two ways unequally, so the way out is searched on either side of the same distance. */
   function retraces(atM: number, overM: number, withinM: number): boolean {
     if (atM < overM || atM + overM > along[along.length - 1]) return false;
     const onWayBack = pointAt(trace, along, atM + overM);
-    return nearestAlong(trace, along, onWayBack, atM - 1.5 * overM, atM - overM / 2).awayM <= withinM;
+    const slackM = RETRACE_SLACK_SHARE * overM;
+    return nearestAlong(trace, along, onWayBack, atM - overM - slackM, atM - overM + slackM).awayM <= withinM;
   }
 
-  const wiggleM = noiseToleranceM(trace, along);
-  const bends = bendsOf(trace, along, wiggleM);
+  const toleranceM = noiseToleranceM(trace, along);
+  const bends = bendsOf(trace, along, toleranceM);
   const switchbacks = switchbacksIn(bends);
-  const staggered = staggeredIn(bends, wiggleM);
+  const staggered = staggeredIn(bends, toleranceM);
   return bends.flatMap((bend) => {
     const { atM, angleDeg } = bend;
     const isSwitchback = switchbacks.has(bend);
@@ -113,7 +109,7 @@ export function cornersOf(trace: Trace, along: Float64Array): Corner[] {
               overM.every((oneM) => retraces(atM, oneM, withinM)) &&
               overM.some((oneM) => apartM(atM, atM + oneM) >= awayM),
           ));
-    const isTold = isReversal || (!isSwitchback && (isClear(bend, wiggleM) || staggered.has(bend)));
-    return isTold ? [{ atM, angleDeg, isReversal }] : [];
+    const isAnnounced = isReversal || (!isSwitchback && (isClear(bend, toleranceM) || staggered.has(bend)));
+    return isAnnounced ? [{ atM, angleDeg, isReversal }] : [];
   });
 }

@@ -20,13 +20,11 @@ export interface Junction {
   others: Branch[];
 }
 
-/** A way on that is this straight is the obvious one, unless another is nearly as straight. */
-const STRAIGHT_DEG = 30;
-/** A branch is a rival unless it turns away by this much more than the route does. */
-const RIVAL_MARGIN_DEG = 25;
-/** Of two branches, one this close to dead ahead is "straight on" and the other is not. */
-const DEAD_AHEAD_DEG = 10;
-const SQUARE_DEG = 90;
+const STRAIGHT_DEG = 30; // A way on this straight is the obvious one, unless another is nearly as straight.
+const RIVAL_MARGIN_DEG = 25; // A branch is a rival unless it turns away by this much more than the route does.
+const ROAD_RIVAL_MARGIN_DEG = -12.5; // Nobody leaves a road by mistake, unless the side path is clearly straighter.
+const DEAD_AHEAD_DEG = 10; // Of two branches, one this close to dead ahead is "straight on" and the other is not.
+const SIDEWAYS_DEG = 90; // Past this, a branch leads back, and is no way on.
 
 /** What to say on reaching a junction by `from` and leaving it by `to`, or null where the way on is obvious. */
 export function maneuverAt(from: Branch, to: Branch, others: Branch[]): Maneuver | null {
@@ -35,22 +33,22 @@ export function maneuverAt(from: Branch, to: Branch, others: Branch[]): Maneuver
   const sizeDeg = Math.abs(angleDeg);
   if (sizeDeg >= TURN_DEG) return turnManeuver(angleDeg);
 
-  // Nobody leaves a road for a side path by mistake, but people do stay on a road that they should leave.
+  // People do stay on a road that they should leave.
   const staysOnRoad = from.isRoad && to.isRoad;
   const leavesRoad = from.isRoad && !to.isRoad;
   const rivalsDeg = others.flatMap(({ headingDeg, isRoad }) => {
     const otherDeg = turnDeg(inDeg, headingDeg);
     const withinDeg =
       leavesRoad && isRoad
-        ? SQUARE_DEG
-        : sizeDeg + (staysOnRoad && !isRoad ? -RIVAL_MARGIN_DEG / 2 : RIVAL_MARGIN_DEG);
+        ? SIDEWAYS_DEG
+        : sizeDeg + (staysOnRoad && !isRoad ? ROAD_RIVAL_MARGIN_DEG : RIVAL_MARGIN_DEG);
     return Math.abs(otherDeg) <= withinDeg ? [otherDeg] : [];
   });
   if (rivalsDeg.length === 0) {
     // "Bear left" would mislead where another branch goes farther left.
     const sidesDeg = others.map(({ headingDeg }) => Math.sign(angleDeg) * turnDeg(inDeg, headingDeg));
-    const isFork = sidesDeg.some((deg) => deg < 0 && deg > -SQUARE_DEG);
-    const isOutermost = !sidesDeg.some((deg) => deg > 0 && deg < SQUARE_DEG + STRAIGHT_DEG);
+    const isFork = sidesDeg.some((deg) => deg < 0 && deg > -SIDEWAYS_DEG);
+    const isOutermost = !sidesDeg.some((deg) => deg > 0 && deg < SIDEWAYS_DEG + STRAIGHT_DEG);
     return sizeDeg > STRAIGHT_DEG && isFork && isOutermost && !staysOnRoad ? bearManeuver(angleDeg) : null;
   }
   const toLeft = rivalsDeg.some((otherDeg) => otherDeg < angleDeg);

@@ -1,3 +1,6 @@
+// A turn is an instruction: a maneuver at a place. Where the trace is matched to the path network, turns stand at the
+// junctions whose way on is not obvious. Elsewhere, Douglas-Peucker gives bends, and the clear ones are corners.
+import { partitionPoint } from '../../binarySearch';
 import { cumulativeM, pointAt, type Trace } from '../../geo/trace';
 import type { Turn, TurnLists } from '../model';
 import { cornersOf } from './corners';
@@ -11,23 +14,18 @@ export interface NetworkMatch {
   covered: { fromM: number; toM: number }[];
 }
 
-const NO_SURVEY: NetworkMatch = { junctions: [], covered: [] };
+const UNMATCHED: NetworkMatch = { junctions: [], covered: [] };
 /** A turn this close to either end of the route cannot be announced in time, or is the arrival itself. */
 const END_M = 10;
 const DEG_DECIMALS = 7;
 
 export function isCovered(covered: NetworkMatch['covered'], atM: number, slackM = 0): boolean {
-  let [low, high] = [0, covered.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (covered[middle].toM + slackM < atM) low = middle + 1;
-    else high = middle;
-  }
-  return low < covered.length && covered[low].fromM - slackM <= atM;
+  const span = covered[partitionPoint(covered.length, (i) => covered[i].toM + slackM < atM)];
+  return span !== undefined && span.fromM - slackM <= atM;
 }
 
-/** The turns for both directions: at junctions where the survey covers the trace, else at its clear corners. */
-export function turnListsOf(trace: Trace, { junctions, covered }: NetworkMatch = NO_SURVEY): TurnLists {
+/** The turns for both directions: at junctions where the match covers the trace, else at its clear corners. */
+export function turnListsOf(trace: Trace, { junctions, covered }: NetworkMatch = UNMATCHED): TurnLists {
   const along = cumulativeM(trace);
   const lengthM = along[along.length - 1];
   const corners = cornersOf(trace, along).filter(
@@ -35,16 +33,16 @@ export function turnListsOf(trace: Trace, { junctions, covered }: NetworkMatch =
   );
 
   function listFor(sign: 1 | -1): Turn[] {
-    const marks = corners.map(({ atM, angleDeg, isReversal }): PlacedManeuver => ({
+    const placed = corners.map(({ atM, angleDeg, isReversal }): PlacedManeuver => ({
       atM,
       maneuver: isReversal ? 'uturn' : turnManeuver(sign * angleDeg),
     }));
     for (const { atM, exitM, back, ahead, others } of junctions) {
       const maneuver = sign > 0 ? maneuverAt(back, ahead, others) : maneuverAt(ahead, back, others);
-      if (maneuver) marks.push({ atM: sign > 0 ? atM : exitM, maneuver });
+      if (maneuver) placed.push({ atM: sign > 0 ? atM : exitM, maneuver });
     }
     const arrival: PlacedManeuver = { atM: sign > 0 ? lengthM : 0, maneuver: 'arrive' };
-    return marks
+    return placed
       .filter(({ atM }) => atM >= END_M && atM <= lengthM - END_M)
       .sort((a, b) => sign * (a.atM - b.atM))
       .concat(arrival)
