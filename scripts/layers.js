@@ -4,7 +4,7 @@ import path from 'node:path';
 import { ROOT } from './run.js';
 
 const LAYERS = {
-  'core/src': ['api', 'guidance download', 'activity search map', 'route', 'geo language'],
+  'core/src': ['api', 'guidance download', 'activity search map', 'route', 'geo language', 'binarySearch'],
   'server/src': [
     'cli',
     'commands',

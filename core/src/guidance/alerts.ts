@@ -1,15 +1,9 @@
 import type { GuidanceEvent } from './events';
-
-export const OFF_ROUTE_M = 40;
-export const BACK_ON_ROUTE_M = 25;
-const OFF_ROUTE_FIXES = 3;
-const OFF_ROUTE_ACCURACY_M = 25;
-const OFF_ROUTE_REPEAT_MS = 60_000;
-export const WEAK_GPS_MS = 30_000;
+import { BACK_ON_ROUTE_M, OFF_ROUTE, WEAK_GPS_MS } from './spec';
 
 export interface Alerts {
-  /** Accurate fixes in a row beyond `OFF_ROUTE_M`. */
-  strayFixes: number;
+  /** Accurate fixes in a row beyond `OFF_ROUTE.awayM`. */
+  offRouteFixes: number;
   /** When the off-route alert last sounded. Null while on route. */
   soundedMs: number | null;
   /** When the signal was last known to be good. */
@@ -18,7 +12,7 @@ export interface Alerts {
 }
 
 export function noAlerts(timeMs: number): Alerts {
-  return { strayFixes: 0, soundedMs: null, signalMs: timeMs, weakGps: false };
+  return { offRouteFixes: 0, soundedMs: null, signalMs: timeMs, weakGps: false };
 }
 
 /** After a usable fix, `awayM` from the nearest point of the whole trace. */
@@ -28,23 +22,23 @@ export function alertsAfterFix(
   awayM: number,
   events: GuidanceEvent[],
 ): Alerts {
-  let { strayFixes, soundedMs } = alerts;
-  if (accuracyM <= OFF_ROUTE_ACCURACY_M) strayFixes = awayM > OFF_ROUTE_M ? strayFixes + 1 : 0;
+  let { offRouteFixes, soundedMs } = alerts;
+  if (accuracyM <= OFF_ROUTE.accuracyM) offRouteFixes = awayM > OFF_ROUTE.awayM ? offRouteFixes + 1 : 0;
   if (soundedMs !== null && awayM <= BACK_ON_ROUTE_M) {
     events.push({ type: 'back_on_route' });
     soundedMs = null;
-    strayFixes = 0;
-  } else if (soundedMs === null && strayFixes >= OFF_ROUTE_FIXES) {
+    offRouteFixes = 0;
+  } else if (soundedMs === null && offRouteFixes >= OFF_ROUTE.fixes) {
     events.push({ type: 'off_route' });
     soundedMs = timeMs;
   }
-  return { strayFixes, soundedMs, signalMs: Math.max(alerts.signalMs, timeMs), weakGps: false };
+  return { offRouteFixes, soundedMs, signalMs: Math.max(alerts.signalMs, timeMs), weakGps: false };
 }
 
 /** After time has passed, whether a clock or a fix of any accuracy tells it. */
 export function alertsAtTime(before: Alerts, timeMs: number, events: GuidanceEvent[]): Alerts {
   let alerts = before;
-  if (alerts.soundedMs !== null && timeMs - alerts.soundedMs >= OFF_ROUTE_REPEAT_MS) {
+  if (alerts.soundedMs !== null && timeMs - alerts.soundedMs >= OFF_ROUTE.repeatMs) {
     events.push({ type: 'off_route' });
     alerts = { ...alerts, soundedMs: timeMs };
   }
@@ -54,3 +48,4 @@ export function alertsAtTime(before: Alerts, timeMs: number, events: GuidanceEve
   }
   return alerts;
 }
+export { WEAK_GPS_MS };

@@ -1,7 +1,7 @@
 import type { Maneuver } from '../route/model';
+import { FAR_CUE_M, NEAR_CUE_M } from './spec';
 
-export const FAR_CUE_M = 100;
-export const NEAR_CUE_M = 20;
+export { FAR_CUE_M, NEAR_CUE_M };
 
 export interface Cue {
   type: 'cue';

@@ -1,14 +1,10 @@
-import type { Course, TravelDirection } from './course';
+// The hidden Markov model of the route matcher. A hidden state is a candidate and a direction of travel. Costs are
+// roughly negative log-likelihoods: one unit makes a hypothesis about e times less likely.
+import { simplifiedLengthM, type Course, type TravelDirection } from './course';
 import type { Candidate } from './locate';
 
-/**
- * One account of the walk so far: where on the route the walker is, and which way they are going.
- * Costs are roughly negative log-likelihoods, so the cheapest guess is the likeliest.
- */
-export interface Hypothesis {
-  segment: number;
-  simplifiedM: number;
-  awayM: number;
+/** The likeliest path to one state. */
+export interface Hypothesis extends Candidate {
   direction: TravelDirection;
   /** The cost of the turn-backs and shortcuts that it needs. Never forgotten. */
   transitionCost: number;
@@ -16,7 +12,7 @@ export interface Hypothesis {
   emissionCost: number;
   /** How far it has slipped back from the furthest point reached. */
   slipM: number;
-  /** Headway since it last changed its way. */
+  /** Headway since it last changed direction. */
   runM: number;
   paceMps: number;
 }
@@ -27,149 +23,146 @@ export interface Move {
   /** As the crow flies. */
   chordM: number;
   /** Ground really covered, with drift left out. Standing still is no evidence, however long it lasts. */
-  freshM: number;
-  /** The error to expect in a fix, along one axis. */
+  groundM: number;
+  /** The error to expect in a fix: its standard deviation along one axis, or one sigma. */
   noiseM: number;
   /** The walker left the route in between, or the fixes leapt. */
-  isBroken: boolean;
+  isInterrupted: boolean;
 }
 
-const WAYS = [1, -1] as const;
-const TURN_BACK_COST = 6;
-/** A slip of this many times the noise costs as much as turning back. */
-const TURN_BACK_NOISES = 5.5;
+const DIRECTIONS = [1, -1] as const;
+/** Priors: most walkers set off within `nearEndM` of the start, in the drawn direction. */
+const INITIAL_COST = { reverse: 1, midway: 1.5, atFinish: 3, nearEndM: 50 };
+/** Turning back is rare, though less so on returning to the route. A slip of `slipSigmas` costs as much. */
+const TURN_BACK = { cost: 6, interruptedCost: 3, slipSigmas: 5.5 };
 /** Drift at rest pushes the furthest point ahead, so it creeps back. */
 const SLIP_FADE_MPS = 0.1;
-const SKIP_M_PER_COST = 10;
-const LONG_SKIP_WEIGHT = 0.6;
-/** Standing still on the route while the fixes move on counts against a guess. */
-const STALL_SLACK_M = 1.5;
+/** Few walkers rejoin the route behind where they left it. */
+const REJOIN_BEHIND_COST = 1;
+/** Few walkers go round a loop twice. */
 const LAP_COST = 3;
-const MISFIT_EVERY = { m: 15, sec: 8 };
-const MISFIT_MEMORY = 10;
-/** The latest fix counts at once, before the walker has covered any ground from it. */
-const LATEST_FIX_WEIGHT = 0.3;
-const PACE_MEMORY_SEC = 60;
+/** Route that the walker had no time to cover costs in proportion, then by its logarithm times `longWeight`. */
+const SKIP = { mPerCost: 10, longWeight: 0.6 };
+/** The route covered in one move is between these multiples of the chord, since paths bend and fixes stray. */
+const ROUTE_PER_CHORD = { min: 0.9, max: 1.2 };
+/** A move is expected at the recent pace, within `sigmas` and a `share` of it. The cap allows for rests. */
+const PACE = { memorySec: 60, sigmas: 4, share: 0.25, maxCost: 2, maxPerChord: 2 };
 /** Over so short a time, nobody strays far from the chord. */
 const STRAIGHT_SEC = 2;
-const NEAR_END_M = 50;
-const BEAM = 18;
-const MAX_GUESSES = 12;
-const NEAREST_PASSES = 6;
+/** Standing still on the route while the fixes move on by over `slackM` counts against a hypothesis. */
+const STALL = { slackM: 1.5, maxCost: 1 };
+/** An error lasts a while, so one independent sample takes both this distance and this time. */
+const SAMPLE = { everyM: 15, everySec: 8, maxPerFix: 2, remembered: 10 };
+/** Beyond this excess the emission cost grows in a straight line (Huber loss), so that outliers do not decide. */
+const OUTLIER_SIGMAS = 2;
+/** The latest fix counts at once, as this share of a sample, before the walker has covered any ground from it. */
+const LATEST_FIX_WEIGHT = 0.3;
+/** The beam holds three turn-backs. The counts bound the work where a route laps itself many times. */
+const BEAM = { cost: 18, hypotheses: 12, nearestCandidates: 6 };
 
-function slipCost(slipM: number, { noiseM }: Move): number {
-  return TURN_BACK_COST * (slipM / (TURN_BACK_NOISES * noiseM)) ** 2;
-}
+/** What noise alone can add to a move: two sigmas. */
+export const noiseReachM = ({ noiseM }: Move): number => 2 * noiseM;
 
 /** Grows gently past the cost of turning back, so that turning back explains an out-and-back cut short. */
 function skipCost(skippedM: number): number {
-  const cost = skippedM / SKIP_M_PER_COST;
-  return cost <= TURN_BACK_COST
+  const cost = skippedM / SKIP.mPerCost;
+  return cost <= TURN_BACK.cost
     ? cost
-    : TURN_BACK_COST + LONG_SKIP_WEIGHT * Math.log(1 + cost - TURN_BACK_COST);
+    : TURN_BACK.cost + SKIP.longWeight * Math.log(1 + cost - TURN_BACK.cost);
 }
 
 /** The cost of covering `coveredM` of route in this move. Between sparse fixes, pace says more than the chord. */
-function strideCost(
-  coveredM: number,
-  from: Hypothesis,
-  pass: Candidate,
-  { sec, chordM, noiseM, isBroken }: Move,
-): number {
+function strideCost(coveredM: number, from: Hypothesis, to: Candidate, move: Move): number {
+  const { sec, chordM, noiseM } = move;
   const pacedM = Math.min(from.paceMps * sec, chordM + from.paceMps * Math.max(0, sec - STRAIGHT_SEC));
   // On the inside of a corner, the nearest point leaps from one side of it to the other.
-  const cornerM = Math.min(from.awayM + pass.awayM, 2 * noiseM);
-  const skippedM = coveredM - 1.2 * Math.max(chordM, pacedM) - Math.max(noiseM, cornerM);
-  const shortM = isBroken ? 0 : 0.9 * chordM - coveredM - 2 * noiseM;
-  const offPace = Math.abs(coveredM - pacedM) / (4 * noiseM + 0.25 * pacedM);
-  return skipCost(Math.max(0, skippedM, shortM)) + (pacedM > 2 * noiseM ? Math.min(2, offPace) : 0);
+  const cornerM = Math.min(from.awayM + to.awayM, noiseReachM(move));
+  const skippedM = coveredM - ROUTE_PER_CHORD.max * Math.max(chordM, pacedM) - Math.max(noiseM, cornerM);
+  const shortM = move.isInterrupted ? 0 : ROUTE_PER_CHORD.min * chordM - coveredM - noiseReachM(move);
+  const offPace = Math.abs(coveredM - pacedM) / (PACE.sigmas * noiseM + PACE.share * pacedM);
+  const paceCost = pacedM > noiseReachM(move) ? Math.min(PACE.maxCost, offPace) : 0;
+  return skipCost(Math.max(0, skippedM, shortM)) + paceCost;
 }
 
-function misfitOf(awayM: number, noiseM: number): number {
+/** The emission cost of one sample. The first sigma is free. */
+function distanceCost(awayM: number, noiseM: number): number {
   const excess = Math.max(0, awayM / noiseM - 1);
-  return excess < 2 ? (excess * excess) / 2 : 2 * (excess - 1);
+  return excess < OUTLIER_SIGMAS ? (excess * excess) / 2 : OUTLIER_SIGMAS * (excess - OUTLIER_SIGMAS / 2);
 }
 
-export function costOf(guess: Hypothesis, move: Move): number {
-  return (
-    guess.transitionCost +
-    guess.emissionCost +
-    slipCost(guess.slipM, move) +
-    LATEST_FIX_WEIGHT * misfitOf(guess.awayM, move.noiseM)
-  );
+export function costOf({ transitionCost, emissionCost, slipM, awayM }: Hypothesis, { noiseM }: Move): number {
+  const slipCost = TURN_BACK.cost * (slipM / (TURN_BACK.slipSigmas * noiseM)) ** 2;
+  return transitionCost + emissionCost + slipCost + LATEST_FIX_WEIGHT * distanceCost(awayM, noiseM);
 }
 
-/** `from`, carried on to `pass` going `way`. */
 function extend(
   course: Course,
   from: Hypothesis,
-  pass: Candidate,
-  way: TravelDirection,
+  to: Candidate,
+  direction: TravelDirection,
   move: Move,
 ): Hypothesis {
-  let aheadM = (pass.simplifiedM - from.simplifiedM) * way;
-  let oddness = from.transitionCost;
-  const lapM = course.simplifiedAlong[course.simplifiedAlong.length - 1];
-  if (course.isLoop && aheadM < -lapM / 2) {
-    aheadM += lapM;
-    oddness += LAP_COST;
+  const { sec, chordM, groundM, isInterrupted } = move;
+  let aheadM = (to.simplifiedM - from.simplifiedM) * direction;
+  let { transitionCost } = from;
+  if (course.isLoop && aheadM < -simplifiedLengthM(course) / 2) {
+    aheadM += simplifiedLengthM(course);
+    transitionCost += LAP_COST;
   }
-  oddness += strideCost(Math.abs(aheadM), from, pass, move);
+  transitionCost += strideCost(Math.abs(aheadM), from, to, move);
 
-  const reachM = move.chordM + 2 * move.noiseM;
-  let slipM = Math.max(0, from.slipM - Math.max(aheadM, -reachM) - SLIP_FADE_MPS * move.sec);
+  const reachM = chordM + noiseReachM(move);
+  let slipM = Math.max(0, from.slipM - Math.max(aheadM, -reachM) - SLIP_FADE_MPS * sec);
   let runM = Math.max(0, from.runM + Math.max(-reachM, Math.min(reachM, aheadM)));
-  if (way !== from.direction) {
-    oddness += move.isBroken ? TURN_BACK_COST / 2 : TURN_BACK_COST;
+  if (direction !== from.direction) {
+    transitionCost += isInterrupted ? TURN_BACK.interruptedCost : TURN_BACK.cost;
     slipM = Math.max(0, -aheadM);
-    runM = move.isBroken ? 0 : Math.max(0, from.slipM + Math.min(reachM, aheadM));
-  } else if (move.isBroken) {
-    if (aheadM < -reachM) oddness += 1;
+    runM = isInterrupted ? 0 : Math.max(0, from.slipM + Math.min(reachM, aheadM));
+  } else if (isInterrupted) {
+    if (aheadM < -reachM) transitionCost += REJOIN_BEHIND_COST;
     slipM = 0;
   }
 
-  // An error lasts a while, so a cyclist's 20 m say less than a walker's.
-  const weight = Math.min(2, move.freshM / MISFIT_EVERY.m, move.sec / MISFIT_EVERY.sec);
-  const stalledM = 0.9 * Math.min(move.freshM, move.chordM) - Math.abs(aheadM) - STALL_SLACK_M;
-  const stallCost = move.isBroken ? 0 : Math.max(0, Math.min(1, stalledM / SKIP_M_PER_COST));
-  const paceMps = Math.min(Math.abs(aheadM), 2 * move.chordM + from.paceMps * move.sec) * Math.sign(aheadM);
+  const samples = Math.min(SAMPLE.maxPerFix, groundM / SAMPLE.everyM, sec / SAMPLE.everySec);
+  const stalledM = ROUTE_PER_CHORD.min * Math.min(groundM, chordM) - Math.abs(aheadM) - STALL.slackM;
+  const stallCost = isInterrupted ? 0 : Math.max(0, Math.min(STALL.maxCost, stalledM / SKIP.mPerCost));
+  const fadedCost = from.emissionCost / (1 + samples / SAMPLE.remembered);
+  const pacedM =
+    Math.min(Math.abs(aheadM), PACE.maxPerChord * chordM + from.paceMps * sec) * Math.sign(aheadM);
   return {
-    segment: pass.segment,
-    simplifiedM: pass.simplifiedM,
-    awayM: pass.awayM,
-    direction: way,
-    transitionCost: oddness,
-    emissionCost:
-      from.emissionCost / (1 + weight / MISFIT_MEMORY) +
-      weight * misfitOf(pass.awayM, move.noiseM) +
-      stallCost,
+    segment: to.segment,
+    simplifiedM: to.simplifiedM,
+    awayM: to.awayM,
+    direction,
+    transitionCost,
+    emissionCost: fadedCost + samples * distanceCost(to.awayM, move.noiseM) + stallCost,
     slipM,
     runM,
-    paceMps: Math.max(0, (from.paceMps * PACE_MEMORY_SEC + paceMps) / (PACE_MEMORY_SEC + move.sec)),
+    paceMps: Math.max(0, (from.paceMps * PACE.memorySec + pacedM) / (PACE.memorySec + sec)),
   };
 }
 
-/** Most walkers begin at the start and go the way that the route is drawn. */
 export function initialHypotheses(
   course: Course,
-  passes: Candidate[],
+  candidates: Candidate[],
   paceMps: number,
   noiseM: number,
 ): Hypothesis[] {
-  const lapM = course.simplifiedAlong[course.simplifiedAlong.length - 1];
-  return passes.flatMap(({ segment, simplifiedM: spineM, awayM }) =>
-    WAYS.map((way) => {
-      const isAtItsStart = (way === 1 ? spineM : lapM - spineM) < NEAR_END_M;
-      const isAtItsEnd = (way === 1 ? lapM - spineM : spineM) < NEAR_END_M;
-      const oddness = (way === 1 ? 0 : 1) + (isAtItsStart ? 0 : isAtItsEnd ? 3 : 1.5);
-      const misfit = misfitOf(awayM, noiseM);
+  const { reverse, midway, atFinish, nearEndM } = INITIAL_COST;
+  return candidates.flatMap(({ segment, simplifiedM, awayM }) =>
+    DIRECTIONS.map((direction) => {
+      const ends = [simplifiedM, simplifiedLengthM(course) - simplifiedM];
+      const [doneM, leftM] = direction === 1 ? ends : ends.reverse();
+      const placeCost = doneM < nearEndM ? 0 : leftM < nearEndM ? atFinish : midway;
+      const transitionCost = (direction === 1 ? 0 : reverse) + placeCost;
+      const emissionCost = distanceCost(awayM, noiseM);
       return {
         segment,
-        simplifiedM: spineM,
+        simplifiedM,
         awayM,
-        direction: way,
-        transitionCost: oddness,
-        emissionCost: misfit,
+        direction,
+        transitionCost,
+        emissionCost,
         slipM: 0,
         runM: 0,
         paceMps,
@@ -178,36 +171,36 @@ export function initialHypotheses(
   );
 }
 
-/** Where the route laps itself many times: the nearest passes, and those that the guesses are heading for. */
-function worthWeighing(passes: Candidate[], guesses: Hypothesis[], move: Move): Candidate[] {
-  if (passes.length <= NEAREST_PASSES) return passes;
-  const chosen = new Set(passes.slice(0, NEAREST_PASSES));
-  for (const { simplifiedM: spineM, direction: way, paceMps } of guesses) {
-    const expectedM = spineM + way * Math.max(move.chordM, paceMps * move.sec);
-    const gapM = (pass: Candidate): number => Math.abs(pass.simplifiedM - expectedM) + pass.awayM;
-    chosen.add(passes.reduce((best, pass) => (gapM(pass) < gapM(best) ? pass : best)));
+/** Where the route laps itself many times: the nearest candidates, and those that the hypotheses are heading for. */
+function shortlist(candidates: Candidate[], hypotheses: Hypothesis[], move: Move): Candidate[] {
+  if (candidates.length <= BEAM.nearestCandidates) return candidates;
+  const chosen = new Set(candidates.slice(0, BEAM.nearestCandidates));
+  for (const { simplifiedM, direction, paceMps } of hypotheses) {
+    const expectedM = simplifiedM + direction * Math.max(move.chordM, paceMps * move.sec);
+    const gapM = (candidate: Candidate): number =>
+      Math.abs(candidate.simplifiedM - expectedM) + candidate.awayM;
+    chosen.add(candidates.reduce((best, candidate) => (gapM(candidate) < gapM(best) ? candidate : best)));
   }
   return [...chosen];
 }
 
-/** The best account of the walker reaching each pass, going each way. */
+/** The Viterbi step: the cheapest path to each candidate, in each direction. */
 export function nextHypotheses(
   course: Course,
-  guesses: Hypothesis[],
-  passes: Candidate[],
+  hypotheses: Hypothesis[],
+  candidates: Candidate[],
   move: Move,
 ): Hypothesis[] {
   const next: Hypothesis[] = [];
-  for (const pass of worthWeighing(passes, guesses, move)) {
-    for (const way of WAYS) {
-      let best = extend(course, guesses[0], pass, way, move);
+  for (const candidate of shortlist(candidates, hypotheses, move)) {
+    for (const direction of DIRECTIONS) {
+      let best = extend(course, hypotheses[0], candidate, direction, move);
       let least = costOf(best, move);
-
-      for (let i = 1; i < guesses.length; i++) {
-        if (guesses[i].transitionCost >= least) continue;
-        const guess = extend(course, guesses[i], pass, way, move);
-        const cost = costOf(guess, move);
-        if (cost < least) [best, least] = [guess, cost];
+      for (let i = 1; i < hypotheses.length; i++) {
+        if (hypotheses[i].transitionCost >= least) continue;
+        const extended = extend(course, hypotheses[i], candidate, direction, move);
+        const cost = costOf(extended, move);
+        if (cost < least) [best, least] = [extended, cost];
       }
       next.push(best);
     }
@@ -215,11 +208,11 @@ export function nextHypotheses(
   return next;
 }
 
-/** The guesses worth keeping, likeliest first. */
-export function rank(guesses: Hypothesis[], move: Move): Hypothesis[] {
-  const ranked = guesses.sort(
+/** The hypotheses within the beam, likeliest first. */
+export function rank(hypotheses: Hypothesis[], move: Move): Hypothesis[] {
+  const ranked = hypotheses.sort(
     (a, b) => costOf(a, move) - costOf(b, move) || b.direction - a.direction || a.simplifiedM - b.simplifiedM,
   );
-  const limit = costOf(ranked[0], move) + BEAM;
-  return ranked.filter((guess, i) => i < MAX_GUESSES && costOf(guess, move) <= limit);
+  const limit = costOf(ranked[0], move) + BEAM.cost;
+  return ranked.filter((hypothesis, i) => i < BEAM.hypotheses && costOf(hypothesis, move) <= limit);
 }

@@ -1,78 +1,103 @@
+import { projectOnSegment } from '../geo/segment';
 import { M_PER_DEG_LAT, RAD_PER_DEG, type Position } from '../geo/sphere';
-import { segmentsNear, visitNearest, type Probe } from './boxTree';
 import { SIMPLIFY_TOLERANCE_M, type Course } from './course';
 
+/** A position, with the metres in one degree of longitude around it. */
+export interface QueryPoint extends Position {
+  mPerLng: number;
+}
+
 /** The point of a segment that is nearest to a position. */
-interface Foot {
+interface Projection {
   segment: number;
   /** From 0 at the segment's start to 1 at its end. */
   share: number;
   awayM: number;
 }
 
-/** A place where the route passes a position. An out-and-back passes each place twice. */
+/** A place where the simplified trace passes a position. An out-and-back passes each place twice. */
 export interface Candidate {
   segment: number;
   simplifiedM: number;
   awayM: number;
 }
 
-export function probeAt({ lat, lng }: Position): Probe {
-  return { lat, lng, mPerLat: M_PER_DEG_LAT, mPerLng: M_PER_DEG_LAT * Math.cos(lat * RAD_PER_DEG) };
+/** Two distances to one corner differ by no more than this in floating point. */
+const ROUNDING_M = 1e-6;
+
+export function queryPointAt({ lat, lng }: Position): QueryPoint {
+  return { lat, lng, mPerLng: M_PER_DEG_LAT * Math.cos(lat * RAD_PER_DEG) };
 }
 
-function footOn(line: readonly Position[], segment: number, probe: Probe): Foot {
+function projectOn(
+  line: readonly Position[],
+  segment: number,
+  { lat, lng, mPerLng }: QueryPoint,
+): Projection {
   const a = line[segment];
   const b = line[segment + 1];
-  const x = (probe.lng - a.lng) * probe.mPerLng;
-  const y = (probe.lat - a.lat) * probe.mPerLat;
-  const dx = (b.lng - a.lng) * probe.mPerLng;
-  const dy = (b.lat - a.lat) * probe.mPerLat;
-  const dot = x * dx + y * dy;
-  const square = dx * dx + dy * dy;
-  const share = dot <= 0 ? 0 : dot >= square ? 1 : dot / square;
-  const awayX = x - dx * share;
-  const awayY = y - dy * share;
-  return { segment, share, awayM: Math.sqrt(awayX * awayX + awayY * awayY) };
+  const { share, distance } = projectOnSegment(
+    (lng - a.lng) * mPerLng,
+    (lat - a.lat) * M_PER_DEG_LAT,
+    (b.lng - a.lng) * mPerLng,
+    (b.lat - a.lat) * M_PER_DEG_LAT,
+  );
+  return { segment, share, awayM: distance };
 }
 
-export function distanceAlong(along: Float64Array, { segment, share }: Foot): number {
+export function distanceAlong(along: Float64Array, { segment, share }: Projection): number {
   return along[segment] + (along[segment + 1] - along[segment]) * share;
 }
 
-/** The nearest point of the trace itself, within one segment of the spine. */
-export function footOnTrace({ trace, traceIndex }: Course, spineSegment: number, probe: Probe): Foot {
-  let best = footOn(trace, traceIndex[spineSegment], probe);
-  for (let i = traceIndex[spineSegment] + 1; i < traceIndex[spineSegment + 1]; i++) {
-    const foot = footOn(trace, i, probe);
-    if (foot.awayM < best.awayM) best = foot;
+/** The nearest point of the trace itself, within one segment of the simplified trace. */
+export function projectOnTrace(
+  { trace, traceIndex }: Course,
+  segment: number,
+  point: QueryPoint,
+): Projection {
+  let nearest = projectOn(trace, traceIndex[segment], point);
+  for (let i = traceIndex[segment] + 1; i < traceIndex[segment + 1]; i++) {
+    const projection = projectOn(trace, i, point);
+    if (projection.awayM < nearest.awayM) nearest = projection;
   }
-  return best;
+  return nearest;
+}
+
+/** A radius in the index's units that takes in all within `radiusM` of a point. */
+function indexRadius({ lngScale }: Course, { mPerLng }: QueryPoint, radiusM: number): number {
+  return radiusM / Math.min(M_PER_DEG_LAT, mPerLng / lngScale);
 }
 
 /** The nearest point of the whole trace, however far away. */
-export function nearestFoot(course: Course, probe: Probe): Foot {
-  let best: Foot = { segment: 0, share: 0, awayM: Infinity };
-  visitNearest(course.tree, probe, (segment) => {
-    const foot = footOnTrace(course, segment, probe);
-    if (foot.awayM < best.awayM) best = foot;
-    return foot.awayM + SIMPLIFY_TOLERANCE_M;
-  });
-  return best;
+export function nearestProjection(course: Course, point: QueryPoint): Projection {
+  const { segmentIndex, lngScale } = course;
+  const x = point.lng * lngScale;
+  // The nearest box bounds the distance, but need not hold the nearest segment.
+  let nearest = projectOnTrace(course, segmentIndex.neighbors(x, point.lat, 1)[0], point);
+  const radius = indexRadius(course, point, nearest.awayM + SIMPLIFY_TOLERANCE_M);
+  for (const segment of segmentIndex.neighbors(x, point.lat, Infinity, radius)) {
+    const projection = projectOnTrace(course, segment, point);
+    if (projection.awayM < nearest.awayM) nearest = projection;
+  }
+  return nearest;
 }
 
 /** Each place within `radiusM` where the route comes closest before it draws away again, nearest first. */
-export function candidatesNear(course: Course, probe: Probe, radiusM: number): Candidate[] {
-  const { simplifiedTrace: spine, simplifiedAlong: spineAlong, tree } = course;
-  const feet = segmentsNear(tree, probe, radiusM).map((segment) => footOn(spine, segment, probe));
-  const passes: Candidate[] = [];
-  for (let i = 0; i < feet.length; i++) {
-    const { segment, share, awayM } = feet[i];
-    if (awayM > radiusM) continue;
+export function candidatesNear(course: Course, point: QueryPoint, radiusM: number): Candidate[] {
+  const x = point.lng * course.lngScale;
+  const radius = indexRadius(course, point, radiusM);
+  const projections = course.segmentIndex
+    .search(x - radius, point.lat - radius, x + radius, point.lat + radius)
+    .map((segment) => projectOn(course.simplifiedTrace, segment, point));
+  const candidates: Candidate[] = [];
+  for (const projection of projections) {
+    const { segment, share, awayM } = projection;
     // A corner belongs to the segment before it, and counts only if the next segment comes no closer.
-    if (share === 0 && segment > 0) continue;
-    if (share === 1 && feet[i + 1]?.segment === segment + 1 && feet[i + 1].awayM < awayM - 1e-6) continue;
-    passes.push({ segment, simplifiedM: distanceAlong(spineAlong, feet[i]), awayM });
+    if (awayM > radiusM || (share === 0 && segment > 0)) continue;
+    const isCorner = share === 1 && segment + 2 < course.simplifiedTrace.length;
+    if (isCorner && projectOn(course.simplifiedTrace, segment + 1, point).awayM < awayM - ROUNDING_M)
+      continue;
+    candidates.push({ segment, simplifiedM: distanceAlong(course.simplifiedAlong, projection), awayM });
   }
-  return passes.sort((a, b) => a.awayM - b.awayM || a.simplifiedM - b.simplifiedM);
+  return candidates.sort((a, b) => a.awayM - b.awayM || a.simplifiedM - b.simplifiedM);
 }

@@ -6,12 +6,13 @@ import { USUAL_PACE_MPS } from '../activity/runningTotals';
 import { isUsable, type Fix, type TrackEntry, type UsableFix } from '../activity/track';
 import { pointAt } from '../geo/trace';
 import type { ActivityKind } from '../route/model';
-import { alertsAfterFix, alertsAtTime, BACK_ON_ROUTE_M, noAlerts, OFF_ROUTE_M, type Alerts } from './alerts';
+import { alertsAfterFix, alertsAtTime, noAlerts, type Alerts } from './alerts';
 import { SIMPLIFY_TOLERANCE_M, type Course } from './course';
 import { cueAt, NO_CUES, type CueMemory } from './cues';
 import type { GuidanceEvent } from './events';
 import { matchFix, type RouteMatcher } from './routeMatcher';
-import { nearestFoot, candidatesNear, probeAt } from './locate';
+import { nearestProjection, candidatesNear, queryPointAt } from './locate';
+import { BACK_ON_ROUTE_M, OFF_ROUTE } from './spec';
 
 export type GuidanceInput = TrackEntry | { type: 'tick'; timeMs: number };
 
@@ -35,8 +36,8 @@ interface GuidanceResult {
   events: GuidanceEvent[];
 }
 
-/** Stretches of route further from a fix than this are not where the walker is. */
-const PASS_RADIUS_M = 55;
+/** The off-route distance, and three sigmas more: no stretch of route beyond it is where the walker is. */
+const CANDIDATE_RADIUS_M = 55;
 
 export function startGuidance(activity: ActivityKind, timeMs: number): GuidanceState {
   return {
@@ -71,43 +72,44 @@ function afterFix(
   const { timeMs, lat, lng, accuracyM } = fix;
   const { activity, pauses } = state.odometer;
   const isSilent = isPaused(pauses) || fallsInPause(pauses, timeMs);
-  const probe = probeAt(fix);
-  const passes = course ? candidatesNear(course, probe, PASS_RADIUS_M) : [];
-  let awayM = course ? (passes[0]?.awayM ?? Infinity) : 0;
-  // The spine is near enough, except where an alert hangs on the exact distance.
-  if (course && passes.length > 0 && awayM > BACK_ON_ROUTE_M - SIMPLIFY_TOLERANCE_M)
-    awayM = nearestFoot(course, probe).awayM;
+  const point = queryPointAt(fix);
+  const candidates = course ? candidatesNear(course, point, CANDIDATE_RADIUS_M) : [];
+  let awayM = course ? (candidates[0]?.awayM ?? Infinity) : 0;
+  // The simplified trace is near enough, except where an alert hangs on the exact distance.
+  if (course && candidates.length > 0 && awayM > BACK_ON_ROUTE_M - SIMPLIFY_TOLERANCE_M)
+    awayM = nearestProjection(course, point).awayM;
 
-  let { alerts, matcher: follower, cues } = state;
+  let { alerts, matcher, cues } = state;
   if (!isSilent) {
     alerts = alertsAfterFix(alerts, fix, awayM, events);
     // A late fix shows that the receiver works now.
     alerts = alertsAtTime({ ...alerts, signalMs: Math.max(alerts.signalMs, state.nowMs) }, timeMs, events);
   }
 
-  const isOnRoute = course !== null && passes.length > 0 && awayM <= OFF_ROUTE_M && alerts.soundedMs === null;
-  const followed = isOnRoute
-    ? matchFix(course, follower, {
+  const isOnRoute =
+    course !== null && candidates.length > 0 && awayM <= OFF_ROUTE.awayM && alerts.soundedMs === null;
+  const matched = isOnRoute
+    ? matchFix(course, matcher, {
         fix,
-        probe,
-        passes,
+        point,
+        candidates,
         usualPaceMps: USUAL_PACE_MPS[activity],
         isAtRest: isAtRest(state.odometer.sampler),
         roughM: state.odometer.sampler.roughM,
       })
     : null;
-  const profileM = course && followed ? pointAt(course.trace, course.along, followed.alongM).ele : null;
+  const profileM = course && matched ? pointAt(course.trace, course.along, matched.alongM).ele : null;
   const odometer = countFix(state.odometer, fix, profileM ?? null);
   const hasJumped = !isSilent && odometer.filter !== null && isJumping(odometer.filter, activity);
-  if (course && followed && !hasJumped) {
+  if (course && matched && !hasJumped) {
     if (!isSilent) {
-      if (follower?.travel.isSettled && followed.travel.direction !== follower.travel.direction)
+      if (matcher?.travel.isSettled && matched.travel.direction !== matcher.travel.direction)
         events.push({ type: 'turned_around' });
-      cues = cueAt(course, cues, followed, events);
+      cues = cueAt(course, cues, matched, events);
     }
-    follower = followed;
-  } else if (follower && !follower.isBroken) {
-    follower = { ...follower, isBroken: true };
+    matcher = matched;
+  } else if (matcher && !matcher.isInterrupted) {
+    matcher = { ...matcher, isInterrupted: true };
   }
   const position = { timeMs, lat, lng, accuracyM };
   return {
@@ -116,7 +118,7 @@ function afterFix(
     elapsed: state.elapsed,
     alerts,
     odometer,
-    matcher: follower,
+    matcher,
     cues,
   };
 }

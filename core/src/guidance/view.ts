@@ -5,8 +5,9 @@ import { bearingDeg, metresBetween, type Position } from '../geo/sphere';
 import { pointAt } from '../geo/trace';
 import { progressInDirection, type Course } from './course';
 import { describeTurn, nextTurnIndex, turnsInDirection } from './cues';
-import { FAR_CUE_M, NEAR_CUE_M, type Cue, type GuidanceEvent } from './events';
-import { distanceAlong, nearestFoot, probeAt } from './locate';
+import type { Cue, GuidanceEvent } from './events';
+import { distanceAlong, nearestProjection, queryPointAt } from './locate';
+import { FAR_CUE_M, NEAR_CUE_M } from './spec';
 import type { GuidanceState } from './step';
 
 type NextTurn = Omit<Cue, 'type' | 'inM'> & { inM: number };
@@ -21,7 +22,6 @@ interface WayBack {
 /** All that a screen shows of a state. Distances are whole metres. */
 export interface GuidanceView {
   position: Fix | null;
-
   paused: boolean;
   weakGps: boolean;
   offRoute: boolean;
@@ -29,7 +29,6 @@ export interface GuidanceView {
   /** From the start of the trace as drawn. Null until the walker is on the route; held while they are off it. */
   alongM: number | null;
   direction: 'forward' | 'reverse';
-
   remainingM: number | null;
   next: NextTurn | null;
   /** Before the walker first reaches the route, and whenever they are off it. */
@@ -41,51 +40,46 @@ export interface GuidanceView {
 const FAR_CUE_PLAYABLE_M = FAR_CUE_M / 2;
 
 /** The part of the view that costs nothing to read. */
-export function progressOf({
-  matcher: follower,
-  alerts,
-}: GuidanceState): Pick<GuidanceView, 'alongM' | 'offRoute'> {
-  return { alongM: follower && Math.round(follower.alongM), offRoute: alerts.soundedMs !== null };
+export function progressOf({ matcher, alerts }: GuidanceState): Pick<GuidanceView, 'alongM' | 'offRoute'> {
+  return { alongM: matcher && Math.round(matcher.alongM), offRoute: alerts.soundedMs !== null };
 }
 
-function nextTurnOf(course: Course, { matcher: follower }: GuidanceState): NextTurn | null {
-  if (!follower) return null;
-  const progressM = progressInDirection(course, follower.travel.direction, follower.alongM);
-  const turns = turnsInDirection(course, follower.travel.direction);
+function nextTurnOf(course: Course, { matcher }: GuidanceState): NextTurn | null {
+  if (!matcher) return null;
+  const progressM = progressInDirection(course, matcher.travel.direction, matcher.alongM);
+  const turns = turnsInDirection(course, matcher.travel.direction);
   const index = nextTurnIndex(turns, progressM);
   return {
-    ...describeTurn(course, follower.travel.direction, index),
+    ...describeTurn(course, matcher.travel.direction, index),
     inM: Math.round(turns[index].progressM - progressM),
   };
 }
 
 function wayBackFrom(course: Course, position: Position): WayBack {
-  const atM = distanceAlong(course.along, nearestFoot(course, probeAt(position)));
+  const atM = distanceAlong(course.along, nearestProjection(course, queryPointAt(position)));
   const { lat, lng } = pointAt(course.trace, course.along, atM);
   const to = { lat, lng };
   return { distanceM: Math.round(metresBetween(position, to)), bearingDeg: bearingDeg(position, to), to };
 }
 
 export function viewOf(course: Course | null, state: GuidanceState): GuidanceView {
-  const { position, matcher: follower, odometer } = state;
+  const { position, matcher, odometer } = state;
   const { alongM, offRoute } = progressOf(state);
   const paused = isPaused(odometer.pauses);
   // A pause raises no alert, however far the walker strays.
-  const isAway = offRoute || !follower || (paused && follower.isBroken);
+  const isAway = offRoute || !matcher || (paused && matcher.isInterrupted);
   return {
     position,
-
     paused,
     weakGps: state.alerts.weakGps,
     offRoute,
     arrived: state.cues.arrived,
     alongM,
-    direction: follower?.travel.direction === -1 ? 'reverse' : 'forward',
-
+    direction: matcher?.travel.direction === -1 ? 'reverse' : 'forward',
     remainingM:
       course &&
-      follower &&
-      Math.round(course.lengthM - progressInDirection(course, follower.travel.direction, follower.alongM)),
+      matcher &&
+      Math.round(course.lengthM - progressInDirection(course, matcher.travel.direction, matcher.alongM)),
     next: course && nextTurnOf(course, state),
     wayBack: course && position && isAway ? wayBackFrom(course, position) : null,
     totals: totalsOf(odometer),

@@ -1,7 +1,7 @@
 import { totalsOf } from '@sentier/core/activity/odometer';
 import { pointsFor } from '@sentier/core/activity/points';
 import type { Fix, Totals } from '@sentier/core/activity/track';
-import { WEAK_GPS_MS } from '@sentier/core/guidance/alerts';
+import { WEAK_GPS_MS } from '@sentier/core/guidance/spec';
 import type { Course } from '@sentier/core/guidance/course';
 import type { GuidanceEvent } from '@sentier/core/guidance/events';
 import { guide, startGuidance } from '@sentier/core/guidance/step';

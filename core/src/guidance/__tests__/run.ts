@@ -42,16 +42,16 @@ function owedCues(course, fixes) {
     const last = fixes[i - 1];
     const isUnbroken =
       truth &&
-      last?.truth?.way === truth.way &&
+      last?.truth?.direction === truth.direction &&
       timeMs - last.timeMs <= fixes[1].timeMs - fixes[0].timeMs &&
       Math.abs(truth.alongM - last.truth.alongM) < 1 + fixes[i].walkedM - last.walkedM;
     if (!isUnbroken) return (from = truth);
     const [fromM, lastM, nowM] = [from, last.truth, truth].map(({ alongM }) =>
-      progressInDirection(course, truth.way, alongM),
+      progressInDirection(course, truth.direction, alongM),
     );
-    turnsInDirection(course, truth.way).forEach(({ progressM, maneuver }, index, turns) => {
+    turnsInDirection(course, truth.direction).forEach(({ progressM, maneuver }, index, turns) => {
       if (maneuver === 'arrive' || progressM <= lastM || progressM > nowM) return;
-      const atM = Math.round(progressInDirection(course, truth.way, progressM));
+      const atM = Math.round(progressInDirection(course, truth.direction, progressM));
       const spacingM = progressM - (turns[index - 1]?.progressM ?? 0);
       if (progressM - fromM > 140 && spacingM > 100) owed.push({ atM, maneuver, inM: 100 });
       if (progressM - fromM > 80 && spacingM > 40) owed.push({ atM, maneuver, inM: 20 });
@@ -80,7 +80,7 @@ export function faultsOf(
   }
   for (const cue of cues) {
     const { truth } = cue.input;
-    const aheadM = truth && (cue.atM - truth.alongM) * truth.way;
+    const aheadM = truth && (cue.atM - truth.alongM) * truth.direction;
     if (truth && (aheadM > cue.inM + slackM || aheadM < Math.min(cue.inM - 20, 60) - slackM)) {
       faults.push(`said ${name(cue)} from ${Math.round(truth.alongM)}`);
     }

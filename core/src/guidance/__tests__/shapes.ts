@@ -120,7 +120,7 @@ function stretch(trace, along, fromM, toM) {
   ];
 }
 
-/** The fixes of a case, each with its `truth`: `{ alongM, way }`, or null off the route. */
+/** The fixes of a case, each with its `truth`: `{ alongM, direction }`, or null off the route. */
 export function walkCase({ trace, legs = [[0, Infinity]], gapM = [0, 0], rests }, options) {
   const along = cumulativeM(trace);
   const path = [];
@@ -136,7 +136,7 @@ export function walkCase({ trace, legs = [[0, Infinity]], gapM = [0, 0], rests }
     .map((fix) => {
       const span = spans.find(({ startM, endM }) => fix.walkedM > startM - 1e-6 && fix.walkedM < endM + 1e-6);
       if (!span?.ends) return { ...fix, truth: null };
-      const way = Math.sign(span.ends[1] - span.ends[0]);
-      return { ...fix, truth: { alongM: span.ends[0] + way * (fix.walkedM - span.startM), way } };
+      const direction = Math.sign(span.ends[1] - span.ends[0]);
+      return { ...fix, truth: { alongM: span.ends[0] + direction * (fix.walkedM - span.startM), direction } };
     });
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { metresBetween } from '../../geo/sphere';
 import { resample } from '../../geo/trace';
-import { nearestFoot, probeAt } from '../locate';
+import { nearestProjection, queryPointAt } from '../locate';
 import { guide, startGuidance } from '../step';
 import { elapsedSec, viewOf } from '../view';
 import { courseOf, run, figuresOf } from './run';
@@ -91,7 +91,7 @@ test('the nearest point of the route is the nearest of all', () => {
       const course = courseOf(trace);
       const points = [...trace, ...resample(trace, 3000)];
       const leastM = Math.min(...points.map((point) => metresBetween(position, point)));
-      const { awayM } = nearestFoot(course, probeAt(position));
+      const { awayM } = nearestProjection(course, queryPointAt(position));
       expect(Math.abs(awayM - leastM)).toBeLessThan(0.1 + course.lengthM / 5000);
     }),
   );
