@@ -46,7 +46,7 @@ export function DraftFields({ control, looksLikeLoop }: Props): ReactElement {
       <Menu>
         <MenuRow icon="sync" label={t('route.loop')} on={isLoop} onPress={() => loop.onChange(!isLoop)} />
       </Menu>
-      <PhotoPicker album="route" max={MAX_ROUTE_PHOTOS} value={photos.value} onChange={photos.onChange} />
+      <PhotoPicker purpose="route" max={MAX_ROUTE_PHOTOS} value={photos.value} onChange={photos.onChange} />
     </>
   );
 }

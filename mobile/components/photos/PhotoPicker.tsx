@@ -22,18 +22,18 @@ const PICKING_KEY = ['pickPhotos'];
 export const usePreparingPhotos = (): boolean => useIsMutating({ mutationKey: PICKING_KEY }) > 0;
 
 interface Props {
-  album: PhotoPurpose;
+  purpose: PhotoPurpose;
   max: number;
   value: Attachment[];
   onChange(photos: Attachment[]): void;
 }
 
 /** A form's photos. Taking one off leaves its file, since a saved copy of the form may still name it. */
-export function PhotoPicker({ album, max, value, onChange }: Props): ReactElement {
+export function PhotoPicker({ purpose, max, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const picking = useMutation({
     mutationKey: PICKING_KEY,
-    mutationFn: (userId: string) => pickPhotos(userId, album, max - value.length),
+    mutationFn: (userId: string) => pickPhotos(userId, purpose, max - value.length),
     onSuccess: ({ photos }) => photos.length > 0 && onChange([...value, ...photos]),
   });
   const problem = picking.data?.problem;

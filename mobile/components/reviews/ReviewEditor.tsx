@@ -93,7 +93,7 @@ export function ReviewEditor({ routeId, authorId }: { routeId: string; authorId:
         value={text.value}
         onChangeText={text.onChange}
       />
-      <PhotoPicker album="review" max={MAX_REVIEW_PHOTOS} value={photos.value} onChange={photos.onChange} />
+      <PhotoPicker purpose="review" max={MAX_REVIEW_PHOTOS} value={photos.value} onChange={photos.onChange} />
     </Page>
   );
 }
