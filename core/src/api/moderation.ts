@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { DIFFICULTIES } from '../route/model';
 import { idParams, typedText, type Endpoint } from './endpoint';
 import { pageQuery, pageSchema } from './page';
 import { flaggedReviewSchema } from './reviews';
-import { versionDetailSchema, versionPageSchema } from './submissions';
+import { routeFormSchema, versionDetailSchema, versionPageSchema } from './submissions';
 
 /** Another moderator acted first, or the author has replaced the version. */
 export type ModerationProblem = 'already_decided';
@@ -13,6 +14,12 @@ export type RouteQueue = (typeof ROUTE_QUEUES)[number];
 
 const MAX_REASON_CHARS = 1000;
 export const rejectionSchema = z.object({ reason: typedText(1, MAX_REASON_CHARS) });
+
+export const correctionsSchema = routeFormSchema
+  .pick({ title: true, activity: true })
+  .extend({ difficulty: z.enum(DIFFICULTIES) })
+  .partial();
+export type Corrections = z.infer<typeof correctionsSchema>;
 
 export const listRoutesToModerate = {
   method: 'GET',

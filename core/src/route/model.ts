@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { groundSchema, HAZARDS } from './ground';
+import { SHAPES } from './shape';
+import { practicalInfoSchema } from './sourceInfo';
 
 export const ACTIVITY_KINDS = ['hike', 'cycle'] as const;
 export const DIFFICULTIES = ['easy', 'medium', 'hard'] as const;
@@ -51,7 +54,11 @@ export const routeSummarySchema = z.object({
   description: z.string(),
   activity: z.enum(ACTIVITY_KINDS),
   difficulty: z.enum(DIFFICULTIES),
-  isLoop: z.boolean(),
+  shape: z.enum(SHAPES),
+  isLoop: z.boolean().describe('Whether `shape` is `loop`'),
+  hazards: z
+    .array(z.enum(HAZARDS))
+    .describe('Those found. An empty list does not say that the ground was checked'),
   start: positionSchema,
   distanceM: z.int(),
   durationMin: z.int(),
@@ -74,5 +81,7 @@ export const routeDetailSchema = routeSummarySchema.extend({
   geometry: z.array(tracePointSchema).describe('Every point has `ele`, or none has'),
   instructions: z.array(instructionSchema),
   reverseInstructions: z.array(instructionSchema),
+  practicalInfo: practicalInfoSchema,
+  ...groundSchema.shape,
 });
 export type RouteDetail = z.infer<typeof routeDetailSchema>;

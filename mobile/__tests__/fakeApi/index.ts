@@ -1,3 +1,4 @@
+import { UNCHECKED_GROUND } from '@sentier/core/route/ground';
 import * as accounts from '@sentier/core/api/accounts';
 import { addFavorite, listFavorites, removeFavorite } from '@sentier/core/api/favorites';
 import { getHealth } from '@sentier/core/api/health';
@@ -14,6 +15,7 @@ const NOW = '2026-06-01T08:00:00.000Z';
 export function fakeRoute(id: string, more: Partial<RouteSummary> = {}): RouteSummary {
   return {
     ...{ id, authorId: null, source: 'community', title: `Route ${id}`, description: '', activity: 'hike' },
+    ...{ shape: 'one_way', hazards: [], practicalInfo: {}, ...UNCHECKED_GROUND },
     ...{ difficulty: 'easy', isLoop: false, start: { lat: 45, lng: 6 }, distanceM: 2000, durationMin: 34 },
     ...{ gainM: 100, lossM: 0, status: 'published', rejectReason: null, ratingAvg: 0, ratingCount: 0 },
     ...{ photoIds: [], updatedAt: NOW, outline: '_cyZ_mtBgJ?', isSample: false },

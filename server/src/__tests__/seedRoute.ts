@@ -5,7 +5,7 @@ import { putVersion, touchRoute } from '../catalog/write';
 /** Stores a straight route that heads north, and gives its ID. `route` overrides columns, the rest overrides content. */
 export async function seedRoute(
   db,
-  { start = { lat: 45.92, lng: 6.87 }, status = 'published', route = {}, ...content } = {},
+  { start = { lat: 45.92, lng: 6.87 }, status = 'published', route = {}, isLoop = false, ...content } = {},
 ) {
   const id = randomUUID();
   const distanceM = content.distanceM ?? 2000;
@@ -22,7 +22,7 @@ export async function seedRoute(
       activity: 'hike',
       difficulty: 'easy',
       difficultyStated: false,
-      isLoop: false,
+      shape: isLoop ? 'loop' : 'one_way',
       distanceM,
       durationMin: 34,
       gainM: 100,

@@ -1,7 +1,7 @@
 import type { RouteProblem } from '@sentier/core/api/catalog';
 import { traceLengthM, withoutRepeats, type Trace } from '@sentier/core/geo/trace';
 import { climbOf } from '@sentier/core/route/climb';
-import { difficultyFor, durationMinFor, endsAtStart } from '@sentier/core/route/figures';
+import { difficultyFor, durationMinFor } from '@sentier/core/route/figures';
 import {
   hasConstantHeight,
   withOwnHeights,
@@ -15,6 +15,8 @@ import {
   type ActivityKind,
   type Difficulty,
 } from '@sentier/core/route/model';
+import { shapeOf } from '@sentier/core/route/shape';
+import type { PracticalInfo } from '@sentier/core/route/sourceInfo';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { isInFrance } from './france';
@@ -29,10 +31,11 @@ export interface RawRoute {
   description: string;
   activity: ActivityKind;
   difficulty: Difficulty | null;
-  /** Left out, the route is a loop when it ends near its start. */
+  /** Left out, the trace decides the shape. */
   isLoop?: boolean;
   photoIds?: string[];
   credit?: string | null;
+  practicalInfo?: PracticalInfo;
   statedAscentM?: number;
   statedDescentM?: number;
 }
@@ -91,10 +94,13 @@ export async function prepareRoute(
   checkLine(line, distanceM);
 
   const withHeights = await withBestHeights(line, raw, region);
-  const isLoop = raw.isLoop ?? endsAtStart(line);
+  const shape = shapeOf(line, raw.isLoop);
   const climb = withHeights
     ? climbOf(withHeights)
-    : { gainM: raw.statedAscentM, lossM: raw.statedDescentM ?? (isLoop ? raw.statedAscentM : 0) };
+    : {
+        gainM: raw.statedAscentM,
+        lossM: raw.statedDescentM ?? (shape === 'one_way' ? 0 : raw.statedAscentM),
+      };
   if (climb.gainM === undefined) {
     const filler =
       line[0].ele !== undefined && hasConstantHeight(line) ? ` (every height is ${line[0].ele} m)` : '';
@@ -110,7 +116,8 @@ export async function prepareRoute(
     activity: raw.activity,
     difficulty: raw.difficulty ?? difficultyFor(distanceM, gainM),
     difficultyStated: raw.difficulty !== null,
-    isLoop,
+    shape,
+    practicalInfo: raw.practicalInfo,
     distanceM,
     durationMin: durationMinFor(raw.activity, distanceM, gainM),
     gainM,

@@ -1,3 +1,4 @@
+import { UNCHECKED_GROUND, type Ground } from '@sentier/core/route/ground';
 import type {
   Instruction,
   Maneuver,
@@ -68,7 +69,9 @@ export function toSummary(row: VersionRow): RouteSummary {
     description: row.description,
     activity: row.activity,
     difficulty: row.difficulty,
-    isLoop: row.isLoop === 1,
+    shape: row.shape,
+    isLoop: row.shape === 'loop',
+    hazards: JSON.parse(row.hazards),
     start: { lat: row.startLat, lng: row.startLng },
     distanceM: row.distanceM,
     durationMin: row.durationMin,
@@ -88,7 +91,7 @@ export function toSummary(row: VersionRow): RouteSummary {
 export async function loadDetail(db: Db, row: VersionRow): Promise<RouteDetail> {
   const stored = await db
     .selectFrom('routeTraces')
-    .select(['turns', 'geometry'])
+    .select(['turns', 'geometry', 'ground', 'practicalInfo'])
     .select((eb) =>
       eb.selectFrom('users').select('displayName').where('id', '=', row.authorId).as('authorName'),
     )
@@ -96,6 +99,7 @@ export async function loadDetail(db: Db, row: VersionRow): Promise<RouteDetail> 
     .executeTakeFirst();
   if (!stored) throw new Refusal(503, 'unavailable', 'This route has just changed: ask again');
   const turns: TurnLists = JSON.parse(stored.turns);
+  const ground: Ground = stored.ground ? JSON.parse(stored.ground) : UNCHECKED_GROUND;
   const worded = (list: Turn[]): Instruction[] =>
     list.map((turn, index) => ({
       routeId: row.routeId,
@@ -110,5 +114,7 @@ export async function loadDetail(db: Db, row: VersionRow): Promise<RouteDetail> 
     geometry: traceFromBytes(stored.geometry),
     instructions: worded(turns.instructions),
     reverseInstructions: worded(turns.reverseInstructions),
+    practicalInfo: JSON.parse(stored.practicalInfo),
+    ...ground,
   };
 }

@@ -1,4 +1,5 @@
 import type { ActivityKind, Difficulty, RouteStatus } from '@sentier/core/route/model';
+import type { Shape } from '@sentier/core/route/shape';
 import type { Generated } from 'kysely';
 import type { Flag, JsonText, TimeMs } from '../db/columns';
 
@@ -18,6 +19,8 @@ export interface CatalogTables {
     ratingCount: Generated<number>;
     revision: Generated<number>;
     createdAt: TimeMs;
+    /** What a moderator corrected, which later imports keep. */
+    corrections: Generated<JsonText>;
   };
   /**
    * A route has at most two: the published one (`live`), and one that is pending or rejected (`work`).
@@ -32,7 +35,7 @@ export interface CatalogTables {
     difficulty: Difficulty;
     /** 0 where the author left it blank and the rule chose. */
     difficultyStated: Flag;
-    isLoop: Flag;
+    shape: Shape;
     startLat: number;
     startLng: number;
     distanceM: number;
@@ -48,6 +51,11 @@ export interface CatalogTables {
     photoIds: JsonText;
     outline: string;
     description: string;
+    hazards: JsonText;
+    /** Those of its import. */
+    warnings: JsonText;
+    /** Set it to 0 with any change in place, so that the moderators' queues follow. */
+    screened: Generated<Flag>;
   };
   /** What an imported route is known by, as its last import gave it. */
   routeSources: {
@@ -66,5 +74,12 @@ export interface CatalogTables {
   };
   /** One row, which imports lock to run one at a time. `regionStamp` names the region files whose routes are loaded. */
   importState: { regionStamp: string };
-  routeTraces: { versionId: string; turns: JsonText; geometry: Uint8Array };
+  routeTraces: {
+    versionId: string;
+    turns: JsonText;
+    geometry: Uint8Array;
+    /** Null until it is surveyed. */
+    ground: JsonText | null;
+    practicalInfo: JsonText;
+  };
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Trace } from '@sentier/core/geo/trace';
+import { hazardsOf, type Ground } from '@sentier/core/route/ground';
 import type { RouteSummary, TurnLists } from '@sentier/core/route/model';
 import { encodeOutline } from '@sentier/core/route/outline';
+import type { ImportWarning, PracticalInfo } from '@sentier/core/route/sourceInfo';
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import { toFlag } from '../db/columns';
 import type { Db, Tables } from '../db/tables';
@@ -9,7 +11,7 @@ import type { VersionStatus } from './tables';
 import { traceToBytes } from './traceBytes';
 
 type Figures = 'distanceM' | 'durationMin' | 'gainM' | 'lossM';
-type AuthorFields = 'title' | 'description' | 'activity' | 'difficulty' | 'isLoop' | 'photoIds';
+type AuthorFields = 'title' | 'description' | 'activity' | 'difficulty' | 'shape' | 'photoIds';
 
 /** One version of a route, with its figures and turns worked out. */
 export interface RouteContent extends Pick<RouteSummary, Figures | AuthorFields>, TurnLists {
@@ -17,6 +19,9 @@ export interface RouteContent extends Pick<RouteSummary, Figures | AuthorFields>
   credit: string | null;
   geometry: Trace;
   contentHash?: string;
+  ground?: Ground;
+  practicalInfo?: PracticalInfo;
+  warnings?: ImportWarning[];
 }
 
 /** Makes other writers of these routes wait for the transaction. Take it first: routes, versions, then the clock. */
@@ -63,7 +68,7 @@ export interface NewVersion {
 export async function putVersions(trx: Db, versions: NewVersion[]): Promise<string[]> {
   if (versions.length === 0) return [];
   const rows = versions.map(({ routeId, status, content, rejectReason = null }) => {
-    const { geometry, instructions, reverseInstructions, ...fields } = content;
+    const { geometry, instructions, reverseInstructions, ground, practicalInfo = {}, ...fields } = content;
     const id = randomUUID();
     const version = {
       ...fields,
@@ -72,7 +77,8 @@ export async function putVersions(trx: Db, versions: NewVersion[]): Promise<stri
       slot: status === 'published' ? ('live' as const) : ('work' as const),
       status,
       rejectReason,
-      isLoop: toFlag(fields.isLoop),
+      hazards: JSON.stringify(hazardsOf(ground?.hazardSections ?? [])),
+      warnings: JSON.stringify(fields.warnings ?? []),
       difficultyStated: toFlag(fields.difficultyStated),
       photoIds: JSON.stringify(fields.photoIds),
       startLat: geometry[0].lat,
@@ -80,8 +86,14 @@ export async function putVersions(trx: Db, versions: NewVersion[]): Promise<stri
       outline: encodeOutline(geometry),
       updatedAt: Date.now(),
     };
-    const turns = JSON.stringify({ instructions, reverseInstructions });
-    return { version, trace: { versionId: id, turns, geometry: traceToBytes(geometry) } };
+    const trace = {
+      versionId: id,
+      turns: JSON.stringify({ instructions, reverseInstructions }),
+      geometry: traceToBytes(geometry),
+      ground: ground ? JSON.stringify(ground) : null,
+      practicalInfo: JSON.stringify(practicalInfo),
+    };
+    return { version, trace };
   });
   for (const slot of new Set(rows.map(({ version }) => version.slot))) {
     const routeIds = rows.flatMap(({ version }) => (version.slot === slot ? version.routeId : []));

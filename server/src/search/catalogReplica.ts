@@ -57,7 +57,7 @@ export class CatalogReplica {
       .$if(upTo < latest, (query) => query.where('revision', '<=', upTo))
       .leftJoin('routeVersions', (join) => join.onRef('routeId', '=', 'routes.id').on('slot', '=', 'live'))
       .select(['routes.id', 'revision', 'origin', 'hidden', 'startLat', 'startLng'])
-      .select(['activity', 'difficulty', 'isLoop', 'distanceM', 'durationMin', 'gainM'])
+      .select(['activity', 'difficulty', 'shape', 'distanceM', 'durationMin', 'gainM'])
       .$narrowType<Record<'activity' | 'difficulty' | 'distanceM' | 'durationMin' | 'gainM', NotNull>>()
       .execute();
     for (const row of rows) {
@@ -67,7 +67,7 @@ export class CatalogReplica {
       if (lat === null || lng === null || row.hidden || (isSample && !this.listsSample)) {
         this.index.remove(id);
       } else {
-        this.index.put({ id, revision, lat, lng, isSample }, { ...row, isLoop: row.isLoop === 1 });
+        this.index.put({ id, revision, lat, lng, isSample }, { ...row, isLoop: row.shape === 'loop' });
       }
     }
     this.copiedRevision = upTo;

@@ -1,4 +1,5 @@
 // The app's download code on expo-file-system's own in-memory mock and real SQLite, against a scripted server.
+import { UNCHECKED_GROUND } from '@sentier/core/route/ground';
 import * as fileSystem from 'expo-file-system';
 import { createHash } from 'node:crypto';
 
@@ -31,7 +32,7 @@ export function routeOn(day, more = {}) {
     ...{
       activity: 'hike',
       difficulty: 'easy',
-      isLoop: false,
+      ...{ shape: 'one_way', isLoop: false, hazards: [], practicalInfo: {}, ...UNCHECKED_GROUND },
       start,
       distanceM: 1112,
       durationMin: 14,

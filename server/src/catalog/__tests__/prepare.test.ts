@@ -27,7 +27,7 @@ test('figures follow from the line', async () => {
     durationMin: 160,
     difficulty: 'medium',
     difficultyStated: false,
-    isLoop: false,
+    shape: 'one_way',
   });
 });
 

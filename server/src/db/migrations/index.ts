@@ -8,6 +8,13 @@ import * as activities from './0006-activities';
 import * as notices from './0007-notices';
 import * as places from './0008-places';
 import * as advice from './0009-advice';
+import * as shapes from './0010-shapes';
+import * as sessions from './0011-sessions';
+import * as points from './0012-points';
+import * as sources from './0013-sources';
+import * as ground from './0014-ground';
+import * as search from './0015-search';
+import * as moderation from './0016-moderation';
 
 /** A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -20,4 +27,11 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0007-notices': notices,
   '0008-places': places,
   '0009-advice': advice,
+  '0010-shapes': shapes,
+  '0011-sessions': sessions,
+  '0012-points': points,
+  '0013-sources': sources,
+  '0014-ground': ground,
+  '0015-search': search,
+  '0016-moderation': moderation,
 };
