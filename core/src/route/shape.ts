@@ -5,12 +5,14 @@ import { endsAtStart } from './figures';
 export const SHAPES = ['loop', 'out_and_back', 'one_way'] as const;
 export type Shape = (typeof SHAPES)[number];
 
+/** Counting both ways. Below it, a quarter of the walk or more is a true circuit, as in a loop on a long stem. */
+const OUT_AND_BACK_SHARE = 0.75;
 /** Two recordings of one path lie within this of each other, and the two banks of a river do not. */
 const SAME_PATH_M = 20;
 /** A switchback's next leg comes back sooner than this, and is no return. */
 const MIN_RETURN_AFTER_M = 400;
 /** On a short route, that distance is cut to this share of its length. */
-const MAX_RETURN_AFTER_SHARE = 0.2;
+const MAX_RETURN_AFTER_SHARE = 0.1;
 /** These two bound the cost, whatever the route's length. */
 const MAX_SAMPLES = 2000;
 const PROBES = 100;
@@ -52,5 +54,5 @@ function retracedShare(trace: Trace): number {
  */
 export function shapeOf(trace: Trace, saidToBeLoop?: boolean): Shape {
   if (!endsAtStart(trace)) return saidToBeLoop ? 'loop' : 'one_way';
-  return saidToBeLoop === false || retracedShare(trace) > 0.5 ? 'out_and_back' : 'loop';
+  return saidToBeLoop === false || retracedShare(trace) > OUT_AND_BACK_SHARE ? 'out_and_back' : 'loop';
 }
