@@ -1,12 +1,15 @@
 import type { Position } from '../geo/sphere';
 import { cumulativeM, pointAt, resample, type Trace, type TracePoint } from '../geo/trace';
+import { smoothedProfile, withoutJitter, withoutSpikes } from './heightFilters';
 import { MAX_ROUTE_POINTS } from './model';
 
 /** Raw terrain heights, one for each point, or null unless the terrain covers them all. */
 type HeightSource = (points: readonly Position[]) => Promise<number[] | null>;
 
+/** A part of a line, by its distances from the start. */
+type Span = { fromM: number; toM: number };
+
 const TERRAIN_STEP_M = 20;
-const TERRAIN_SMOOTHING_M = 200;
 /** Longer segments get points in between, or a hill between two distant points would be lost. */
 const PROFILE_STEP_M = 100;
 const POSSIBLE_HEIGHT_M = { least: -400, most: 5000 };
@@ -37,12 +40,13 @@ function validIndexes(line: Trace): number[] {
   return valid;
 }
 
-/** The line with its own heights on every point, gaps filled in, or null where too much of it has none. */
-export function withOwnHeights(line: Trace, maxMissingShare = MAX_MISSING_SHARE): Trace | null {
-  const known = validIndexes(line);
-  if (known.length === line.length) return line;
+function withGapsFilled(
+  line: Trace,
+  along: Float64Array,
+  known: number[],
+  maxMissingShare: number,
+): Trace | null {
   if (known.length < 2) return null;
-  const along = cumulativeM(line);
   const knownLine = known.map((i) => line[i]);
   const knownAlong = Float64Array.from(known, (i) => along[i]);
   let missingM = 0;
@@ -55,31 +59,51 @@ export function withOwnHeights(line: Trace, maxMissingShare = MAX_MISSING_SHARE)
   return line.map(({ lat, lng }, i) => ({ lat, lng, ele: pointAt(knownLine, knownAlong, along[i]).ele }));
 }
 
-/** A moving average whose window narrows towards the ends, so that a steady slope keeps its whole rise. */
-function movingAverage(heights: number[], radius: number): number[] {
-  return heights.map((_, i) => {
-    const half = Math.min(radius, i, heights.length - 1 - i);
-    let sum = 0;
-    for (let k = i - half; k <= i + half; k++) sum += heights[k];
-    return sum / (2 * half + 1);
-  });
+/** The line with its own heights on every point, cleaned and with gaps filled in, or null where too much has none. */
+export function withOwnHeights(line: Trace, maxMissingShare = MAX_MISSING_SHARE): Trace | null {
+  if (line.length === 0) return line;
+  const along = cumulativeM(line);
+  const known = withoutSpikes(line, along, validIndexes(line));
+  const filled = known.length === line.length ? line : withGapsFilled(line, along, known, maxMissingShare);
+  return filled && withoutJitter(filled, along);
 }
 
-/** The line with smoothed terrain heights, or null unless the terrain covers all of it. */
-export async function withTerrainHeights(line: Trace, heightsAt: HeightSource): Promise<Trace | null> {
-  if (!(await heightsAt([line[0], line[line.length - 1]]))) return null;
+/** The places whose terrain heights `withSampledHeights` takes: even steps from the first point to the last. */
+export function terrainSamples(line: Trace): Position[] {
+  const along = cumulativeM(line);
+  const steps = Math.min(MAX_ROUTE_POINTS, Math.max(1, Math.round(along[line.length - 1] / TERRAIN_STEP_M)));
+  return resample(line, steps + 1, along);
+}
+
+/** Joins the heights at the two ends of each span with a steady slope. */
+function withSpansBridged(heights: readonly number[], stepM: number, spans: readonly Span[]): number[] {
+  const isOffGround = new Uint8Array(heights.length);
+  for (const { fromM, toM } of spans)
+    isOffGround.fill(1, Math.floor(fromM / stepM) + 1, Math.ceil(toM / stepM));
+  const bridged = [...heights];
+  for (let from = 0, to = 1; to < heights.length; to++) {
+    if (isOffGround[to] && to < heights.length - 1) continue;
+    for (let i = from + 1; i < to; i++)
+      bridged[i] = heights[from] + ((heights[to] - heights[from]) * (i - from)) / (to - from);
+    from = to;
+  }
+  return bridged;
+}
+
+/**
+ * The line with smoothed heights, from the terrain's at `terrainSamples(line)`.
+ * `spans` are its tunnels and bridges, which take the heights of their ends, not the mountain's or the gorge's.
+ */
+export function withSampledHeights(
+  line: Trace,
+  sampled: readonly number[],
+  spans: readonly Span[] = [],
+): Trace {
   const along = cumulativeM(line);
   const lengthM = along[line.length - 1];
-  const steps = Math.min(MAX_ROUTE_POINTS, Math.max(1, Math.round(lengthM / TERRAIN_STEP_M)));
-  const stepM = lengthM / steps || TERRAIN_STEP_M;
-  const raw = await heightsAt(resample(line, steps + 1, along));
-  if (!raw) return null;
-  const heights = movingAverage(raw, Math.round(TERRAIN_SMOOTHING_M / 2 / stepM));
-  const draped = ({ lat, lng }: Position, atM: number): TracePoint => {
-    const step = Math.min(steps - 1, Math.floor(atM / stepM));
-    const eleM = heights[step] + (heights[step + 1] - heights[step]) * (atM / stepM - step);
-    return { lat, lng, ele: Math.round(eleM * 10) / 10 };
-  };
+  const stepM = lengthM / (sampled.length - 1) || TERRAIN_STEP_M;
+  const heightAt = smoothedProfile(withSpansBridged(sampled, stepM, spans), stepM);
+  const draped = ({ lat, lng }: Position, atM: number): TracePoint => ({ lat, lng, ele: heightAt(atM) });
 
   const fillStepM = Math.max(PROFILE_STEP_M, lengthM / (MAX_ROUTE_POINTS - line.length));
   const points = [draped(line[0], 0)];
@@ -93,4 +117,15 @@ export async function withTerrainHeights(line: Trace, heightsAt: HeightSource): 
     points.push(draped(line[i], along[i]));
   }
   return points;
+}
+
+/** The line with smoothed terrain heights, or null unless the terrain covers all of it. */
+export async function withTerrainHeights(
+  line: Trace,
+  heightsAt: HeightSource,
+  spans: readonly Span[] = [],
+): Promise<Trace | null> {
+  if (!(await heightsAt([line[0], line[line.length - 1]]))) return null;
+  const sampled = await heightsAt(terrainSamples(line));
+  return sampled && withSampledHeights(line, sampled, spans);
 }

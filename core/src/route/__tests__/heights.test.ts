@@ -58,3 +58,54 @@ test('missing and no-data heights are filled in, but a beach keeps its zeros', (
 test('heights on the two ends alone are no profile', () => {
   expect(withOwnHeights(withHeights(900, ...Array(20).fill(undefined), 900))).toBeNull();
 });
+
+const profile = (count, stepM, heightAt) =>
+  Array.from({ length: count + 1 }, (_, i) => onPlan([0, i * stepM, heightAt(i)]));
+const gainOf = (line) => climbOf(withOwnHeights(line)).gainM;
+
+test('a spike of up to four points, anywhere and either way, adds no gain', () => {
+  const size = fc.integer({ min: 120, max: 900 });
+  fc.assert(
+    fc.property(fc.nat(150), fc.integer({ min: 1, max: 4 }), size, fc.boolean(), (at, width, sizeM, isUp) => {
+      const spikeM = (i) => (i >= at && i < at + (at < 3 || at > 144 ? 1 : width) ? sizeM : 0);
+      const line = profile(150, 15, (i) => 1200 + 2 * i + (isUp ? 1 : -1) * spikeM(i));
+      expect(Math.abs(gainOf(line) - 300)).toBeLessThanOrEqual(2.01);
+    }),
+  );
+});
+
+test.each([3, 10, 25])(
+  'jitter on a point every %d m is smoothed, and the climb under it is kept',
+  (stepM) => {
+    const count = 5000 / stepM;
+    const noise = fc.sample(fc.noBias(fc.integer({ min: -700, max: 700 })), {
+      numRuns: count + 1,
+      seed: stepM,
+    });
+    const line = profile(count, stepM, (i) => 500 + (200 * i) / count + noise[i] / 100);
+    expect(climbOf(line).gainM).toBeGreaterThan(450);
+    expect(gainOf(line)).toBeGreaterThan(185);
+    expect(gainOf(line)).toBeLessThan(250);
+  },
+);
+
+test.each([
+  ['a ladder up a cliff', profile(60, 10, (i) => (i < 30 ? 900 : 960))],
+  ['a sharp summit', profile(40, 25, (i) => 2500 - 22 * Math.abs(i - 20))],
+  ['a hill on one point', profile(8, 400, (i) => (i === 4 ? 450 : 300))],
+  ['rolling ground', profile(60, 100, (i) => 100 + 8 * (i % 2))],
+])('%s keeps its heights', (_, line) => {
+  expect(withOwnHeights(line)).toEqual(line);
+});
+
+test('a tunnel and the bridge after it take the heights of their ends', async () => {
+  const ground = terrain(
+    (atM) => 700 + atM / 50 + (atM > 1010 && atM < 1500 ? 250 : atM >= 1500 && atM < 1790 ? -90 : 0),
+  );
+  const spans = [
+    { fromM: 1005, toM: 1500 },
+    { fromM: 1500, toM: 1795 },
+  ];
+  const { gainM, lossM } = climbOf(await withTerrainHeights(planLine([0, 0], [0, 3000]), ground, spans));
+  expect([Math.round(gainM), lossM]).toEqual([60, 0]);
+});
