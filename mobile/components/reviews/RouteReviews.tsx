@@ -7,8 +7,8 @@ import { useReviewPages } from '../../lib/reviews/useReviewPages';
 import { useUser } from '../../lib/session/store';
 import { Rating } from '../route/Rating';
 import { AppText } from '../ui/AppText';
-import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
+import { OutageCallout } from '../ui/OutageCallout';
 import { PagesFooter } from '../ui/PagesFooter';
 import { FlagControl } from './FlagControl';
 import { OwnReview } from './OwnReview';
@@ -38,10 +38,7 @@ function ReviewsCard({ route }: { route: RouteSummary }): ReactElement {
           control={<FlagControl review={review} />}
         />
       ))}
-      {!online && (
-        <Callout icon="cloud-offline-outline" title={t('common.offline')} text={t('common.offlineHint')} />
-      )}
-      {online && <PagesFooter pages={pages} height={64} />}
+      {online ? <PagesFooter pages={pages} height={64} /> : <OutageCallout />}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isUnanswered } from '../../lib/api/failure';
+import { outageOf } from '../../lib/api/failure';
 import { explain } from '../../lib/api/explain';
 import { corner, palette, space } from '../../lib/theme';
 import { Button } from './Button';
@@ -17,10 +17,10 @@ interface Props {
 /** Stands in for a query that has no data yet: a skeleton, "You're offline", or the failure with a way to retry. */
 export function Pending({ query: { error, refetch }, blocks = 2, height = 120 }: Props): ReactElement {
   const { t } = useTranslation();
-  if (isUnanswered(error)) {
-    return (
-      <EmptyState icon="cloud-offline-outline" title={t('common.offline')} hint={t('common.offlineHint')} />
-    );
+  const outage = outageOf(error);
+  if (outage) {
+    const { title, hint } = t(`common.outage.${outage}`, { returnObjects: true });
+    return <EmptyState icon="cloud-offline-outline" title={title} hint={hint} />;
   }
   if (error) {
     return (

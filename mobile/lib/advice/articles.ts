@@ -1,7 +1,7 @@
 import { getArticle, listArticles, type ArticleBlock, type ArticleCard } from '@sentier/core/api/advice';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { z } from 'zod';
-import { networkFirst } from '../api/networkFirst';
+import { staleWhileRevalidate } from '../api/staleWhileRevalidate';
 import { language } from '../i18n';
 import { callApi } from '../session/callApi';
 
@@ -28,8 +28,7 @@ const storedCards: z.ZodType<{ items: ArticleCard[] }> = z.object({ items: z.arr
 const storedArticle: z.ZodType<Article> = card.extend({ body: z.array(block) });
 
 export function useArticleCards(): ArticleCard[] {
-  const queryFn = () =>
-    networkFirst(`advice/${language}`, () => callApi(listArticles, { query: { language } }), storedCards);
+  const queryFn = staleWhileRevalidate(`advice/${language}`, () => callApi(listArticles, { query: { language } }), storedCards);
   const cards = useQuery({
     queryKey: ['advice'],
     queryFn,
@@ -40,7 +39,6 @@ export function useArticleCards(): ArticleCard[] {
 }
 
 export function useArticle(id: string): UseQueryResult<Article> {
-  const queryFn = () =>
-    networkFirst(`advice/article/${id}`, () => callApi(getArticle, { params: { id } }), storedArticle);
+  const queryFn = staleWhileRevalidate(`advice/article/${id}`, () => callApi(getArticle, { params: { id } }), storedArticle);
   return useQuery({ queryKey: ['advice', id], queryFn, staleTime: FRESH_MS });
 }

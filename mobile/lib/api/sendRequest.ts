@@ -1,12 +1,20 @@
 import { pathOf, type Endpoint, type RequestOf, type ResponseOf } from '@sentier/core/api/endpoint';
-import { problemSchema, type Problem } from '@sentier/core/api/problem';
-import { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
-import { setOnline } from './online';
+import { problemSchema } from '@sentier/core/api/problem';
+import { isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { ApiFailure } from './failure';
 import { http } from './http';
+import { setOutage } from './online';
 
-/** What a proxy's or a captive portal's own page stands for. */
-const NOT_OURS: Problem = { code: 'unavailable', message: 'The answer did not come from Sentier' };
+/** What a captive portal answers with, when it does not pass its page off as a success. */
+const LOGIN_STATUSES = [401, 403, 407, 511];
+
+function failureOf(response: AxiosResponse | undefined): ApiFailure {
+  if (!response) return new ApiFailure(null, null);
+  const problem = problemSchema.safeParse(response.data).data;
+  if (problem && response.status >= 400) return new ApiFailure(response.status, problem);
+  const isLoginPage = response.status < 400 || LOGIN_STATUSES.includes(response.status);
+  return new ApiFailure(null, null, isLoginPage ? 'login_page' : 'server_down');
+}
 
 /** One request and its answer, with no session. Fails with an `ApiFailure`, unless it was cancelled. */
 export async function sendRequest<E extends Endpoint>(
@@ -15,23 +23,21 @@ export async function sendRequest<E extends Endpoint>(
   options?: AxiosRequestConfig,
 ): Promise<ResponseOf<E>> {
   const { params, query, body } = request as { params?: unknown; query?: unknown; body?: unknown };
+  let response: AxiosResponse | undefined;
   try {
     const url = pathOf(endpoint, params);
-    const { data } = await http.request({
-      method: endpoint.method,
-      url,
-      params: query,
-      data: body,
-      ...options,
-    });
-    if (endpoint.response && typeof data !== 'object') throw new ApiFailure(502, NOT_OURS);
-    setOnline(true);
-    return data;
+    const answer = await http.request({ method: endpoint.method, url, params: query, data: body, ...options });
+    if (endpoint.response ? typeof answer.data === 'object' : !answer.data) {
+      setOutage(null);
+      return answer.data;
+    }
+    response = answer;
   } catch (error) {
     if (!isAxiosError(error) || isCancel(error as unknown)) throw error;
-    const { response } = error;
-    setOnline(Boolean(response));
-    if (!response) throw new ApiFailure(null, null);
-    throw new ApiFailure(response.status, problemSchema.safeParse(response.data).data ?? NOT_OURS);
+    response = error.response;
   }
+  const failure = failureOf(response);
+  // A proxy may turn down one write, such as a large upload, and pass all else.
+  if (!response || endpoint.method === 'GET' || !failure.outage) setOutage(failure.outage);
+  throw failure;
 }

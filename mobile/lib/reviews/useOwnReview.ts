@@ -3,7 +3,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { callApi } from '../session/callApi';
 import { ownKey } from '../session/ownData';
 import { useUser } from '../session/store';
-import { networkFirst } from '../api/networkFirst';
+import { staleWhileRevalidate } from '../api/staleWhileRevalidate';
 import { listActivities, PHONE_ACTIVITIES } from '../walk/activities';
 import type { ReviewValues } from './form';
 import { ownReviewKey, refreshReviews } from './keys';
@@ -24,8 +24,7 @@ export function useOwnReview(routeId: string): OwnReview {
   const { data } = useQuery({
     queryKey: ownReviewKey(userId, routeId),
     queryFn: userId
-      ? () =>
-          networkFirst(
+      ? staleWhileRevalidate(
             ownKey(userId, `review/${routeId}`),
             () => callApi(getOwnReview, { params: { id: routeId } }, { asUser: userId }),
             storedOwnReview,

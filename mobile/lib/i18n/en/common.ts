@@ -13,6 +13,14 @@ export const common = {
   openSettings: 'Open settings',
   offline: "You're offline",
   offlineHint: 'This will load by itself once you are back online.',
+  outage: {
+    offline: { title: "You're offline", hint: 'This will load by itself once you are back online.' },
+    login_page: {
+      title: 'This Wi-Fi asks you to log in',
+      hint: 'Log in from your browser, or switch Wi-Fi off. This will then load by itself.',
+    },
+    server_down: { title: 'Sentier’s server is not answering', hint: 'This will load by itself once it is back.' },
+  },
   failed: 'Something went wrong',
   tabs: { discover: 'Discover', favorites: 'Favorites', profile: 'Profile' },
   units: { megabytes: '{{value}} MB', kilobytes: '{{value}} kB' },
