@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { version } from '../../package.json';
 import { articlesCommand } from './commands/articles';
+import { buildRegionCommand } from './commands/buildRegion';
 import { importCommand } from './commands/import';
 import { placesCommand } from './commands/places';
 import { promoteCommand } from './commands/promote';
@@ -14,6 +15,7 @@ const program = new Command('sentier')
   .version(version);
 for (const command of [
   serveCommand,
+  buildRegionCommand,
   importCommand,
   replayCommand,
   placesCommand,

@@ -28,7 +28,11 @@ const storedCards: z.ZodType<{ items: ArticleCard[] }> = z.object({ items: z.arr
 const storedArticle: z.ZodType<Article> = card.extend({ body: z.array(block) });
 
 export function useArticleCards(): ArticleCard[] {
-  const queryFn = staleWhileRevalidate(`advice/${language}`, () => callApi(listArticles, { query: { language } }), storedCards);
+  const queryFn = staleWhileRevalidate(
+    `advice/${language}`,
+    () => callApi(listArticles, { query: { language } }),
+    storedCards,
+  );
   const cards = useQuery({
     queryKey: ['advice'],
     queryFn,
@@ -39,6 +43,10 @@ export function useArticleCards(): ArticleCard[] {
 }
 
 export function useArticle(id: string): UseQueryResult<Article> {
-  const queryFn = staleWhileRevalidate(`advice/article/${id}`, () => callApi(getArticle, { params: { id } }), storedArticle);
+  const queryFn = staleWhileRevalidate(
+    `advice/article/${id}`,
+    () => callApi(getArticle, { params: { id } }),
+    storedArticle,
+  );
   return useQuery({ queryKey: ['advice', id], queryFn, staleTime: FRESH_MS });
 }

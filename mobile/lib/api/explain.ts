@@ -21,7 +21,9 @@ export function problemText({ code, field, message }: Problem): string {
 /** What went wrong, in the user's language. */
 export function explain(error: unknown): string {
   if (!(error instanceof ApiFailure)) return i18n.t('common.failed');
-  return error.problem ? problemText(error.problem) : i18n.t(`common.outage.${error.outage ?? 'offline'}.title`);
+  return error.problem
+    ? problemText(error.problem)
+    : i18n.t(`common.outage.${error.outage ?? 'offline'}.title`);
 }
 
 // Forms validate with core's schemas, so their messages are worded here.

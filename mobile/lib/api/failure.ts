@@ -12,6 +12,8 @@ export class ApiFailure extends Error {
   }
 }
 
-export const outageOf = (error: unknown): Outage | null => (error instanceof ApiFailure ? error.outage : null);
+export const outageOf = (error: unknown): Outage | null =>
+  error instanceof ApiFailure ? error.outage : null;
 export const isUnanswered = (error: unknown): boolean => outageOf(error) !== null;
-export const isServerFault = (error: unknown): boolean => error instanceof ApiFailure && (error.status ?? 0) >= 500;
+export const isServerFault = (error: unknown): boolean =>
+  error instanceof ApiFailure && (error.status ?? 0) >= 500;

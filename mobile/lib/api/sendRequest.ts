@@ -26,7 +26,13 @@ export async function sendRequest<E extends Endpoint>(
   let response: AxiosResponse | undefined;
   try {
     const url = pathOf(endpoint, params);
-    const answer = await http.request({ method: endpoint.method, url, params: query, data: body, ...options });
+    const answer = await http.request({
+      method: endpoint.method,
+      url,
+      params: query,
+      data: body,
+      ...options,
+    });
     if (endpoint.response ? typeof answer.data === 'object' : !answer.data) {
       setOutage(null);
       return answer.data;

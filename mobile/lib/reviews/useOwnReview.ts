@@ -25,10 +25,10 @@ export function useOwnReview(routeId: string): OwnReview {
     queryKey: ownReviewKey(userId, routeId),
     queryFn: userId
       ? staleWhileRevalidate(
-            ownKey(userId, `review/${routeId}`),
-            () => callApi(getOwnReview, { params: { id: routeId } }, { asUser: userId }),
-            storedOwnReview,
-          )
+          ownKey(userId, `review/${routeId}`),
+          () => callApi(getOwnReview, { params: { id: routeId } }, { asUser: userId }),
+          storedOwnReview,
+        )
       : skipToken,
   });
   // The server may not have heard of it yet.

@@ -27,23 +27,37 @@ test.each([
   [511, 'login_page', 'This Wi-Fi asks you to log in'],
   [502, 'server_down', 'Sentier’s server is not answering'],
   [404, 'server_down', 'Sentier’s server is not answering'],
-])('a page with status %i is not an answer of ours, until the server is back', async (status, outage, text) => {
-  answerWith(status, '<html>Welcome</html>');
-  const failure = await read().catch((error) => error);
-  expect([failure.status, useOutage.getState(), isOnline(), explain(failure)]).toEqual([null, outage, false, text]);
-  answerWith(200, { items: [] });
-  await read();
-  expect([useOutage.getState(), isOnline()]).toEqual([null, true]);
-});
+])(
+  'a page with status %i is not an answer of ours, until the server is back',
+  async (status, outage, text) => {
+    answerWith(status, '<html>Welcome</html>');
+    const failure = await read().catch((error) => error);
+    expect([failure.status, useOutage.getState(), isOnline(), explain(failure)]).toEqual([
+      null,
+      outage,
+      false,
+      text,
+    ]);
+    answerWith(200, { items: [] });
+    await read();
+    expect([useOutage.getState(), isOnline()]).toEqual([null, true]);
+  },
+);
 
-test.each([200, 413])('a write that meets a page with status %i is neither done nor refused', async (status) => {
-  answerWith(status, '<html>No</html>');
-  await expect(write()).rejects.toMatchObject({ status: null, problem: null });
-  expect(isOnline()).toBe(true);
-});
+test.each([200, 413])(
+  'a write that meets a page with status %i is neither done nor refused',
+  async (status) => {
+    answerWith(status, '<html>No</html>');
+    await expect(write()).rejects.toMatchObject({ status: null, problem: null });
+    expect(isOnline()).toBe(true);
+  },
+);
 
 test('a stored answer shows while the signal hangs, and stays when the call fails', async () => {
-  const query = (fetchFresh) => ({ queryKey: ['a'], queryFn: staleWhileRevalidate('a', fetchFresh, z.string()) });
+  const query = (fetchFresh) => ({
+    queryKey: ['a'],
+    queryFn: staleWhileRevalidate('a', fetchFresh, z.string()),
+  });
   const newClient = () => new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   await newClient().fetchQuery(query(async () => 'stored'));
 

@@ -19,7 +19,10 @@ export const common = {
       title: 'This Wi-Fi asks you to log in',
       hint: 'Log in from your browser, or switch Wi-Fi off. This will then load by itself.',
     },
-    server_down: { title: 'Sentier’s server is not answering', hint: 'This will load by itself once it is back.' },
+    server_down: {
+      title: 'Sentier’s server is not answering',
+      hint: 'This will load by itself once it is back.',
+    },
   },
   failed: 'Something went wrong',
   tabs: { discover: 'Discover', favorites: 'Favorites', profile: 'Profile' },

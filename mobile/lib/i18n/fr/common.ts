@@ -14,12 +14,18 @@ export const common: typeof english = {
   offline: 'Vous êtes hors ligne',
   offlineHint: 'Le chargement reprendra tout seul au retour du réseau.',
   outage: {
-    offline: { title: 'Vous êtes hors ligne', hint: 'Le chargement reprendra tout seul au retour du réseau.' },
+    offline: {
+      title: 'Vous êtes hors ligne',
+      hint: 'Le chargement reprendra tout seul au retour du réseau.',
+    },
     login_page: {
       title: 'Ce Wi-Fi demande une connexion',
       hint: 'Connectez-vous dans votre navigateur, ou coupez le Wi-Fi. Le chargement reprendra tout seul.',
     },
-    server_down: { title: 'Le serveur de Sentier ne répond pas', hint: 'Le chargement reprendra tout seul à son retour.' },
+    server_down: {
+      title: 'Le serveur de Sentier ne répond pas',
+      hint: 'Le chargement reprendra tout seul à son retour.',
+    },
   },
   failed: 'Un problème est survenu',
   tabs: { discover: 'Découvrir', favorites: 'Favoris', profile: 'Profil' },
