@@ -1,4 +1,4 @@
-import { FAR_CUE_M, NEAR_CUE_M } from '@sentier/core/guidance/events';
+import { FAR_CUE_M, NEAR_CUE_M } from '@sentier/core/guidance/spec';
 import type { RouteDetail } from '@sentier/core/route/model';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

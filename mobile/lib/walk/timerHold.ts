@@ -1,4 +1,4 @@
-import { WEAK_GPS_MS } from '@sentier/core/guidance/alerts';
+import { WEAK_GPS_MS } from '@sentier/core/guidance/spec';
 
 /** Long enough after the last fix for "Weak GPS signal" to be said. */
 const QUIET_MS = WEAK_GPS_MS + 10_000;
