@@ -1,0 +1,26 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+/** The two taps of a double tap are less than this far apart. */
+const DOUBLE_TAP_MS = 500;
+
+interface Props extends ViewProps {
+  /** Changes when the control inside changes its meaning, as Pause becomes Resume. */
+  resetKey?: string | number | boolean | null;
+}
+
+/** For a control that appears under the finger: it takes no touch until a double tap would be over. */
+export function DoubleTapGuard({ resetKey = null, style, ...view }: Props): ReactElement {
+  const [guard, setGuard] = useState({ resetKey, isUp: true });
+  if (guard.resetKey !== resetKey) setGuard({ resetKey, isUp: true });
+  useEffect(() => {
+    const timer = setTimeout(() => setGuard({ resetKey, isUp: false }), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [resetKey]);
+  return (
+    <View {...view} style={style}>
+      {view.children}
+      {guard.isUp && <View testID="double-tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
