@@ -10,7 +10,7 @@ interface Props extends ViewProps {
 }
 
 /** For a control that appears under the finger: it takes no touch until a double tap would be over. */
-export function DoubleTapGuard({ resetKey = null, style, ...view }: Props): ReactElement {
+export function DoubleTapGuard({ resetKey = null, children, ...view }: Props): ReactElement {
   const [guard, setGuard] = useState({ resetKey, isUp: true });
   if (guard.resetKey !== resetKey) setGuard({ resetKey, isUp: true });
   useEffect(() => {
@@ -18,9 +18,9 @@ export function DoubleTapGuard({ resetKey = null, style, ...view }: Props): Reac
     return () => clearTimeout(timer);
   }, [resetKey]);
   return (
-    <View {...view} style={style}>
-      {view.children}
-      {guard.isUp && <View testID="double-tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />}
+    <View {...view}>
+      {children}
+      {guard.isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

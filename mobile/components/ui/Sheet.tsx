@@ -10,14 +10,24 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, dropShadow, MAX_WIDTH_PT, palette, space } from '../../lib/theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Heading } from './Heading';
 
-/** A white panel at the foot of the screen, with a handle. */
-export function SheetPanel({ style, children, ...view }: ViewProps): ReactElement {
+export function SheetHandle(): ReactElement {
+  return <View style={styles.handle} />;
+}
+
+/** A white panel at the foot of the screen. */
+export function SheetPanel({
+  handle = <SheetHandle />,
+  style,
+  children,
+  ...view
+}: ViewProps & { handle?: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <View {...view} style={[styles.panel, { paddingBottom: Math.max(bottom, space.md) }, style]}>
-      <View style={styles.handle} />
+      {handle}
       {children}
     </View>
   );
@@ -39,20 +49,23 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable accessible={false} tabIndex={-1} style={styles.outside} onPress={onClose} />
-        <SheetPanel style={styles.shrinking} onAccessibilityEscape={onClose}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Heading variant="title">{title}</Heading>
-            {children}
-          </ScrollView>
-        </SheetPanel>
-      </KeyboardAvoidingView>
+      <DoubleTapGuard resetKey={title} style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <Pressable accessible={false} tabIndex={-1} style={styles.outside} onPress={onClose} />
+          <SheetPanel style={styles.shrinking} onAccessibilityEscape={onClose}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <Heading variant="title">{title}</Heading>
+              {children}
+            </ScrollView>
+          </SheetPanel>
+        </KeyboardAvoidingView>
+      </DoubleTapGuard>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   scrim: { flex: 1, backgroundColor: palette.scrim },
   outside: { flex: 1, minHeight: 64 },
   shrinking: { flexShrink: 1 },

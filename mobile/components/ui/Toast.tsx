@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dismissToast, useToasts, type ToastMessage } from '../../lib/prompts/toast';
+import { dismissToast, useToasts, useToastTop, type ToastMessage } from '../../lib/prompts/toast';
 import { corner, dropShadow, palette, space } from '../../lib/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -13,7 +13,8 @@ const SHOWN_MS = 4_000;
 /** Shows what `showToast` was given. A failure, or a message that leads somewhere, stays until it is closed. */
 export function Toast(): ReactElement | null {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const top = useToastTop() ?? insets.top + space.sm;
   const message = useToasts(({ waiting }): ToastMessage | undefined => waiting[0]);
 
   useEffect(() => {
@@ -30,7 +31,7 @@ export function Toast(): ReactElement | null {
     message.onPress?.();
   };
   return (
-    <View role="alert" style={[styles.toast, { top: top + space.sm }, message.danger && styles.danger]}>
+    <View role="alert" style={[styles.toast, { top }, message.danger && styles.danger]}>
       <Tappable style={styles.words} onPress={follow}>
         <AppText variant="small" tone="surface">
           {message.text}
