@@ -1,0 +1,28 @@
+export const map = {
+  missing: { no_map: 'No map of this area', no_network: 'This part of the map needs a network' },
+  legend: 'Legend',
+  lines: {
+    route: 'Your route',
+    hiking: 'Hiking path (T1, T2)',
+    demanding: 'Demanding path (T3)',
+    alpine: 'Alpine route (T4 and above)',
+    via_ferrata: 'Via ferrata',
+    ungraded: 'Path of unknown difficulty',
+    track: 'Track or cycleway',
+    private: 'Private or closed path',
+    cliff: 'Cliff',
+  },
+  icons: {
+    hazard: 'Hazard on your route',
+    hut: 'Hut',
+    shelter: 'Shelter',
+    drinking_water: 'Drinking water',
+    spring: 'Water, not known to be drinkable',
+    summit: 'Summit',
+    pass: 'Pass',
+    guidepost: 'Guidepost',
+    viewpoint: 'Viewpoint',
+    camp_site: 'Campsite',
+    parking: 'Parking',
+  },
+};
