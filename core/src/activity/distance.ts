@@ -1,6 +1,7 @@
 // Path length with the bias of GPS error removed. Error makes a line of fixes longer than the walk. A bend changes only
 // direction, and a change of pace only speed, while error scatters both alike: the lesser scatter estimates it.
 import { lengthOf } from '../geo/segment';
+import { GAP_SEC } from './jumps';
 
 /** Metres east and north, on a clock that runs only on the move. */
 export interface Waypoint {
@@ -10,8 +11,12 @@ export interface Waypoint {
 }
 
 /** Speed is taken between points this far apart in time: the least that stands clear of the error. */
-const SPANS_SEC = [0, 9, 14, 19, 29, 39, 59];
-const MIN_SPEED_PER_SCATTER = 2.6; // The signal-to-noise ratio from which the correction holds.
+const SPANS_SEC = [6, 9, 14, 19, 29, 39, 59];
+/** Scatter up to which its bias can be removed. Near that limit, short chords may be noise that measured low. */
+const MAX_SCATTER = 1 / 2.6;
+const SURE_SCATTER = 0.3;
+/** Chords of mere noise shrink by more than this factor over the next span. Those of a walk do not. */
+const MAX_SHRINKAGE = 1.22;
 /** An error lasts a while, so a few steps lie between the chords compared. */
 const APART = { steps: 3, sec: 16 };
 /** The standard deviation of a normal variable, over the mean gap between two draws of it. */
@@ -61,17 +66,65 @@ function scatterOf(chords: readonly Chord[], errorM: number): number {
   return speeds > 0 ? Math.min(SIGMA_PER_GAP * Math.min(along, across), limit) / speeds : 0;
 }
 
-/** The ground really covered in the first `steps` of a path. The rest of it helps to measure the error. */
-export function debiasedLengthM(path: readonly Waypoint[], steps: number, errorM: number): number {
-  let chords: Chord[] = [];
-  let scatter = 0;
-  for (const spanSec of SPANS_SEC) {
-    chords = chordsOf(path, spanSec);
-    scatter = scatterOf(chords, errorM);
-    if (scatter * MIN_SPEED_PER_SCATTER <= 1) break;
+const speedOf = ({ speedMps }: Chord): number => speedMps;
+const totalOf = (chords: readonly Chord[], valueOf: (chord: Chord) => number): number =>
+  chords.reduce((sum, chord) => sum + valueOf(chord), 0);
+
+/** The shortest chords that stand clear of the error, and the scatter that it leaves in them. */
+function clearestChords(path: readonly Waypoint[], errorM: number): { chords: Chord[]; scatter: number } {
+  let chords = chordsOf(path, 0);
+  const stepSec = path[path.length - 1].sec / (path.length - 1);
+  // A span of under two steps would give the same chords as the next, or as the steps themselves.
+  for (const spanSec of SPANS_SEC.filter((sec) => sec + 1 >= 2 * Math.min(stepSec, SPANS_SEC[1] / 2))) {
+    const scatter = scatterOf(chords, errorM);
+    const isLong = totalOf(chords, (chord) => chord.speedMps * chord.sec) >= errorM * chords.length;
+    if (scatter <= (isLong ? MAX_SCATTER : SURE_SCATTER)) return { chords, scatter };
+    const longer = chordsOf(path, spanSec);
+    if (scatter <= MAX_SCATTER && totalOf(chords, speedOf) <= MAX_SHRINKAGE * totalOf(longer, speedOf))
+      return { chords, scatter };
+    chords = longer;
   }
-  let chordsM = 0;
-  for (let i = 0; i < steps; i++) chordsM += chords[i].speedMps * (path[i + 1].sec - path[i].sec);
+  return { chords, scatter: Math.min(scatterOf(chords, errorM), MAX_SCATTER) };
+}
+
+/** One step: its metres east and north, and the ground that it really covered. */
+export interface MeasuredStep {
+  x: number;
+  y: number;
+  lengthM: number;
+  /** How much of that length may still be noise. */
+  noiseM: number;
+  /** How much may be missing from it: cut from tight bends by filtering, or walked between fixes that are far apart. */
+  cutM: number;
+  unseenM: number;
+}
+
+/** As shares of the scatter, measured on simulated walks: straight ones run long, and switchbacks short. */
+const LENGTH_ERROR = { long: 0.5, short: 1.2 };
+/** Chords up to `freeSec` follow any bend. Each second more may cut this share of their length. */
+const CUT = { freeSec: 5, sharePerSec: 0.03 };
+/** Between fixes further apart than `fromSec`, a brisk walker may have taken a whole switchback. */
+const UNSEEN = { fromSec: 20, briskMps: 1.6, maxLengths: 3 };
+
+/** Estimates the error along a whole path, and gives the function that measures each of its steps. */
+export function measureSteps(path: readonly Waypoint[], errorM: number): (index: number) => MeasuredStep {
+  const { chords, scatter } = clearestChords(path, errorM);
   // Error across the path lengthens each chord as one side of a right angle does.
-  return chordsM * Math.sqrt(1 - Math.min(scatter, 1 / MIN_SPEED_PER_SCATTER) ** 2);
+  const trueShare = Math.sqrt(1 - scatter ** 2);
+  return (index) => {
+    const from = path[index];
+    const to = path[index + 1];
+    const chord = chords[index];
+    const sec = to.sec - from.sec;
+    const lengthM = chord.speedMps * sec * (sec > GAP_SEC ? 1 : trueShare);
+    const unseenM = Math.min(UNSEEN.maxLengths * lengthM, UNSEEN.briskMps * sec - lengthM);
+    return {
+      x: to.x - from.x,
+      y: to.y - from.y,
+      lengthM,
+      noiseM: lengthM * scatter * LENGTH_ERROR.long,
+      cutM: lengthM * (scatter * LENGTH_ERROR.short + CUT.sharePerSec * Math.max(0, chord.sec - CUT.freeSec)),
+      unseenM: sec > UNSEEN.fromSec ? Math.max(0, unseenM) : 0,
+    };
+  };
 }

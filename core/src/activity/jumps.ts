@@ -1,125 +1,176 @@
-// An outlier filter on position: a fix that the walker could hardly have reached is a suspect, until the next one
-// bears it out or comes back.
+// An outlier filter on position. A fix that the walker could hardly have reached, or the first after a silence, is a
+// suspect. It is held while later fixes stay beside it, as those from a phone mast do. It is dropped if they come back,
+// and believed once they move on from it.
 import { lengthOf } from '../geo/segment';
 import { M_PER_DEG_LAT, RAD_PER_DEG, type Position } from '../geo/sphere';
 import type { ActivityKind } from '../route/model';
+
+/** Where a fix lies on the route: the distance along it as drawn, and its height there if it has a profile. */
+export interface RoutePosition {
+  alongM: number;
+  profileM: number | null;
+}
 
 /** A usable fix, on a clock that stands still during pauses. */
 export interface Reading extends Position {
   sec: number;
   accuracyM: number;
-  eleM?: number;
-  profileM: number | null;
+  eleM: number | null;
+  onRoute: RoutePosition | null;
 }
 
-/** The move that ends at a reading, in metres east and north. */
-export interface Displacement {
+/** The move between two readings, in metres east and north. */
+interface Displacement {
+  from: Reading;
   to: Reading;
   sec: number;
   x: number;
   y: number;
 }
 
+/** A move that the filter has settled. The walker did not make a jump under their own power, if at all. */
+export interface SettledMove extends Displacement {
+  isJump: boolean;
+}
+
 export interface JumpFilter {
+  /** The last reading believed, and the last one given. */
   last: Reading;
-  /** A reading too far from `last` to believe until the next one bears it out. */
+  latest: Reading;
   suspect: Reading | null;
   /** Recent velocity, east and north, in metres a second. */
   vx: number;
   vy: number;
 }
 
-/**
- * Beyond `brisk` a sudden move needs a second fix to confirm it. Beyond `utmost`, or `lasting` across a long gap,
- * it must also keep going.
- */
+interface Filtered {
+  filter: JumpFilter;
+  moves: SettledMove[];
+  /** How far away the suspect was, if this reading had it dropped. */
+  droppedM: number;
+}
+
+/** Beyond `brisk` a move is suspect. Beyond `utmost`, or `lasting` across a gap, it is a jump unless it is kept up. */
 const SPEED_MPS: Record<ActivityKind, { brisk: number; utmost: number; lasting: number }> = {
   hike: { brisk: 1.5, utmost: 4, lasting: 1.8 },
   cycle: { brisk: 10, utmost: 22, lasting: 11 },
 };
-const MAX_SPEED_UP = 1.5; // Whoever is already going fast may speed up by this factor.
-const SLACK_M = 8; // Added to the stated accuracies, which hold only two times in three.
-const VELOCITY_MEMORY_SEC = 8; // Long enough to average out noise, short enough to follow a turn.
+/** Whoever is already going fast may speed up by this factor. */
+const MAX_SPEED_UP = 1.5;
+/** Added to the stated accuracies, which hold only two times in three. */
+const SLACK_M = 8;
+/** Long enough to average out noise, short enough to follow a turn. */
+const VELOCITY_MEMORY_SEC = 8;
+/** Receivers that save power give a fix every minute or two. Any longer is a gap. */
+export const GAP_SEC = 120;
+/** Satellites do better than this in the open, so such a fix may come from a mast or from Wi-Fi. */
+const COARSE_ACCURACY_M = 25;
 /** A move is kept up by one with this ratio of speeds, if the two together get this share of their length away. */
 const KEPT_UP = { minRatio: 0.5, minRatioAfterGap: 0.75, maxRatio: 2, minStraightness: 0.7 };
-/** A gap up to this long is bridged at the recent velocity when the fixes cannot tell the move. */
-export const LONG_GAP_SEC = 120;
 
-function moveBetween(from: Reading, to: Reading): Displacement {
+function displacementBetween(from: Reading, to: Reading): Displacement {
   const mPerDegLng = M_PER_DEG_LAT * Math.cos(((from.lat + to.lat) / 2) * RAD_PER_DEG);
   const x = (to.lng - from.lng) * mPerDegLng;
-  return { to, sec: to.sec - from.sec, x, y: (to.lat - from.lat) * M_PER_DEG_LAT };
+  return { from, to, sec: to.sec - from.sec, x, y: (to.lat - from.lat) * M_PER_DEG_LAT };
 }
 
-function isWithin(filter: JumpFilter, from: Reading, move: Displacement, speedMps: number): boolean {
-  const reachM = Math.max(speedMps, MAX_SPEED_UP * lengthOf(filter.vx, filter.vy)) * move.sec;
-  return lengthOf(move.x, move.y) <= reachM + SLACK_M + from.accuracyM + move.to.accuracyM;
+/** How much of a move the error of its two fixes cannot explain. Negative where it explains all. */
+export function beyondErrorM({ from, to, x, y }: Displacement): number {
+  return lengthOf(x, y) - SLACK_M - from.accuracyM - to.accuracyM;
 }
 
-/** Whether the latest reading is one that nobody could have reached. */
-export function isJumping(filter: JumpFilter, activity: ActivityKind): boolean {
-  const { last, suspect } = filter;
-  if (!suspect) return false;
-  const leap = moveBetween(last, suspect);
-  return !isWithin(filter, last, leap, SPEED_MPS[activity][leap.sec > LONG_GAP_SEC ? 'lasting' : 'utmost']);
+function isWithin({ vx, vy }: JumpFilter, move: Displacement, speedMps: number): boolean {
+  return beyondErrorM(move) <= Math.max(speedMps, MAX_SPEED_UP * lengthOf(vx, vy)) * move.sec;
 }
+
+function isJump(filter: JumpFilter, activity: ActivityKind, move: Displacement): boolean {
+  return !isWithin(filter, move, SPEED_MPS[activity][move.sec > GAP_SEC ? 'lasting' : 'utmost']);
+}
+
+const isCoarse = ({ accuracyM }: Reading): boolean => accuracyM > COARSE_ACCURACY_M;
 
 function isKeptUp(first: Displacement, second: Displacement): boolean {
   const firstM = lengthOf(first.x, first.y);
   const secondM = lengthOf(second.x, second.y);
   const ratio = secondM / second.sec / (firstM / first.sec);
   const netM = lengthOf(first.x + second.x, first.y + second.y);
-  const minRatio = first.sec > LONG_GAP_SEC ? KEPT_UP.minRatioAfterGap : KEPT_UP.minRatio;
+  const minRatio = first.sec > GAP_SEC ? KEPT_UP.minRatioAfterGap : KEPT_UP.minRatio;
   return ratio > minRatio && ratio < KEPT_UP.maxRatio && netM > KEPT_UP.minStraightness * (firstM + secondM);
 }
 
-/** What to count for a reading that is still in doubt. */
-export function displacementToSuspect(filter: JumpFilter, activity: ActivityKind): Displacement | null {
-  const { last, suspect } = filter;
-  return (
-    suspect && (isJumping(filter, activity) ? deadReckoned(filter, suspect) : moveBetween(last, suspect))
-  );
+function believe(filter: JumpFilter, move: Displacement, isJump = false): Filtered {
+  const { from, to, sec, x, y } = move;
+  const weight = 1 / (sec + VELOCITY_MEMORY_SEC);
+  const vx = isJump ? filter.vx : (filter.vx * VELOCITY_MEMORY_SEC + x) * weight;
+  const vy = isJump ? filter.vy : (filter.vy * VELOCITY_MEMORY_SEC + y) * weight;
+  return {
+    filter: { last: to, latest: to, suspect: null, vx, vy },
+    moves: [{ from, to, sec, x, y, isJump }],
+    droppedM: 0,
+  };
 }
 
-/** The move to `to` had the walker carried on as before. */
-export function deadReckoned(filter: JumpFilter, to: Reading): Displacement {
-  const sec = to.sec - filter.last.sec;
-  const movingSec = sec <= LONG_GAP_SEC ? sec : 0;
-  return { to, sec, x: filter.vx * movingSec, y: filter.vy * movingSec };
-}
-
-function accept({ vx, vy }: JumpFilter, move: Displacement): JumpFilter {
-  const weight = 1 / (move.sec + VELOCITY_MEMORY_SEC);
-  const blend = (mps: number, movedM: number): number => (mps * VELOCITY_MEMORY_SEC + movedM) * weight;
-  return { last: move.to, suspect: null, vx: blend(vx, move.x), vy: blend(vy, move.y) };
-}
-
-/**
- * The moves that a reading settles. A lone jump is dropped. Where the fixes leap and stay, the leap is left out
- * and the moves after it count. Speed that is kept up counts in full, however high.
- */
-export function filterJumps(
+function judgeNext(
   filter: JumpFilter,
   activity: ActivityKind,
   reading: Reading,
-): { filter: JumpFilter; moves: Displacement[] } {
-  const { last, suspect } = filter;
-  const direct = moveBetween(last, reading);
-  const isNear = isWithin(filter, last, direct, SPEED_MPS[activity].brisk);
-  if (!suspect) {
-    if (isNear) return { filter: accept(filter, direct), moves: [direct] };
-    return { filter: { ...filter, suspect: reading }, moves: [] };
-  }
-
-  const leap = moveBetween(last, suspect);
-  const onward = moveBetween(suspect, reading);
-  if (isKeptUp(leap, onward)) return { filter: accept(accept(filter, leap), onward), moves: [leap, onward] };
-  const isJump = isJumping(filter, activity);
-  if (isNear && (isJump || lengthOf(direct.x, direct.y) < lengthOf(onward.x, onward.y))) {
-    return { filter: accept(filter, direct), moves: [direct] };
-  }
-  const first = isJump ? deadReckoned(filter, suspect) : leap;
-  const next = filterJumps(accept(filter, first), activity, reading);
-  return { filter: next.filter, moves: [first, ...next.moves] };
+  isAfterGap: boolean,
+): Filtered {
+  const direct = displacementBetween(filter.last, reading);
+  const briskMps = isCoarse(reading) ? 0 : SPEED_MPS[activity].brisk;
+  if (isAfterGap ? beyondErrorM(direct) <= 0 : isWithin(filter, direct, briskMps))
+    return believe(filter, direct);
+  return { filter: { ...filter, latest: reading, suspect: reading }, moves: [], droppedM: 0 };
 }
-export { lengthOf };
+
+/** The moves that a reading settles. Speed that is kept up counts in full, however high. */
+export function filterJumps(filter: JumpFilter, activity: ActivityKind, reading: Reading): Filtered {
+  const { last, latest, suspect } = filter;
+  // A receiver that has lost the sky repeats its last position, which says nothing of where the walker is.
+  if (reading.lat === latest.lat && reading.lng === latest.lng) return { filter, moves: [], droppedM: 0 };
+  const isAfterGap = reading.sec - latest.sec > GAP_SEC;
+  if (!suspect) return judgeNext(filter, activity, reading, isAfterGap);
+
+  const leap = displacementBetween(last, suspect);
+  const onward = displacementBetween(suspect, reading);
+  const direct = displacementBetween(last, reading);
+  const isBack = lengthOf(direct.x, direct.y) < lengthOf(onward.x, onward.y);
+  const isLeapJump = isJump(filter, activity, leap);
+  const needsProof = isLeapJump || leap.sec > GAP_SEC || isCoarse(suspect);
+  if (needsProof && !isBack && beyondErrorM(onward) <= 0)
+    return { filter: { ...filter, latest: reading }, moves: [], droppedM: 0 };
+
+  const isKept = isKeptUp(leap, onward);
+  const isOnwardJump = isJump(filter, activity, onward);
+  const { brisk } = SPEED_MPS[activity];
+  // At an ordinary pace, a sharp turn between sparse fixes is a turn, unless it leads right back.
+  const isOrdinary = isWithin(filter, leap, brisk) && !isOnwardJump;
+  const isSpike = isOrdinary ? beyondErrorM(direct) <= 0 : isWithin(filter, direct, brisk);
+  const isFalse = isCoarse(suspect) ? isBack || isAfterGap || isOnwardJump : isBack && isSpike;
+  if (!isKept && isFalse) {
+    const next = judgeNext({ ...filter, suspect: null }, activity, reading, isAfterGap);
+    return { ...next, droppedM: lengthOf(leap.x, leap.y) };
+  }
+  const first = believe(filter, leap, !isKept && isLeapJump);
+  const next = isKept
+    ? believe(first.filter, onward)
+    : judgeNext(first.filter, activity, reading, isAfterGap);
+  return { ...next, moves: [...first.moves, ...next.moves] };
+}
+
+/** Whether the latest reading is one that nobody could have reached. */
+export function isJumping(filter: JumpFilter, activity: ActivityKind): boolean {
+  const { last, latest, suspect } = filter;
+  return suspect?.sec === latest.sec && isJump(filter, activity, displacementBetween(last, suspect));
+}
+
+/** What to count if no other fix comes. */
+export function movesInDoubt(filter: JumpFilter, activity: ActivityKind): SettledMove[] {
+  const { last, latest, suspect } = filter;
+  if (!suspect || (isCoarse(suspect) && !isCoarse(last))) return [];
+  const leap = displacementBetween(last, suspect);
+  const first = { ...leap, isJump: isJump(filter, activity, leap) };
+  return latest.sec > suspect.sec
+    ? [first, { ...displacementBetween(suspect, latest), isJump: false }]
+    : [first];
+}

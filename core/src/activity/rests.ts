@@ -1,16 +1,7 @@
 // Stay-point detection: a rest is a stretch of samples whose radius of gyration is too small for any walk of that
 // duration. It is recognised after the fact, then trimmed of the last steps in and the first steps out.
 import { lengthOf } from '../geo/segment';
-
-/** The mean of a few seconds of fixes, in metres east, north and up from where the activity began. */
-export interface Sample {
-  sec: number;
-  x: number;
-  y: number;
-  z: number;
-  /** Whether the time since the sample before was spent at rest. */
-  rested: boolean;
-}
+import type { Sample } from './sample';
 
 const MIN_REST_SEC = 20; // A shorter stop cannot be told from noise.
 /** Slower than this over a whole stretch of time is a rest. A 1.5 km/h climb that doubles back still makes 0.2. */
@@ -21,6 +12,11 @@ const SURE_REST_SEC = 160;
 const BRISK = { samples: 8, overMps: 0.65, maxRestMps: 0.39 };
 /** Points spread evenly along a line lie this share of its length from their middle (root mean square). */
 const SPREAD_PER_LENGTH = 1 / Math.sqrt(12);
+/** More than drift explains, and no more than a slow walker does: beyond that, the match or the altitude has leapt. */
+const HEADWAY = {
+  along: { minM: 25, minMps: 0.18, maxMps: 1.5 },
+  up: { minM: 8, minMps: 0.04, maxMps: 0.3 },
+};
 const SEARCH_DRIFTS = 2; // A stretch spread this many times wider than drift will not narrow again.
 const TRIM_ROUNDS = 4; // Each trim moves the centre; by then it has stopped moving.
 
@@ -66,6 +62,15 @@ function stoppedMpsBeside(samples: readonly Sample[], last: number): number {
   return Math.min(BRISK.maxRestMps, paceMps - BRISK.overMps);
 }
 
+/** A slow climb up tight switchbacks is as compact as drift, but it advances along the route, and gains height. */
+function makesHeadway(from: Sample, to: Sample): boolean {
+  const sec = to.sec - from.sec;
+  const isSteady = (movedM: number, { minM, minMps, maxMps }: typeof HEADWAY.along): boolean =>
+    movedM >= Math.max(minM, minMps * sec) && movedM <= maxMps * sec;
+  const alongM = from.alongM === null || to.alongM === null ? 0 : to.alongM - from.alongM;
+  return isSteady(Math.abs(alongM), HEADWAY.along) || isSteady(Math.abs(to.z - from.z), HEADWAY.up);
+}
+
 /** Where the longest stretch starts that ends at `last` and is too compact for a walk: `last` if none is. */
 function restStart(samples: readonly Sample[], last: number, driftM: number): number {
   const spread = new Spread(samples[last]);
@@ -80,7 +85,8 @@ function restStart(samples: readonly Sample[], last: number, driftM: number): nu
       REST_MPS * Math.min(1, spread.sec / SURE_REST_SEC),
       afterMps > 0 ? Math.min(afterMps, stoppedMpsBeside(samples, i)) : 0,
     );
-    if (radiusM < restMps * spread.sec * SPREAD_PER_LENGTH) start = i;
+    if (radiusM < restMps * spread.sec * SPREAD_PER_LENGTH && !makesHeadway(samples[i], samples[last]))
+      start = i;
   }
   return start;
 }
@@ -99,7 +105,7 @@ function markRestEnding(samples: Sample[], end: number, driftM: number): Sample[
   }
   if (samples[last].sec - samples[first].sec < MIN_REST_SEC / 2) return samples;
   return samples.map((each, i) =>
-    i > first && i <= last && !each.rested ? { ...each, rested: true } : each,
+    i > first && i <= last && !each.passive ? { ...each, passive: 'rest' } : each,
   );
 }
 

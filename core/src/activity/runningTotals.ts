@@ -1,15 +1,22 @@
 import { lengthOf } from '../geo/segment';
 import { climbTo, NO_CLIMB, type Climb } from '../route/climb';
-import type { ActivityKind } from '../route/model';
-import { debiasedLengthM } from './distance';
-import { LONG_GAP_SEC } from './jumps';
-import type { Sample } from './rests';
+import { measureSteps } from './distance';
+import { withLeftOut, type LeftOut } from './leftOut';
+import { correctionM, extendStretch, startStretch, type RouteStretch } from './routeDistance';
+import { transportOf, type Sample } from './sample';
+
+export { USUAL_PACE_MPS } from './gaps';
 
 /** What a run of samples adds up to. */
 export interface RunningTotals {
   movingSec: number;
+  /** Less the correction that `stretch` may yet bring. */
   distanceM: number;
+  stretch: RouteStretch | null;
   climb: Climb;
+  /** The rise in vehicles and lifts, which `climb` leaves out. */
+  carriedRiseM: number;
+  leftOut: LeftOut[];
   /** Whether the last sample counted was on the move. */
   underWay: boolean;
 }
@@ -17,13 +24,13 @@ export interface RunningTotals {
 export const NO_RUNNING_TOTALS: RunningTotals = {
   movingSec: 0,
   distanceM: 0,
+  stretch: null,
   climb: climbTo(NO_CLIMB, 0),
+  carriedRiseM: 0,
+  leftOut: [],
   underWay: false,
 };
 
-export const USUAL_PACE_MPS: Record<ActivityKind, number> = { hike: 1.1, cycle: 4.5 }; // 4 and 16 km/h.
-/** A long gap crossed slower than this was mostly a rest. */
-const STEADY_MPS = 0.2;
 /** The most error to expect along one axis of a move, as a share of how far a receiver at rest spreads. */
 const ERROR_PER_DRIFT = 0.7;
 /** How far a move must reach, in drifts. Between two known rests, less is enough. */
@@ -35,46 +42,61 @@ function movingFlags(samples: readonly Sample[], underWay: boolean, driftM: numb
   for (let first = 1, end = 1; first < samples.length; first = ++end) {
     const { x, y } = samples[first - 1];
     let reachM = 0;
-    for (; end < samples.length && !samples[end].rested; end++)
+    for (; end < samples.length && !samples[end].passive; end++) {
       reachM = Math.max(reachM, lengthOf(samples[end].x - x, samples[end].y - y));
-    const drifts =
-      MIN_REACH_DRIFTS[samples[first - 1].rested && end < samples.length ? 'betweenRests' : 'open'];
-    flags.fill((first === 1 && underWay) || reachM > drifts * driftM, first, end);
+    }
+    const isBetweenRests = samples[first - 1].passive === 'rest' && samples[end]?.passive === 'rest';
+    const minReachM = MIN_REACH_DRIFTS[isBetweenRests ? 'betweenRests' : 'open'] * driftM;
+    flags.fill((first === 1 && underWay) || reachM > minReachM, first, end);
   }
   return flags;
 }
 
-function movingSecBetween(a: Sample, b: Sample, activity: ActivityKind): number {
-  const sec = b.sec - a.sec;
-  if (sec <= LONG_GAP_SEC) return sec;
-  const distanceM = lengthOf(b.x - a.x, b.y - a.y);
-  return distanceM >= STEADY_MPS * sec ? sec : distanceM / USUAL_PACE_MPS[activity];
-}
-
-/** Adds `samples[1]` to `samples[count]` to totals that end at `samples[0]`. */
+/** Adds `samples[1]` to `samples[count]` to totals that end at `samples[0]`. The rest help to judge them. */
 export function accumulate(
   totals: RunningTotals,
   samples: readonly Sample[],
   count: number,
-  activity: ActivityKind,
   driftM: number,
 ): RunningTotals {
   const moving = movingFlags(samples, totals.underWay, driftM);
-  let { movingSec, climb } = totals;
-  let steps = 0;
   const path = [{ sec: 0, x: 0, y: 0 }];
   for (let i = 1; i < samples.length; i++) {
+    if (!moving[i]) continue;
     const from = samples[i - 1];
     const to = samples[i];
-    const sec = moving[i] ? movingSecBetween(from, to, activity) : 0;
-    if (sec === 0) continue;
     const end = path[path.length - 1];
-    path.push({ sec: end.sec + sec, x: end.x + to.x - from.x, y: end.y + to.y - from.y });
-    if (i > count) continue;
-    steps++;
-    movingSec += sec;
-    climb = climbTo(climb, to.z);
+    path.push({ sec: end.sec + to.sec - from.sec, x: end.x + to.x - from.x, y: end.y + to.y - from.y });
   }
-  const distanceM = totals.distanceM + debiasedLengthM(path, steps, ERROR_PER_DRIFT * driftM);
-  return { movingSec, distanceM, climb, underWay: moving[count] };
+  const stepAt = measureSteps(path, ERROR_PER_DRIFT * driftM);
+
+  let { movingSec, distanceM, climb, carriedRiseM, leftOut } = totals;
+  let stretch = totals.stretch && { ...totals.stretch };
+  for (let i = 1, steps = 0; i <= count; i++) {
+    const from = samples[i - 1];
+    const to = samples[i];
+    const sec = to.sec - from.sec;
+    const step = moving[i] ? stepAt(steps++) : null;
+    const transport = transportOf(to);
+    // The samples at each end of a ride hold some of its fixes too.
+    if (transportOf(from) || transport || transportOf(samples[i + 1] ?? to)) carriedRiseM += to.z - from.z;
+    if (transport) {
+      leftOut = withLeftOut(leftOut, {
+        reason: transport,
+        sec,
+        distanceM: lengthOf(to.x - from.x, to.y - from.y),
+      });
+    } else if (step) {
+      movingSec += sec;
+      distanceM += step.lengthM;
+      climb = climbTo(climb, to.z - carriedRiseM);
+    }
+    const alongM = transport ? null : to.alongM;
+    const goesOn = stretch !== null && alongM !== null && extendStretch(stretch, alongM, step);
+    if (!goesOn) {
+      distanceM += correctionM(stretch);
+      stretch = alongM === null ? null : startStretch(alongM);
+    }
+  }
+  return { movingSec, distanceM, stretch, climb, carriedRiseM, leftOut, underWay: moving[count] };
 }

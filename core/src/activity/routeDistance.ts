@@ -1,0 +1,53 @@
+// On a route, distance is progress along it: noisy fixes cut the corners of tight switchbacks, and the route does not.
+// Progress is taken over stretches of a few hundred metres, so that the error at the end of one comes back in the next.
+// It replaces the measured length only where the two agree, so a shortcut, a turn-back or a wrong match changes nothing.
+import { lengthOf } from '../geo/segment';
+import type { MeasuredStep } from './distance';
+
+/** Steps in a row on the route, added up. */
+export interface RouteStretch extends MeasuredStep {
+  fromM: number;
+  toM: number;
+}
+
+/** A stretch ends from the first length on, once it agrees with the route, and at the second if it never does. */
+const STRETCH_M = { min: 200, max: 800 };
+/** The match can be a leg of a switchback out. Beyond that it has moved to another part of the route. */
+const MAX_HOP_M = 100;
+/** A walker and a drawn line differ by this share of the length, even with perfect fixes. */
+const DRAWING_ERROR = 0.02;
+
+export function startStretch(alongM: number): RouteStretch {
+  return { fromM: alongM, toM: alongM, x: 0, y: 0, lengthM: 0, noiseM: 0, cutM: 0, unseenM: 0 };
+}
+
+function agrees({ fromM, toM, x, y, lengthM, noiseM, cutM, unseenM }: RouteStretch): boolean {
+  const progressM = Math.abs(toM - fromM);
+  const extraM = progressM - lengthM;
+  const drawingM = DRAWING_ERROR * lengthM;
+  if (extraM <= 0) return -extraM <= drawingM + noiseM;
+  // Only bends get cut. Where the way is direct, a longer route is one that was recorded with jitter.
+  const winding = Math.max(0, 1 - lengthOf(x, y) / progressM);
+  return extraM <= drawingM + unseenM + Math.min(cutM, progressM * winding ** 2);
+}
+
+/** Adds a step in place, or with null a moment at rest. False where the stretch is over. */
+export function extendStretch(stretch: RouteStretch, toM: number, step: MeasuredStep | null): boolean {
+  const movedM = toM - stretch.toM;
+  if (Math.abs(movedM) > (step ? step.lengthM + step.unseenM : 0) + MAX_HOP_M) return false;
+  stretch.toM = toM;
+  if (step) {
+    stretch.x += step.x;
+    stretch.y += step.y;
+    stretch.lengthM += step.lengthM;
+    stretch.noiseM += step.noiseM;
+    stretch.cutM += step.cutM;
+    stretch.unseenM += step.unseenM;
+  } else stretch.fromM += movedM;
+  return stretch.lengthM < STRETCH_M.min || (stretch.lengthM < STRETCH_M.max && !agrees(stretch));
+}
+
+/** What to add to the measured length. */
+export function correctionM(stretch: RouteStretch | null): number {
+  return stretch && agrees(stretch) ? Math.abs(stretch.toM - stretch.fromM) - stretch.lengthM : 0;
+}
