@@ -1,7 +1,5 @@
-import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import { getHealth } from '@sentier/core/api/health';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import { version } from '../../package.json';
@@ -22,13 +20,18 @@ import { reviewsApi } from './reviews/api';
 import { searchApi } from './search/api';
 import { submissionsApi } from './submissions/api';
 import { createApi, type Feature } from './http/api';
+import { compressJson } from './http/compression';
 import { sendProblem } from './http/errors';
 import { setSecurityHeaders } from './http/headers';
+import { healthApi } from './http/health';
 import { checkInput } from './http/input';
+import { warnOfUntrustedProxies } from './http/proxies';
+import { MAX_SMALL_BYTES } from './http/rawBody';
 import { serveWebApp } from './http/webApp';
 import type { Services } from './services';
 
 const FEATURES: Feature[] = [
+  healthApi,
   catalogApi,
   mapsApi,
   searchApi,
@@ -52,19 +55,15 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     logger: { level: 'warn', stream: process.stderr, serializers: { req: () => ({}), res: () => ({}) } },
     trustProxy: services.config.TRUST_PROXY ?? false,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    bodyLimit: MAX_SMALL_BYTES,
     frameworkErrors: sendProblem,
   });
   checkInput(app);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendProblem);
   setSecurityHeaders(app);
-  // Up to this size, setting up a stream costs several times the compression itself.
-  await app.register(compress, {
-    encodings: ['gzip'],
-    globalDecompression: false,
-    syncThreshold: 128 * 1024,
-    zlibOptions: { level: 1 },
-  });
+  warnOfUntrustedProxies(app);
+  compressJson(app);
   await app.register(rateLimit, { global: false, timeWindow: 60_000 });
   await app.register(swagger, {
     openapi: {
@@ -76,10 +75,6 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   });
 
   const api = createApi(app, services);
-  api.serve(getHealth, async () => {
-    await services.db.selectFrom('catalogClock').select('revision').execute();
-    return { status: 'ok' as const };
-  });
   app.get('/api/openapi.json', { schema: { hide: true } }, () => app.swagger());
   for (const feature of FEATURES) await feature(api, services);
   const provider = await chooseProvider(app, services);

@@ -1,9 +1,12 @@
 import { createSessions, type Sessions } from './accounts/sessions';
 import type { Config } from './config';
+import { watchFolders, type Folders } from './db/folders';
 import { openDatabase } from './db/open';
+import { guardRegion } from './db/regionGuard';
 import type { Db } from './db/tables';
 import { openRegion, type Region } from './maps/region';
 import { openPaths, type Paths } from './paths/paths';
+import { createWorkers, type Workers } from './workers/pool';
 
 /** What features and commands share. */
 export interface Services {
@@ -12,6 +15,8 @@ export interface Services {
   sessions: Sessions;
   region: Region;
   paths: Paths;
+  folders: Folders;
+  workers: Workers;
   /** Shows the operator one line of progress or warning. */
   report(line: string): void;
   close(): Promise<void>;
@@ -20,6 +25,9 @@ export interface Services {
 export async function openServices(config: Config, report: Services['report']): Promise<Services> {
   const region = await openRegion(config, report);
   const db = await openDatabase(config);
+  await guardRegion(db, config);
+  const folders = await watchFolders(config);
+  const workers = createWorkers();
   const paths = openPaths(region.pathsFile, config, report);
   return {
     config,
@@ -27,11 +35,15 @@ export async function openServices(config: Config, report: Services['report']): 
     sessions: await createSessions(db),
     region,
     paths,
+    folders,
+    workers,
     report,
     async close() {
+      await workers.close();
       await paths.close();
       await region.close();
       await db.destroy();
+      await folders.close();
     },
   };
 }

@@ -1,14 +1,25 @@
 import { z } from 'zod';
-import { typedText, type Endpoint } from './endpoint';
+import { idParams, type Endpoint } from './endpoint';
+import { typedName } from './text';
 
 export const MIN_PASSWORD_CHARS = 8;
 const MAX_PASSWORD_CHARS = 200;
 const MAX_DISPLAY_NAME_CHARS = 40;
 const MAX_EMAIL_CHARS = 254;
 
-export type AccountProblem = 'email_taken' | 'wrong_credentials' | 'session_ended' | 'account_deleted';
+/** For each account's tracks, routes and photos together: decades of daily walks. */
+export const STORAGE_QUOTA_BYTES = 2e9;
+
+export type AccountProblem =
+  | 'email_taken'
+  | 'wrong_credentials'
+  | 'wrong_password'
+  | 'session_ended'
+  | 'account_deleted'
+  | 'quota_exceeded';
 
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_CHARS).check(z.email());
+const typedPasswordSchema = z.string().min(1).max(MAX_PASSWORD_CHARS);
 const passwordSchema = z.string().min(MIN_PASSWORD_CHARS).max(MAX_PASSWORD_CHARS);
 
 const accountSchema = z.object({
@@ -39,7 +50,7 @@ export const signUp = {
   body: z.object({
     email: emailSchema,
     password: passwordSchema,
-    displayName: typedText(1, MAX_DISPLAY_NAME_CHARS),
+    displayName: typedName(1, MAX_DISPLAY_NAME_CHARS),
   }),
   response: signedInSchema,
 } as const satisfies Endpoint;
@@ -49,7 +60,7 @@ export const signIn = {
   path: '/api/auth/sign-in',
   summary: 'Opens a session',
   access: 'guest',
-  body: z.object({ email: emailSchema, password: z.string().min(1).max(MAX_PASSWORD_CHARS) }),
+  body: z.object({ email: emailSchema, password: typedPasswordSchema }),
   response: signedInSchema,
 } as const satisfies Endpoint;
 
@@ -57,7 +68,7 @@ export const refreshSession = {
   method: 'POST',
   path: '/api/auth/refresh',
   summary:
-    'Gives new tokens. The refresh token sent stays good until the new one is used, so a retry is safe',
+    'Gives new tokens. The refresh token sent stays good until the new one is used, so a retry is safe. After that, it ends the session',
   access: 'guest',
   body: refreshTokenBody,
   response: tokensSchema,
@@ -86,6 +97,25 @@ export const updateAccount = {
   access: 'member',
   body: z.object({ betaTester: z.boolean() }),
   response: accountSchema,
+} as const satisfies Endpoint;
+
+export const changePassword = {
+  method: 'PUT',
+  path: '/api/me/password',
+  summary: "Changes the password, and ends the account's other sessions",
+  access: 'member',
+  body: z.object({ currentPassword: typedPasswordSchema, newPassword: passwordSchema }),
+} as const satisfies Endpoint;
+
+export const getDeletion = {
+  method: 'GET',
+  path: '/api/auth/deletions/:id',
+  summary:
+    'Whether the account with this ID is on record as deleted. False for an ID that the server does not know',
+  access: 'guest',
+  personal: true,
+  params: idParams,
+  response: z.object({ isDeleted: z.boolean() }),
 } as const satisfies Endpoint;
 
 export const deleteAccount = {

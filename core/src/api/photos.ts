@@ -11,6 +11,7 @@ export type PhotoProblem =
   | 'photo_too_many_pixels'
   | 'photo_unreadable'
   | 'photo_unknown'
+  | 'photo_lost'
   | 'too_many_loose_photos';
 
 const photoSchema = z.object({ id: z.string(), width: z.int(), height: z.int() });

@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { startTestServer } from './testServer';
 
 async function statusesFor(settings, forwardedFor) {
@@ -24,4 +24,18 @@ test('behind a configured proxy each client has its own limit, whatever it puts 
 
 test('with no proxy configured the header is ignored', async () => {
   expect(await statusesFor({}, [A, A, B])).toEqual([204, 204, 429]);
+});
+
+test.each([
+  [{}, 1],
+  [{ TRUST_PROXY: '192.0.2.9' }, 1],
+  [{ TRUST_PROXY: '127.0.0.1' }, 0],
+])('with %j, forwarded requests are logged %i times', async (settings, times) => {
+  const server = await startTestServer(settings);
+  onTestFinished(server.close);
+  const warn = vi.spyOn(server.app.log, 'warn').mockImplementation(() => undefined);
+  await server.guest.get('/api/health');
+  for (const address of [A, B])
+    await server.guest.get('/api/health', undefined, { 'x-forwarded-for': address });
+  expect(warn.mock.calls).toEqual(Array(times).fill([expect.stringContaining('TRUST_PROXY=127.0.0.1')]));
 });

@@ -1,6 +1,8 @@
 import {
+  changePassword,
   deleteAccount,
   getAccount,
+  getDeletion,
   refreshSession,
   signIn,
   signOut,
@@ -9,16 +11,20 @@ import {
 } from '@sentier/core/api/accounts';
 import { toFlag } from '../db/columns';
 import type { Feature } from '../http/api';
-import { authenticate, register } from './credentials';
-import { eraseAccount } from './erase';
+import { repeatWhileOpen } from '../http/repeat';
+import { authenticate, register, replacePassword } from './credentials';
+import { isDeleted } from './deletions';
+import { eraseAccount, resumeErasures } from './erase';
 import { accountGone, toAccount } from '../users/users';
+
+const RESUME_EVERY_MS = 60_000;
 
 export const accountsApi: Feature = (api, services) => {
   const { db, sessions, config } = services;
   const fewAttempts = { config: { rateLimit: { max: config.SIGN_INS_PER_MINUTE } } };
 
   api.serve(signUp, ({ body }) => register(services, body), fewAttempts);
-  api.serve(signIn, ({ body }) => authenticate(services, body), fewAttempts);
+  api.serve(signIn, (call) => authenticate(services, call), fewAttempts);
   api.serve(refreshSession, ({ body }) => sessions.refresh(body.refreshToken));
   api.serve(signOut, ({ body }) => sessions.end(body.refreshToken));
 
@@ -39,5 +45,11 @@ export const accountsApi: Feature = (api, services) => {
       .executeTakeFirstOrThrow(accountGone)
       .then(toAccount),
   );
+  api.serve(changePassword, (call) => replacePassword(services, call), {
+    perMinute: config.SIGN_INS_PER_MINUTE,
+  });
+
   api.serve(deleteAccount, ({ viewer }) => eraseAccount(services, viewer.id));
+  api.serve(getDeletion, async ({ params }) => ({ isDeleted: await isDeleted(db, params.id) }));
+  repeatWhileOpen(api.app, RESUME_EVERY_MS, () => resumeErasures(services));
 };

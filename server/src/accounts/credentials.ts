@@ -1,34 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { SignedIn, signIn, signUp } from '@sentier/core/api/accounts';
+import type { changePassword, SignedIn, signIn, signUp } from '@sentier/core/api/accounts';
 import type { ParsedRequestOf } from '@sentier/core/api/endpoint';
+import type { Call } from '../http/api';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
+import { accountGone, lockUser, toAccount } from '../users/users';
+import { limitAttempts } from './attempts';
 import { hashPassword, passwordMatches } from './passwords';
-import { sha256 } from './sessions';
-import { lockUser, toAccount } from '../users/users';
-
-const ATTEMPT_WINDOW_MS = 60_000;
-
-/** Counted in the database, so that guessing from many addresses or through many processes goes no faster. */
-async function countAttempt({ db, config }: Services, email: string): Promise<void> {
-  const now = Date.now();
-  const { count } = await db.transaction().execute(async (trx) => {
-    await trx
-      .deleteFrom('signInAttempts')
-      .where('firstAt', '<', now - ATTEMPT_WINDOW_MS)
-      .execute();
-    return trx
-      .insertInto('signInAttempts')
-      .values({ emailHash: sha256(email), count: 1, firstAt: now })
-      .onConflict((conflict) =>
-        conflict.column('emailHash').doUpdateSet((eb) => ({ count: eb('signInAttempts.count', '+', 1) })),
-      )
-      .returning('count')
-      .executeTakeFirstOrThrow();
-  });
-  if (count > config.SIGN_INS_PER_MINUTE)
-    throw new Refusal(429, 'rate_limited', 'Too many attempts on this account: try again in a minute');
-}
 
 export async function register(
   { db, sessions }: Services,
@@ -49,17 +27,50 @@ export async function register(
 
 export async function authenticate(
   services: Services,
-  { email, password }: ParsedRequestOf<typeof signIn>['body'],
+  { body, request }: Call<typeof signIn>,
 ): Promise<SignedIn> {
   const { db, sessions } = services;
-  await countAttempt(services, email);
+  const { email, password } = body;
   const refusal = new Refusal(401, 'wrong_credentials', 'Wrong e-mail address or password', 'password');
-  const found = await db.selectFrom('users').selectAll().where('authSubject', '=', email).executeTakeFirst();
-  if (!(await passwordMatches(password, found?.passwordHash)) || !found) throw refusal;
+  const found = await limitAttempts(services, { email, ip: request.ip }, async () => {
+    const user = await db.selectFrom('users').selectAll().where('authSubject', '=', email).executeTakeFirst();
+    if (!(await passwordMatches(password, user?.passwordHash)) || !user) throw refusal;
+    return user;
+  });
   return db.transaction().execute(async (trx) => {
     const user = await lockUser(trx, found.id);
     // The password may have been reset while it was being checked.
     if (user.passwordHash !== found.passwordHash) throw refusal;
     return { ...(await sessions.open(user.id, trx)), user: toAccount(user) };
+  });
+}
+
+export async function replacePassword(services: Services, call: Call<typeof changePassword>): Promise<void> {
+  const { db } = services;
+  const { viewer, body, request } = call;
+  // Not a 401, which would send the app to refresh its token.
+  const refusal = new Refusal(
+    403,
+    'wrong_password',
+    'currentPassword: Not the current password',
+    'currentPassword',
+  );
+  const found = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', viewer.id)
+    .executeTakeFirstOrThrow(accountGone);
+  await limitAttempts(services, { email: found.authSubject, ip: request.ip }, async () => {
+    if (!(await passwordMatches(body.currentPassword, found.passwordHash))) throw refusal;
+  });
+  const passwordHash = await hashPassword(body.newPassword);
+  await db.transaction().execute(async (trx) => {
+    if ((await lockUser(trx, viewer.id)).passwordHash !== found.passwordHash) throw refusal;
+    await trx.updateTable('users').set({ passwordHash }).where('id', '=', viewer.id).execute();
+    await trx
+      .deleteFrom('sessions')
+      .where('userId', '=', viewer.id)
+      .where('id', '!=', viewer.sessionId)
+      .execute();
   });
 }

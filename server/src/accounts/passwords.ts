@@ -1,4 +1,4 @@
-import { randomBytes, scrypt, timingSafeEqual, type ScryptOptions } from 'node:crypto';
+import { hash as digest, randomBytes, scrypt, timingSafeEqual, type ScryptOptions } from 'node:crypto';
 import { promisify } from 'node:util';
 import pLimit from 'p-limit';
 
@@ -15,6 +15,9 @@ function derive(password: string, salt: string, cost: ScryptOptions): Promise<Bu
   // Keyboards differ in how they compose accented letters.
   return limit(() => scryptAsync(password.normalize('NFKC'), salt, KEY_BYTES, cost));
 }
+
+/** For what is looked up but never shown again: tokens, addresses and IDs. */
+export const sha256 = (text: string): string => digest('sha256', text);
 
 export async function hashPassword(password: string): Promise<string> {
   const salt = randomBytes(16).toString('base64url');

@@ -1,12 +1,15 @@
-import { createHash, createHmac, randomBytes, randomUUID } from 'node:crypto';
+// A refresh token is `USER.FAMILY` at sign-in, and `USER.FAMILY.STEP` after each refresh. The family is random and names
+// the session, so a token that was replaced long ago is still known for what it is: a copy in someone else's hands.
+import { createHmac, randomBytes, randomUUID } from 'node:crypto';
 import type { Account, Tokens } from '@sentier/core/api/accounts';
-import { jwtVerify, SignJWT } from 'jose';
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
-import type { Db, Tables } from '../db/tables';
-import { Refusal } from '../http/refusal';
+import { precompile } from '../db/precompile';
 import { getOrCreateSecret } from '../db/secrets';
+import type { Db } from '../db/tables';
+import { Refusal } from '../http/refusal';
+import { createAccessTokens } from './accessTokens';
+import { isDeleted } from './deletions';
+import { sha256 } from './passwords';
 
-const ACCESS_LIFETIME = '15m';
 /** Counted from the last refresh. */
 const REFRESH_LIFETIME_MS = 180 * 24 * 3_600_000;
 
@@ -14,41 +17,42 @@ const REFRESH_LIFETIME_MS = 180 * 24 * 3_600_000;
 export interface Viewer {
   id: string;
   role: Account['role'];
+  sessionId: string;
 }
 
 export interface Sessions {
   open(userId: string, trx?: Db): Promise<Tokens>;
   refresh(refreshToken: string): Promise<Tokens>;
+  /** Takes any refresh token that the session has had. */
   end(refreshToken: string): Promise<void>;
   /** Null for a token that is forged or expired, or whose session has ended. */
   identify(accessToken: string): Promise<Viewer | null>;
 }
 
-export const sha256 = (text: string): string => createHash('sha256').update(text).digest('hex');
-
-function heldBy(refreshToken: string): (eb: ExpressionBuilder<Tables, 'sessions'>) => Expression<SqlBool> {
-  const hash = sha256(refreshToken);
-  return (eb) => eb.or({ refreshHash: hash, previousHash: hash });
-}
+const viewersOfSession = precompile((db, sessionId) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id', 'users.role', 'sessions.id as sessionId'])
+    .where('sessions.id', '=', sessionId),
+);
 
 export async function createSessions(db: Db): Promise<Sessions> {
-  const signingKey = await crypto.subtle.importKey(
-    'raw',
-    Buffer.from(await getOrCreateSecret(db, 'accessTokens'), 'base64url'),
-    { name: 'HMAC', hash: 'SHA-256' },
-    false,
-    ['sign', 'verify'],
-  );
+  const accessTokens = await createAccessTokens(db);
   const rotationKey = await getOrCreateSecret(db, 'refreshTokens');
 
-  const accessTokenOf = (sessionId: string): Promise<string> =>
-    new SignJWT()
-      .setProtectedHeader({ alg: 'HS256' })
-      .setSubject(sessionId)
-      .setExpirationTime(ACCESS_LIFETIME)
-      .sign(signingKey);
+  async function end(refreshToken: string): Promise<void> {
+    const hash = sha256(refreshToken);
+    const familyHash = sha256(refreshToken.split('.')[1] ?? '');
+    await db
+      .deleteFrom('sessions')
+      .where((eb) => eb.or({ refreshHash: hash, previousHash: hash, familyHash }))
+      .execute();
+  }
 
   return {
+    end,
+
     async open(userId, trx = db) {
       const id = randomUUID();
       const refreshToken = `${userId}.${randomBytes(32).toString('base64url')}`;
@@ -58,46 +62,37 @@ export async function createSessions(db: Db): Promise<Sessions> {
         .insertInto('sessions')
         .values({ id, userId, refreshHash: sha256(refreshToken), expiresAt: now + REFRESH_LIFETIME_MS })
         .execute();
-      return { accessToken: await accessTokenOf(id), refreshToken };
+      return { accessToken: await accessTokens.issue(id), refreshToken };
     },
 
     async refresh(refreshToken) {
-      const [userId] = refreshToken.split('.');
-      // The next token is derived from this one, so a repeated call gives the same answer and changes nothing.
-      const next = `${userId}.${createHmac('sha256', rotationKey).update(refreshToken).digest('base64url')}`;
+      const [userId, family = ''] = refreshToken.split('.');
+      const hash = sha256(refreshToken);
+      // The next token is derived from this one, so a retry after a lost answer gets the same, and changes nothing.
+      const next = `${userId}.${family}.${createHmac('sha256', rotationKey).update(refreshToken).digest('base64url')}`;
       const session = await db
         .updateTable('sessions')
         .set({
           refreshHash: sha256(next),
-          previousHash: sha256(refreshToken),
+          previousHash: hash,
+          familyHash: sha256(family),
           expiresAt: Date.now() + REFRESH_LIFETIME_MS,
         })
-        .where(heldBy(refreshToken))
+        .where((eb) => eb.or({ refreshHash: hash, previousHash: hash }))
         .where('expiresAt', '>', Date.now())
         .returning('id')
         .executeTakeFirst();
-      if (session) return { accessToken: await accessTokenOf(session.id), refreshToken: next };
-      // This is how the user's other phones learn that they must erase their copies.
-      const user = await db.selectFrom('users').select('id').where('id', '=', userId).executeTakeFirst();
-      throw user
-        ? new Refusal(401, 'session_ended', 'This session has ended: sign in again')
-        : new Refusal(401, 'account_deleted', 'This token belongs to no account');
-    },
-
-    async end(refreshToken) {
-      await db.deleteFrom('sessions').where(heldBy(refreshToken)).execute();
+      if (session) return { accessToken: await accessTokens.issue(session.id), refreshToken: next };
+      // Nothing tells the thief from the owner, so the session ends for both.
+      await end(refreshToken);
+      throw (await isDeleted(db, userId))
+        ? new Refusal(401, 'account_deleted', 'This account has been deleted')
+        : new Refusal(401, 'session_ended', 'This session has ended: sign in again');
     },
 
     async identify(accessToken) {
-      const verified = await jwtVerify(accessToken, signingKey, { algorithms: ['HS256'] }).catch(() => null);
-      if (!verified?.payload.sub) return null;
-      const viewer = await db
-        .selectFrom('sessions')
-        .innerJoin('users', 'users.id', 'sessions.userId')
-        .select(['users.id', 'users.role'])
-        .where('sessions.id', '=', verified.payload.sub)
-        .executeTakeFirst();
-      return viewer ?? null;
+      const sessionId = await accessTokens.verify(accessToken);
+      return (sessionId && (await viewersOfSession(db, sessionId))[0]) || null;
     },
   };
 }

@@ -1,75 +1,149 @@
+import { chmodSync, closeSync, existsSync, openSync, statSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
   SqliteDialect,
-  SqliteDriver,
   type DatabaseConnection,
   type Dialect,
+  type Driver,
   type QueryResult,
-  type SqliteDatabase,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { removedWhileInUse } from './folders';
 
 const LOCK_WAIT_MS = 10_000;
 const LOCK_RETRY_MS = 2;
 const PREPARED_SQL_CHARS = 200_000;
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  'secure_delete = ON',
+  'busy_timeout = 0',
+];
 
-/** SQLite's own busy timeout would block the event loop while another process writes, so the wait is done here. */
-function waitingForLocks(connection: DatabaseConnection): DatabaseConnection {
-  return {
-    streamQuery: (query, chunkSize) => connection.streamQuery(query, chunkSize),
-    async executeQuery<R>(query: CompiledQuery): Promise<QueryResult<R>> {
-      const deadline = performance.now() + LOCK_WAIT_MS;
-      for (;;) {
-        try {
-          return await connection.executeQuery<R>(query);
-        } catch (error) {
-          const busy = error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
-          if (!busy || performance.now() > deadline) throw error;
-          await sleep(LOCK_RETRY_MS);
-        }
-      }
-    },
-  };
-}
+/** A deferred transaction that reads and then writes fails for good if another process wrote in between. */
+const BEGIN = CompiledQuery.raw('begin immediate');
+const COMMIT = CompiledQuery.raw('commit');
+const ROLLBACK = CompiledQuery.raw('rollback');
 
-class SharedFileDriver extends SqliteDriver {
-  override async acquireConnection(): Promise<DatabaseConnection> {
-    return waitingForLocks(await super.acquireConnection());
-  }
+/** The database's own file, then those that SQLite keeps beside it. */
+export const sqliteFiles = (file: string): string[] => [file, `${file}-wal`, `${file}-shm`];
 
-  /** A deferred transaction that reads and then writes fails for good if another process wrote in between. */
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+/** The file holds signing keys and tracks. SQLite gives the files that it adds the mode of the first. */
+function makePrivate(file: string): void {
+  // Closing a file that SQLite has open in this process would drop its locks.
+  if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
+  for (const one of sqliteFiles(file)) {
+    if ((statSync(one, { throwIfNoEntry: false })?.mode ?? 0) & 0o077) chmodSync(one, 0o600);
   }
 }
 
-/** Kysely would compile each statement again, which takes longer than running most of them. */
-function cachingStatements(file: Sqlite.Database): SqliteDatabase {
-  const prepared = new LRUCache<string, Sqlite.Statement<unknown[]>>({
+/**
+ * Shares one connection between callers. They wait only for a transaction that is open: one that is itself waiting
+ * for another process holds nobody up. SQLite's own busy timeout would block the event loop, so that wait is done here.
+ */
+class SharedFileDriver implements Driver {
+  private readonly sqlite: Sqlite.Database;
+  private readonly inode: number;
+  private transaction?: { owner: DatabaseConnection; ended: Promise<void>; end(): void };
+  /** Compiling a statement takes longer than running most of them. */
+  private readonly statements = new LRUCache<string, Sqlite.Statement<unknown[]>>({
     maxSize: PREPARED_SQL_CHARS,
     sizeCalculation: (_, sql) => sql.length,
-    memoMethod: (sql) => file.prepare(sql),
+    memoMethod: (sql) => this.sqlite.prepare(sql),
   });
-  return { prepare: (sql) => prepared.memo(sql), close: () => file.close() };
+
+  constructor(private readonly file: string) {
+    makePrivate(file);
+    this.sqlite = new Sqlite(file, { timeout: LOCK_WAIT_MS });
+    try {
+      for (const pragma of PRAGMAS) this.sqlite.pragma(pragma);
+    } catch (error) {
+      this.sqlite.close();
+      throw error;
+    }
+    this.inode = statSync(file).ino;
+  }
+
+  private run<R>({ sql, parameters }: CompiledQuery): QueryResult<R> {
+    const statement = this.statements.memo(sql);
+    // SQLite would go on writing to a file that has no name any more.
+    const isCommit = sql === COMMIT.sql || (!statement.readonly && !this.sqlite.inTransaction);
+    if (isCommit && statSync(this.file, { throwIfNoEntry: false })?.ino !== this.inode)
+      throw removedWhileInUse(this.file);
+    if (statement.reader) return { rows: statement.all(parameters) as R[] };
+    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+  }
+
+  private async execute<R>(caller: DatabaseConnection, query: CompiledQuery): Promise<QueryResult<R>> {
+    for (let deadline; ; await sleep(LOCK_RETRY_MS)) {
+      while (this.transaction && this.transaction.owner !== caller) await this.transaction.ended;
+      try {
+        const result = this.run<R>(query);
+        if (query === BEGIN) {
+          let end!: () => void;
+          this.transaction = { owner: caller, ended: new Promise((resolve) => (end = resolve)), end };
+        }
+        return result;
+      } catch (error) {
+        deadline ??= performance.now() + LOCK_WAIT_MS;
+        const isBusy = error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+        if (!isBusy || performance.now() > deadline) throw error;
+      }
+    }
+  }
+
+  private endTransaction(): void {
+    this.transaction?.end();
+    this.transaction = undefined;
+  }
+
+  async init(): Promise<void> {}
+
+  async acquireConnection(): Promise<DatabaseConnection> {
+    const connection: DatabaseConnection = {
+      executeQuery: (query) => this.execute(connection, query),
+      streamQuery() {
+        throw new Error('A stream would hold the one connection: read in batches');
+      },
+    };
+    return connection;
+  }
+
+  async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(BEGIN);
+  }
+
+  async commitTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(COMMIT);
+    this.endTransaction();
+  }
+
+  async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.transaction?.owner !== connection) return;
+    try {
+      // On a full disk SQLite has rolled back already, and would answer with an error that hides the cause.
+      if (this.sqlite.inTransaction) this.run(ROLLBACK);
+    } finally {
+      this.endTransaction();
+    }
+  }
+
+  async releaseConnection(): Promise<void> {}
+
+  async destroy(): Promise<void> {
+    this.sqlite.close();
+  }
 }
 
 /** One SQLite file that several processes can share, with every commit on disk before it is acknowledged. */
 export function sqliteDialect(file: string): Dialect {
-  const opened = new Sqlite(file, { timeout: LOCK_WAIT_MS });
-  for (const pragma of [
-    'journal_mode = WAL',
-    'synchronous = FULL',
-    'foreign_keys = ON',
-    'secure_delete = ON',
-    'busy_timeout = 0',
-  ]) {
-    opened.pragma(pragma);
-  }
-  const database = cachingStatements(opened);
-  return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new SharedFileDriver({ database }),
+  // Only its query compiler and its introspector are used.
+  const stock = new SqliteDialect({ database: undefined as never });
+  return Object.assign(stock, {
+    createDriver: () => new SharedFileDriver(file),
     // SQLite can roll back schema changes, so a migration that is interrupted leaves nothing behind.
     createAdapter: () => ({
       supportsCreateIfNotExists: true,

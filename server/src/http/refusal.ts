@@ -1,5 +1,7 @@
 /** A request that is turned down on purpose. It reaches the caller as a `Problem`. */
 export class Refusal extends Error {
+  retryAfterSec?: number;
+
   constructor(
     readonly status: number,
     readonly code: string,
@@ -7,6 +9,12 @@ export class Refusal extends Error {
     readonly field?: string,
   ) {
     super(message);
+  }
+
+  /** Sends `Retry-After` with it. */
+  retryAfter(seconds: number): this {
+    this.retryAfterSec = Math.max(1, Math.ceil(seconds));
+    return this;
   }
 }
 

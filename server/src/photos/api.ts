@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import { getPhoto, MAX_PHOTO_MB, uploadPhoto } from '@sentier/core/api/photos';
 import type { FastifyRequest } from 'fastify';
@@ -6,7 +5,7 @@ import type { Feature } from '../http/api';
 import { invalid, notFound, Refusal } from '../http/refusal';
 import { repeatWhileOpen } from '../http/repeat';
 import { sweepPhotos } from './cleanUp';
-import { photoFiles } from './files';
+import { readPhoto } from './read';
 import { receivePhoto } from './receive';
 import { isVisibleTo } from './usage';
 
@@ -38,7 +37,7 @@ async function* fileIn(request: FastifyRequest): AsyncIterable<Buffer> {
 }
 
 export const photosApi: Feature = async (api, services) => {
-  const { db, config } = services;
+  const { db } = services;
   await api.app.register(multipart, {
     limits: { fileSize: MAX_PHOTO_BYTES + FORM_OVERHEAD_BYTES, files: 1, fields: 8, fieldSize: 1024 },
   });
@@ -53,7 +52,7 @@ export const photosApi: Feature = async (api, services) => {
       .where((eb) => isVisibleTo(eb, viewer))
       .executeTakeFirst();
     if (!photo) throw notFound('photo');
-    const bytes = await readFile(photoFiles(config, photo.storagePath)[query.size]);
+    const bytes = await readPhoto(services, photo.storagePath, query.size);
     // Never in a shared cache, and for an hour only: a photo can be hidden or deleted.
     return reply
       .type('image/jpeg')

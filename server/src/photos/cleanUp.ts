@@ -3,21 +3,28 @@ import type { Services } from '../services';
 import { photoFiles, removeFiles } from './files';
 import { isUnattached } from './usage';
 
+const BATCH_ROWS = 500;
+
 /** Deletes the files, then the rows, of the photos that have no owner and are not being uploaded. */
-export async function purgePhotos({ db, config }: Services): Promise<void> {
-  const ownerless = await db
+export async function purgePhotos({ db, config }: Pick<Services, 'db' | 'config'>): Promise<void> {
+  const ownerless = db
     .selectFrom('photos')
     .select(['id', 'storagePath'])
     .where('ownerId', 'is', null)
     .where('keptUntil', '<', Date.now())
-    .execute();
-  for (const { id, storagePath } of ownerless) {
-    await removeFiles(photoFiles(config, storagePath));
-    await db.deleteFrom('photos').where('id', '=', id).execute();
+    .limit(BATCH_ROWS);
+  for (let batch; (batch = await ownerless.execute()).length > 0;) {
+    for (const { storagePath } of batch) await removeFiles(photoFiles(config, storagePath));
+    await db
+      .deleteFrom('photos')
+      .where(
+        'id',
+        'in',
+        batch.map(({ id }) => id),
+      )
+      .execute();
   }
 }
-
-const BATCH_ROWS = 500;
 
 /** Deletes the photos that nothing uses, a batch at a time so that requests are served in between. */
 export async function sweepPhotos(services: Services): Promise<void> {

@@ -41,6 +41,8 @@ function fitted(image: Sharp, size: PhotoSize): Sharp {
     .jpeg({ quality: JPEG_QUALITY });
 }
 
+export const cardOf = (full: Buffer): Promise<Buffer> => fitted(sharp(full), 'card').toBuffer();
+
 /** Both sizes of an uploaded image: upright, in sRGB, and with none of its metadata. */
 export async function encodePhoto(file: string): Promise<EncodedPhoto> {
   // Cameras write JPEGs with harmless quirks, which the default would refuse.
@@ -50,7 +52,7 @@ export async function encodePhoto(file: string): Promise<EncodedPhoto> {
     const { data: full, info } = await fitted(image.flatten({ background: 'white' }), 'full')
       .toBuffer({ resolveWithObject: true })
       .catch(refuseUnreadable);
-    const card = await fitted(sharp(full), 'card').toBuffer();
+    const card = await cardOf(full);
     return { sizes: { full, card }, width: info.width, height: info.height };
   });
 }

@@ -1,29 +1,38 @@
-import { open, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { PhotoSize } from '@sentier/core/api/photos';
 import type { Config } from '../config';
+import { photoFolder, syncToDisk } from '../db/folders';
 
 type PhotoFiles = Record<PhotoSize | 'upload', string>;
 
-export function photoFiles({ PHOTO_DIR, DATA_DIR }: Config, storagePath: string): PhotoFiles {
-  const stem = path.join(PHOTO_DIR ?? path.join(DATA_DIR, 'photos'), storagePath);
-  return { full: `${stem}.jpg`, card: `${stem}.card.jpg`, upload: `${stem}.upload` };
+const END_OF_JPEG = Buffer.from([0xff, 0xd9]);
+
+/** The paths of a photo's two sizes, inside the photo folder. */
+export const photoNames = (storagePath: string): Record<PhotoSize, string> => ({
+  full: `${storagePath}.jpg`,
+  card: `${storagePath}.card.jpg`,
+});
+
+export function photoFiles(config: Config, storagePath: string): PhotoFiles {
+  const { full, card } = photoNames(storagePath);
+  const inFolder = (name: string): string => path.join(photoFolder(config), name);
+  return { full: inFolder(full), card: inFolder(card), upload: inFolder(`${storagePath}.upload`) };
 }
 
-async function syncFolder(folder: string): Promise<void> {
-  const handle = await open(folder);
-  await handle.sync().finally(() => handle.close());
+/** Null for a file that is missing or cut short. */
+export async function readJpeg(file: string): Promise<Buffer | null> {
+  const bytes = await readFile(file).catch((error: NodeJS.ErrnoException) =>
+    error.code === 'ENOENT' ? null : Promise.reject(error),
+  );
+  return bytes?.subarray(-2).equals(END_OF_JPEG) ? bytes : null;
 }
 
-/** Resolves once the files, and the folder entries that lead to them, are on the disk. */
-export async function writeDurably(files: PhotoFiles, sizes: Record<PhotoSize, Buffer>): Promise<void> {
-  await Promise.all([
-    writeFile(files.full, sizes.full, { flush: true }),
-    writeFile(files.card, sizes.card, { flush: true }),
-  ]);
-  // Windows cannot sync a folder.
-  if (process.platform === 'win32') return;
-  await Promise.all(['..', '../..', '../../..'].map((up) => syncFolder(path.resolve(files.full, up))));
+/** Resolves once the file, and the folder entries that lead to it, are on the disk. */
+export async function writeDurably(file: string, bytes: Buffer): Promise<void> {
+  await mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
+  await writeFile(file, bytes, { flush: true, mode: 0o600 });
+  await Promise.all(['..', '../..', '../../..'].map((up) => syncToDisk(path.resolve(file, up))));
 }
 
 export async function removeFiles(files: PhotoFiles): Promise<void> {

@@ -13,6 +13,8 @@ export interface PhotoTables {
     storagePath: string;
     width: Generated<number>;
     height: Generated<number>;
+    /** Of both files. 0 where it was not recorded. */
+    sizeBytes: Generated<number>;
     /** After this, it stays only while a route or a review uses it. */
     keptUntil: TimeMs;
   };

@@ -28,6 +28,7 @@ export function lockUser(trx: Db, userId: string): Promise<UserRow> {
     .updateTable('users')
     .set((eb) => ({ createdAt: eb.ref('createdAt') }))
     .where('id', '=', userId)
+    .where('isErasing', '=', 0)
     .returningAll()
     .executeTakeFirstOrThrow(accountGone);
 }

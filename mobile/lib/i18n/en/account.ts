@@ -45,6 +45,8 @@ export const account = {
   problems: {
     email_taken: 'This address already has an account. Sign in instead.',
     wrong_credentials: 'Wrong e-mail address or password.',
+    wrong_password: 'This is not your current password.',
+    quota_exceeded: 'Your account’s storage is full. Delete some activities, routes or photos.',
     session_ended: 'You have been signed out. Sign in again from Profile.',
     account_deleted: 'Your account has been deleted.',
   } satisfies Record<AccountProblem, string>,

@@ -16,6 +16,7 @@ export const photos = {
     photo_too_large: 'A photo is too large.',
     photo_too_many_pixels: 'A photo has too many pixels.',
     photo_unreadable: 'A photo is damaged, or is not a JPEG, PNG or WebP image.',
+    photo_lost: 'This photo can no longer be shown.',
     photo_unknown: 'A photo is no longer available. Remove it, then add it again.',
     too_many_loose_photos: 'You have sent too many photos. Try again tomorrow.',
   } satisfies Record<PhotoProblem, string>,

@@ -47,6 +47,9 @@ export const account: typeof english = {
   problems: {
     email_taken: 'Un compte existe déjà avec cette adresse. Connectez-vous.',
     wrong_credentials: 'Adresse e-mail ou mot de passe incorrect.',
+    wrong_password: 'Ce n’est pas votre mot de passe actuel.',
+    quota_exceeded:
+      'L’espace de votre compte est plein. Supprimez des activités, des itinéraires ou des photos.',
     session_ended: 'Votre session a pris fin. Reconnectez-vous depuis l’onglet Profil.',
     account_deleted: 'Votre compte a été supprimé.',
   },

@@ -16,6 +16,7 @@ export const photos: typeof english = {
     photo_too_large: 'Une photo est trop lourde.',
     photo_too_many_pixels: 'Une photo a trop de pixels.',
     photo_unreadable: 'Une photo est abîmée, ou n’est pas une image JPEG, PNG ou WebP.',
+    photo_lost: 'Cette photo ne peut plus être affichée.',
     photo_unknown: 'Une photo n’est plus disponible. Retirez-la, puis ajoutez-la de nouveau.',
     too_many_loose_photos: 'Vous avez envoyé trop de photos. Réessayez demain.',
   },

@@ -25,7 +25,7 @@ test.each([
   ['cut JSON', activity, () => '{"track":', 400, /JSON/],
   ['a poisoned prototype', activity, () => '{"__proto__":{"a":1}}', 400, /JSON/],
   ['millions of objects', activity, () => track(listOf('{}', 10_000_000)), 413, /objects and lists/],
-  ['millions of numbers', activity, () => track(listOf('0', 15_000_000)), 400, /track\.entries/],
+  ['millions of numbers', activity, () => track(listOf('0', 15_000_000)), 413, /values/],
   ['deep nesting', activity, () => track('['.repeat(200_000) + ']'.repeat(200_000)), 400, /track\.entries/],
   [
     'wrong fixes only',

@@ -1,8 +1,13 @@
+import { execFileSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { seedRoute } from '../../__tests__/seedRoute';
 import { startTestServer } from '../../__tests__/testServer';
 import { storedFiles, uploadPicture } from '../../photos/__tests__/upload';
+import { recordDeletion } from '../deletions';
+import { resumeErasures } from '../erase';
 import { shortTrack } from './shortTrack';
 
 let server, leaver, friend, tablet, ids;
@@ -83,6 +88,20 @@ test("their photo files are gone, and nobody else's", () => {
   expect(storedFiles(server).sort()).toEqual([`${ids.friendsPhoto}.card.jpg`, `${ids.friendsPhoto}.jpg`]);
 });
 
+test.skipIf(process.env.DATABASE_URL)('no file of the database keeps their words, its log included', () => {
+  const { DATA_DIR } = server.config;
+  // Closing the file that holds SQLite's locks would drop them, so another process reads.
+  const files = readdirSync(DATA_DIR).filter((name) => name.startsWith('sentier.sqlite'));
+  const bytes = execFileSync(
+    'cat',
+    files.map((name) => path.join(DATA_DIR, name)),
+    { maxBuffer: 2 ** 28 },
+  );
+  expect(
+    ['Walker', 'leaver@', 'Private words', 'Private plan'].filter((text) => bytes.includes(text)),
+  ).toEqual(['Walker']);
+});
+
 test('a published route stays, anonymous, with its reviews', async () => {
   const { body } = await server.guest.get(`/api/routes/${ids.published}`);
   expect(body).toMatchObject({
@@ -110,6 +129,33 @@ test('every session has ended, and the other devices are told why', async () => 
     refreshToken: tablet.refreshToken,
   });
   expect([status, body.code]).toEqual([401, 'account_deleted']);
+});
+
+test('a phone that has no session can still learn of the deletion', async () => {
+  const ask = async ({ id }) => (await server.guest.get(`/api/auth/deletions/${id}`)).body.isDeleted;
+  expect([await ask(leaver), await ask(friend)]).toEqual([true, false]);
+});
+
+test('a large account goes a little at a time, and an erasure that was cut short is finished', async () => {
+  const { db } = server;
+  const large = await server.member();
+  for (let n = 0; n < 6; n++) await large.put(`/api/activities/large-${n}`, { track: shortTrack() });
+  await db
+    .updateTable('activityTracks')
+    .set({ gzippedJson: Buffer.alloc(1.5e6) })
+    .execute();
+  await db.transaction().execute((trx) => recordDeletion(trx, large.id));
+  expect((await large.put(`/api/favorites/${ids.others}`)).status).toBe(401);
+
+  const seen = new Set();
+  const erasing = resumeErasures(server.services);
+  for (; !seen.has(0); await new Promise(setImmediate))
+    seen.add(
+      (await db.selectFrom('activities').select('id').where('userId', '=', large.id).execute()).length,
+    );
+  await erasing;
+  expect(seen.size).toBeGreaterThan(3);
+  expect(await tablesHolding(large.id)).toEqual([]);
 });
 
 test('writes that race with a deletion leave nothing behind', async () => {
