@@ -14,6 +14,10 @@ export async function openDatabaseAsync(name) {
       const { changes, lastInsertRowid } = db.prepare(sql).run(bound(params));
       return { changes, lastInsertRowId: lastInsertRowid };
     },
+    prepareAsync: async (sql) => ({
+      executeAsync: async (...params) => db.prepare(sql).run(bound(params)),
+      finalizeAsync: async () => {},
+    }),
     async withTransactionAsync(task) {
       db.exec('begin');
       try {
