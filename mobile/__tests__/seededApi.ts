@@ -55,7 +55,7 @@ export function installSeededApi(course) {
     { type: 'image', alt: '', width: 4, height: 3, dataUrl: 'data:image/webp;base64,' },
   ];
   const tiles = { path: '/api/tiles/{z}/{x}/{y}', minZoom: 0, maxZoom: 14, bounds: [-5, 41, 10, 51] };
-  const pack = { sizeBytes: 2e6, md5: '0'.repeat(32), minZoom: 8, maxZoom: 14, reduced: false };
+  const pack = { sizeBytes: 2e6, md5: '0'.repeat(32), minZoom: 8, maxZoom: 14, reduced: false, coverage: 1 };
 
   api.reviews.set(review.id, review);
   const answers = [
@@ -65,7 +65,7 @@ export function installSeededApi(course) {
     [getNearestArea, { area: null }],
     [getRoute, route],
     [suggestPlaces, { items: [] }],
-    [getMapInfo, { isSample: false, tiles }],
+    [getMapInfo, { isSample: false, tiles, terrainCredit: null }],
     [getPackInfo, { state: 'ready', ...pack }],
     [listArticles, { items: [article] }],
     [getArticle, { ...article, body }],

@@ -7,6 +7,7 @@ export { detail } from './detail';
 export { downloads } from './downloads';
 export { favorites } from './favorites';
 export { loyalty } from './loyalty';
+export { map } from './map';
 export { moderation } from './moderation';
 export { photos } from './photos';
 export { reviews } from './reviews';
