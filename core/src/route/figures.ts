@@ -1,6 +1,7 @@
 import { metresBetween } from '../geo/sphere';
 import type { Trace } from '../geo/trace';
-import type { ActivityKind, Difficulty } from './model';
+import { minDifficultyFor, type Hazard } from './ground';
+import { DIFFICULTIES, type ActivityKind, type Difficulty } from './model';
 
 const EASY_UNDER = { distanceM: 8_000, gainM: 300 };
 const HARD_OVER = { distanceM: 18_000, gainM: 900 };
@@ -10,10 +11,20 @@ const PACE = {
 };
 export const LOOP_GAP_M = 200;
 
-/** The difficulty of a route whose author left it blank. */
+/** The difficulty that distance and gain alone give. */
 export function difficultyFor(distanceM: number, gainM: number): Difficulty {
   if (distanceM > HARD_OVER.distanceM || gainM > HARD_OVER.gainM) return 'hard';
   return distanceM < EASY_UNDER.distanceM && gainM < EASY_UNDER.gainM ? 'easy' : 'medium';
+}
+
+/** The difficulty of a route whose author left it blank: the hardest of its figures, its ground and `floor`. */
+export function derivedDifficulty(
+  { distanceM, gainM }: { distanceM: number; gainM: number },
+  hazards: readonly Hazard[],
+  floor: Difficulty = 'easy',
+): Difficulty {
+  const levels = [difficultyFor(distanceM, gainM), minDifficultyFor(hazards), floor];
+  return DIFFICULTIES[Math.max(...levels.map((level) => DIFFICULTIES.indexOf(level)))];
 }
 
 export function durationMinFor(activity: ActivityKind, distanceM: number, gainM: number): number {

@@ -3,14 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { corner } from '../../lib/theme';
-import { ElevationChart } from '../detail/ElevationChart';
+import { RouteFacts } from '../detail/RouteFacts';
 import { RouteFigures } from '../detail/RouteFigures';
-import { RouteDescription } from '../detail/RouteDescription';
 import { RouteMap } from '../map/RouteMap';
-import { PhotoStrip } from '../photos/PhotoStrip';
 import { RouteTags } from '../route/RouteTags';
 import { Callout } from '../ui/Callout';
-import { Card } from '../ui/Card';
 import { Heading } from '../ui/Heading';
 import { isEdit, RejectReason, StatusTags } from './VersionCard';
 
@@ -30,13 +27,9 @@ export function VersionView({ version }: { version: VersionDetail }): ReactEleme
         isEdit(version) && <Callout text={t('create.version.stillPublished')} />
       )}
       {/* By the version's ID, because a pack downloaded for the route may not cover its edit. */}
-      <RouteMap route={{ id: version.versionId, geometry: version.geometry }} style={styles.map} />
+      <RouteMap route={{ ...version, id: version.versionId }} style={styles.map} />
       <RouteFigures route={version} />
-      <Card title={t('detail.profile.title')}>
-        <ElevationChart trace={version.geometry} />
-      </Card>
-      <RouteDescription route={version} />
-      <PhotoStrip photos={version.photoIds.map((id) => ({ id }))} />
+      <RouteFacts route={version} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { RouteSummary } from '@sentier/core/route/model';
+import type { RouteDetail } from '@sentier/core/route/model';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +7,7 @@ import { corner, palette, space } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
 
 /** One row, to leave Download in view on a small phone. Large text wraps it. */
-export function RouteFigures({ route }: { route: RouteSummary }): ReactElement {
+export function RouteFigures({ route }: { route: RouteDetail }): ReactElement {
   const { t } = useTranslation();
   const figures = [
     ['distance', t('route.distance'), distanceText(route.distanceM)],
@@ -15,6 +15,7 @@ export function RouteFigures({ route }: { route: RouteSummary }): ReactElement {
     ['gain', t('detail.up'), heightText(route.gainM)],
     ['loss', t('detail.down'), heightText(route.lossM)],
   ] as const;
+  const { statedDurationMin } = route.practicalInfo;
   return (
     <View style={styles.row}>
       {figures.map(([name, caption, value]) => (
@@ -31,12 +32,18 @@ export function RouteFigures({ route }: { route: RouteSummary }): ReactElement {
           </AppText>
         </View>
       ))}
+      {statedDurationMin !== undefined && (
+        <AppText variant="small" tone="muted" style={styles.note}>
+          {t('detail.statedTime', { duration: durationText(statedDurationMin) })}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  note: { width: '100%' },
   pill: {
     flexGrow: 1,
     alignItems: 'center',

@@ -8,21 +8,18 @@ import { useOnline } from '../../lib/api/online';
 import { palette, space, TOUCH_PT } from '../../lib/theme';
 import { DownloadControl } from '../downloads/DownloadControl';
 import { ModerateLink } from './ModerateLink';
-import { PhotoStrip } from '../photos/PhotoStrip';
 import { RouteReviews } from '../reviews/RouteReviews';
 import { Rating } from '../route/Rating';
 import { RouteTags } from '../route/RouteTags';
 import { Callout } from '../ui/Callout';
-import { Card } from '../ui/Card';
 import { Heading } from '../ui/Heading';
 import { Tag } from '../ui/Tag';
 import { LocationRefused } from '../walk/LocationRefused';
 import { DetailBar } from './DetailBar';
-import { ElevationChart } from './ElevationChart';
 import { GoToStart } from './GoToStart';
+import { RouteFacts } from './RouteFacts';
 import { RouteFigures } from './RouteFigures';
 import { RouteHero } from './RouteHero';
-import { RouteDescription } from './RouteDescription';
 import { StartFooter } from './StartFooter';
 
 const HERO_SHARE = 0.36;
@@ -70,15 +67,7 @@ export function RouteView({ route }: { route: RouteDetail }): ReactElement {
             <GoToStart start={route.start} />
           </View>
           {isLocationDenied && <LocationRefused />}
-          <Card title={t('detail.profile.title')}>
-            <ElevationChart trace={route.geometry} />
-          </Card>
-          <RouteDescription route={route} />
-          {route.photoIds.length > 0 && (
-            <Card title={t('detail.photos')}>
-              <PhotoStrip photos={route.photoIds.map((id) => ({ id }))} />
-            </Card>
-          )}
+          <RouteFacts route={route} />
           {!isWithdrawn && <RouteReviews route={route} />}
           <ModerateLink routeId={route.id} />
         </View>

@@ -1,9 +1,12 @@
+import { partitionPoint } from '@sentier/core/binarySearch';
 import { cumulativeM, type Trace } from '@sentier/core/geo/trace';
+import type { Landmark, LandmarkKind } from '@sentier/core/route/ground';
 
 const COLUMNS = 160;
 /** A flat route is drawn on this span at least, so that a few metres do not look like a mountain. */
 const SMALLEST_SPAN_M = 100;
 const ROUND_STEPS = [1, 2, 5, 10];
+const KINDS_BY_PRIORITY: LandmarkKind[] = ['summit', 'hut', 'pass', 'water', 'lake', 'parking'];
 
 export interface ProfilePoint {
   atM: number;
@@ -68,4 +71,23 @@ export function elevationProfileOf(trace: Trace): ElevationProfile | null {
     heightTicksM: multiples(heightStepM, Math.floor(lowestM / heightStepM), Math.ceil(topM / heightStepM)),
     distanceTicksM: multiples(distanceStepM, 0, Math.floor(lengthM / distanceStepM)),
   };
+}
+
+export function heightAt({ points }: ElevationProfile, atM: number): number {
+  const next = Math.max(
+    1,
+    partitionPoint(points.length - 1, (i) => points[i].atM < atM),
+  );
+  const [from, to] = [points[next - 1], points[next]];
+  const share = Math.min(1, Math.max(0, (atM - from.atM) / (to.atM - from.atM) || 0));
+  return from.eleM + (to.eleM - from.eleM) * share;
+}
+
+/** The landmarks that fit on a chart `gapM` apart, the most useful first. */
+export function spacedLandmarks(landmarks: readonly Landmark[], gapM: number): Landmark[] {
+  const spaced: Landmark[] = [];
+  for (const landmark of KINDS_BY_PRIORITY.flatMap((kind) => landmarks.filter((one) => one.kind === kind))) {
+    if (spaced.every(({ atM }) => Math.abs(atM - landmark.atM) >= gapM)) spaced.push(landmark);
+  }
+  return spaced;
 }

@@ -17,7 +17,7 @@ export const storedGround = z.object({
     )
     .default([]),
   groundCoverage: z
-    .object({ checkedShare: z.number(), gradedShare: z.number() })
+    .object({ checkedShare: z.number(), gradedShare: z.number(), roadShare: z.number() })
     .default(UNCHECKED_GROUND.groundCoverage),
   startPlace: z.string().nullable().default(null),
 }) satisfies z.ZodType<Ground>;

@@ -25,6 +25,33 @@ export const detail: typeof english = {
     range: 'Point bas {{lowest}} · point haut {{highest}}',
     label: 'Profil altimétrique sur {{distance}}\u00a0: point bas {{lowest}}, point haut {{highest}}',
   },
+  showAll: 'Tout afficher ({{count}})',
+  statedTime:
+    'La source indique {{duration}}. La durée ci-dessus est calculée d’après la distance et le dénivelé.',
+  ground: {
+    title: 'Terrain',
+    section: 'Sur {{length}}, après {{from}}',
+    sectionAtStart: 'Sur {{length}}, dès le départ',
+    near: 'près de «\u00a0{{name}}\u00a0»',
+    understated: 'La carte montre un terrain plus difficile que le niveau annoncé.',
+    unchecked: 'Terrain non vérifié',
+    uncheckedHint:
+      'La carte ne donne aucune cotation pour cet itinéraire. Il peut être plus dur qu’il n’y paraît.',
+    noHazard: 'Aucun danger relevé sur la carte.',
+    graded: 'Sentiers cotés\u00a0: {{share}}',
+    road: 'Routes et pistes\u00a0: {{share}}',
+    ungraded: 'Sans cotation, donc peut-être plus dur\u00a0: {{share}}',
+    outside: 'Hors de la carte, non vérifié\u00a0: {{share}}',
+  },
+  landmarks: { title: 'En chemin', start: 'Départ' },
+  practical: {
+    title: 'Infos pratiques',
+    startPlace: 'Lieu de départ',
+    roadAccess: 'Accès routier',
+    publicTransport: 'Transports en commun',
+    parking: 'Stationnement',
+    waymarking: 'Balisage',
+  },
   directions: {
     open: 'Aller au départ',
     choose: 'Quelle appli de navigation\u00a0?',
