@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { version } from '../../package.json';
 import { articlesCommand } from './commands/articles';
 import { buildRegionCommand } from './commands/buildRegion';
+import { backupCommand, restoreCommand } from './commands/backup';
 import { importCommand } from './commands/import';
 import { placesCommand } from './commands/places';
 import { promoteCommand } from './commands/promote';
@@ -20,6 +21,8 @@ for (const command of [
   replayCommand,
   placesCommand,
   articlesCommand,
+  backupCommand,
+  restoreCommand,
   promoteCommand,
   resetPasswordCommand,
 ]) {
