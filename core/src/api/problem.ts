@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 /** The body of every 4xx and 5xx. The app words `code` and `field` in the user's language. */
 export const problemSchema = z.object({
-  code: z.string(),
+  /** In lower case, which also tells it from what most gateways answer. */
+  code: z.string().regex(/^[a-z_]+$/),
   message: z.string(),
   field: z.string().optional(),
 });

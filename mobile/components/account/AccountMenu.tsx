@@ -1,5 +1,6 @@
 import type { Account } from '@sentier/core/api/accounts';
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { explain } from '../../lib/api/explain';
@@ -43,6 +44,11 @@ export function AccountMenu({ user }: { user: Account }): ReactElement {
         label={t('account.menu.beta')}
         on={isBetaTester}
         onPress={() => beta.mutate(!isBetaTester)}
+      />
+      <MenuRow
+        icon="key-outline"
+        label={t('account.menu.password')}
+        onPress={() => router.navigate('/password')}
       />
       <MenuRow icon="log-out-outline" label={t('account.menu.signOut')} onPress={offerSignOut} />
       <MenuRow

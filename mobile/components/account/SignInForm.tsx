@@ -4,29 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { useSignInForm } from '../../lib/session/useSignInForm';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Callout } from '../ui/Callout';
 import { FormField } from '../ui/Field';
 import { Page } from '../ui/Page';
-import { Pill, Wrap } from '../ui/Pill';
+import { ShowPassword } from './ShowPassword';
+import { SubmitFooter } from './SubmitFooter';
 
 export function SignInForm(): ReactElement {
   const { t } = useTranslation();
   const [isNew, setIsNew] = useState(false);
   const [revealed, setRevealed] = useState(false);
-  const { control, submit, clearErrors, busy, failure } = useSignInForm(isNew);
+  const { control, clearErrors, ...submission } = useSignInForm(isNew);
+  const { submit } = submission;
   const title = t(isNew ? 'account.signUp' : 'account.signIn');
   const verbatim = { autoCapitalize: 'none', autoCorrect: false, onSubmitEditing: submit } as const;
 
   return (
-    <Page
-      title={title}
-      footer={
-        <>
-          {failure ? <Callout intent="danger" text={failure} /> : null}
-          <Button label={title} busy={busy} onPress={submit} />
-        </>
-      }
-    >
+    <Page title={title} footer={<SubmitFooter label={title} {...submission} />}>
       <AppText tone="muted">{t('account.why')}</AppText>
       <FormField
         {...verbatim}
@@ -46,15 +39,7 @@ export function SignInForm(): ReactElement {
         autoComplete={isNew ? 'new-password' : 'current-password'}
         enterKeyHint="go"
       />
-      <Wrap>
-        <Pill
-          role="checkbox"
-          icon="eye-outline"
-          label={t('account.showPassword')}
-          selected={revealed}
-          onPress={() => setRevealed(!revealed)}
-        />
-      </Wrap>
+      <ShowPassword on={revealed} onChange={setRevealed} />
       {isNew && (
         <FormField
           control={control}

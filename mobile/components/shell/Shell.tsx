@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useActivityUploads } from '../../lib/activities/upload';
+import { useDeletedAccounts } from '../../lib/sync/useDeletedAccounts';
 import { useDownloadUpkeep } from '../../lib/sync/useDownloadUpkeep';
 import { watchNetwork } from '../../lib/sync/watchNetwork';
 import { useNotices } from '../../lib/notices/useNotices';
@@ -13,6 +14,7 @@ import { Toast } from '../ui/Toast';
 export function Shell(): ReactElement {
   useEffect(() => watchNetwork(), []);
   useOutboxRunner();
+  useDeletedAccounts();
   useActivityUploads();
   useDownloadUpkeep();
   useNotices();

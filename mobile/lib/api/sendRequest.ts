@@ -1,12 +1,20 @@
 import { pathOf, type Endpoint, type RequestOf, type ResponseOf } from '@sentier/core/api/endpoint';
 import { problemSchema } from '@sentier/core/api/problem';
 import { isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { ZodObject } from 'zod';
 import { ApiFailure } from './failure';
 import { http } from './http';
 import { setOutage } from './online';
 
 /** What a captive portal answers with, when it does not pass its page off as a success. */
 const LOGIN_STATUSES = [401, 403, 407, 511];
+
+/** A proxy can answer 200 with JSON of its own. Only the keys are compared, since a newer server may add values. */
+function isOurAnswer({ response }: Endpoint, data: unknown): boolean {
+  if (!response) return !data;
+  if (typeof data !== 'object' || data === null) return false;
+  return !(response instanceof ZodObject) || Object.keys(response.shape).some((key) => key in data);
+}
 
 function failureOf(response: AxiosResponse | undefined): ApiFailure {
   if (!response) return new ApiFailure(null, null);
@@ -33,7 +41,7 @@ export async function sendRequest<E extends Endpoint>(
       data: body,
       ...options,
     });
-    if (endpoint.response ? typeof answer.data === 'object' : !answer.data) {
+    if (isOurAnswer(endpoint, answer.data)) {
       setOutage(null);
       return answer.data;
     }

@@ -1,11 +1,13 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { onErasure } from '../session/ownData';
 import { useUser } from '../session/store';
 import { createOutbox } from './createOutbox';
 import { phoneStore } from './phoneStore';
 import type { QueuedWrite, WriteKind } from './types';
 
 export const outbox = createOutbox(phoneStore);
+onErasure((userId) => outbox.writes.setState((all) => all.filter((write) => write.userId !== userId), true));
 
 /** The signed-in user's writes that are still to be sent, oldest first. */
 export function useQueued(matches: (write: QueuedWrite) => boolean = () => true): QueuedWrite[] {
@@ -13,6 +15,14 @@ export function useQueued(matches: (write: QueuedWrite) => boolean = () => true)
   return useStore(
     outbox.writes,
     useShallow((writes) => writes.filter((write) => write.userId === userId && matches(write))),
+  );
+}
+
+/** How many writes are stored for a user who may not be signed in; with no ID, for anyone. */
+export function useQueuedCount(userId?: string): number {
+  return useStore(
+    outbox.writes,
+    (writes) => writes.filter((write) => !userId || write.userId === userId).length,
   );
 }
 

@@ -1,4 +1,5 @@
 import {
+  changePassword,
   deleteAccount,
   getAccount,
   signIn,
@@ -12,6 +13,9 @@ import { callApi } from './callApi';
 import { sendRequest } from '../api/sendRequest';
 import { endSession } from './renew';
 import { currentSession, setSession } from './store';
+
+/** The server answers once all is erased, which takes a while for years of tracks. */
+const DELETION_TIMEOUT_MS = 120_000;
 
 export async function completeSignUp(request: RequestOf<typeof signUp>): Promise<void> {
   await setSession(await sendRequest(signUp, request));
@@ -42,10 +46,13 @@ export const reloadAccount = async (): Promise<Account> => storeAccount(await ca
 export const setBetaTester = async (betaTester: boolean): Promise<Account> =>
   storeAccount(await callApi(updateAccount, { body: { betaTester } }));
 
+export const replacePassword = (request: RequestOf<typeof changePassword>): Promise<void> =>
+  callApi(changePassword, request);
+
 export async function closeAccount(): Promise<void> {
   const before = currentSession();
   if (!before) return;
-  await callApi(deleteAccount, {});
+  await callApi(deleteAccount, {}, { timeout: DELETION_TIMEOUT_MS });
   const session = currentSession();
   await endSession(session?.user.id === before.user.id ? session : before, 'account_deleted');
 }

@@ -3,6 +3,7 @@ import { ApiFailure } from '../api/failure';
 import { sendRequest } from '../api/sendRequest';
 import { i18n } from '../i18n';
 import { showToast } from '../prompts/toast';
+import { setEndedAccount } from './endedSessions';
 import { eraseOwnData } from './ownData';
 import { currentSession, setSession } from './store';
 
@@ -13,8 +14,9 @@ export async function endSession(stale: SignedIn, cause: 'session_ended' | 'acco
   // Erased first: if the app is killed in between, the next start comes here again.
   if (cause === 'account_deleted') await eraseOwnData(stale.user.id);
   if (currentSession()?.refreshToken !== stale.refreshToken) return;
+  const saved = [setSession(null), setEndedAccount(cause === 'session_ended' ? stale.user : null)];
   showToast({ text: i18n.t(`account.problems.${cause}`) });
-  await setSession(null);
+  await Promise.all(saved);
 }
 
 async function refresh(stale: SignedIn): Promise<void> {

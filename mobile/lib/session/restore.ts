@@ -1,3 +1,4 @@
+import { restoreEndedAccount } from './endedSessions';
 import { loadSession } from './saved';
 import { currentSession, useSession } from './store';
 
@@ -5,4 +6,5 @@ import { currentSession, useSession } from './store';
 export async function restoreSession(): Promise<void> {
   const session = await loadSession();
   if (!currentSession()) useSession.setState({ session });
+  if (!currentSession()) await restoreEndedAccount();
 }

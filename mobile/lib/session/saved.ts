@@ -8,7 +8,7 @@ import { dropSecret, readSecret, writeSecret } from './secureStore';
 const ACCOUNT_KEY = 'session/account';
 
 const storedTokens = z.object({ userId: z.string(), accessToken: z.string(), refreshToken: z.string() });
-const storedAccount: z.ZodType<Account> = z.object({
+export const storedAccount: z.ZodType<Account> = z.object({
   id: z.string(),
   email: z.string(),
   displayName: z.string(),

@@ -2,46 +2,27 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { signIn, signUp } from '@sentier/core/api/accounts';
 import { useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
-import { ApiFailure } from '../api/failure';
-import { explain } from '../api/explain';
 import { completeSignIn, completeSignUp } from './actions';
+import { useEndedAccount } from './endedSessions';
+import { useSubmit, type Submission } from './useSubmit';
 
-const FIELDS = signUp.body.keyof().options;
 /** The name stays in the form, unchecked, in case the user switches back. */
 const signInSchema = signIn.body.extend({ displayName: z.string() });
 
 type Values = z.input<typeof signUp.body>;
 
-interface SignInForm {
+interface SignInForm extends Submission {
   control: Control<Values>;
-  submit(): void;
   clearErrors(): void;
-  busy: boolean;
-  /** What went wrong, where no one field is to blame. */
-  failure?: string;
 }
 
 export function useSignInForm(isNew: boolean): SignInForm {
-  const { control, handleSubmit, setError, clearErrors, formState } = useForm<Values>({
+  const form = useForm<Values>({
     resolver: zodResolver(isNew ? signUp.body : signInSchema),
-    defaultValues: { email: '', password: '', displayName: '' },
+    defaultValues: { email: useEndedAccount()?.email ?? '', password: '', displayName: '' },
   });
-
-  const submit = handleSubmit(async ({ displayName, ...body }) => {
-    try {
-      await (isNew ? completeSignUp({ body: { ...body, displayName } }) : completeSignIn({ body }));
-    } catch (error) {
-      const field = FIELDS.find((name) => error instanceof ApiFailure && error.problem?.field === name);
-      setError(field ?? 'root', { message: explain(error) }, { shouldFocus: true });
-    }
-  });
-
-  const busy = formState.isSubmitting;
-  return {
-    control,
-    submit: () => void (busy || submit()),
-    clearErrors: () => clearErrors(),
-    busy,
-    failure: formState.errors.root?.message,
-  };
+  const submission = useSubmit(form, ({ displayName, ...body }) =>
+    isNew ? completeSignUp({ body: { ...body, displayName } }) : completeSignIn({ body }),
+  );
+  return { ...submission, control: form.control, clearErrors: () => form.clearErrors() };
 }

@@ -14,10 +14,10 @@ export function useOutboxRunner(): void {
     send();
     // What cannot be tidied now will be at the next start.
     if (userId) removeUnusedReviewPhotos(userId).catch(() => undefined);
-    const stopReach = onOnlineChange((online) => online && send());
+    const stopOnline = onOnlineChange((online) => online && send());
     const appState = AppState.addEventListener('change', (state) => state === 'active' && send());
     return () => {
-      stopReach();
+      stopOnline();
       appState.remove();
       void outbox.sendFor(null);
     };

@@ -15,6 +15,15 @@ export const account = {
   moderator: 'Moderator',
   waiting_one: '{{count}} change is waiting to be sent.',
   waiting_other: '{{count}} changes are waiting to be sent.',
+  waitingForYou_one: '{{count}} change will be sent once you sign in again as {{email}}.',
+  waitingForYou_other: '{{count}} changes will be sent once you sign in again as {{email}}.',
+  waitingForAuthor_one: '{{count}} change made on this device will be sent once its author signs in again.',
+  waitingForAuthor_other:
+    '{{count}} changes made on this device will be sent once their author signs in again.',
+  password: {
+    hint: 'You stay signed in here. Your other devices are signed out.',
+    changed: 'Your password has been changed.',
+  },
   menu: {
     outings: 'Outings',
     history: 'Activity history',
@@ -27,6 +36,7 @@ export const account = {
     moderation: 'Moderation',
     account: 'Account',
     beta: 'Beta tester',
+    password: 'Change password',
     signOut: 'Sign out',
     delete: 'Delete account',
     deleting: 'Deleting…',
@@ -39,9 +49,17 @@ export const account = {
   deleteQuestion: {
     title: 'Delete your account?',
     hint: 'Your profile, favorites, reviews, photos, activities and unpublished routes are erased for good. Your published routes stay, without your name.',
+    pendingPoints_one: '{{count}} point has not reached your loyalty card yet, and would be lost.',
+    pendingPoints_other: '{{count}} points have not reached your loyalty card yet, and would be lost.',
     confirm: 'Delete for good',
   },
-  fields: { email: 'E-mail address', password: 'Password', displayName: 'Display name' },
+  fields: {
+    email: 'E-mail address',
+    password: 'Password',
+    displayName: 'Display name',
+    currentPassword: 'Current password',
+    newPassword: 'New password',
+  },
   problems: {
     email_taken: 'This address already has an account. Sign in instead.',
     wrong_credentials: 'Wrong e-mail address or password.',

@@ -16,6 +16,17 @@ export const account: typeof english = {
   moderator: 'Modérateur',
   waiting_one: '{{count}} modification attend d’être envoyée.',
   waiting_other: '{{count}} modifications attendent d’être envoyées.',
+  waitingForYou_one: '{{count}} modification sera envoyée quand vous vous reconnecterez avec {{email}}.',
+  waitingForYou_other:
+    '{{count}} modifications seront envoyées quand vous vous reconnecterez avec {{email}}.',
+  waitingForAuthor_one:
+    '{{count}} modification faite sur cet appareil sera envoyée quand son auteur se reconnectera.',
+  waitingForAuthor_other:
+    '{{count}} modifications faites sur cet appareil seront envoyées quand leur auteur se reconnectera.',
+  password: {
+    hint: 'Votre session reste ouverte ici. Vos autres appareils sont déconnectés.',
+    changed: 'Votre mot de passe a été modifié.',
+  },
   menu: {
     outings: 'Sorties',
     history: 'Historique des activités',
@@ -28,6 +39,7 @@ export const account: typeof english = {
     moderation: 'Modération',
     account: 'Compte',
     beta: 'Bêta-testeur',
+    password: 'Changer de mot de passe',
     signOut: 'Se déconnecter',
     delete: 'Supprimer le compte',
     deleting: 'Suppression…',
@@ -41,9 +53,18 @@ export const account: typeof english = {
   deleteQuestion: {
     title: 'Supprimer votre compte\u00a0?',
     hint: 'Votre profil, vos favoris, avis, photos, activités et itinéraires non publiés sont effacés définitivement. Vos itinéraires publiés restent, sans votre nom.',
+    pendingPoints_one: '{{count}} point n’est pas encore sur votre carte de fidélité, et serait perdu.',
+    pendingPoints_other:
+      '{{count}} points ne sont pas encore sur votre carte de fidélité, et seraient perdus.',
     confirm: 'Supprimer définitivement',
   },
-  fields: { email: 'Adresse e-mail', password: 'Mot de passe', displayName: 'Nom affiché' },
+  fields: {
+    email: 'Adresse e-mail',
+    password: 'Mot de passe',
+    displayName: 'Nom affiché',
+    currentPassword: 'Mot de passe actuel',
+    newPassword: 'Nouveau mot de passe',
+  },
   problems: {
     email_taken: 'Un compte existe déjà avec cette adresse. Connectez-vous.',
     wrong_credentials: 'Adresse e-mail ou mot de passe incorrect.',

@@ -1,9 +1,11 @@
 import { addFavorite } from '@sentier/core/api/favorites';
 import { putReview } from '@sentier/core/api/reviews';
+import { AxiosError } from 'axios';
 import fc from 'fast-check';
 import { z } from 'zod';
 import { FakeRefusal, installFakeApi } from '../../../__tests__/fakeApi';
 import { memoryStore } from '../../../__tests__/memoryStore';
+import { http } from '../../api/http';
 import { callApi } from '../../session/callApi';
 import { setSession } from '../../session/store';
 import { createOutbox } from '../createOutbox';
@@ -69,6 +71,28 @@ test.each(['timeout', 408, 429, 500, 503])(
     expect([app.writes.getState(), [...server.favoritesOf('lea')], refusals]).toEqual([[], ['a'], []]);
   },
 );
+
+test.each([
+  ['a 404 page', 404, '<html>Not found</html>'],
+  ['a 413 page', 413, '<html>Too large</html>'],
+  ["a gateway's JSON", 403, { code: 'AccessDenied', message: 'No' }],
+  ['a login page', 200, '<html>Wi-Fi</html>'],
+  ['a notice of maintenance', 200, { maintenance: true }],
+])('%s neither refuses a write nor takes it', async (_, status, data) => {
+  const app = await launch(memoryStore());
+  http.defaults.adapter = async (config) => {
+    const response = { status, data, config, headers: {} };
+    if (status === 200) return response;
+    throw new AxiosError('Refused', 'ERR_BAD_REQUEST', config, {}, response);
+  };
+  await app.favorite('a');
+  await app.review('a', 'kept');
+  await pass(60_000);
+  expect([app.writes.getState().length, refusals]).toEqual([2, []]);
+  http.defaults.adapter = server.adapter;
+  await pass(300_000);
+  expect([[...server.favoritesOf('lea')], server.reviews.get('a-lea').text]).toEqual([['a'], 'kept']);
+});
 
 test('a refusal drops the write with its reason, and the lane goes on', async () => {
   const store = memoryStore();

@@ -1,4 +1,4 @@
-import { deleteAccount, getAccount, refreshSession, signOut } from '@sentier/core/api/accounts';
+import { deleteAccount, getAccount, getDeletion, refreshSession, signOut } from '@sentier/core/api/accounts';
 import { addFavorite } from '@sentier/core/api/favorites';
 import { listReviews } from '@sentier/core/api/reviews';
 import { getItemAsync } from 'expo-secure-store';
@@ -8,10 +8,14 @@ import { queryClient } from '../../api/queryClient';
 import { setFavorite } from '../../favorites/changes';
 import { confirmChange, readStoredFavorites } from '../../favorites/storedFavorites';
 import { fileStore } from '../../files/fileStore';
+import { outbox } from '../../outbox/outbox';
 import { phoneStore } from '../../outbox/phoneStore';
+import { showToast, useToasts } from '../../prompts/toast';
 import { storePhoto } from '../../photos/attachments';
 import { removeValues, storeValue, readValue } from '../../storage/keyValueStore';
 import { closeAccount, completeSignOut } from '../actions';
+import { eraseDeletedAccounts } from '../deletedAccounts';
+import { useEndedAccount } from '../endedSessions';
 import { ownFolder, ownKey } from '../ownData';
 import { restoreSession } from '../restore';
 import { currentUser, setSession, useSession } from '../store';
@@ -105,6 +109,12 @@ test('signing out works offline, and drops the tokens and what was cached', asyn
   ]).toEqual([null, null, undefined]);
 });
 
+test('what was about to be said to one user is not said to the next', async () => {
+  showToast({ text: 'Your route “Secret spot” was rejected' });
+  await completeSignOut();
+  expect([useToasts.getState().waiting, useEndedAccount.getState()]).toEqual([[], null]);
+});
+
 test('tokens left in the keychain by an earlier install sign nobody in', async () => {
   await removeValues('');
   await restart();
@@ -140,6 +150,27 @@ describe('deleting the account', () => {
     server.failNext(deleteAccount, 'timeout');
     await expect(closeAccount()).rejects.toThrow();
     expect([currentUser().id, await holdings('lea')]).toEqual(['lea', ALL]);
+  });
+
+  test('on another device reaches a phone that has lost its session, and only once it is on record', async () => {
+    const deleted = new Set();
+    server.serve(getDeletion, ({ params }) => ({ isDeleted: deleted.has(params.id) }));
+    server.endSessions();
+    await readReviews();
+    await restart();
+    await eraseDeletedAccounts();
+    expect([useEndedAccount.getState().id, await holdings('lea')]).toEqual(['lea', ALL]);
+
+    deleted.add('lea');
+    await eraseDeletedAccounts();
+    expect([useEndedAccount.getState(), await holdings('lea'), await holdings('tom')]).toEqual([
+      null,
+      NONE,
+      ALL,
+    ]);
+    deleted.add('tom');
+    await eraseDeletedAccounts();
+    expect([await holdings('tom'), outbox.writes.getState()]).toEqual([NONE, []]);
   });
 
   test('is finished by the next call when its answer was lost', async () => {
