@@ -35,6 +35,7 @@ const SCREENS = [
   ['moderation/[id]', '/moderation/lake', 'Approve'],
   ['my-routes/index', '/my-routes', 'Lake'],
   ['my-routes/[id]', '/my-routes/lake', 'By the water'],
+  ['password', '/password', 'Current password'],
   ['prestart/[id]', '/prestart/lake', 'With the screen off'],
   ['record', '/record', 'With the screen off'],
   ['review/[routeId]', '/review/lake', 'I walked it'],

@@ -74,6 +74,7 @@ export function installFakeApi() {
     return tokensFor(userId);
   });
   server.serve(accounts.signOut, ({ body }) => void refreshTokens.delete(body.refreshToken));
+  server.serve(accounts.getDeletion, () => ({ isDeleted: false }));
   server.serve(accounts.getAccount, ({ userId }) => users.get(userId));
   server.serve(accounts.updateAccount, ({ userId, body }) => Object.assign(users.get(userId), body));
   server.serve(accounts.deleteAccount, ({ userId }) => {
