@@ -22,8 +22,17 @@ export function contourFeatures(
   if (!spacing) return [];
   const { stepM, majorM } = isTopZoom ? FINEST : spacing;
   const tolerance = isTopZoom ? TOLERANCE.topZoom : TOLERANCE.lowerZoom;
-  const heightAt = (x: number, y: number): number => heights[(y + margin - 1) * side + x + margin - 1];
-  return traceLevels(heightAt, { side: cells + 3, overhang: 1, step: stepM, tolerance })
-    .filter(([ele]) => ele > 0)
-    .map(([ele, geometry]) => ({ type: 2, tags: { ele, major: ele % majorM === 0 }, geometry }));
+  // One cell past the tile's edge is enough for lines to meet their neighbours'.
+  const fieldSide = cells + 3;
+  const field = new Float32Array(fieldSide * fieldSide);
+  for (let y = 0; y < fieldSide; y++) {
+    const rowStart = (y + margin - 1) * side + margin - 1;
+    for (let x = 0; x < fieldSide; x++) field[y * fieldSide + x] = heights[rowStart + x] / stepM;
+  }
+  return traceLevels(field, { side: fieldSide, overhang: 1, tolerance })
+    .filter(([level]) => level > 0)
+    .map(([level, geometry]) => {
+      const ele = level * stepM;
+      return { type: 2, tags: { ele, major: ele % majorM === 0 }, geometry };
+    });
 }

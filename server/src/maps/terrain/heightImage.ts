@@ -29,12 +29,11 @@ const SHORE_M = 30;
 /** 0 m is the sea in some files and "no data" in others. It is the sea where most of the land beside it is low. */
 function zeroIsSea({ size, heights }: HeightImage): boolean {
   let lowLessHigh = 0;
-  const weigh = (a: number, b: number): void => {
-    if ((a === 0) !== (b === 0) && !Number.isNaN(a + b)) lowLessHigh += a + b < SHORE_M ? 1 : -1;
-  };
-  for (let i = 0; i < heights.length; i++) {
-    if (i % size) weigh(heights[i], heights[i - 1]);
-    if (i >= size) weigh(heights[i], heights[i - size]);
+  const vote = (a: number, b: number): number =>
+    (a === 0) === (b === 0) || Number.isNaN(a + b) ? 0 : a + b < SHORE_M ? 1 : -1;
+  for (let row = 1; row < size; row++) {
+    for (let i = row * size + 1; i < (row + 1) * size; i++)
+      lowLessHigh += vote(heights[i], heights[i - 1]) + vote(heights[i], heights[i - size]);
   }
   return lowLessHigh > 0;
 }
@@ -46,11 +45,14 @@ export async function decodeHeights(bytes: Buffer, encoding: TerrainEncoding): P
     .toBuffer({ resolveWithObject: true });
   const { width: size, height, channels } = info;
   if (size !== height) throw new Error('a tile is not square');
+  return heightsFrom(data, size, channels, encoding);
+}
 
+function heightsFrom(data: Buffer, size: number, channels: number, encoding: TerrainEncoding): HeightImage {
   const { floorM, stepM } = ENCODINGS[encoding];
   const zero = Math.round(-floorM / stepM);
   const heights = new Float32Array(size * size).fill(NaN);
-  let zeros = 0;
+  let atOrBelowZero = 0;
   let impossible = 0;
   let exampleM = 0;
   for (let i = 0, at = 0; i < heights.length; i++, at += channels) {
@@ -62,7 +64,7 @@ export async function decodeHeights(bytes: Buffer, encoding: TerrainEncoding): P
       exampleM = heightM;
     } else {
       heights[i] = heightM;
-      if (rgb === zero) zeros++;
+      if (rgb <= zero) atOrBelowZero++;
     }
   }
   if (impossible > heights.length * MAX_IMPOSSIBLE_SHARE) {
@@ -73,7 +75,8 @@ export async function decodeHeights(bytes: Buffer, encoding: TerrainEncoding): P
     );
   }
 
-  const zeroM = zeros > 0 && zeroIsSea({ size, heights }) ? 0 : NaN;
+  if (atOrBelowZero === 0) return { size, heights };
+  const zeroM = zeroIsSea({ size, heights }) ? 0 : NaN;
   for (let i = 0; i < heights.length; i++) {
     // Some files chart the sea bed, which would drag a coastal path under water.
     if (heights[i] <= 0) heights[i] = heights[i] === 0 ? zeroM : 0;

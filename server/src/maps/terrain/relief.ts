@@ -28,6 +28,15 @@ function soften(grid: HeightGrid): HeightGrid {
   return { ...grid, heights: soft };
 }
 
+/** Every other row and column. Under close contours the shading is faint, and needs no more. */
+function halve(grid: HeightGrid): HeightGrid {
+  const side = (grid.side + 1) / 2;
+  const heights = new Float32Array(side * side);
+  for (let y = 0; y < side; y++)
+    for (let x = 0; x < side; x++) heights[y * side + x] = grid.heights[2 * (y * grid.side + x)];
+  return { cells: grid.cells / 2, margin: grid.margin / 2, side, heights };
+}
+
 /** Contours and shading as an uncompressed vector tile, or null where there are none. */
 export async function drawRelief(
   terrain: Terrain,
@@ -36,10 +45,11 @@ export async function drawRelief(
 ): Promise<Uint8Array | null> {
   const raw = tile.z >= FIRST_ZOOM && (await terrain.gridFor(tile, CELLS, MARGIN));
   if (!raw) return null;
-  const grid = tile.z >= SOFTEN_FROM_ZOOM ? soften(raw) : raw;
+  const isFine = tile.z >= SOFTEN_FROM_ZOOM;
+  const grid = isFine ? soften(raw) : raw;
   const layers = Object.entries({
     [RELIEF_LAYERS.contours]: { features: contourFeatures(grid, tile.z, isTopZoom) },
-    [RELIEF_LAYERS.shade]: { features: shadeFeatures(grid, tile) },
+    [RELIEF_LAYERS.shade]: { features: shadeFeatures(isFine ? halve(grid) : grid, tile) },
   }).filter(([, { features }]) => features.length > 0);
   return layers.length ? fromGeojsonVt(Object.fromEntries(layers), { version: 2, extent: TILE_UNITS }) : null;
 }

@@ -19,7 +19,7 @@ function darkness(eastward: number, southward: number): number {
 
 /** A vector tile wants each outline, clockwise, followed by its holes. */
 function nest(rings: TileLine[]): TileLine[] {
-  const sized = rings.map((ring) => ({ ring: ring.reverse(), area: -polygonArea(ring) }));
+  const sized = rings.map((ring) => ({ ring, area: -polygonArea(ring) }));
   const smallestFirst = sized
     .filter(({ area }) => area >= MIN_AREA)
     .sort((a, b) => a.area - b.area)
@@ -50,12 +50,7 @@ export function shadeFeatures({ cells, side, heights }: HeightGrid, { z, y }: Ti
     }
   }
   const overhang = (side - 1 - cells) / 2;
-  return traceLevels((column, row) => field[row * side + column], {
-    side,
-    overhang,
-    step: 1,
-    tolerance: TOLERANCE,
-  })
+  return traceLevels(field, { side, overhang, tolerance: TOLERANCE })
     .map(([, rings]): Feature => ({ type: 3, tags: null, geometry: nest(rings) }))
     .filter(({ geometry }) => geometry.length > 0);
 }
