@@ -16,6 +16,13 @@ const LANDMARKS: [JunctionName, Tags][] = [
   ['belvedere', { tourism: 'viewpoint', name: 'Belvédère des Mirages' }],
   ['beach', { tourism: 'camp_site', name: 'Camping du Décor' }],
   ['spring', { natural: 'spring', name: 'Source des Lutins' }],
+  ['fountain', { amenity: 'drinking_water', name: 'Fontaine du Décor' }],
+  ['tarn', { natural: 'spring' }],
+  ['pasture', { natural: 'spring', drinking_water: 'yes' }],
+  ['bridge', { amenity: 'parking', name: 'Parking du Pont' }],
+  ['inlet', { amenity: 'parking' }],
+  ['cross', { tourism: 'information', information: 'guidepost' }],
+  ['glade', { tourism: 'information', information: 'guidepost' }],
   ['hut', { tourism: 'alpine_hut', name: 'Refuge des Fables' }],
   ['sheepfold', { amenity: 'shelter', name: 'Bergerie du Rêve' }],
   ['pass', { natural: 'saddle', name: 'Col des Chimères' }],
@@ -53,6 +60,7 @@ const COVERS: [Tags, (spot: Spot, heightM: number) => number][] = [
 ];
 const COVER_GRID = 512;
 const MIN_RING_POINTS = 12;
+const MOUNTAIN_PATH_M = 1200;
 
 function addCover(osm: OsmText): void {
   const spots = Array.from({ length: COVER_GRID ** 2 }, (_, i) =>
@@ -95,10 +103,19 @@ function addHouses(osm: OsmText): void {
   }
 }
 
+/** The valley's one hazard is the ridge from the pass to the Dent de la Licorne. */
+function gradeOf({ from, to, line }: (typeof STRETCHES)[number]): string {
+  if (from === 'pass' && to === 'licorne') return 'alpine_hiking';
+  return line.some((spot) => groundM(spot) > MOUNTAIN_PATH_M) ? 'mountain_hiking' : 'hiking';
+}
+
 /** The whole valley, as OpenStreetMap would hold it. */
 export function drawValley(): OsmText {
   const osm = new OsmText();
-  for (const { line, highway, name } of STRETCHES) osm.way(line, { highway, name });
+  for (const stretch of STRETCHES) {
+    const { line, highway, name } = stretch;
+    osm.way(line, { highway, name, ...(highway === 'path' && { sac_scale: gradeOf(stretch) }) });
+  }
   for (const { bed, name, isMain } of RIVERS)
     osm.way(bed.map(({ spot }) => spot).reverse(), { waterway: isMain ? 'river' : 'stream', name });
   for (const [junction, tags] of LANDMARKS)

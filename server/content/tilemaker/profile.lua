@@ -1,7 +1,17 @@
--- Turns OpenStreetMap tags into the part of the OpenMapTiles schema that Sentier's style draws. For tilemaker 2.
--- Unlike the stock schema, it keeps paths from zoom 12, where a walker first looks for them.
+-- Turns OpenStreetMap tags into the part of the OpenMapTiles schema that Sentier's style draws.
+-- Unlike the stock schema, it keeps paths and huts from zoom 12, where a walker first looks for them, and gives each
+-- path its `sac_scale` as a number from 1 to 6.
 
-node_keys = { "place", "natural", "tourism", "amenity", "historic", "railway", "mountain_pass" }
+node_keys = { "place", "natural", "tourism", "amenity", "historic", "railway", "mountain_pass", "information" }
+
+-- tilemaker 2 passes an object with methods, as in `way:Find(key)`. tilemaker 3 passes nothing, and has global functions
+-- of the same names. This stands in for the object there.
+local CURRENT_OBJECT = {}
+for _, name in ipairs({
+  "Find", "Holds", "IsClosed", "Area", "Layer", "LayerAsCentroid", "Attribute", "AttributeNumeric", "MinZoom",
+}) do
+  CURRENT_OBJECT[name] = function(_, ...) return _G[name](...) end
+end
 
 local PLACE_ZOOMS = {
   city = 4, town = 7, village = 9, suburb = 12, hamlet = 12,
@@ -10,11 +20,21 @@ local PLACE_ZOOMS = {
 
 local LANDMARK_ZOOMS = {
   tourism = { alpine_hut = 12, wilderness_hut = 12, viewpoint = 14, camp_site = 14 },
-  amenity = { shelter = 14 },
+  amenity = { shelter = 13, drinking_water = 13, water_point = 13, fountain = 13, parking = 13 },
   historic = { ruins = 14 },
-  natural = { spring = 14 },
+  natural = { spring = 13 },
   railway = { station = 14, halt = 14 },
+  information = { guidepost = 14 },
 }
+local LANDMARK_KEYS = { "tourism", "amenity", "historic", "natural", "railway", "information" }
+local WATER_SOURCES = { drinking_water = true, water_point = true, fountain = true, spring = true }
+
+local SAC_GRADES = {
+  strolling = 1, hiking = 1, mountain_hiking = 2, demanding_mountain_hiking = 3,
+  alpine_hiking = 4, demanding_alpine_hiking = 5, difficult_alpine_hiking = 6,
+}
+
+local FORBIDDEN = { no = true, private = true }
 
 -- Each kind of way, with its class and its first zoom.
 local WAYS = {
@@ -27,6 +47,7 @@ local WAYS = {
     road = { "minor", 12 }, pedestrian = { "minor", 13 }, service = { "service", 14 },
     track = { "track", 12 }, cycleway = { "track", 12 },
     path = { "path", 12 }, bridleway = { "path", 12 }, footway = { "path", 13 }, steps = { "path", 13 },
+    via_ferrata = { "path", 12 },
   },
   railway = { rail = { "rail", 9 }, narrow_gauge = { "rail", 11 }, funicular = { "rail", 12 } },
   aerialway = { cable_car = { "aerialway", 12 }, gondola = { "aerialway", 12 }, chair_lift = { "aerialway", 13 } },
@@ -76,9 +97,21 @@ local function zoom_for_area(way)
   return zoom
 end
 
+-- Water is drinkable only where the map says so. A fountain that is not is an ornament.
+local function water_kind(object, kind)
+  local stated = object:Find("drinking_water")
+  if stated == "yes" or (stated ~= "no" and (kind == "drinking_water" or kind == "water_point")) then
+    return "drinking_water"
+  end
+  return kind == "spring" and "spring" or nil
+end
+
 local function write_landmark(object, is_node)
-  local zoom, kind = look_up(object, LANDMARK_ZOOMS, { "tourism", "amenity", "historic", "natural", "railway" })
-  if not zoom or not object:Holds("name") then return end
+  local zoom, kind = look_up(object, LANDMARK_ZOOMS, LANDMARK_KEYS)
+  if WATER_SOURCES[kind] then kind = water_kind(object, kind) end
+  local access = object:Find("access")
+  if not kind or FORBIDDEN[access] or object:Find("shelter_type") == "public_transport" then return end
+  if kind == "parking" and access == "customers" then return end
   if is_node then object:Layer("poi", false) else object:LayerAsCentroid("poi") end
   object:Attribute("subclass", kind)
   object:MinZoom(zoom)
@@ -86,6 +119,7 @@ local function write_landmark(object, is_node)
 end
 
 function node_function(node)
+  node = node or CURRENT_OBJECT
   local place, natural = node:Find("place"), node:Find("natural")
   local is_summit = natural == "peak" or natural == "volcano"
   if PLACE_ZOOMS[place] then
@@ -106,6 +140,28 @@ local function write_line(way, layer, class, zoom)
   if way:Holds("tunnel") and way:Find("tunnel") ~= "no" then way:Attribute("brunnel", "tunnel") end
 end
 
+-- Some via ferratas are mapped as steps, and only their name tells.
+local function is_via_ferrata(way)
+  local highway = way:Find("highway")
+  return highway == "via_ferrata" or way:Holds("via_ferrata_scale")
+    or (highway == "steps" and way:Find("name"):lower():find("via ferra", 1, true) ~= nil)
+end
+
+local function write_way(way, class, zoom)
+  local is_ferrata, grade = is_via_ferrata(way), SAC_GRADES[way:Find("sac_scale")]
+  -- A graded footway is a mountain path, not a town's.
+  write_line(way, "transportation", is_ferrata and "path" or class, (is_ferrata or grade) and math.min(12, zoom) or zoom)
+  if is_ferrata then way:Attribute("subclass", "via_ferrata") end
+  if grade then way:AttributeNumeric("sac_scale", grade) end
+  local access = way:Holds("foot") and way:Find("foot") or way:Find("access")
+  local is_for_walkers = class == "path" or way:Find("highway") == "track"
+  if is_for_walkers and FORBIDDEN[access] then way:Attribute("access", "no") end
+  if way:Holds("name") then
+    write(way, "transportation_name", false, class, 14)
+    add_name(way)
+  end
+end
+
 local function write_area(way)
   local cover = look_up(way, COVERS, { "natural", "landuse", "leisure" })
   local landuse = way:Find("landuse")
@@ -114,6 +170,7 @@ local function write_area(way)
     write(way, "water", true, "lake", zoom)
     if way:Holds("name") and way:Find("water") ~= "river" then
       way:LayerAsCentroid("water_name")
+      way:Attribute("class", "lake")
       way:MinZoom(math.min(14, zoom + 2))
       add_name(way)
     end
@@ -127,15 +184,12 @@ local function write_area(way)
 end
 
 function way_function(way)
+  way = way or CURRENT_OBJECT
   local kind = look_up(way, WAYS, { "highway", "railway", "aerialway" })
   local is_pavement = way:Find("footway") == "sidewalk" or way:Find("footway") == "crossing"
-  if kind and not is_pavement and way:Find("area") ~= "yes" then
-    write_line(way, "transportation", kind[1], kind[2])
-    if way:Holds("name") then
-      write(way, "transportation_name", false, kind[1], 14)
-      add_name(way)
-    end
-  end
+  if kind and not is_pavement and way:Find("area") ~= "yes" then write_way(way, kind[1], kind[2]) end
+
+  if way:Find("natural") == "cliff" then write(way, "mountain_peak", false, "cliff", 13) end
 
   local waterway = way:Find("waterway")
   if WATERWAY_ZOOMS[waterway] then
