@@ -14,12 +14,10 @@ const drawRange: (options: { font: Buffer; start: number; end: number }) => Prom
 const RANGE_SIZE = 256;
 /** Latin-1, Latin Extended (œ) and punctuation (’ –). */
 const LETTERS = [0, 256, 8192];
-/** Geometric shapes, which stand for peaks and huts. */
-const SHAPES = 9472;
 const FACES = [
-  { stack: MAP_FONTS.regular, face: '400Regular', starts: [...LETTERS, SHAPES] },
-  { stack: MAP_FONTS.bold, face: '600SemiBold', starts: LETTERS },
-  { stack: MAP_FONTS.italic, face: '400Regular_Italic', starts: LETTERS },
+  { stack: MAP_FONTS.regular, face: '400Regular' },
+  { stack: MAP_FONTS.bold, face: '600SemiBold' },
+  { stack: MAP_FONTS.italic, face: '400Regular_Italic' },
 ];
 
 const inter = path.join(ROOT, 'node_modules/@expo-google-fonts/inter');
@@ -28,9 +26,9 @@ rmSync(folder, { recursive: true, force: true });
 mkdirSync(folder, { recursive: true });
 
 const entries = [];
-for (const { stack, face, starts } of FACES) {
+for (const { stack, face } of FACES) {
   const font = readFileSync(path.join(inter, face, `Inter_${face}.ttf`));
-  for (const start of starts) {
+  for (const start of LETTERS) {
     const end = start + RANGE_SIZE - 1;
     const file = `${stack.toLowerCase().replace('-', '_')}_${start}.pbf`;
     writeFileSync(path.join(folder, file), await drawRange({ font, start, end }));

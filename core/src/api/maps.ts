@@ -23,6 +23,7 @@ export const getMapInfo = {
   response: z.object({
     isSample: z.boolean().describe('True while the region is the made-up sample valley'),
     tiles: tileSetSchema.nullable().describe('Null where the region has no base map'),
+    terrainCredit: z.string().nullable().describe('Who to credit for the contours and shading'),
   }),
 } as const satisfies Endpoint;
 
@@ -39,29 +40,43 @@ export const getTile = {
 
 const md5Schema = z.string().regex(/^[0-9a-f]{32}$/, 'Expected an MD5 in hexadecimal');
 
+const coverageSchema = z.number().describe('The share of the route, 0 to 1, that has a map');
+
 const packSchema = z.object({
   sizeBytes: z.int(),
   md5: md5Schema,
   minZoom: z.int(),
   maxZoom: z.int(),
   reduced: z.boolean().describe('True when the top zooms were dropped to stay under the size cap'),
+  coverage: coverageSchema,
 });
 export type Pack = z.infer<typeof packSchema>;
 
 const packInfoSchema = z.discriminatedUnion('state', [
   packSchema.extend({ state: z.literal('ready') }),
   z.object({ state: z.literal('cutting') }).describe('Still being cut after several seconds: ask again'),
-  z.object({ state: z.literal('no_map') }).describe('The region has no map of this route'),
+  z
+    .object({ state: z.literal('no_map'), coverage: coverageSchema })
+    .describe('The region has no map of this route'),
 ]);
 export type PackState = z.infer<typeof packInfoSchema>;
 
 export const getPackInfo = {
   method: 'GET',
   path: '/api/routes/:id/pack/info',
-  summary: 'The size, checksum and zooms of the pack of a published route. The first call cuts it',
+  summary: 'The size, checksum, zooms and coverage of the pack of a published route. The first call cuts it',
   access: 'guest',
   params: idParams,
   response: packInfoSchema,
+} as const satisfies Endpoint;
+
+export const getRouteThumbnail = {
+  method: 'GET',
+  path: '/api/routes/:id/thumbnail',
+  summary: "A small WebP map of a published route's surroundings, without its trace. 204 where there is none",
+  access: 'guest',
+  params: idParams,
+  query: z.object({ v: z.string().optional().describe("The route's `updatedAt`, for caches") }),
 } as const satisfies Endpoint;
 
 export const getPack = {

@@ -1,15 +1,35 @@
 import { projectOnSegment } from '../geo/segment';
 import type { Position } from '../geo/sphere';
-import { isOnEarth, toWorld, worldWidthM, type TileId, type WorldPoint } from './tiles';
+import { extentOf, resample, traceLengthM } from '../geo/trace';
+import { isOnEarth, toWorld, worldWidthM, zoomToFit, type TileId, type WorldPoint } from './tiles';
 
 export const PACK_BUFFER_M = 2_000;
 export const PACK_CAP_BYTES = 60_000_000;
-/** A pack starts with a few tiles from this zoom, so that the map is not blank when zoomed out. */
-export const OVERVIEW_ZOOM = 8;
-/** From this zoom, tiles are fit to walk by. */
-export const DETAIL_ZOOM = 12;
 /** The map is shown up to this zoom. Past the top zoom of the base map, its last tiles are enlarged. */
 export const MAP_MAX_ZOOM = 16;
+
+/** A pack starts with a few tiles from this zoom at the latest, so that the map is not blank when zoomed out. */
+const OVERVIEW_ZOOM = 8;
+/** The least room that a screen has to show a whole route in. */
+const SMALLEST_MAP_PT = 120;
+const COVERAGE_STEP_M = 50;
+const MAX_COVERAGE_POINTS = 2_000;
+
+/** The first zoom of a trace's pack, at which any screen shows the trace whole. */
+export function overviewZoom(trace: readonly Position[]): number {
+  return Math.min(OVERVIEW_ZOOM, Math.floor(zoomToFit(extentOf(trace), SMALLEST_MAP_PT, SMALLEST_MAP_PT)));
+}
+
+/** The share of a trace's length that has a map, in hundredths. It is 0 or 1 only when that is exact. */
+export async function coverageOf(
+  trace: readonly Position[],
+  hasMap: (position: Position) => boolean | Promise<boolean>,
+): Promise<number> {
+  const count = Math.min(MAX_COVERAGE_POINTS, 2 + Math.floor(traceLengthM(trace) / COVERAGE_STEP_M));
+  let mapped = 0;
+  for (const point of resample(trace, count)) if (await hasMap(point)) mapped++;
+  return mapped === 0 ? 0 : Math.max(1, Math.floor((100 * mapped) / count)) / 100;
+}
 
 function pointToSquare(point: WorldPoint, x: number, y: number): number {
   return Math.hypot(Math.max(x - point.x, 0, point.x - x - 1), Math.max(y - point.y, 0, point.y - y - 1));

@@ -14,6 +14,9 @@ export interface WorldPoint {
   y: number;
 }
 
+/** The width of a tile on screen, at its own zoom. */
+export const TILE_PT = 512;
+
 const MERCATOR_MAX_LAT = 85.051128;
 
 export function toWorld({ lat, lng }: Position): WorldPoint {
@@ -50,4 +53,24 @@ export function isOnEarth({ z, x, y }: TileId): boolean {
 /** MBTiles counts rows from the south. The same sum turns a row either way. */
 export function flipRow({ z, y }: Pick<TileId, 'z' | 'y'>): number {
   return 2 ** z - 1 - y;
+}
+
+export const tileKey = ({ z, x, y }: TileId): string => `${z}/${x}/${y}`;
+
+/** Every tile of zoom `z` that an extent touches. */
+export function* tilesIn([west, south, east, north]: Extent, z: number): Generator<TileId> {
+  const first = tileAt({ lng: Math.max(-180, west), lat: north }, z);
+  const last = tileAt({ lng: east, lat: south }, z);
+  for (let y = first.y; y <= last.y; y++) for (let x = first.x; x <= last.x; x++) yield { z, x, y };
+}
+
+export function isInExtent({ lat, lng }: Position, [west, south, east, north]: Extent): boolean {
+  return lng >= west && lng <= east && lat >= south && lat <= north;
+}
+
+/** The deepest zoom at which an extent fits a box. Infinite for a single point. */
+export function zoomToFit([west, south, east, north]: Extent, widthPt: number, heightPt: number): number {
+  const a = toWorld({ lng: west, lat: north });
+  const b = toWorld({ lng: east, lat: south });
+  return Math.log2(Math.min(widthPt / (b.x - a.x), heightPt / (b.y - a.y)) / TILE_PT);
 }

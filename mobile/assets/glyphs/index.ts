@@ -5,7 +5,6 @@ export const GLYPH_ASSETS: Record<string, number> = {
   'Inter-Regular/0-255': require('./inter_regular_0.pbf'),
   'Inter-Regular/256-511': require('./inter_regular_256.pbf'),
   'Inter-Regular/8192-8447': require('./inter_regular_8192.pbf'),
-  'Inter-Regular/9472-9727': require('./inter_regular_9472.pbf'),
   'Inter-SemiBold/0-255': require('./inter_semibold_0.pbf'),
   'Inter-SemiBold/256-511': require('./inter_semibold_256.pbf'),
   'Inter-SemiBold/8192-8447': require('./inter_semibold_8192.pbf'),

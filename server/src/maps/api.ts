@@ -1,5 +1,6 @@
 import type { Feature } from '../http/api';
 import { servePacks } from './servePacks';
+import { serveThumbnails } from './serveThumbnails';
 import { serveTiles } from './serveTiles';
 
 export const mapsApi: Feature = async (api, services) => {
@@ -9,4 +10,5 @@ export const mapsApi: Feature = async (api, services) => {
     services.report('The region has no terrain file: no contours, and no heights for routes.');
   await serveTiles(api, services);
   await servePacks(api, services);
+  await serveThumbnails(api, services);
 };

@@ -12,6 +12,7 @@ export interface Basemap {
   range: TileRange;
   /** An uncompressed vector tile, or null where the map has none. */
   read(tile: TileId): Promise<Buffer | null>;
+  tilesAt: Archive['tilesAt'];
   close(): void;
 }
 
@@ -44,6 +45,8 @@ export function openBasemap(file: string): Promise<Basemap> {
     checkSchema(file, archive);
     for (const tile of archive.samples) await read(tile);
     const { minZoom, maxZoom, bounds, close } = archive;
-    return { range: { minZoom, maxZoom: Math.min(maxZoom, MAP_MAX_ZOOM), bounds }, read, close };
+    const tilesAt = (z: number): Promise<TileId[]> =>
+      archive.tilesAt(z).catch((error) => Promise.reject(unreadableFileError(file, error)));
+    return { range: { minZoom, maxZoom: Math.min(maxZoom, MAP_MAX_ZOOM), bounds }, read, tilesAt, close };
   });
 }

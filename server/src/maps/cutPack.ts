@@ -1,8 +1,8 @@
 import type { Position } from '@sentier/core/geo/sphere';
 import { extentOf } from '@sentier/core/geo/trace';
-import { corridorTiles, DETAIL_ZOOM, OVERVIEW_ZOOM } from '@sentier/core/map/pack';
+import { corridorTiles, coverageOf, overviewZoom } from '@sentier/core/map/pack';
 import { MAP_CREDIT } from '@sentier/core/map/style/outdoor';
-import { flipRow, tileExtent, type TileId } from '@sentier/core/map/tiles';
+import { flipRow, isInExtent, tileAt, tileExtent, tileKey, type TileId } from '@sentier/core/map/tiles';
 import Sqlite from 'better-sqlite3';
 import { MBTILES_SCHEMA } from './archives/mbtiles';
 import type { RegionTiles } from './regionTiles';
@@ -17,11 +17,20 @@ export interface PackZooms {
 /** Tiles made at once, so that one is drawn while the terrain of the next is decoded. */
 const TILES_AT_ONCE = 4;
 
-/** Whether the base map has anything fit to walk by, near the trace. */
-export async function isMapped({ range, read }: Basemap, trace: readonly Position[]): Promise<boolean> {
-  const z = Math.max(range.minZoom, Math.min(range.maxZoom, DETAIL_ZOOM));
-  for (const tile of corridorTiles(trace, z)) if (await read(tile)) return true;
-  return false;
+/** Tiles of this zoom are under 2.5 km wide, so one that holds anything is a map of the path through it. */
+const COVERAGE_ZOOM = 14;
+
+/** The share of a trace that the base map covers. Contours alone, as beyond a border, are no map. */
+export function measureCoverage({ range, read }: Basemap, trace: readonly Position[]): Promise<number> {
+  const z = Math.min(range.maxZoom, COVERAGE_ZOOM);
+  const hasContent = new Map<string, boolean>();
+  return coverageOf(trace, async (position) => {
+    if (!isInExtent(position, range.bounds)) return false;
+    const tile = tileAt(position, z);
+    const found = hasContent.get(tileKey(tile)) ?? (await read(tile)) !== null;
+    hasContent.set(tileKey(tile), found);
+    return found;
+  });
 }
 
 /**
@@ -60,7 +69,7 @@ export async function cutPack(
       return true;
     }
 
-    const minZoom = Math.max(range.minZoom, Math.min(range.maxZoom, OVERVIEW_ZOOM));
+    const minZoom = Math.max(range.minZoom, Math.min(range.maxZoom, overviewZoom(trace)));
     let maxZoom = minZoom - 1;
     while (maxZoom < range.maxZoom && (await addZoom([...corridorTiles(trace, maxZoom + 1)]))) maxZoom++;
 

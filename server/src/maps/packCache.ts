@@ -4,7 +4,7 @@ import type { Pack } from '@sentier/core/api/maps';
 import { PACK_CAP_BYTES } from '@sentier/core/map/pack';
 import { traceFromBytes } from '../catalog/traceBytes';
 import type { RegionTiles } from './regionTiles';
-import { cutPack, isMapped } from './cutPack';
+import { cutPack, measureCoverage } from './cutPack';
 import type { FolderCache } from './folderCache';
 
 export interface CachedPack {
@@ -42,12 +42,14 @@ export async function providePack(
   if (cached) return { file, pack: cached };
 
   const trace = traceFromBytes(geometry);
-  if (!regionTiles.basemap || !(await isMapped(regionTiles.basemap, trace))) return null;
+  if (!regionTiles.basemap) return null;
+  const coverage = await measureCoverage(regionTiles.basemap, trace);
+  if (coverage === 0) return null;
   const tempFile = cache.tempPath();
   try {
     const zooms = await cutPack(tempFile, regionTiles, regionTiles.basemap.range, trace, PACK_CAP_BYTES);
     if (zooms.maxZoom < zooms.minZoom) return null;
-    const pack = { sizeBytes: statSync(tempFile).size, md5: await md5Of(tempFile), ...zooms };
+    const pack = { sizeBytes: statSync(tempFile).size, md5: await md5Of(tempFile), ...zooms, coverage };
     cache.write(`${name}.json`, Buffer.from(JSON.stringify(pack)));
     cache.commit(tempFile, `${name}.mbtiles`);
     return { file, pack };

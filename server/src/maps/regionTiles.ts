@@ -3,7 +3,7 @@ import { openBasemap, type Basemap, type TileRange } from './basemap';
 import type { FolderCache } from './folderCache';
 import type { MapFiles } from './regionFiles';
 import type { Terrain } from './terrain/terrain';
-import { gzipTile, readCachedTile, tileName } from './tileCache';
+import { cachedOrMade, tileName } from './tileCache';
 
 /** One edition of the region's archives, open in a worker thread. */
 export interface RegionTiles {
@@ -32,13 +32,12 @@ export async function openRegionTiles(files: MapFiles, cache: FolderCache): Prom
     throw error;
   }
 
-  async function draw({ read, range }: Basemap, tile: TileId): Promise<Buffer | null> {
+  async function draw({ read, range }: Basemap, tile: TileId): Promise<Buffer> {
     const { drawRelief } = await import('./terrain/relief');
     const base = await read(tile);
     const relief = terrain && (await drawRelief(terrain, tile, tile.z === range.maxZoom));
     // Two vector tiles end to end are one vector tile.
-    const parts = [base, relief].filter((part) => part !== null);
-    return parts.length ? gzipTile(Buffer.concat(parts)) : null;
+    return Buffer.concat([base, relief].filter((part) => part !== null));
   }
 
   return {
@@ -47,16 +46,7 @@ export async function openRegionTiles(files: MapFiles, cache: FolderCache): Prom
     terrain,
     async tile(tile) {
       if (!basemap || !covers(basemap.range, tile)) return null;
-      const name = tileName(files.edition, tile);
-      const cached = await readCachedTile(cache, name);
-      if (cached) return cached;
-      const drawn = await draw(basemap, tile);
-      try {
-        if (drawn) cache.write(name, drawn);
-      } catch {
-        // A full disk costs speed, not the map.
-      }
-      return drawn;
+      return cachedOrMade(cache, tileName(files.edition, tile), () => draw(basemap, tile));
     },
     close() {
       basemap?.close();

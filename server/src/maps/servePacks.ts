@@ -48,7 +48,9 @@ export const servePacks: Feature = (api, { db, region }) => {
     const waiting = new AbortController();
     reply.header('cache-control', 'no-store');
     return Promise.race<PackState>([
-      packOf(params.id).then((stored) => (stored ? { state: 'ready', ...stored.pack } : { state: 'no_map' })),
+      packOf(params.id).then((stored) =>
+        stored ? { state: 'ready', ...stored.pack } : { state: 'no_map', coverage: 0 },
+      ),
       sleep(INFO_WAIT_MS, { state: 'cutting' }, { signal: waiting.signal }),
     ]).finally(() => waiting.abort());
   });

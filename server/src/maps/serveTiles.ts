@@ -2,10 +2,11 @@ import { getMapInfo, getTile } from '@sentier/core/api/maps';
 import { isOnEarth, type TileId } from '@sentier/core/map/tiles';
 import { LRUCache } from 'lru-cache';
 import type { Feature } from '../http/api';
+import { acceptsGzip } from '../http/compression';
 import { notFound } from '../http/refusal';
 import { FolderCache } from './folderCache';
 import type { MapFiles } from './regionFiles';
-import { gunzipTile, readCachedTile, tileName } from './tileCache';
+import { gunzipTile, readCachedGzip, tileName } from './tileCache';
 
 const MEMORY_CACHE_BYTES = 16_000_000;
 const ENTRY_BYTES = 200;
@@ -18,14 +19,14 @@ export const serveTiles: Feature = (api, { region }) => {
     sizeCalculation: (bytes) => bytes.length + ENTRY_BYTES,
     ignoreFetchAbort: true,
     fetchMethod: async (name, _, { context: { files, tile } }) =>
-      (await readCachedTile(onDisk, name)) ?? (await region.workers.run('tile', files, tile)),
+      (await readCachedGzip(onDisk, name)) ?? (await region.workers.run('tile', files, tile)),
   });
 
   api.serve(getMapInfo, async ({ reply }) => {
-    const { files, range } = await region.map();
+    const { files, range, terrainCredit } = await region.map();
     const path = `${getTile.path.replace(/:(\w)/g, '{$1}')}?v=${files.edition}`;
     reply.header('cache-control', 'no-cache');
-    return { isSample: region.isSample, tiles: range && { path, ...range } };
+    return { isSample: region.isSample, tiles: range && { path, ...range }, terrainCredit };
   });
 
   api.serve(getTile, async ({ params: tile, query, request, reply }) => {
@@ -39,7 +40,7 @@ export const serveTiles: Feature = (api, { region }) => {
     );
     if (!bytes?.length) return reply.status(204).send();
     reply.type('application/vnd.mapbox-vector-tile').header('vary', 'accept-encoding');
-    return request.headers['accept-encoding']?.includes('gzip')
+    return acceptsGzip(request)
       ? reply.header('content-encoding', 'gzip').send(bytes)
       : reply.send(await gunzipTile(bytes));
   });

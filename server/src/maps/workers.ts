@@ -27,7 +27,8 @@ export function createMapWorkers(caches: MapCaches): MapWorkers {
   return {
     async run(name, files, input) {
       // sharp asks to be loaded by the main thread first, so that its libraries outlive any one worker.
-      const [{ Piscina }] = await Promise.all([import('piscina'), files.terrain && import('sharp')]);
+      const needsSharp = files.terrain !== null || name === 'thumbnail';
+      const [{ Piscina }] = await Promise.all([import('piscina'), needsSharp && import('sharp')]);
       const kind = name === 'pack' ? 'packs' : 'quick';
       const { maxWaiting, concurrentTasksPerWorker } = POOLS[kind];
       let pool = pools.get(kind);

@@ -3,6 +3,7 @@ import type {
   LayerSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
+import { iconLayout, type MapIcon } from './icons';
 import { byZoom, classIn, fromLayer, isOneOf, MAP_FONTS, MAP_COLORS, RELIEF_LAYERS } from './parts';
 
 const name: ExpressionSpecification = ['coalesce', ['get', 'name:latin'], ['get', 'name'], ''];
@@ -31,14 +32,22 @@ function label({ id, layer, minzoom, filter, color, font = 'regular', layout }: 
   };
 }
 
-/** A sign on the spot with words under it. Signs are characters, so the style needs no images. */
-function withSign(sign: string, words: ExpressionSpecification, size: number): Label['layout'] {
+/** An icon on the spot, with words beside it where there is room. */
+export function iconWithText(
+  icon: MapIcon | ExpressionSpecification,
+  words: ExpressionSpecification,
+  size: number,
+): Label['layout'] {
   return {
-    'text-field': ['concat', `${sign}\n`, words],
+    ...iconLayout(icon),
+    'icon-padding': 0,
+    'text-field': words,
     'text-size': byZoom([11, size - 1], [15, size + 1]),
-    'text-anchor': 'top',
-    'text-offset': [0, -0.6],
-    'text-padding': 6,
+    'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+    'text-radial-offset': 0.8,
+    'text-justify': 'auto',
+    'text-optional': true,
+    'text-padding': 4,
   };
 }
 
@@ -61,6 +70,18 @@ const nameAndHeight: ExpressionSpecification = [
   name,
 ];
 const subclassIn = (...kinds: string[]): ExpressionSpecification => isOneOf(['get', 'subclass'], kinds);
+
+/** A point of interest, whose name shows from `nameZoom`. */
+function poi(
+  icon: MapIcon,
+  filter: ExpressionSpecification,
+  minzoom: number,
+  nameZoom: number,
+  color: string,
+): Label {
+  const layout = iconWithText(icon, ['step', ['zoom'], '', nameZoom, name], 10);
+  return { id: `${icon}-label`, layer: 'poi', minzoom, filter, color, layout };
+}
 
 /** Where two labels collide, the later one wins. */
 const LABELS: Label[] = [
@@ -98,18 +119,14 @@ const LABELS: Label[] = [
     layout: { 'symbol-placement': 'line', 'text-size': 11, 'text-offset': [0, -0.8], 'symbol-spacing': 400 },
   },
   place('locality-label', ['locality', 'isolated_dwelling', 'neighbourhood'], 14, 9, 'italic'),
-  {
-    id: 'landmark-label',
-    layer: 'poi',
-    minzoom: 14,
-    filter: [
-      'all',
-      isNamed,
-      subclassIn('viewpoint', 'shelter', 'camp_site', 'station', 'halt', 'ruins', 'spring'),
-    ],
-    color: MAP_COLORS.mutedText,
-    layout: withSign('●', name, 10),
-  },
+  poi('guidepost', subclassIn('guidepost'), 15, 17, MAP_COLORS.mutedText),
+  poi('spot', ['all', isNamed, subclassIn('station', 'halt', 'ruins')], 14, 14, MAP_COLORS.mutedText),
+  poi('viewpoint', subclassIn('viewpoint'), 14, 14, MAP_COLORS.mutedText),
+  poi('parking', subclassIn('parking'), 14, 16, MAP_COLORS.mutedText),
+  poi('camp_site', subclassIn('camp_site'), 14, 14, MAP_COLORS.hut),
+  poi('shelter', subclassIn('shelter'), 13, 14, MAP_COLORS.hut),
+  poi('spring', subclassIn('spring'), 13, 15, MAP_COLORS.waterText),
+  poi('drinking_water', subclassIn('drinking_water'), 13, 15, MAP_COLORS.waterText),
   {
     id: 'lake-label',
     layer: 'water_name',
@@ -121,20 +138,12 @@ const LABELS: Label[] = [
   },
   place('hamlet-label', ['hamlet', 'suburb'], 12, 11),
   {
-    id: 'hut-label',
-    layer: 'poi',
-    minzoom: 12,
-    filter: ['all', isNamed, subclassIn('alpine_hut', 'wilderness_hut')],
-    color: MAP_COLORS.path,
-    layout: withSign('■', name, 11),
-  },
-  {
     id: 'pass-label',
     layer: 'mountain_peak',
     minzoom: 12,
     filter: ['all', isNamed, isPoint, classIn('saddle')],
     color: MAP_COLORS.peakText,
-    layout: withSign('×', nameAndHeight, 10),
+    layout: { ...iconWithText('pass', nameAndHeight, 10), 'text-optional': false },
   },
   {
     id: 'peak-label',
@@ -143,11 +152,16 @@ const LABELS: Label[] = [
     filter: ['all', isNamed, isPoint, classIn('peak', 'volcano')],
     color: MAP_COLORS.peakText,
     layout: {
-      ...withSign('▲', nameAndHeight, 11),
+      ...iconWithText('summit', nameAndHeight, 11),
+      'text-optional': false,
       'symbol-sort-key': ['-', 0, ['to-number', ['get', 'ele'], 0]],
     },
   },
   place('village-label', ['village'], 9, 13, 'bold'),
+  {
+    ...poi('hut', subclassIn('alpine_hut', 'wilderness_hut'), 12, 12, MAP_COLORS.hut),
+    font: 'bold',
+  },
   place('town-label', ['town'], 7, 14, 'bold'),
   place('city-label', ['city'], 4, 16, 'bold'),
 ];

@@ -1,16 +1,17 @@
 import type { ExpressionSpecification, LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { byZoom, classIn, fromLayer, MAP_COLORS, RELIEF_LAYERS } from './parts';
+import { byZoom, classIn, COVER_COLORS, fromLayer, MAP_COLORS, RELIEF_LAYERS } from './parts';
 
 const isMajor: ExpressionSpecification = ['==', ['get', 'major'], true];
 const isRiver = classIn('river', 'canal');
-const COVER_COLORS = {
-  grass: '#E3EDCB',
-  farmland: '#F1F0D6',
-  wetland: '#D3E8DD',
-  sand: '#F3E9C9',
-  rock: '#E8E5E0',
-  ice: '#F1FAFF',
-};
+
+const cliffs = {
+  type: 'line',
+  ...fromLayer('mountain_peak'),
+  minzoom: 13,
+  filter: classIn('cliff'),
+} as const;
+
+export const CLIFF_TEETH = [0.25, 0.85];
 
 export const LAND_LAYERS: LayerSpecification[] = [
   {
@@ -18,22 +19,15 @@ export const LAND_LAYERS: LayerSpecification[] = [
     type: 'fill',
     ...fromLayer('landuse'),
     filter: classIn('residential', 'commercial', 'industrial', 'retail', 'railway', 'school', 'cemetery'),
-    paint: { 'fill-color': '#EBE2D8' },
+    paint: { 'fill-color': MAP_COLORS.builtUp },
   },
-  {
-    id: 'landcover',
+  ...Object.entries(COVER_COLORS).map(([cover, color]): LayerSpecification => ({
+    id: cover,
     type: 'fill',
     ...fromLayer('landcover'),
-    filter: classIn(...Object.keys(COVER_COLORS)),
-    paint: { 'fill-color': ['to-color', ['get', ['get', 'class'], ['literal', COVER_COLORS]]] },
-  },
-  {
-    id: 'wood',
-    type: 'fill',
-    ...fromLayer('landcover'),
-    filter: classIn('wood'),
-    paint: { 'fill-color': '#C9E2B0' },
-  },
+    filter: classIn(cover),
+    paint: { 'fill-color': color },
+  })),
   {
     id: 'glacier-edge',
     type: 'line',
@@ -52,7 +46,7 @@ export const LAND_LAYERS: LayerSpecification[] = [
     type: 'fill',
     ...fromLayer(RELIEF_LAYERS.shade),
     paint: {
-      'fill-color': '#27324A',
+      'fill-color': MAP_COLORS.shade,
       'fill-opacity': byZoom([12, 0.034], [14, 0.021], [16, 0.015]),
       'fill-antialias': false,
     },
@@ -66,6 +60,22 @@ export const LAND_LAYERS: LayerSpecification[] = [
       'line-color': MAP_COLORS.contour,
       'line-opacity': byZoom([11, ['case', isMajor, 0.5, 0.28]], [15, ['case', isMajor, 0.7, 0.42]]),
       'line-width': byZoom([11, ['case', isMajor, 0.7, 0.5]], [16, ['case', isMajor, 1.3, 0.7]]),
+    },
+  },
+  {
+    id: 'cliff',
+    ...cliffs,
+    paint: { 'line-color': MAP_COLORS.cliff, 'line-width': byZoom([13, 0.6], [16, 1.2]) },
+  },
+  {
+    // The drop is on the right of a cliff's line.
+    id: 'cliff-teeth',
+    ...cliffs,
+    paint: {
+      'line-color': MAP_COLORS.cliff,
+      'line-width': byZoom([13, 2.4], [16, 5]),
+      'line-offset': byZoom([13, 1.2], [16, 2.5]),
+      'line-dasharray': CLIFF_TEETH,
     },
   },
   {
@@ -91,7 +101,7 @@ export const LAND_LAYERS: LayerSpecification[] = [
     type: 'fill',
     ...fromLayer('building'),
     minzoom: 13,
-    paint: { 'fill-color': '#9C9189', 'fill-opacity': byZoom([13, 0.5], [15, 0.8]) },
+    paint: { 'fill-color': MAP_COLORS.building, 'fill-opacity': byZoom([13, 0.5], [15, 0.8]) },
   },
   {
     id: 'border',

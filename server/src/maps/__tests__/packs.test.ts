@@ -4,11 +4,11 @@ import path from 'node:path';
 import { hasRealData, realData } from '@sentier/core/__tests__/realData';
 import { travel } from '@sentier/core/geo/sphere';
 import { corridorTiles } from '@sentier/core/map/pack';
-import { tileAt } from '@sentier/core/map/tiles';
+import { tileAt, tileExtent } from '@sentier/core/map/tiles';
 import { describe, expect, test } from 'vitest';
 import { seedRoute } from '../../__tests__/seedRoute';
 import { cutPack } from '../cutPack';
-import { folderWith, layersOf, readMbtiles, serverOn, VILLAGE, wholeMap } from './fixtures';
+import { folderWith, layersOf, readMbtiles, serverOn, VILLAGE, wholeMap, writeMbtiles } from './fixtures';
 
 const LINE = [VILLAGE, travel(VILLAGE, 0, 2000)];
 const md5Of = (bytes) => createHash('md5').update(bytes).digest('hex');
@@ -45,6 +45,7 @@ test('a pack is what its details announced: every tile of the corridor, with con
     minZoom: 8,
     maxZoom: 14,
     reduced: false,
+    coverage: 1,
   });
   expect(Number(headers['content-length'])).toBe(raw.length);
 
@@ -101,8 +102,50 @@ test.each([
   ['a route outside the base map', ['basemap.mbtiles'], { start: { lat: 48.85, lng: 2.35 } }],
 ])('%s has no pack, and says so', async (_, files, content) => {
   const route = await routeOn(folderWith(...files), {}, content);
-  expect((await route.info()).body).toEqual({ state: 'no_map' });
+  expect((await route.info()).body).toEqual({ state: 'no_map', coverage: 0 });
   expect(await route.download()).toMatchObject({ status: 404, body: { code: 'no_map' } });
+});
+
+describe('coverage', () => {
+  /** A base map of four tiles in a row, each with a layer, under wider bounds and the sample's terrain. */
+  function stripOfMap(metadata) {
+    const folder = folderWith('terrain.mbtiles');
+    const first = tileAt(VILLAGE, 14);
+    const { data } = readMbtiles(path.join(wholeMap(), 'basemap.mbtiles')).tiles.at(-1);
+    const tiles = [0, 1, 2, 3].map((i) => ({ ...first, x: first.x + i, data }));
+    const [west, south, east, north] = tileExtent(first);
+    const lngAfter = (tileCount) => west + tileCount * (east - west);
+    writeMbtiles(path.join(folder, 'basemap.mbtiles'), tiles, metadata(lngAfter));
+    const geometry = [0, 10].map((tileCount) => ({
+      lat: (south + north) / 2,
+      lng: lngAfter(tileCount) + 1e-6,
+    }));
+    return routeOn(folder, {}, { geometry });
+  }
+
+  test('leaves out where the base map holds nothing, even with contours there', async () => {
+    const route = await stripOfMap(() => ({ bounds: '1,45,3,46' }));
+    expect((await route.info()).body.coverage).toBeOneOf([0.39, 0.4]);
+  });
+
+  test("ends at the base map's bounds, within a tile", async () => {
+    const route = await stripOfMap((lngAfter) => ({ bounds: `1,45,${lngAfter(2.5)},46` }));
+    expect((await route.info()).body.coverage).toBeOneOf([0.24, 0.25]);
+  });
+});
+
+test('the pack of a wide route starts at a zoom that shows it whole', async () => {
+  const geometry = [travel(VILLAGE, 270, 75_000), travel(VILLAGE, 90, 75_000)];
+  const folder = folderWith();
+  const { data } = readMbtiles(path.join(wholeMap(), 'basemap.mbtiles')).tiles.at(-1);
+  writeMbtiles(
+    path.join(folder, 'basemap.mbtiles'),
+    [4, 5, 6, 14].map((z) => ({ ...tileAt(VILLAGE, z), data })),
+  );
+  const route = await routeOn(folder, {}, { geometry });
+  // 150 km are 175 points wide at zoom 6, and 87 at zoom 5.
+  expect((await route.info()).body.minZoom).toBe(5);
+  expect(readMbtiles((await route.download()).raw).tiles.map(({ z }) => z)).toEqual([5, 6, 14]);
 });
 
 test.each(['pending', 'rejected'])('a %s route has no pack', async (status) => {
@@ -158,7 +201,7 @@ test.skipIf(!hasRealData)(
     ).geometry;
     const route = await routeOn(folder, {}, { geometry: coordinates.map(([lng, lat]) => ({ lat, lng })) });
     const { body } = await route.info();
-    expect(body).toMatchObject({ maxZoom: 14, reduced: false });
+    expect(body).toMatchObject({ maxZoom: 14, reduced: false, coverage: 1 });
     expect(body.sizeBytes).toBeLessThanOrEqual(2_500_000);
     expect(await route.server.region.heightsAt([{ lat: 45.8326, lng: 6.8652 }])).toEqual([
       expect.closeTo(4783, -1),

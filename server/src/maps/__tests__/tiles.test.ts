@@ -2,7 +2,7 @@ import { cpSync, readdirSync, renameSync, rmSync, statSync, writeFileSync } from
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { tileAt } from '@sentier/core/map/tiles';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { packageFile } from '../../packageFile';
 import {
   folderWith,
@@ -12,6 +12,8 @@ import {
   tileUrl,
   VILLAGE,
   wholeMap,
+  terrainTile,
+  writeMbtiles,
   writePmtiles,
 } from './fixtures';
 
@@ -76,9 +78,29 @@ test('without terrain there is a map with no contours, and no heights', async ()
 
 test('without a base map there are heights, and no tiles', async () => {
   const { guest, region } = await serverOn(folderWith('terrain.mbtiles'));
-  expect((await guest.get('/api/map')).body).toEqual({ isSample: false, tiles: null });
+  expect((await guest.get('/api/map')).body).toEqual({ isSample: false, tiles: null, terrainCredit: null });
   expect((await guest.get(tileUrl(TILE))).status).toBe(204);
   expect((await region.heightsAt([VILLAGE]))[0]).toSatisfy((heightM) => Math.abs(heightM - 790) <= 15);
+});
+
+describe('a terrain archive that states its encoding and credit', () => {
+  async function regionStating(encoding) {
+    const folder = folderWith();
+    const tile = await terrainTile(tileAt(VILLAGE, 10), () => 1234, { encoding: 'terrarium' });
+    const attribution = '<a href="https://example.org/credits">&copy; Relief &amp; Co</a>';
+    writeMbtiles(path.join(folder, 'terrain.mbtiles'), [tile], { encoding, attribution });
+    return serverOn(folder, { TERRAIN_ENCODING: 'mapbox' });
+  }
+
+  test('is read in that encoding, and credited in plain text', async () => {
+    const { guest, region } = await regionStating('terrarium');
+    expect(await region.heightsAt([VILLAGE])).toEqual([1234]);
+    expect((await guest.get('/api/map')).body.terrainCredit).toBe('© Relief & Co');
+  });
+
+  test('is blamed, and no setting, where it states the wrong one', async () => {
+    await expect(regionStating('mapbox')).rejects.toThrow('not in the mapbox encoding that it states');
+  });
 });
 
 test('tiles follow the files while the server runs, under a new address', async () => {

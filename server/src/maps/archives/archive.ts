@@ -12,6 +12,8 @@ export interface Archive {
   samples: TileId[];
   /** The tile, decompressed, or null where the file has none. */
   read(tile: TileId): Promise<Buffer | null>;
+  /** Every tile of one zoom that the file holds. */
+  tilesAt(z: number): Promise<TileId[]>;
   close(): void;
 }
 

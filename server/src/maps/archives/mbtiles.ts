@@ -37,6 +37,13 @@ function readArchive(db: Sqlite.Database): Omit<Archive, 'close'> {
       : tileExtent({ z: 0, x: 0, y: 0 }),
     metadata,
     samples: [...lowest, ...highest],
+    tilesAt: async (z) =>
+      db
+        .prepare<[number], TileId>(
+          'select zoom_level z, tile_column x, tile_row y from tiles where zoom_level = ?',
+        )
+        .all(z)
+        .map((row) => ({ ...row, y: flipRow(row) })),
     async read(tile) {
       const bytes = select.get(tile.z, tile.x, flipRow(tile));
       if (!bytes) return null;

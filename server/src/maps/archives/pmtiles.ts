@@ -1,10 +1,26 @@
 import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 import { brotliDecompressSync } from 'node:zlib';
-import { Compression, PMTiles, ResolvedValueCache, tileIdToZxy, type Source } from 'pmtiles';
+import type { TileId } from '@sentier/core/map/tiles';
+import {
+  Compression,
+  PMTiles,
+  ResolvedValueCache,
+  tileIdToZxy,
+  zxyToTileId,
+  type Entry,
+  type Source,
+} from 'pmtiles';
 import { gunzipPart, MAX_PART_BYTES, SAMPLE_COUNT, type Archive } from './archive';
 
 /** A directory of a large archive lists thousands of tiles. */
 const CACHED_DIRECTORIES = 16;
+/** The format's own readers go no deeper. */
+const MAX_DIRECTORY_DEPTH = 3;
+
+function tileOf(tileId: number): TileId {
+  const [z, x, y] = tileIdToZxy(tileId);
+  return { z, x, y };
+}
 
 async function decompress(bytes: ArrayBuffer, compression: Compression): Promise<ArrayBuffer> {
   switch (compression) {
@@ -50,10 +66,29 @@ async function readArchive(descriptor: number): Promise<Omit<Archive, 'close'>> 
     maxZoom: header.maxZoom,
     bounds: [header.minLon, header.minLat, header.maxLon, header.maxLat],
     metadata: header.jsonMetadataLength ? { ...((await tiles.getMetadata()) as object) } : {},
-    samples: entries
-      .filter((_, i) => i % step === step - 1)
-      .map(({ tileId }) => tileIdToZxy(tileId))
-      .map(([z, x, y]) => ({ z, x, y })),
+    samples: entries.filter((_, i) => i % step === step - 1).map(({ tileId }) => tileOf(tileId)),
+    async tilesAt(z) {
+      // Tiles are numbered a zoom at a time, starting in the north-west corner.
+      const firstId = zxyToTileId(z, 0, 0);
+      const endId = firstId + 4 ** z;
+      const found: TileId[] = [];
+      async function list(directory: Entry[], depth: number): Promise<void> {
+        if (depth > MAX_DIRECTORY_DEPTH) throw new Error('its directories are nested too deep');
+        for (const { tileId, runLength, offset, length } of directory) {
+          if (tileId >= endId) return;
+          for (let id = Math.max(tileId, firstId); id < Math.min(tileId + runLength, endId); id++)
+            found.push(tileOf(id));
+          // An entry with no run points to another directory.
+          if (runLength === 0)
+            await list(
+              await cache.getDirectory(source, header.leafDirectoryOffset + offset, length, header),
+              depth + 1,
+            );
+        }
+      }
+      await list(entries, 0);
+      return found;
+    },
     async read({ z, x, y }) {
       const found = await tiles.getZxy(z, x, y);
       return found ? Buffer.from(found.data) : null;

@@ -1,8 +1,8 @@
 import { isOnEarth, toWorld, type TileId } from '@sentier/core/map/tiles';
 import { LRUCache } from 'lru-cache';
 import { openArchive } from '../archives/open';
-import { unreadableFileError } from '../regionError';
-import { decodeHeights, type HeightImage, type TerrainEncoding } from './heightImage';
+import { RegionError, unreadableFileError } from '../regionError';
+import { decodeHeights, ENCODINGS, type HeightImage, type TerrainEncoding } from './heightImage';
 
 /** Heights at the corners of `cells` × `cells` squares over a tile, and `margin` more on each side. NaN is no data. */
 export interface HeightGrid {
@@ -14,6 +14,8 @@ export interface HeightGrid {
 }
 
 export interface Terrain {
+  /** As the archive states it, which may be in HTML. */
+  attribution: string;
   /** Takes latitude and longitude in turn. Null unless the terrain covers every point. */
   heightsAt(latLngs: Float64Array): Promise<number[] | null>;
   /** Null where the terrain has nothing for this tile. */
@@ -34,11 +36,21 @@ function blend(nw: number, ne: number, sw: number, se: number, east: number, sou
   return south < 0.5 ? (east < 0.5 ? nw : ne) : east < 0.5 ? sw : se;
 }
 
-export function openTerrain(file: string, encoding: TerrainEncoding): Promise<Terrain> {
+/** `defaultEncoding` is for an archive that does not state its own. */
+export function openTerrain(file: string, defaultEncoding: TerrainEncoding): Promise<Terrain> {
   return openArchive(file, async (archive) => {
+    const { encoding, attribution } = archive.metadata;
+    const stated = (Object.keys(ENCODINGS) as TerrainEncoding[]).find((known) => known === encoding);
+
     async function decode(tile: TileId): Promise<HeightImage | null> {
       const bytes = isOnEarth(tile) ? await archive.read(tile) : null;
-      return bytes && decodeHeights(bytes, encoding);
+      if (!bytes) return null;
+      return decodeHeights(bytes, stated ?? defaultEncoding).catch((error) => {
+        // No setting would help, as the usual message suggests.
+        if (stated && error instanceof RegionError)
+          throw new Error(`it is not in the ${stated} encoding that it states`);
+        throw error;
+      });
     }
 
     const size = (await Promise.all(archive.samples.map(decode))).find(Boolean)?.size ?? 0;
@@ -96,6 +108,7 @@ export function openTerrain(file: string, encoding: TerrainEncoding): Promise<Te
     }
 
     return {
+      attribution: typeof attribution === 'string' ? attribution : '',
       close: archive.close,
 
       async heightsAt(latLngs) {
