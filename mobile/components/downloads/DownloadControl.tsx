@@ -2,7 +2,7 @@ import type { RouteSummary } from '@sentier/core/route/model';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { bytesOf, packOf, useDownload } from '../../lib/downloads/store';
+import { bytesOf, mapStateOf, packOf, useDownload } from '../../lib/downloads/store';
 import { cancelDownload, useTransfers } from '../../lib/downloads/transfers';
 import { useDownloadOffer } from '../../lib/downloads/useDownloadOffer';
 import { failureText, mapCaveat } from '../../lib/downloads/messages';
@@ -11,6 +11,7 @@ import { space } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { Icon } from '../ui/Icon';
 import { TransferProgress } from './TransferProgress';
 
@@ -22,36 +23,45 @@ export function DownloadControl({ route }: { route: RouteSummary }): ReactElemen
   const { kind, pack, accept } = useDownloadOffer(route);
 
   if (transfer && transfer.phase !== 'failed') {
-    return <TransferProgress step={transfer} onCancel={() => cancelDownload(route.id)} />;
+    return (
+      // Cancel appears under the finger that tapped Download, and the other way round.
+      <DoubleTapGuard resetKey="running">
+        <TransferProgress step={transfer} onCancel={() => cancelDownload(route.id)} />
+      </DoubleTapGuard>
+    );
   }
   const held = packOf(stored);
   const map = held ?? (pack === null ? 'no_map' : (stored?.download.map ?? pack));
   const caveat = map && mapCaveat(map);
+  const state = stored && mapStateOf(stored);
+  const isWhole = state === 'whole';
+  const isPartial = typeof map === 'object' && (map.coverage ?? 1) < 1;
   const size = pack && !held ? ` · ${sizeText(pack.sizeBytes)}` : '';
   return (
-    <View style={styles.stack}>
-      {stored && (
+    <DoubleTapGuard resetKey="idle" style={styles.stack}>
+      {stored && state && (
         <View role="status" style={styles.row}>
           <Icon
-            name={held ? 'checkmark-circle' : 'checkmark-circle-outline'}
-            tone={held ? 'success' : 'muted'}
+            name={isWhole ? 'checkmark-circle' : 'alert-circle-outline'}
+            tone={isWhole ? 'success' : 'muted'}
           />
-          <AppText strong tone={held ? 'success' : 'ink'} style={styles.words}>
-            {t(held ? 'downloads.ready' : 'downloads.traceOnly', { size: sizeText(bytesOf(stored)) })}
+          <AppText strong tone={isWhole ? 'success' : 'ink'} style={styles.words}>
+            {t(`downloads.status.${state}`, { size: sizeText(bytesOf(stored)) })}
           </AppText>
         </View>
       )}
-      {caveat ? (
+      {caveat && isPartial && <Callout intent="warning" title={t('downloads.partialTitle')} text={caveat} />}
+      {caveat && !isPartial && (
         <AppText variant="small" tone="muted">
           {caveat}
         </AppText>
-      ) : null}
+      )}
       {kind === 'update' && <AppText variant="small">{t('downloads.outdated')}</AppText>}
       {transfer && (
         <Callout
           intent="danger"
           title={t(stored ? 'downloads.failedButKept' : 'downloads.failed')}
-          text={failureText(transfer.error)}
+          text={failureText(transfer)}
         />
       )}
       {kind && (
@@ -62,7 +72,7 @@ export function DownloadControl({ route }: { route: RouteSummary }): ReactElemen
           onPress={accept}
         />
       )}
-    </View>
+    </DoubleTapGuard>
   );
 }
 

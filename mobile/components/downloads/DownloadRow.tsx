@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDownload } from '../../lib/downloads/store';
 import { deleteDownload } from '../../lib/downloads/transfers';
+import { useFavoriteRoutes } from '../../lib/favorites/useFavoriteRoutes';
 import { distanceText, durationText } from '../../lib/i18n/units';
 import { confirmLoss } from '../../lib/prompts/ask';
 import { showToast } from '../../lib/prompts/toast';
@@ -21,9 +22,14 @@ export function DownloadRow({ route }: { route: RouteSummary }): ReactElement {
   const { id, title } = route;
   const isStored = useDownload(id) !== null;
   const isWithdrawn = route.status === 'hidden';
+  // A favorite keeps its trace, and so its guidance.
+  const isFavorite = useFavoriteRoutes(id).routes.some((favorite) => favorite.id === id);
 
   async function remove(): Promise<void> {
-    const hint = t(isWithdrawn ? 'downloads.remove.hintWithdrawn' : 'downloads.remove.hint', { title });
+    const hint = t(
+      `downloads.remove.${isWithdrawn ? 'hintWithdrawn' : isFavorite ? 'hintFavorite' : 'hint'}`,
+      { title },
+    );
     if (
       isStored &&
       !(await confirmLoss({ title: t('downloads.remove.title'), hint, label: t('common.delete') }))

@@ -1,44 +1,66 @@
+import { FALLBACK_SOURCE } from '@sentier/core/map/style/parts';
 import { Layer, Map, Source, type LayerProps, type MapRef } from '@vis.gl/react-maplibre';
 import type { GeoJSONSource, Map as GlMap, MapMouseEvent } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { i18n } from '../../lib/i18n';
-import { loadMapLibre } from '../../lib/map/browserSources';
+import { loadMapLibre, provideIcons } from '../../lib/map/browserSources';
 import {
   CAMERA_MOVE_MS,
   firstViewFor,
   MAX_MAP_ZOOM,
+  NO_PADDING,
   useCameraMoves,
   type CameraView,
 } from '../../lib/map/camera';
 import { isPressable, pressOverlay, TAP_REACH_PT } from '../../lib/map/press';
-import { retryTilesOnReconnection } from '../../lib/map/retryTiles';
+import { retryFailedTiles } from '../../lib/map/retryTiles';
 import type { Overlay, SurfaceProps } from '../../lib/map/types';
-
-const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
+import { viewOf } from '../../lib/map/view';
 
 function moveCamera(map: GlMap, view: CameraView, duration: number): void {
   if ('center' in view) return void map.easeTo({ ...view, duration });
+  // The map learns of a new size a little after React does.
+  map.resize();
   // `fitBounds` adds its padding to the one that following a position left behind.
   map.setPadding(NO_PADDING);
   map.fitBounds(view.bounds, { padding: view.padding, bearing: view.bearing, duration, linear: true });
 }
 
+function showFallback(map: GlMap, isShown: boolean): void {
+  for (const id of map.getLayersOrder())
+    if (map.getLayer(id)?.source === FALLBACK_SOURCE)
+      map.setLayoutProperty(id, 'visibility', isShown ? 'visible' : 'none');
+}
+
 /** The browser's renderer. */
 export default function BrowserSurface(props: SurfaceProps): ReactElement {
-  const { mapStyle, camera, padding, overlays, topOverlay, isInteractive, onPress, onUserPan } = props;
+  const { mapStyle, overlays, topOverlay, isInteractive, showsFallback, onPress, onUserPan, onView } = props;
   const [mapRef, setMapRef] = useState<MapRef | null>(null);
   const [mapLib] = useState(loadMapLibre);
-  const [first] = useState(() => firstViewFor(camera, padding));
+  const [first] = useState(() => firstViewFor(props));
   const [startFailure, setStartFailure] = useState<unknown>(null);
   const map = mapRef?.getMap();
-  useCameraMoves(camera, padding, Boolean(map), (view) => map && moveCamera(map, view, CAMERA_MOVE_MS));
+  useCameraMoves(props, Boolean(map), (view) => map && moveCamera(map, view, CAMERA_MOVE_MS));
 
-  useEffect(() => map && retryTilesOnReconnection(map), [map]);
+  useEffect(() => map && retryFailedTiles(map), [map]);
+
+  const [hasStyle, setHasStyle] = useState(false);
+  useEffect(() => {
+    if (map && hasStyle) showFallback(map, showsFallback);
+  }, [map, hasStyle, showsFallback]);
+
+  function reportView(shown: GlMap): void {
+    const [[west, south], [east, north]] = shown.getBounds().toArray();
+    onView(viewOf([west, south, east, north], shown.getZoom(), shown.getBearing()));
+  }
+  const reportFirstView = useEffectEvent(reportView);
+  useEffect(() => map && reportFirstView(map), [map]);
 
   const attach = (ref: MapRef | null): void => {
     if (!ref || ref === mapRef) return;
     ref.getMap().touchZoomRotate.disableRotation();
+    provideIcons(ref.getMap());
     // Scripts that drive the page, such as the browser tests, ask the renderer what it drew.
     Object.assign(ref.getContainer(), { maplibre: ref.getMap() });
     setMapRef(ref);
@@ -58,6 +80,7 @@ export default function BrowserSurface(props: SurfaceProps): ReactElement {
     const tapped = pressOverlay(overlay, features, finger);
     if (!tapped) return;
     const zoom = await target.getSource<GeoJSONSource>(overlay.id)?.getClusterExpansionZoom(tapped.clusterId);
+    onUserPan();
     target.easeTo({ center: tapped.center, zoom, duration: CAMERA_MOVE_MS });
   };
 
@@ -76,7 +99,7 @@ export default function BrowserSurface(props: SurfaceProps): ReactElement {
               bearing: first.bearing,
               padding: first.padding,
             }
-          : { bounds: first.bounds, fitBoundsOptions: { padding: first.padding } }
+          : { bounds: first.bounds, fitBoundsOptions: first }
       }
       style={{ position: 'absolute', inset: 0 }}
       attributionControl={false}
@@ -88,17 +111,30 @@ export default function BrowserSurface(props: SurfaceProps): ReactElement {
       // An error with a target is one tile or glyph range, which the map does without.
       onError={({ target, error }) => target ?? setStartFailure(error)}
       onClick={(event) => void handleClick(event)}
-      onMoveStart={({ originalEvent }) => originalEvent && onUserPan?.()}
+      onMoveStart={({ originalEvent }) => originalEvent && onUserPan()}
+      onMoveEnd={({ target }) => reportView(target)}
+      onStyleData={() => setHasStyle(true)}
     >
       <OverlaySource overlay={topOverlay} />
       {overlays.map((overlay) => (
-        <OverlaySource key={overlay.id} overlay={overlay} beforeId={topOverlay.layers[0].id} />
+        <OverlaySource
+          key={overlay.id}
+          overlay={overlay}
+          beforeId={overlay.cluster ? undefined : topOverlay.layers[0].id}
+        />
       ))}
     </Map>
   );
 }
 
-function OverlaySource({ overlay, beforeId }: { overlay: Overlay; beforeId?: string }): ReactElement {
+// Memoised because `Source` compares its data in depth at each render, and guidance renders at each fix.
+const OverlaySource = memo(function OverlaySource({
+  overlay,
+  beforeId,
+}: {
+  overlay: Overlay;
+  beforeId?: string;
+}) {
   const { id, data, layers, cluster } = overlay;
   return (
     <Source
@@ -112,4 +148,4 @@ function OverlaySource({ overlay, beforeId }: { overlay: Overlay; beforeId?: str
       ))}
     </Source>
   );
-}
+});

@@ -1,20 +1,26 @@
 import {
   Camera,
   GeoJSONSource,
+  Images,
   Layer,
   Map,
   type CameraRef,
   type GeoJSONSourceProps,
   type GeoJSONSourceRef,
   type LayerProps,
+  type MapRef,
   type StyleSpecification,
+  type ViewState,
   type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
-import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
+import { FALLBACK_SOURCE } from '@sentier/core/map/style/parts';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { ICON_ASSETS } from '../../assets/map';
 import { CAMERA_MOVE_MS, firstViewFor, MAX_MAP_ZOOM, useCameraMoves } from '../../lib/map/camera';
 import { isPressable, pressOverlay } from '../../lib/map/press';
 import type { Overlay, SurfaceProps } from '../../lib/map/types';
+import { viewOf } from '../../lib/map/view';
 
 /** Android also reports the app's own camera moves as user interaction, but those alone as animated. */
 function isGesture({ userInteraction, animated }: ViewStateChangeEvent): boolean {
@@ -23,20 +29,36 @@ function isGesture({ userInteraction, animated }: ViewStateChangeEvent): boolean
 
 /** The phone's renderer. */
 export function MapSurface(props: SurfaceProps): ReactElement {
-  const { mapStyle, camera, padding, overlays, topOverlay, isInteractive, onPress, onUserPan } = props;
+  const { mapStyle, overlays, topOverlay, isInteractive, showsFallback, onPress, onUserPan, onView } = props;
+  const mapRef = useRef<MapRef>(null);
   const cameraRef = useRef<CameraRef>(null);
-  const [firstView] = useState(() => firstViewFor(camera, padding));
+  const [firstView] = useState(() => firstViewFor(props));
   // The camera throws, or ignores a move, until the style has loaded.
   const [isReady, setReady] = useState(false);
-  useCameraMoves(camera, padding, isReady, (view) => {
+  useCameraMoves(props, isReady, (view) => {
     void cameraRef.current?.setStop({ ...view, duration: CAMERA_MOVE_MS, easing: 'ease' });
   });
-  const zoomInOn = useCallback((center: [number, number], zoom: number) => {
-    cameraRef.current?.easeTo({ center, zoom, duration: CAMERA_MOVE_MS });
-  }, []);
+  useEffect(() => {
+    if (isReady) void mapRef.current?.setSourceVisibility(showsFallback, FALLBACK_SOURCE);
+  }, [isReady, showsFallback]);
+  const zoomInOn = useCallback(
+    (center: [number, number], zoom: number) => {
+      onUserPan();
+      cameraRef.current?.easeTo({ center, zoom, duration: CAMERA_MOVE_MS });
+    },
+    [onUserPan],
+  );
+  const reportView = ({ bounds, zoom, bearing }: ViewState): void => onView(viewOf(bounds, zoom, bearing));
+
+  function handleStyleLoaded(): void {
+    setReady(true);
+    // The first view is no move. If the map has gone by the time that it answers, nothing needs it.
+    mapRef.current?.getViewState().then(reportView, () => undefined);
+  }
 
   return (
     <Map
+      ref={mapRef}
       // The library has its own, older copy of the style's types.
       mapStyle={mapStyle as StyleSpecification}
       // A SurfaceView ignores rounded corners and screen transitions.
@@ -50,19 +72,21 @@ export function MapSurface(props: SurfaceProps): ReactElement {
       touchZoom={isInteractive}
       doubleTapZoom={isInteractive}
       doubleTapHoldZoom={isInteractive}
-      onDidFinishLoadingStyle={() => setReady(true)}
+      onDidFinishLoadingStyle={handleStyleLoaded}
       onPress={({ nativeEvent: { lngLat } }) => onPress?.({ lng: lngLat[0], lat: lngLat[1] })}
       onRegionWillChange={({ nativeEvent }) => {
-        if (isGesture(nativeEvent)) onUserPan?.();
+        if (isGesture(nativeEvent)) onUserPan();
       }}
+      onRegionDidChange={({ nativeEvent }) => reportView(nativeEvent)}
     >
       <Camera ref={cameraRef} initialViewState={firstView} maxZoom={MAX_MAP_ZOOM} />
+      <Images images={ICON_ASSETS} />
       <OverlaySource overlay={topOverlay} zoomInOn={zoomInOn} />
       {overlays.map((overlay) => (
         <OverlaySource
           key={overlay.id}
           overlay={overlay}
-          beforeId={topOverlay.layers[0].id}
+          beforeId={overlay.cluster ? undefined : topOverlay.layers[0].id}
           zoomInOn={zoomInOn}
         />
       ))}

@@ -42,7 +42,7 @@ export function RouteCard({ route, awayM, tags, corner: control, onPress, childr
     <View testID="route-card" style={styles.card}>
       <Tappable role="link" onPress={onPress ?? (() => router.push(`/route/${route.id}`))}>
         <View style={styles.picture}>
-          <TraceThumbnail outline={route.outline} />
+          <TraceThumbnail outline={route.outline} route={route.photoIds.length > 0 ? undefined : route} />
           {route.photoIds.length > 0 && (
             <PhotoView photoId={route.photoIds[0]} style={StyleSheet.absoluteFill} />
           )}

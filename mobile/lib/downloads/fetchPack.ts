@@ -10,7 +10,7 @@ import type { StoredPack } from './storedRoute';
 /** A connection that has carried nothing for this long is given up. */
 const STALL_MS = 30_000;
 
-export type PackFailureCause = PackRefusal | { reason: 'interrupted' | 'damaged' };
+export type PackFailureCause = PackRefusal | { reason: 'interrupted' | 'damaged' | 'unconfirmed' };
 
 export class PackFailure extends Error {
   constructor(readonly detail: PackFailureCause) {

@@ -1,10 +1,12 @@
 import { isOutdated } from '@sentier/core/download/rules';
+import type { Position } from '@sentier/core/geo/sphere';
 import { routeSummarySchema, type RouteDetail } from '@sentier/core/route/model';
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import { fileStore } from '../files/fileStore';
 import { withDb } from '../storage/database';
 import { parseStored } from '../storage/parseStored';
+import { withCoverageOf } from './packTiles';
 import {
   storedRoute,
   type Download,
@@ -25,6 +27,17 @@ export function packOf(stored: StoredRoute | null | undefined): StoredPack | nul
   const map = stored?.download?.map;
   return typeof map === 'object' ? map : null;
 }
+
+/** How much of a route has a map on the phone. The map of an `outdated` one is of an earlier version. */
+export function mapStateOf(stored: DownloadedRoute): 'whole' | 'outdated' | 'partial' | 'none' {
+  const pack = packOf(stored);
+  if (!pack || pack.coverage === 0) return 'none';
+  if ((pack.coverage ?? 1) < 1) return 'partial';
+  return isOutdated(stored.download.routeVersion, stored.latestVersion) ? 'outdated' : 'whole';
+}
+
+export const hasWholeMap = (stored: DownloadedRoute | null): boolean =>
+  stored !== null && mapStateOf(stored) === 'whole';
 
 export const bytesOf = (stored: StoredRoute): number => stored.detailBytes + (packOf(stored)?.sizeBytes ?? 0);
 
@@ -111,11 +124,38 @@ export function storeRoute(
   );
 }
 
-/** Stores what guidance needs and no more. A map that is already on the phone stays, with its own version. */
-export function storeTrace(route: RouteDetail): Promise<void> {
-  return storeRoute(route, (current) => {
-    if (current?.download && !isOutdated(current.summary.updatedAt, route.updatedAt)) return undefined;
-    if (current?.download && packOf(current)) return current.download;
+const isSameLine = (a: readonly Position[], b: readonly Position[]): boolean =>
+  a.length === b.length && a.every(({ lat, lng }, i) => lat === b[i].lat && lng === b[i].lng);
+
+/** What a download with a pack becomes once its trace is replaced by that of a newer version. */
+async function underNewTrace(
+  { summary, download }: DownloadedRoute,
+  pack: StoredPack,
+  route: RouteDetail,
+): Promise<Download> {
+  const old = await readStoredDetail(route.id);
+  if (!old || !isSameLine(old.geometry, route.geometry))
+    return { ...download, map: await withCoverageOf(pack, route.geometry) };
+  // A map that was cut for this same line leaves nothing to update.
+  return download.routeVersion === summary.updatedAt
+    ? { ...download, routeVersion: route.updatedAt }
+    : download;
+}
+
+/** Stores what guidance needs and no more. A map that is already on the phone stays, whatever it still covers. */
+export async function storeTrace(route: RouteDetail): Promise<void> {
+  await loadStoredRoutes();
+  const isCurrent = (stored: StoredRoute | undefined): boolean =>
+    isDownloaded(stored) && !isOutdated(stored.summary.updatedAt, route.updatedAt);
+  const before = useStoredRoutes.getState().byId[route.id];
+  if (isCurrent(before)) return;
+  const pack = packOf(before);
+  const revised = isDownloaded(before) && pack ? await underNewTrace(before, pack, route) : null;
+  await storeRoute(route, (current) => {
+    // A download may have ended meanwhile.
+    if (isCurrent(current)) return undefined;
+    if (current?.download && packOf(current))
+      return revised && packOf(current)?.path === pack?.path ? revised : current.download;
     const map = current?.download?.map ?? 'declined';
     return { routeVersion: route.updatedAt, downloadedAt: new Date().toISOString(), map };
   });

@@ -10,6 +10,8 @@ const storedPack = z.object({
   minZoom: z.number(),
   maxZoom: z.number(),
   reduced: z.boolean(),
+  /** The share of the stored trace that it maps. Null until measured, for a pack from 0.1.0. */
+  coverage: z.number().nullable().default(null),
 });
 
 /** Why a download has no map: the walker went without, the region has none, or its file was damaged since. */

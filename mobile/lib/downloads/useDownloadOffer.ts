@@ -7,16 +7,14 @@ import { useEffect, useRef } from 'react';
 import { i18n } from '../i18n';
 import { sizeText } from '../i18n/units';
 import { ask } from '../prompts/ask';
-import { showToast } from '../prompts/toast';
+import { dismissToast, showToast } from '../prompts/toast';
 import { describePack } from './fetchPack';
 import { packOf, useDownload, useStoredRoutes } from './store';
-import { downloadRoute } from './transfers';
+import { downloadRoute, useTransfers } from './transfers';
 import { mapCaveat } from './messages';
 
 /** Learning a pack's size makes the server cut it, which for a longer route is left until someone wants it. */
 const SIZE_SHOWN_UNDER_M = 50_000;
-/** A pack this large is not fetched until its size has been seen. */
-const LARGE_PACK_BYTES = 10_000_000;
 
 export interface DownloadOffer {
   /** What a tap would fetch: the route, the map that its copy lacks, or a newer version. */
@@ -26,14 +24,24 @@ export interface DownloadOffer {
   accept(): Promise<void>;
 }
 
-async function confirmSize(pack: Pack): Promise<boolean> {
-  if (pack.sizeBytes < LARGE_PACK_BYTES) return true;
+async function confirmPack(pack: Pack): Promise<boolean> {
   const answer = await ask({
     title: i18n.t('downloads.large', { size: sizeText(pack.sizeBytes) }),
     hint: mapCaveat(pack) ?? undefined,
     answers: [{ value: 'yes', label: i18n.t('downloads.offer.route') }],
   });
   return answer === 'yes';
+}
+
+/** Says that a download failed, until it is closed, or the download succeeds or is dropped. */
+function announceFailure({ id, title }: RouteSummary): void {
+  const message = { text: i18n.t('downloads.failedElsewhere', { title }), danger: true };
+  showToast(message);
+  const unsubscribe = useTransfers.subscribe((transfers) => {
+    if (transfers[id]) return;
+    unsubscribe();
+    dismissToast(message);
+  });
 }
 
 export function useDownloadOffer(route: RouteSummary): DownloadOffer {
@@ -63,14 +71,9 @@ export function useDownloadOffer(route: RouteSummary): DownloadOffer {
   }
 
   async function accept(): Promise<void> {
-    const outcome = await downloadRoute(
-      route,
-      async (found) => found.md5 === pack?.md5 || confirmSize(found),
-    );
+    const outcome = await downloadRoute(route, confirmPack, pack?.md5);
     // Someone who has moved on must not set off believing that the map is there.
-    if (outcome === 'failed' && !isInView.current) {
-      showToast({ text: i18n.t('downloads.failedElsewhere', { title: route.title }), danger: true });
-    }
+    if (outcome === 'failed' && !isInView.current) announceFailure(route);
   }
 
   return { kind: offered(), pack, accept };

@@ -1,11 +1,12 @@
 import { M_PER_DEG_LAT, RAD_PER_DEG } from '@sentier/core/geo/sphere';
 import type { Extent } from '@sentier/core/geo/trace';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import type { CameraTarget, MapInset } from './types';
+import type { CameraTarget, MapInset, SurfaceProps } from './types';
 
 export const CAMERA_MOVE_MS = 500;
 export const MAX_MAP_ZOOM = 18;
 const SMALLEST_VIEW_M = 400;
+export const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const FRANCE: Extent = [-5.2, 41.3, 9.6, 51.1];
 
 /** A camera in the words that both MapLibre renderers use. */
@@ -35,25 +36,24 @@ function viewFor(target: CameraTarget | null, padding: Required<MapInset>): Came
     };
   }
   const bounds = target?.extent.every(Number.isFinite) ? atLeastViewable(target.extent) : FRANCE;
-  return { bounds, bearing: 0, padding };
+  return { bounds, bearing: target?.bearingDeg ?? 0, padding };
 }
 
 const FIRST_ZOOM = 15;
 
 /** The view that a map opens on, where it has no zoom yet to keep. */
-export function firstViewFor(target: CameraTarget | null, padding: Required<MapInset>): CameraView {
-  const view = viewFor(target, padding);
+export function firstViewFor({ camera, lastView, padding }: SurfaceProps): CameraView {
+  const view = !camera && lastView ? viewFor(lastView, NO_PADDING) : viewFor(camera, padding);
   return 'center' in view ? { zoom: FIRST_ZOOM, ...view } : view;
 }
 
-/** Calls `move` each time the target changes in value, never for a mere new render, which would undo the user's pan. */
+/** Calls `move` each time the target or its frame changes in value, never for a mere new render, which would undo the user's pan. */
 export function useCameraMoves(
-  target: CameraTarget | null,
-  padding: Required<MapInset>,
+  { camera: target, padding, sizeKey }: SurfaceProps,
   isReady: boolean,
   move: (view: CameraView) => void,
 ): void {
-  const wanted = target && JSON.stringify([target, padding]);
+  const wanted = target && JSON.stringify([target, padding, 'extent' in target && sizeKey]);
   const shown = useRef(wanted);
   const moveToTarget = useEffectEvent(() => move(viewFor(target, padding)));
   useEffect(() => {

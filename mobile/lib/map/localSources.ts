@@ -30,7 +30,8 @@ async function layOutGlyphs(folder: Directory): Promise<void> {
     .map((module) => Asset.fromModule(module).hash)
     .join();
   if (stamp.exists && (await stamp.text()) === edition) return;
-  if (folder.exists) folder.delete();
+  // The folder itself stays, since it carries the flag that keeps it out of iOS backups.
+  if (folder.exists) for (const entry of folder.list()) entry.delete();
   for (const font of Object.values(MAP_FONTS)) await layOutFont(folder, font);
   stamp.write(edition);
 }

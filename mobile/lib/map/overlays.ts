@@ -1,3 +1,4 @@
+import { iconLayout } from '@sentier/core/map/style/icons';
 import { MAP_FONTS } from '@sentier/core/map/style/parts';
 import { travel, type Position } from '@sentier/core/geo/sphere';
 import type { Feature, Geometry } from 'geojson';
@@ -8,21 +9,21 @@ const HALO_SIDES = 36;
 
 export const lngLatOf = ({ lat, lng }: Position): [number, number] => [lng, lat];
 
-const feature = (role: string, geometry: Geometry): Feature => ({
+export const feature = (role: string, geometry: Geometry, properties = {}): Feature => ({
   type: 'Feature',
-  properties: { role },
+  properties: { role, ...properties },
   geometry,
 });
-const dot = (role: string, at: Position): Feature =>
-  feature(role, { type: 'Point', coordinates: lngLatOf(at) });
-const hasRole = (role: string): ['==', ['get', 'role'], string] => ['==', ['get', 'role'], role];
+export const pointFeature = (role: string, at: Position, properties = {}): Feature =>
+  feature(role, { type: 'Point', coordinates: lngLatOf(at) }, properties);
+export const hasRole = (role: string): ['==', ['get', 'role'], string] => ['==', ['get', 'role'], role];
 
 /** A trace with arrows for its direction, a dark dot at its start and a white one at its end. It may be empty. */
 export function traceOverlay(trace: readonly Position[]): Overlay {
-  const features = trace.slice(0, 1).map((start) => dot('start', start));
+  const features = trace.slice(0, 1).map((start) => pointFeature('start', start));
   if (trace.length > 1) {
     const line = feature('line', { type: 'LineString', coordinates: trace.map(lngLatOf) });
-    features.push(dot('end', trace[trace.length - 1]), line);
+    features.push(pointFeature('end', trace[trace.length - 1]), line);
   }
   const line = {
     type: 'line',
@@ -87,6 +88,18 @@ const POSITION_LAYERS: Overlay['layers'] = [
     paint: { 'fill-color': palette.link, 'fill-opacity': 0.15 },
   },
   {
+    id: 'position-facing',
+    type: 'symbol',
+    filter: hasRole('facing'),
+    layout: {
+      ...iconLayout('facing'),
+      'icon-rotate': ['get', 'facingDeg'],
+      'icon-rotation-alignment': 'map',
+      'icon-allow-overlap': true,
+      'icon-ignore-placement': true,
+    },
+  },
+  {
     id: 'position-dot',
     type: 'circle',
     filter: hasRole('dot'),
@@ -99,9 +112,9 @@ const POSITION_LAYERS: Overlay['layers'] = [
   },
 ];
 
-/** The blue dot, in a halo as wide as the fix is uncertain. */
+/** The blue dot, in a halo as wide as the fix is uncertain, with a cone the way that the walker faces. */
 export function positionOverlay(position: LivePosition | null): Overlay {
-  const features = position ? [dot('dot', position)] : [];
+  const features = position ? [pointFeature('dot', position)] : [];
   const radiusM = position?.accuracyM;
   if (position && radiusM) {
     const ring = Array.from({ length: HALO_SIDES + 1 }, (_, i) =>
@@ -109,5 +122,7 @@ export function positionOverlay(position: LivePosition | null): Overlay {
     );
     features.push(feature('halo', { type: 'Polygon', coordinates: [ring] }));
   }
+  const facingDeg = position?.facingDeg ?? null;
+  if (position && facingDeg !== null) features.push(pointFeature('facing', position, { facingDeg }));
   return { id: 'position', data: { type: 'FeatureCollection', features }, layers: POSITION_LAYERS };
 }

@@ -1,58 +1,66 @@
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { getMapInfo, type TileSet } from '@sentier/core/api/maps';
-import { outdoorStyle, type TileSource } from '@sentier/core/map/style/outdoor';
+import { getTile, type TileSet } from '@sentier/core/api/maps';
+import type { Extent } from '@sentier/core/geo/trace';
+import { MAP_CREDIT, outdoorStyle, withFallback, type TileSource } from '@sentier/core/map/style/outdoor';
+import { tileKey } from '@sentier/core/map/tiles';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
-import { z } from 'zod';
-import { callApi } from '../session/callApi';
+import { useMemo } from 'react';
 import { SERVER_URL } from '../api/serverUrl';
+import { readPackTiles } from '../downloads/packTiles';
 import { packOf, useStoredRoutes } from '../downloads/store';
-import { networkFirst } from '../api/networkFirst';
 import { packSource, prepareGlyphs } from './localSources';
-
-const MAP_INFO_FRESH_MS = 600_000;
-/** How long a map waits to learn where its tiles are, so that it is seldom built twice. */
-const INFO_WAIT_MS = 1_500;
-
-const bounds = z.tuple([z.number(), z.number(), z.number(), z.number()]);
-const storedMapInfo = z.object({
-  tiles: z.object({ path: z.string(), minZoom: z.number(), maxZoom: z.number(), bounds }).nullable(),
-});
+import { useMapInfo } from './useMapInfo';
+import type { PackArea } from './view';
 
 export interface BaseMap {
   /** Changes with the style. */
   key: string;
   style: StyleSpecification;
+  credit: string;
+  /** Null where the server's tiles are the only ones. */
+  pack: PackArea | null;
+  /** What the server's map covers: null for nothing, and undefined until it has said. */
+  serverBounds: Extent | null | undefined;
 }
+
+/** With no edition in it, so that a map drawn from a pack never waits for the server, nor is rebuilt by its answer. */
+const FALLBACK_TILES = SERVER_URL + getTile.path.replace(/:(\w)/g, '{$1}');
 
 function serverSource({ path, minZoom, maxZoom, bounds }: TileSet): TileSource {
   return { tiles: [SERVER_URL + path], minzoom: minZoom, maxzoom: maxZoom, bounds };
 }
 
 /**
- * The route's pack wherever there is one, since a signal that comes and goes draws worse than none. Otherwise
- * the server's tiles, and bare ground until the server has said where they are. Null until the phone's files are read.
+ * The route's pack wherever there is one, since a signal that comes and goes draws worse than none, with the server's
+ * tiles around it. Otherwise the server's tiles, and bare ground until the server has said where they are.
+ * Null until the phone's files are read.
  */
 export function useBaseMap(routeId: string | undefined): BaseMap | null {
   const isLoaded = useStoredRoutes((state) => state.isLoaded);
   const pack = useStoredRoutes(({ byId }) => (routeId === undefined ? null : packOf(byId[routeId])));
   const glyphsUrl = useQuery({ queryKey: ['glyphs'], queryFn: prepareGlyphs, staleTime: Infinity }).data;
-  const info = useQuery({
-    queryKey: ['map-info'],
-    queryFn: () => networkFirst('map-info', () => callApi(getMapInfo, {}), storedMapInfo),
-    staleTime: MAP_INFO_FRESH_MS,
-  });
-  const [mayWait, setMayWait] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setMayWait(false), INFO_WAIT_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const packTiles = useQuery({
+    queryKey: ['pack-tiles', pack?.path],
+    // A pack that cannot be listed is still drawn, over the server's tiles.
+    queryFn: () => (pack ? readPackTiles(pack.path).catch(() => []) : []),
+    enabled: pack !== null,
+    staleTime: Infinity,
+  }).data;
+  const { info, isWaiting } = useMapInfo();
+  const online = pack ? null : info?.tiles;
+  const isReady = isLoaded && (pack ? packTiles !== undefined : !isWaiting);
 
-  const online = pack ? null : info.data?.tiles;
-  const isWaiting = !isLoaded || (!pack && !info.isFetched && mayWait);
-  return useMemo(() => {
-    if (isWaiting || !glyphsUrl) return null;
+  const drawn = useMemo(() => {
+    if (!isReady || !glyphsUrl) return null;
     const source = pack ? packSource(pack) : online ? serverSource(online) : null;
-    return { key: JSON.stringify(source), style: outdoorStyle(source, glyphsUrl) };
-  }, [isWaiting, glyphsUrl, pack, online]);
+    const alone = { key: JSON.stringify(source), style: outdoorStyle(source, glyphsUrl), pack: null };
+    if (!pack || !packTiles) return alone;
+    const { maxZoom } = pack;
+    const style = withFallback(alone.style, packTiles, { tiles: [FALLBACK_TILES], maxzoom: maxZoom });
+    return { key: alone.key, style, pack: { maxZoom, tileKeys: new Set(packTiles.map(tileKey)) } };
+  }, [isReady, glyphsUrl, pack, packTiles, online]);
+
+  const credit = [MAP_CREDIT, info?.terrainCredit].filter(Boolean).join(' · ');
+  const serverBounds = info ? (info.tiles?.bounds ?? null) : undefined;
+  return drawn && { ...drawn, credit, serverBounds };
 }

@@ -3,7 +3,15 @@ import type { RouteSummary } from '@sentier/core/route/model';
 import { isUnanswered } from '../api/failure';
 import { cachedRoute } from '../detail/useRouteDetail';
 import { fetchRoute } from '../downloads/fetchRoute';
-import { loadStoredRoutes, updateStoredRoute, storeRoute, useStoredRoutes } from '../downloads/store';
+import { withCoverageOf } from '../downloads/packTiles';
+import {
+  loadStoredRoutes,
+  packOf,
+  readStoredDetail,
+  updateStoredRoute,
+  storeRoute,
+  useStoredRoutes,
+} from '../downloads/store';
 
 /** A signal that comes and goes must not fetch every downloaded route each time it returns. */
 const RECHECK_MS = 600_000;
@@ -51,6 +59,22 @@ export async function storeFavorites(favorites: RouteSummary[], signal: AbortSig
     const route = seen?.updatedAt === updatedAt ? seen : await fetchRoute(id, signal);
     await storeRoute(route, (current) => (current?.download ? undefined : null));
   });
+}
+
+/** 0.1.0 did not record how much of a route its pack covers. */
+export async function measureOldPacks(): Promise<void> {
+  await loadStoredRoutes();
+  for (const [id, stored] of Object.entries(useStoredRoutes.getState().byId)) {
+    const pack = packOf(stored);
+    const route = pack?.coverage === null && (await readStoredDetail(id));
+    if (!pack || !route) continue;
+    const map = await withCoverageOf(pack, route.geometry);
+    await updateStoredRoute(id, (current) =>
+      current?.download && packOf(current) === pack
+        ? { ...current, download: { ...current.download, map } }
+        : current,
+    );
+  }
 }
 
 /** Drops the traces that are neither downloaded nor favorites. */

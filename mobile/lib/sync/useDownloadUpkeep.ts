@@ -5,7 +5,11 @@ import { useOnline } from '../api/online';
 import { useUser } from '../session/store';
 import { cacheAppFiles } from '../downloads/cacheAppFiles';
 import { useStoredRoutes } from '../downloads/store';
-import { checkDownloads, dropUnwanted, storeFavorites } from './downloadUpkeep';
+import { retryFailedDownloads } from '../downloads/transfers';
+import { checkDownloads, dropUnwanted, measureOldPacks, storeFavorites } from './downloadUpkeep';
+
+/** A download can fail with the app still online, as when a server restarts. */
+const RETRY_MS = 30_000;
 
 /** Each task runs again at the next change, so a failure needs no handling. */
 const ignoreFailure = (): void => undefined;
@@ -21,14 +25,20 @@ export function useDownloadUpkeep(): void {
   );
 
   useEffect(cacheAppFiles, []);
+  useEffect(() => void measureOldPacks().catch(ignoreFailure), []);
 
   useEffect(() => {
     if (!isOnline) return;
     const control = new AbortController();
-    const check = (): void => void checkDownloads(control.signal).catch(ignoreFailure);
+    const check = (): void => {
+      void retryFailedDownloads();
+      checkDownloads(control.signal).catch(ignoreFailure);
+    };
+    const timer = setInterval(retryFailedDownloads, RETRY_MS);
     const appState = AppState.addEventListener('change', (state) => state === 'active' && check());
     check();
     return () => {
+      clearInterval(timer);
       appState.remove();
       control.abort();
     };

@@ -13,6 +13,11 @@ const BASE = {
   overlays: [],
   topOverlay: positionOverlay(null),
   isInteractive: true,
+  lastView: null,
+  sizeKey: '',
+  showsFallback: false,
+  onUserPan() {},
+  onView() {},
 };
 const nativeViews = (name) =>
   screen.root.findAll(({ type }) => typeof type === 'string' && type.includes(name));
@@ -43,6 +48,44 @@ test('the camera moves once the style has loaded, and then only when its target 
   change({ camera: null });
   change(there());
   expect(native.setStop).toHaveBeenCalledTimes(2);
+});
+
+test('a new size frames an extent again, and leaves the camera of a user alone', async () => {
+  const change = show({ camera: { extent: [6, 45, 7, 46], bearingDeg: 90 } });
+  await emit(nativeViews('MapView')[0], 'onDidFinishLoadingStyle');
+  change({ sizeKey: 'larger' });
+  expect(native.setStop.mock.calls).toEqual([
+    [1, expect.objectContaining({ bounds: [6, 45, 7, 46], bearing: 90 })],
+  ]);
+  change({ sizeKey: 'smaller', camera: null });
+  expect(native.setStop).toHaveBeenCalledTimes(1);
+});
+
+test('a map with no camera opens on what the last one showed', () => {
+  show({ camera: null, lastView: { center: HERE, zoom: 12.5, bearingDeg: 30, extent: [6, 45, 7, 46] } });
+  expect(nativeViews('Camera')[0].props.initialViewState).toMatchObject({
+    center: [6.87, 45.92],
+    zoom: 12.5,
+    bearing: 30,
+  });
+});
+
+test("the first view is reported, and the server's tiles are shown on request", async () => {
+  const onView = jest.fn();
+  const change = show({ onView });
+  await emit(nativeViews('MapView')[0], 'onDidFinishLoadingStyle');
+  expect(onView).toHaveBeenCalledWith(expect.objectContaining({ zoom: 9, extent: [6, 45, 7, 46] }));
+  change({ showsFallback: true });
+  expect(native.setSourceVisibility).toHaveBeenLastCalledWith(1, true, 'fallback', null);
+});
+
+test('a position that faces north has its cone, and clusters are drawn above it', () => {
+  const pins = { id: 'pins', data: {}, layers: [{ id: 'count', type: 'circle' }], cluster: {} };
+  show({ topOverlay: positionOverlay({ ...HERE, facingDeg: 0 }), overlays: [pins] });
+  const { features } = JSON.parse(nativeViews('GeoJSONSource')[0].props.data);
+  expect(features.map(({ properties }) => properties)).toContainEqual({ role: 'facing', facingDeg: 0 });
+  const top = nativeViews('Layer').at(-1).props;
+  expect([top.id, top.beforeId]).toEqual(['count', undefined]);
 });
 
 test.each([
@@ -79,8 +122,9 @@ test('a tap goes to the nearest pin, or opens a cluster', async () => {
     geometry: { type: 'Point', coordinates: [lng, 45] },
   });
   const features = [pin(6, { id: 'west' }), pin(6.01, { id: 'east' }), pin(6.02, { cluster_id: 7 })];
-  const onPress = jest.fn();
+  const [onPress, onUserPan] = [jest.fn(), jest.fn()];
   show({
+    onUserPan,
     overlays: [
       { id: 'pins', data: features[0], layers: [], cluster: { radiusPt: 40, maxZoom: 14 }, onPress },
     ],
@@ -90,5 +134,6 @@ test('a tap goes to the nearest pin, or opens a cluster', async () => {
   await emit(source, 'onPress', { features, lngLat: [6.009, 45] });
   await emit(source, 'onPress', { features, lngLat: [6.019, 45] });
   expect(onPress.mock.calls).toEqual([[features[1]]]);
+  expect(onUserPan).toHaveBeenCalledTimes(1);
   expect(native.setStop).toHaveBeenCalledWith(1, expect.objectContaining({ center: [6.02, 45], zoom: 13 }));
 });

@@ -5,7 +5,7 @@ let app;
 const stored = () => app.useStoredRoutes.getState().byId.lake;
 const transfer = () => app.useTransfers.getState().lake;
 const storedTitle = async () => (await app.readStoredDetail('lake'))?.title;
-const download = (accepts) => app.downloadRoute(server.route, accepts);
+const download = (confirm = async () => true, seenMd5) => app.downloadRoute(server.route, confirm, seenMd5);
 const { signal } = new AbortController();
 
 /** Sends four bytes, then nothing. Resolves once they are on the phone. */
@@ -47,6 +47,7 @@ test('nothing is fetched with less than twice the size free, over the cap, or wh
   expect(transfer().error.detail).toEqual({ reason: 'no_space', neededBytes: 18, freeBytes: 17 });
 
   free.mockReturnValue(1e9);
+  server.info = () => ({ ...describeMap(''), sizeBytes: 10_000_000 });
   expect(await download(async () => false)).toBe('cancelled');
   server.info = () => ({ ...describeMap(''), sizeBytes: 60_000_001 });
   await download();
@@ -60,6 +61,46 @@ test('a pack that is still being cut is waited for, and a region with no map giv
   server.info = () => answers.shift();
   expect(await download()).toBe('saved');
   expect([stored().download.map, await storedTitle()]).toEqual(['no_map', 'Lake, day 1']);
+});
+
+test('a map that leaves out part of the route is confirmed first, unless that was already shown', async () => {
+  server.info = () => ({ ...describeMap(server.map), coverage: 0.4 });
+  expect(await download(async () => false)).toBe('cancelled');
+  expect(await download(async () => false, server.info().md5)).toBe('saved');
+  expect(app.mapStateOf(stored())).toBe('partial');
+});
+
+describe('a failed download', () => {
+  test.each([
+    [null, null, true],
+    [503, { code: 'unavailable' }, true],
+    [410, { code: 'withdrawn' }, false],
+  ])('after an answer of %s %j is retried: %s', async (status, problem, isRetried) => {
+    server.refusal = { status, problem };
+    expect(await download()).toBe('failed');
+    server.refusal = null;
+    await app.retryFailedDownloads();
+    expect([packTexts().length, transfer()?.phase]).toEqual(isRetried ? [1, undefined] : [0, 'failed']);
+  });
+
+  test('is given up after five interruptions, with one question for them all', async () => {
+    server.info = () => ({ ...describeMap(server.map), sizeBytes: 20_000_000 });
+    server.send = () => Promise.reject(new Error('Connection lost'));
+    const confirm = jest.fn(async () => true);
+    await download(confirm);
+    for (let i = 0; i < 8; i++) await app.retryFailedDownloads();
+    expect([File.downloadFileAsync.mock.calls.length, confirm.mock.calls.length]).toEqual([5, 1]);
+    expect(app.willRetry(transfer())).toBe(false);
+  });
+
+  test('fetches no large map that the user has not seen', async () => {
+    server.refusal = { status: null, problem: null };
+    await download();
+    Object.assign(server, { refusal: null, info: () => ({ ...describeMap(''), sizeBytes: 20_000_000 }) });
+    await app.retryFailedDownloads();
+    expect(transfer().error.detail).toEqual({ reason: 'unconfirmed' });
+    expect(File.downloadFileAsync).not.toHaveBeenCalled();
+  });
 });
 
 describe('with a good copy on the phone and a newer route on the server', () => {
@@ -157,11 +198,44 @@ describe('with a good copy on the phone and a newer route on the server', () => 
     expect([stored().download.map, packTexts(), await storedTitle()]).toEqual(['lost', [], 'Lake, day 1']);
   });
 
-  test('Go stores the new trace, and keeps the old map with its old version', async () => {
-    await app.storeTrace(routeOn(2));
+  const northTo = (lat) => routeOn(2, { geometry: [routeOn(2).start, { lat, lng: 6 }] });
+
+  test.each([
+    ['the same line', routeOn(2), 'whole', 2],
+    ['a line that the old map covers', northTo(45.02), 'outdated', 1],
+    ['a line that leaves it', northTo(45.1), 'partial', 1],
+    [
+      'a line elsewhere',
+      routeOn(2, {
+        geometry: [
+          { lat: 46, lng: 6 },
+          { lat: 46.01, lng: 6 },
+        ],
+      }),
+      'none',
+      1,
+    ],
+  ])('Go on %s stores it, keeps the old map, and tells what that is worth', async (_, route, state, day) => {
+    await app.storeTrace(route);
     await app.storeTrace(routeOn(1));
-    expect(await storedTitle()).toBe('Lake, day 2');
-    expect(stored().download).toMatchObject({ routeVersion: routeOn(1).updatedAt, map: { sizeBytes: 9 } });
+    expect([await storedTitle(), packTexts()]).toEqual(['Lake, day 2', ['first map']]);
+    expect([app.mapStateOf(stored()), stored().download.routeVersion]).toEqual([
+      state,
+      routeOn(day).updatedAt,
+    ]);
+  });
+
+  test('a pack from 0.1.0 still opens, and gets its coverage', async () => {
+    await app.storeTrace(northTo(45.1));
+    const { coverage, path } = app.packOf(stored());
+    globalThis.phoneDatabases['sentier.db'].exec(
+      `update stored_routes set entry = json_remove(entry, '$.download.map.coverage')`,
+    );
+    app = restart();
+    await app.loadStoredRoutes();
+    expect(app.packOf(stored())).toMatchObject({ path, coverage: null });
+    await app.measureOldPacks();
+    expect(app.packOf(stored())).toMatchObject({ path, coverage });
   });
 
   test('the upkeep notes the new version without touching the copy, even of a favorite', async () => {

@@ -1,5 +1,7 @@
 // The app's download code on expo-file-system's own in-memory mock and real SQLite, against a scripted server.
 import { UNCHECKED_GROUND } from '@sentier/core/route/ground';
+import { corridorTiles } from '@sentier/core/map/pack';
+import { flipRow } from '@sentier/core/map/tiles';
 import * as fileSystem from 'expo-file-system';
 import { createHash } from 'node:crypto';
 
@@ -23,6 +25,7 @@ export const describeMap = (text) => ({
   minZoom: 8,
   maxZoom: 14,
   reduced: false,
+  coverage: 1,
 });
 
 export function routeOn(day, more = {}) {
@@ -60,12 +63,16 @@ export function routeOn(day, more = {}) {
   };
 }
 
+/** The tiles that every pack is found to hold: those within 2 km of the first route. */
+const PACK_ROWS = [...corridorTiles(routeOn(1).geometry, 14)].map((tile) => ({ ...tile, y: flipRow(tile) }));
+
 export const server = {};
 
 /** Starts the app again, on the same files and database. */
 export function restart() {
   jest.resetModules();
   jest.doMock('expo-file-system', () => fileSystem);
+  jest.doMock('../queryPack', () => ({ queryPack: async () => PACK_ROWS }));
   const { ApiFailure } = jest.requireActual('../../api/failure');
   jest.doMock('../../session/callApi', () => ({
     async callApi({ path }) {

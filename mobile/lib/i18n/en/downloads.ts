@@ -11,9 +11,22 @@ export const downloads = {
   preparing: 'Preparing the map…',
   fetching: 'Downloading: {{percent}}% of {{size}}',
   cancel: 'Cancel download',
-  ready: 'Available offline · {{size}}',
-  traceOnly: 'Saved without a map · {{size}}',
-  outdated: 'This route has changed since you downloaded it.',
+  status: {
+    whole: 'Available offline · {{size}}',
+    outdated: 'Older version saved · {{size}}',
+    partial: 'Saved with part of its map · {{size}}',
+    none: 'Saved without a map · {{size}}',
+  },
+  tag: {
+    whole: 'Downloaded',
+    outdated: 'Update available',
+    partial: 'Saved, partial map',
+    none: 'Saved, no map',
+  },
+  outdated: 'This route has changed since you downloaded it. Update it before you set off.',
+  partialTitle: 'The map does not cover the whole route',
+  partial: 'Only {{percent}}% of it has a map. The trace and spoken guidance work all the way.',
+  elsewhere: 'The saved map is of another area. The trace and spoken guidance work all the way.',
   reduced: 'To stay under {{cap}}, the map of this long route is less detailed: it stops at zoom {{zoom}}.',
   gap: {
     declined: 'The trace and spoken guidance work offline. The map needs a network.',
@@ -23,7 +36,13 @@ export const downloads = {
   failed: 'The download failed',
   failedButKept: 'The download failed. Your offline copy is unchanged.',
   failedElsewhere: '“{{title}}” could not be downloaded.',
+  retrying: {
+    no_network: 'There is no network. It will start again by itself, while the app is open.',
+    server: 'The server cannot be reached. It will start again by itself, while the app is open.',
+    interrupted: 'It stopped before the end. It will start again by itself, while the app is open.',
+  },
   failure: {
+    unconfirmed: 'This map is large or incomplete. Try again to see its details first.',
     interrupted: 'It stopped before the end. Check your connection, then try again.',
     damaged: 'The map arrived damaged. Try again.',
     over_cap: 'This map is over the limit of {{cap}}.',
@@ -33,8 +52,10 @@ export const downloads = {
   remove: {
     label: 'Delete {{title}}',
     title: 'Delete this download?',
-    hint: 'The map of “{{title}}” will need a network again.',
-    hintWithdrawn: '“{{title}}” has been withdrawn, and cannot be downloaded again.',
+    hint: '“{{title}}” will need a network again, for its map and for its spoken guidance.',
+    hintFavorite:
+      'The map of “{{title}}” will need a network again. As a favorite, it keeps its spoken guidance.',
+    hintWithdrawn: '“{{title}}” has been withdrawn. Its map and spoken guidance cannot be downloaded again.',
     failed: 'The download could not be deleted. Try again.',
   },
   problems: {
