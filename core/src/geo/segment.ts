@@ -1,3 +1,8 @@
+export interface Vector {
+  x: number;
+  y: number;
+}
+
 /** Several times faster than `Math.hypot`, whose guard against overflow no distance on Earth needs. */
 export const lengthOf = (x: number, y: number): number => Math.sqrt(x * x + y * y);
 

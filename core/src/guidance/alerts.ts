@@ -48,4 +48,3 @@ export function alertsAtTime(before: Alerts, timeMs: number, events: GuidanceEve
   }
   return alerts;
 }
-export { WEAK_GPS_MS };

@@ -2,23 +2,23 @@ import Flatbush from 'flatbush';
 import { simplifiedIndexes } from '../geo/simplify';
 import { RAD_PER_DEG } from '../geo/sphere';
 import { cumulativeM, type Trace } from '../geo/trace';
+import { climbTo, NO_CLIMB } from '../route/climb';
 import { endsAtStart } from '../route/figures';
-import type { Maneuver, Turn, TurnLists } from '../route/model';
+import type { Ground } from '../route/ground';
+import type { Turn, TurnLists } from '../route/model';
+import { closingManeuver, groundMarks, turnMarks, type Marks } from './marks';
 
 /** 1 is the direction in which the trace is drawn. */
 export type TravelDirection = 1 | -1;
 
-/** `progressM` counts in the direction that the turn is for. */
-export interface CourseTurn {
-  progressM: number;
-  maneuver: Maneuver;
-}
+type Route = TurnLists & { geometry: Trace } & Partial<Pick<Ground, 'hazardSections' | 'landmarks'>>;
 
 /** A route made ready for guidance. It is never stored: preparing the same route again gives the same course. */
 export interface Course {
   trace: Trace;
   along: Float64Array;
   lengthM: number;
+  /** Whether it ends where it starts, as an out-and-back does too. */
   isLoop: boolean;
   /** The trace less its jitter, which would make a recorded route seem longer than the walker's steps. */
   simplifiedTrace: Trace;
@@ -28,8 +28,10 @@ export interface Course {
   /** An R-tree of the simplified segments, in degrees. Longitudes are times `lngScale`, so that both axes are alike. */
   segmentIndex: Flatbush;
   lngScale: number;
-  forwardTurns: CourseTurn[];
-  reverseTurns: CourseTurn[];
+  forward: Marks;
+  reverse: Marks;
+  /** The height gained and lost up to each point of the trace. Null where it has no heights. */
+  climb: Record<'gainM' | 'lossM', Float64Array> | null;
 }
 
 /** No point of the trace is further than this from the simplified trace: half of a good receiver's error. */
@@ -52,18 +54,23 @@ function indexSegments(line: Trace, lngScale: number): Flatbush {
   return index;
 }
 
-function courseTurns(turns: readonly Turn[], lengthM: number): CourseTurn[] {
-  return [
-    ...turns
-      .filter(({ maneuver }) => maneuver !== 'arrive')
-      .map(({ distanceFromStartM, maneuver }) => ({ progressM: distanceFromStartM, maneuver })),
-    { progressM: lengthM, maneuver: 'arrive' },
-  ];
+function climbAlong(trace: Trace): Course['climb'] {
+  const gainM = new Float64Array(trace.length);
+  const lossM = new Float64Array(trace.length);
+  let climb = NO_CLIMB;
+  for (let i = 0; i < trace.length; i++) {
+    const { ele } = trace[i];
+    if (ele === undefined) return null;
+    climb = climbTo(climb, ele);
+    gainM[i] = climb.gainM;
+    lossM[i] = climb.lossM;
+  }
+  return { gainM, lossM };
 }
 
 /** Needs a geometry of two points or more. */
-export function prepareCourse(route: TurnLists & { geometry: Trace }): Course {
-  const trace = route.geometry;
+export function prepareCourse(route: Route): Course {
+  const { geometry: trace, hazardSections = [], landmarks = [] } = route;
   const along = cumulativeM(trace);
   const lengthM = along[along.length - 1];
   const traceIndex = simplifiedIndexes(trace, SIMPLIFY_TOLERANCE_M, {
@@ -72,26 +79,45 @@ export function prepareCourse(route: TurnLists & { geometry: Trace }): Course {
   });
   const simplifiedTrace = traceIndex.map((index) => trace[index]);
   const lngScale = Math.cos(trace[0].lat * RAD_PER_DEG);
+  const isLoop = endsAtStart(trace);
+  const marksFor = (direction: TravelDirection, turns: Turn[]): Marks => ({
+    turns: turnMarks(turns, isLoop ? closingManeuver(trace, along, direction) : null, lengthM),
+    ...groundMarks(hazardSections, landmarks, (atM) => progressInDirection({ lengthM }, direction, atM)),
+  });
   return {
     trace,
     along,
     lengthM,
-    isLoop: endsAtStart(trace),
+    isLoop,
     simplifiedTrace,
     simplifiedAlong: cumulativeM(simplifiedTrace),
     traceIndex,
     segmentIndex: indexSegments(simplifiedTrace, lngScale),
     lngScale,
-    forwardTurns: courseTurns(route.instructions, lengthM),
-    reverseTurns: courseTurns(route.reverseInstructions, lengthM),
+    forward: marksFor(1, route.instructions),
+    reverse: marksFor(-1, route.reverseInstructions),
+    climb: climbAlong(trace),
   };
 }
 
 /** Converts a distance along the trace as drawn into progress in a direction, and back. */
-export function progressInDirection(course: Course, direction: TravelDirection, distanceM: number): number {
+export function progressInDirection(
+  course: Pick<Course, 'lengthM'>,
+  direction: TravelDirection,
+  distanceM: number,
+): number {
   return direction === 1 ? distanceM : course.lengthM - distanceM;
 }
 
 export function simplifiedLengthM({ simplifiedAlong }: Course): number {
   return simplifiedAlong[simplifiedAlong.length - 1];
+}
+
+export function marksInDirection(course: Course, direction: TravelDirection): Marks {
+  return direction === 1 ? course.forward : course.reverse;
+}
+
+/** A signed distance between two places on the route: on a loop, the shorter way round. */
+export function shorterWayM(course: Course, gapM: number, lapM = course.lengthM): number {
+  return course.isLoop && lapM > 0 ? gapM - lapM * Math.round(gapM / lapM) : gapM;
 }

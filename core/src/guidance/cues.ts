@@ -1,11 +1,30 @@
-import { partitionPoint } from '../binarySearch';
-import { progressInDirection, type Course, type CourseTurn, type TravelDirection } from './course';
-import type { Cue, GuidanceEvent } from './events';
+// Decides what to say of the turns and hazards ahead. Only the next turn is cued, once at each distance per approach.
+import { hazardAhead, turnsAhead, type TurnAhead } from './ahead';
+import { shorterWayM, type Course, type TravelDirection } from './course';
+import type { GuidanceEvent } from './events';
+import type { Itinerary } from './itinerary';
+import type { Motion } from './motion';
 import type { RouteMatcher } from './routeMatcher';
-import { CHAINED_TURN_M, FAR_CUE_FLOOR_M, FAR_CUE_M, NEAR_CUE_M } from './spec';
+import { FAR_CUE_FLOOR_M, FAR_CUE_M, HAZARD_WARNING_M, NEAR_CUE_M } from './spec';
 
-/** As near to the finish as a receiver can be relied on to show. */
-const ARRIVAL_M = 20;
+/** What has been said on the way to a turn. */
+interface CuedTurn {
+  direction: TravelDirection;
+  atM: number;
+  /** The nearest cue that is spent, by being said or by being too late. */
+  spentM: number | null;
+}
+
+export interface CueMemory {
+  /** The turns close ahead and close behind, since noise carries a walker back and forth across them. */
+  turns: CuedTurn[];
+  alongM: number | null;
+  /** The hazard last warned of. */
+  hazard: { id: number; direction: TravelDirection } | null;
+}
+
+export const NO_CUES: CueMemory = { turns: [], alongM: null, hazard: null };
+
 /** Nearer than this, "in 100 metres" would mislead, whatever kept it from being said in time. */
 const FAR_CUE_STALE_M = 60;
 /** Between sparse fixes a cue may come this much early, where the next fix would be too late for it. */
@@ -14,125 +33,102 @@ const MAX_EARLY_M = 30;
 const NOISE_MARGIN_M = 12;
 /** Backing this far out of a cue's range begins a new approach. */
 const NEW_APPROACH_M = 60;
-/** Headway needed before an end of the route counts as the finish. A loop also passes its end on the way out. */
-const FINISH_AFTER_M = { line: 50, loop: 500 };
-/** On a short route, this share of it is enough. */
-const FINISH_AFTER_SHARE = 1 / 3;
+/** From `fromMps`, faster than anyone walks, a cue starts early by the time that it takes to say, up to `mostM`. */
+const RIDING = { fromMps: 2.5, cueSec: 3, mostM: 50 };
+/** A warning waits while a turn cue is due within the time that it takes to say, but not beyond `latestM` before. */
+const WARNING = { sec: 6, latestM: 20 };
 
-/** What has been said on the approach to a turn. */
-interface Approach {
-  direction: TravelDirection;
-  index: number;
-  /** The nearest cue that is spent, by being said or by being too late. */
-  spentM: number | null;
+/** How early each of a turn's cues comes. */
+function cueLeadsM(
+  { paceMps }: RouteMatcher['hypotheses'][number],
+  motion: Motion,
+): { near: number; far: number } {
+  const ridingM =
+    motion.speedMps > RIDING.fromMps ? Math.min(RIDING.mostM, motion.speedMps * RIDING.cueSec) : 0;
+  const leadM = (roomM: number): number =>
+    Math.max(ridingM, Math.min(MAX_EARLY_M, paceMps * motion.intervalSec + NOISE_MARGIN_M - roomM));
+  return { near: leadM(NEAR_CUE_M), far: leadM(FAR_CUE_M - FAR_CUE_STALE_M) };
 }
 
-export interface CueMemory {
-  /** The turns close ahead and close behind, since noise carries a walker back and forth across them. */
-  approaches: Approach[];
-  progressM: number | null;
-  arrived: boolean;
+/** Says the cue that is due, if any, and gives the nearest cue that is then spent. */
+function cueTurn(
+  { maneuver, atM, inM, then }: TurnAhead,
+  spentM: number | null,
+  leadsM: { near: number; far: number },
+  events: GuidanceEvent[],
+): number | null {
+  if (inM <= NEAR_CUE_M + leadsM.near) {
+    if (spentM !== NEAR_CUE_M && maneuver !== 'arrive')
+      events.push({ type: 'cue', maneuver, inM: NEAR_CUE_M, atM, ...(then && { then }) });
+    return NEAR_CUE_M;
+  }
+  if (spentM !== null || inM > FAR_CUE_M + leadsM.far) return spentM;
+  if (inM >= FAR_CUE_STALE_M) events.push({ type: 'cue', maneuver, inM: FAR_CUE_M, atM });
+  return FAR_CUE_M;
 }
 
-export const NO_CUES: CueMemory = { approaches: [], progressM: null, arrived: false };
-
-export function turnsInDirection(course: Course, direction: TravelDirection): CourseTurn[] {
-  return direction === 1 ? course.forwardTurns : course.reverseTurns;
-}
-
-/** The index of the first turn not yet reached. The last, `arrive`, is never left behind. */
-export function nextTurnIndex(turns: readonly CourseTurn[], progressM: number): number {
-  return partitionPoint(turns.length - 1, (i) => turns[i].progressM <= progressM);
-}
-
-/** A turn as cues and the screen name it. */
-export function describeTurn(
+/** Warns of the hazard ahead if that is due. `quietM` is how far the walker can go before the next turn cue. */
+function warnOfHazard(
   course: Course,
-  direction: TravelDirection,
-  index: number,
-): Omit<Cue, 'type' | 'inM'> {
-  const turns = turnsInDirection(course, direction);
-  const { maneuver, progressM } = turns[index];
-  const turn = { maneuver, atM: Math.max(0, Math.round(progressInDirection(course, direction, progressM))) };
-  const isChained = index + 1 < turns.length && turns[index + 1].progressM - progressM <= CHAINED_TURN_M;
-  return isChained ? { ...turn, then: turns[index + 1].maneuver } : turn;
+  itinerary: Itinerary,
+  warned: CueMemory['hazard'],
+  { quietM, leadM }: { quietM: number; leadM: number },
+  { speedMps }: Motion,
+  events: GuidanceEvent[],
+): CueMemory['hazard'] {
+  const ahead = hazardAhead(course, itinerary);
+  const rangeM = HAZARD_WARNING_M + leadM;
+  if (!ahead || ahead.inM > rangeM + NEW_APPROACH_M) return null;
+  const { id, ...warning } = ahead;
+  const { direction } = itinerary;
+  // Turning back on a section is no news.
+  if (warned?.id === id && (warned.direction === direction || ahead.inM === 0)) return { id, direction };
+  const mustWait = quietM <= speedMps * WARNING.sec && ahead.inM > WARNING.latestM + leadM;
+  if (ahead.inM > rangeM || mustWait) return warned;
+  events.push({ type: 'hazard', ...warning });
+  return { id, direction };
 }
 
-function stillApproaching(
-  { index, spentM }: Approach,
-  turns: readonly CourseTurn[],
-  progressM: number,
-): boolean {
-  const aheadM = turns[index].progressM - progressM;
-  return aheadM > -FAR_CUE_M && aheadM < (spentM ?? FAR_CUE_M) + NEW_APPROACH_M;
-}
-
-/** Says what is due, if anything, now that the walker is where `matcher` has them. */
-export function cueAt(
+/** Says what is due, if anything, now that the walker is where `itinerary` has them. */
+export function nextCues(
   course: Course,
   memory: CueMemory,
-  matcher: RouteMatcher,
+  itinerary: Itinerary,
+  { hypotheses: [leader], travel }: RouteMatcher,
+  motion: Motion,
   events: GuidanceEvent[],
 ): CueMemory {
-  const { intervalSec, hypotheses } = matcher;
-  const { direction, isSure, isSettled, headwayM } = matcher.travel;
-  if (hypotheses[0].direction !== direction) return memory;
-  const progressM = progressInDirection(course, direction, matcher.alongM);
-  const turns = turnsInDirection(course, direction);
-  const index = nextTurnIndex(turns, progressM);
-  const aheadM = turns[index].progressM - progressM;
-  const stepM = hypotheses[0].paceMps * intervalSec;
-  // Until the direction has settled it can waver, which is no new approach.
-  const current = memory.approaches.filter((approach) =>
-    approach.direction === direction ? stillApproaching(approach, turns, progressM) : !isSettled,
-  );
-  const known = current.find((approach) => approach.direction === direction && approach.index === index);
+  const { direction, alongM } = itinerary;
+  if (leader.direction !== direction || itinerary.isFinished) return memory;
+  const aheadOf = (atM: number): number => shorterWayM(course, atM - alongM) * direction;
+  const leadsM = cueLeadsM(leader, motion);
+  const turns = memory.turns.filter(({ direction: cued, atM, spentM }) => {
+    // Until the direction has settled it can waver, which is no new approach.
+    if (cued !== direction) return !travel.isSettled;
+    return aheadOf(atM) > -FAR_CUE_M && aheadOf(atM) < (spentM ?? FAR_CUE_M) + leadsM.far + NEW_APPROACH_M;
+  });
+  const [next] = turnsAhead(course, itinerary, 2);
+  const known = turns.find((turn) => turn.direction === direction && turn.atM === next.atM);
+  // A turn became the next one as the last was passed, which was up to two steps before this fix.
+  const stepsM = Math.min(2 * leader.paceMps * motion.intervalSec, -aheadOf(memory.alongM ?? alongM));
+  const isTooNear =
+    Math.min(next.spacingM, next.inM + stepsM) < FAR_CUE_FLOOR_M && next.inM < FAR_CUE_FLOOR_M;
+  const wasSpentM = known ? known.spentM : isTooNear ? FAR_CUE_M : null;
 
-  let spentM = known?.spentM ?? null;
-  if (!known) {
-    // The turn became the next one as the last was passed, which was a moment before this fix.
-    const sinceM = Math.max(
-      index > 0 ? turns[index - 1].progressM : 0,
-      progressM - 2 * stepM,
-      memory.progressM ?? progressM,
-    );
-    if (turns[index].progressM - Math.min(sinceM, progressM) < FAR_CUE_FLOOR_M) spentM = FAR_CUE_M;
+  let spentM = wasSpentM;
+  let { hazard } = memory;
+  if (travel.isSure) {
+    if (next.maneuver !== 'arrive' || itinerary.isFinishTold)
+      spentM = cueTurn(next, wasSpentM, leadsM, events);
+    const dueM =
+      spentM === null ? FAR_CUE_M + leadsM.far : spentM === FAR_CUE_M ? NEAR_CUE_M + leadsM.near : 0;
+    const quietM = spentM === wasSpentM ? next.inM - dueM : 0;
+    hazard = warnOfHazard(course, itinerary, hazard, { quietM, leadM: leadsM.far }, motion, events);
   }
-
-  const leftM = course.lengthM - progressM;
-  const mayFinish =
-    headwayM >=
-    Math.min(FINISH_AFTER_M[course.isLoop ? 'loop' : 'line'], course.lengthM * FINISH_AFTER_SHARE);
-  const isFinish = index === turns.length - 1;
-  const early = (lateM: number): number => Math.min(MAX_EARLY_M, Math.max(0, stepM - lateM));
-  if (isSure && (mayFinish || !isFinish)) {
-    const { maneuver, atM, then } = describeTurn(course, direction, index);
-    if (aheadM <= NEAR_CUE_M + early(NEAR_CUE_M - NOISE_MARGIN_M)) {
-      if (spentM !== NEAR_CUE_M && !isFinish) {
-        events.push({ type: 'cue', maneuver, inM: NEAR_CUE_M, atM, ...(then && { then }) });
-      }
-      spentM = NEAR_CUE_M;
-    } else if (spentM === null && aheadM <= FAR_CUE_M + early(FAR_CUE_M - FAR_CUE_STALE_M - NOISE_MARGIN_M)) {
-      if (aheadM >= FAR_CUE_STALE_M) events.push({ type: 'cue', maneuver, inM: FAR_CUE_M, atM });
-      spentM = FAR_CUE_M;
-    }
-  }
-
-  let arrived = memory.arrived && Math.min(leftM, progressM) < FAR_CUE_M + NEW_APPROACH_M;
-  const isAtEnd = leftM <= ARRIVAL_M && (isFinish || spentM === NEAR_CUE_M);
-  const sinceLastM = course.lengthM - (memory.progressM ?? 0) + progressM;
-  const hasLapped =
-    course.isLoop &&
-    hypotheses[0].runM > sinceLastM &&
-    sinceLastM < NEW_APPROACH_M + 2 * stepM &&
-    progressM < (memory.progressM ?? 0);
-  if (!arrived && mayFinish && (isAtEnd || hasLapped)) {
-    events.push({ type: 'arrived' });
-    arrived = true;
-  }
-  const approaches =
-    known?.spentM === spentM
-      ? current
-      : [...current.filter((approach) => approach !== known), { direction, index, spentM }];
-  return { approaches, progressM, arrived };
+  if (known?.spentM === spentM || next.inM > FAR_CUE_M + leadsM.far) return { turns, alongM, hazard };
+  return {
+    turns: [...turns.filter((turn) => turn !== known), { direction, atM: next.atM, spentM }],
+    alongM,
+    hazard,
+  };
 }

@@ -1,48 +1,63 @@
 // The hidden Markov model of the route matcher. A hidden state is a candidate and a direction of travel. Costs are
 // roughly negative log-likelihoods: one unit makes a hypothesis about e times less likely.
+import { lengthOf, type Vector } from '../geo/segment';
 import { simplifiedLengthM, type Course, type TravelDirection } from './course';
 import type { Candidate } from './locate';
 
 /** The likeliest path to one state. */
-export interface Hypothesis extends Candidate {
+export interface Hypothesis {
+  at: Candidate;
   direction: TravelDirection;
   /** The cost of the turn-backs and shortcuts that it needs. Never forgotten. */
   transitionCost: number;
-  /** The cost of the fixes straying from it. Fades with distance, since a trace can be drawn beside its path. */
+  /** The cost of the fixes straying from it. Fades with distance. */
   emissionCost: number;
+  /** The lasting offset of the fixes from it: a receiver's error, or a trace drawn beside its path. */
+  bias: Vector;
+  /** How far the latest fix lies from it, bias aside. */
+  residualM: number;
   /** How far it has slipped back from the furthest point reached. */
   slipM: number;
   /** Headway since it last changed direction. */
   runM: number;
   paceMps: number;
+  /** All its costs, at the latest fix. */
+  cost: number;
 }
 
-/** What is known of the walker's move from one fix to the next. */
+/** What is known of the walker's move from one matched fix to the next. */
 export interface Move {
+  /** The time in which they may have gone anywhere along the route. None if they were seen off it, or at rest. */
+  unseenSec: number;
   sec: number;
   /** As the crow flies. */
   chordM: number;
   /** Ground really covered, with drift left out. Standing still is no evidence, however long it lasts. */
   groundM: number;
-  /** The error to expect in a fix: its standard deviation along one axis, or one sigma. */
+  /** One sigma of the fix's error. */
   noiseM: number;
-  /** The walker left the route in between, or the fixes leapt. */
-  isInterrupted: boolean;
+  /** How many independent samples of that error the move gives, and how many the biases rest on. */
+  samples: number;
+  biasSamples: number;
+  /** The walker was off the route in between. */
+  hasLeft: boolean;
+  /** The direction that the walker may yet take up again, while a turn-back is in doubt. */
+  resumable: TravelDirection | null;
 }
 
 const DIRECTIONS = [1, -1] as const;
 /** Priors: most walkers set off within `nearEndM` of the start, in the drawn direction. */
-const INITIAL_COST = { reverse: 1, midway: 1.5, atFinish: 3, nearEndM: 50 };
-/** Turning back is rare, though less so on returning to the route. A slip of `slipSigmas` costs as much. */
-const TURN_BACK = { cost: 6, interruptedCost: 3, slipSigmas: 5.5 };
+const INITIAL_COST = { reverse: 1, midway: 2, atFinish: 3, nearEndM: 50 };
+/** Turning back is rare, less so on returning to the route or from a wrong fork. A slip of `slipSigmas` costs as much. */
+const TURN_BACK = { cost: 6, returningCost: 3, resumingCost: 2, slipSigmas: 5.5 };
 /** Drift at rest pushes the furthest point ahead, so it creeps back. */
 const SLIP_FADE_MPS = 0.1;
 /** Few walkers rejoin the route behind where they left it. */
 const REJOIN_BEHIND_COST = 1;
-/** Few walkers go round a loop twice. */
+/** Most walks on a loop end where it closes. */
 const LAP_COST = 3;
-/** Route that the walker had no time to cover costs in proportion, then by its logarithm times `longWeight`. */
-const SKIP = { mPerCost: 10, longWeight: 0.6 };
+/** Skipped route costs in proportion up to `shortM`, then by its logarithm: 150 m costs as much as turning back. */
+const SKIP = { mPerCost: 10, shortM: 40, longWeight: 1.5 };
 /** The route covered in one move is between these multiples of the chord, since paths bend and fixes stray. */
 const ROUTE_PER_CHORD = { min: 0.9, max: 1.2 };
 /** A move is expected at the recent pace, within `sigmas` and a `share` of it. The cap allows for rests. */
@@ -51,9 +66,11 @@ const PACE = { memorySec: 60, sigmas: 4, share: 0.25, maxCost: 2, maxPerChord: 2
 const STRAIGHT_SEC = 2;
 /** Standing still on the route while the fixes move on by over `slackM` counts against a hypothesis. */
 const STALL = { slackM: 1.5, maxCost: 1 };
-/** An error lasts a while, so one independent sample takes both this distance and this time. */
-const SAMPLE = { everyM: 15, everySec: 8, maxPerFix: 2, remembered: 10 };
-/** Beyond this excess the emission cost grows in a straight line (Huber loss), so that outliers do not decide. */
+/** Emission costs fade over this many samples. */
+const REMEMBERED_SAMPLES = 10;
+/** A bias is usually under `usualM`. The first fix gives `firstShare` of it, and a later one at most `maxStepSigmas`. */
+const BIAS = { usualM: 7, firstShare: 0.6, maxStepSigmas: 1.5 };
+/** Beyond this a cost grows in a straight line (Huber loss), so that outliers do not decide. */
 const OUTLIER_SIGMAS = 2;
 /** The latest fix counts at once, as this share of a sample, before the walker has covered any ground from it. */
 const LATEST_FIX_WEIGHT = 0.3;
@@ -63,36 +80,60 @@ const BEAM = { cost: 18, hypotheses: 12, nearestCandidates: 6 };
 /** What noise alone can add to a move: two sigmas. */
 export const noiseReachM = ({ noiseM }: Move): number => 2 * noiseM;
 
-/** Grows gently past the cost of turning back, so that turning back explains an out-and-back cut short. */
-function skipCost(skippedM: number): number {
-  const cost = skippedM / SKIP.mPerCost;
-  return cost <= TURN_BACK.cost
-    ? cost
-    : TURN_BACK.cost + SKIP.longWeight * Math.log(1 + cost - TURN_BACK.cost);
+/** Whether the latest fix lies where a hypothesis expects it, within two sigmas. */
+export const isOnTrace = ({ residualM }: Hypothesis, noiseM: number): boolean => residualM <= 2 * noiseM;
+
+/** How far along the route the walker is expected to have gone. Between sparse fixes, pace says more than the chord. */
+export function expectedStrideM({ paceMps }: Hypothesis, { chordM, unseenSec }: Move): number {
+  return Math.max(chordM, paceMps * unseenSec);
 }
 
-/** The cost of covering `coveredM` of route in this move. Between sparse fixes, pace says more than the chord. */
+function skipCost(skippedM: number): number {
+  const { mPerCost, shortM, longWeight } = SKIP;
+  return skippedM <= shortM
+    ? skippedM / mPerCost
+    : shortM / mPerCost + longWeight * Math.log(skippedM / shortM);
+}
+
+/** The cost of covering `coveredM` of route in this move. */
 function strideCost(coveredM: number, from: Hypothesis, to: Candidate, move: Move): number {
-  const { sec, chordM, noiseM } = move;
-  const pacedM = Math.min(from.paceMps * sec, chordM + from.paceMps * Math.max(0, sec - STRAIGHT_SEC));
+  const { unseenSec, chordM, noiseM } = move;
+  const pacedM = Math.min(
+    from.paceMps * unseenSec,
+    chordM + from.paceMps * Math.max(0, unseenSec - STRAIGHT_SEC),
+  );
   // On the inside of a corner, the nearest point leaps from one side of it to the other.
-  const cornerM = Math.min(from.awayM + to.awayM, noiseReachM(move));
+  const cornerM = Math.min(from.at.awayM + to.awayM, noiseReachM(move));
   const skippedM = coveredM - ROUTE_PER_CHORD.max * Math.max(chordM, pacedM) - Math.max(noiseM, cornerM);
-  const shortM = move.isInterrupted ? 0 : ROUTE_PER_CHORD.min * chordM - coveredM - noiseReachM(move);
+  const shortM = move.hasLeft ? 0 : ROUTE_PER_CHORD.min * chordM - coveredM - noiseReachM(move);
   const offPace = Math.abs(coveredM - pacedM) / (PACE.sigmas * noiseM + PACE.share * pacedM);
   const paceCost = pacedM > noiseReachM(move) ? Math.min(PACE.maxCost, offPace) : 0;
   return skipCost(Math.max(0, skippedM, shortM)) + paceCost;
 }
 
-/** The emission cost of one sample. The first sigma is free. */
-function distanceCost(awayM: number, noiseM: number): number {
-  const excess = Math.max(0, awayM / noiseM - 1);
-  return excess < OUTLIER_SIGMAS ? (excess * excess) / 2 : OUTLIER_SIGMAS * (excess - OUTLIER_SIGMAS / 2);
+function huberLoss(sigmas: number): number {
+  return sigmas < OUTLIER_SIGMAS ? (sigmas * sigmas) / 2 : OUTLIER_SIGMAS * (sigmas - OUTLIER_SIGMAS / 2);
 }
 
-export function costOf({ transitionCost, emissionCost, slipM, awayM }: Hypothesis, { noiseM }: Move): number {
-  const slipCost = TURN_BACK.cost * (slipM / (TURN_BACK.slipSigmas * noiseM)) ** 2;
-  return transitionCost + emissionCost + slipCost + LATEST_FIX_WEIGHT * distanceCost(awayM, noiseM);
+/** The emission cost of one sample. The first sigma is free. */
+const residualCost = (residualM: number, noiseM: number): number =>
+  huberLoss(Math.max(0, residualM / noiseM - 1));
+
+/** The hypothesis, with `cost` worked out from its parts. */
+export function costed(hypothesis: Hypothesis, { noiseM }: Move): Hypothesis {
+  const { transitionCost, emissionCost, bias, residualM, slipM } = hypothesis;
+  hypothesis.cost =
+    transitionCost +
+    emissionCost +
+    TURN_BACK.cost * (slipM / (TURN_BACK.slipSigmas * noiseM)) ** 2 +
+    huberLoss(lengthOf(bias.x, bias.y) / BIAS.usualM) +
+    LATEST_FIX_WEIGHT * residualCost(residualM, noiseM);
+  return hypothesis;
+}
+
+function turnBackCost(direction: TravelDirection, { resumable, hasLeft }: Move): number {
+  if (direction === resumable) return TURN_BACK.resumingCost;
+  return hasLeft ? TURN_BACK.returningCost : TURN_BACK.cost;
 }
 
 function extend(
@@ -102,8 +143,8 @@ function extend(
   direction: TravelDirection,
   move: Move,
 ): Hypothesis {
-  const { sec, chordM, groundM, isInterrupted } = move;
-  let aheadM = (to.simplifiedM - from.simplifiedM) * direction;
+  const { sec, chordM, groundM, noiseM, samples, hasLeft } = move;
+  let aheadM = (to.simplifiedM - from.at.simplifiedM) * direction;
   let { transitionCost } = from;
   if (course.isLoop && aheadM < -simplifiedLengthM(course) / 2) {
     aheadM += simplifiedLengthM(course);
@@ -115,58 +156,66 @@ function extend(
   let slipM = Math.max(0, from.slipM - Math.max(aheadM, -reachM) - SLIP_FADE_MPS * sec);
   let runM = Math.max(0, from.runM + Math.max(-reachM, Math.min(reachM, aheadM)));
   if (direction !== from.direction) {
-    transitionCost += isInterrupted ? TURN_BACK.interruptedCost : TURN_BACK.cost;
+    transitionCost += turnBackCost(direction, move);
     slipM = Math.max(0, -aheadM);
-    runM = isInterrupted ? 0 : Math.max(0, from.slipM + Math.min(reachM, aheadM));
-  } else if (isInterrupted) {
+    runM = hasLeft ? 0 : Math.max(0, from.slipM + Math.min(reachM, aheadM));
+  } else if (hasLeft) {
     if (aheadM < -reachM) transitionCost += REJOIN_BEHIND_COST;
     slipM = 0;
   }
 
-  const samples = Math.min(SAMPLE.maxPerFix, groundM / SAMPLE.everyM, sec / SAMPLE.everySec);
+  // Only the part of the bias that lies across the trace shows, and only that part is learnt.
+  const { offset, tangent } = to;
+  const acrossM = (offset.y - from.bias.y) * tangent.x - (offset.x - from.bias.x) * tangent.y;
+  const residualM = lengthOf(acrossM, offset.x * tangent.x + offset.y * tangent.y);
+  const maxStepM = BIAS.maxStepSigmas * noiseM;
+  const learntM = (Math.max(-maxStepM, Math.min(maxStepM, acrossM)) * samples) / (move.biasSamples + samples);
+
   const stalledM = ROUTE_PER_CHORD.min * Math.min(groundM, chordM) - Math.abs(aheadM) - STALL.slackM;
-  const stallCost = isInterrupted ? 0 : Math.max(0, Math.min(STALL.maxCost, stalledM / SKIP.mPerCost));
-  const fadedCost = from.emissionCost / (1 + samples / SAMPLE.remembered);
+  const stallCost = hasLeft ? 0 : Math.max(0, Math.min(STALL.maxCost, stalledM / SKIP.mPerCost));
+  const fadedCost = from.emissionCost / (1 + samples / REMEMBERED_SAMPLES);
   const pacedM =
     Math.min(Math.abs(aheadM), PACE.maxPerChord * chordM + from.paceMps * sec) * Math.sign(aheadM);
-  return {
-    segment: to.segment,
-    simplifiedM: to.simplifiedM,
-    awayM: to.awayM,
+  const hypothesis = {
+    at: to,
     direction,
     transitionCost,
-    emissionCost: fadedCost + samples * distanceCost(to.awayM, move.noiseM) + stallCost,
+    emissionCost: fadedCost + samples * residualCost(residualM, noiseM) + stallCost,
+    bias: { x: from.bias.x - learntM * tangent.y, y: from.bias.y + learntM * tangent.x },
+    residualM,
     slipM,
     runM,
     paceMps: Math.max(0, (from.paceMps * PACE.memorySec + pacedM) / (PACE.memorySec + sec)),
+    cost: 0,
   };
+  return costed(hypothesis, move);
 }
 
 export function initialHypotheses(
   course: Course,
   candidates: Candidate[],
   paceMps: number,
-  noiseM: number,
+  move: Move,
 ): Hypothesis[] {
   const { reverse, midway, atFinish, nearEndM } = INITIAL_COST;
-  return candidates.flatMap(({ segment, simplifiedM, awayM }) =>
+  return candidates.flatMap((at) =>
     DIRECTIONS.map((direction) => {
-      const ends = [simplifiedM, simplifiedLengthM(course) - simplifiedM];
+      const ends = [at.simplifiedM, simplifiedLengthM(course) - at.simplifiedM];
       const [doneM, leftM] = direction === 1 ? ends : ends.reverse();
       const placeCost = doneM < nearEndM ? 0 : leftM < nearEndM ? atFinish : midway;
-      const transitionCost = (direction === 1 ? 0 : reverse) + placeCost;
-      const emissionCost = distanceCost(awayM, noiseM);
-      return {
-        segment,
-        simplifiedM,
-        awayM,
+      const hypothesis = {
+        at,
         direction,
-        transitionCost,
-        emissionCost,
+        transitionCost: (direction === 1 ? 0 : reverse) + placeCost,
+        emissionCost: 0,
+        bias: { x: BIAS.firstShare * at.offset.x, y: BIAS.firstShare * at.offset.y },
+        residualM: (1 - BIAS.firstShare) * at.awayM,
         slipM: 0,
         runM: 0,
         paceMps,
+        cost: 0,
       };
+      return costed(hypothesis, move);
     }),
   );
 }
@@ -175,10 +224,9 @@ export function initialHypotheses(
 function shortlist(candidates: Candidate[], hypotheses: Hypothesis[], move: Move): Candidate[] {
   if (candidates.length <= BEAM.nearestCandidates) return candidates;
   const chosen = new Set(candidates.slice(0, BEAM.nearestCandidates));
-  for (const { simplifiedM, direction, paceMps } of hypotheses) {
-    const expectedM = simplifiedM + direction * Math.max(move.chordM, paceMps * move.sec);
-    const gapM = (candidate: Candidate): number =>
-      Math.abs(candidate.simplifiedM - expectedM) + candidate.awayM;
+  for (const hypothesis of hypotheses) {
+    const expectedM = hypothesis.at.simplifiedM + hypothesis.direction * expectedStrideM(hypothesis, move);
+    const gapM = ({ simplifiedM, awayM }: Candidate): number => Math.abs(simplifiedM - expectedM) + awayM;
     chosen.add(candidates.reduce((best, candidate) => (gapM(candidate) < gapM(best) ? candidate : best)));
   }
   return [...chosen];
@@ -195,12 +243,10 @@ export function nextHypotheses(
   for (const candidate of shortlist(candidates, hypotheses, move)) {
     for (const direction of DIRECTIONS) {
       let best = extend(course, hypotheses[0], candidate, direction, move);
-      let least = costOf(best, move);
       for (let i = 1; i < hypotheses.length; i++) {
-        if (hypotheses[i].transitionCost >= least) continue;
+        if (hypotheses[i].transitionCost >= best.cost) continue;
         const extended = extend(course, hypotheses[i], candidate, direction, move);
-        const cost = costOf(extended, move);
-        if (cost < least) [best, least] = [extended, cost];
+        if (extended.cost < best.cost) best = extended;
       }
       next.push(best);
     }
@@ -208,11 +254,13 @@ export function nextHypotheses(
   return next;
 }
 
-/** The hypotheses within the beam, likeliest first. */
-export function rank(hypotheses: Hypothesis[], move: Move): Hypothesis[] {
-  const ranked = hypotheses.sort(
-    (a, b) => costOf(a, move) - costOf(b, move) || b.direction - a.direction || a.simplifiedM - b.simplifiedM,
+/** Sorts in place. */
+export function likeliestFirst(hypotheses: Hypothesis[]): Hypothesis[] {
+  return hypotheses.sort(
+    (a, b) => a.cost - b.cost || b.direction - a.direction || a.at.simplifiedM - b.at.simplifiedM,
   );
-  const limit = costOf(ranked[0], move) + BEAM.cost;
-  return ranked.filter((hypothesis, i) => i < BEAM.hypotheses && costOf(hypothesis, move) <= limit);
+}
+
+export function withinBeam(ranked: Hypothesis[]): Hypothesis[] {
+  return ranked.filter(({ cost }, i) => i < BEAM.hypotheses && cost <= ranked[0].cost + BEAM.cost);
 }

@@ -1,4 +1,4 @@
-import { projectOnSegment } from '../geo/segment';
+import { lengthOf, projectOnSegment, type Vector } from '../geo/segment';
 import { M_PER_DEG_LAT, RAD_PER_DEG, type Position } from '../geo/sphere';
 import { SIMPLIFY_TOLERANCE_M, type Course } from './course';
 
@@ -19,6 +19,10 @@ interface Projection {
 export interface Candidate {
   segment: number;
   simplifiedM: number;
+  /** From the trace to the position, in metres east and north. */
+  offset: Vector;
+  /** The direction of the trace as drawn, of length 1. */
+  tangent: Vector;
   awayM: number;
 }
 
@@ -50,17 +54,18 @@ export function distanceAlong(along: Float64Array, { segment, share }: Projectio
 }
 
 /** The nearest point of the trace itself, within one segment of the simplified trace. */
-export function projectOnTrace(
-  { trace, traceIndex }: Course,
-  segment: number,
-  point: QueryPoint,
-): Projection {
+function projectOnTrace({ trace, traceIndex }: Course, segment: number, point: QueryPoint): Projection {
   let nearest = projectOn(trace, traceIndex[segment], point);
   for (let i = traceIndex[segment] + 1; i < traceIndex[segment + 1]; i++) {
     const projection = projectOn(trace, i, point);
     if (projection.awayM < nearest.awayM) nearest = projection;
   }
   return nearest;
+}
+
+/** How far a candidate for `point` lies from the start of the trace itself. */
+export function alongTraceM(course: Course, { segment }: Candidate, point: QueryPoint): number {
+  return distanceAlong(course.along, projectOnTrace(course, segment, point));
 }
 
 /** A radius in the index's units that takes in all within `radiusM` of a point. */
@@ -82,6 +87,22 @@ export function nearestProjection(course: Course, point: QueryPoint): Projection
   return nearest;
 }
 
+function candidateAt(course: Course, projection: Projection, { lat, lng, mPerLng }: QueryPoint): Candidate {
+  const { segment, share, awayM } = projection;
+  const a = course.simplifiedTrace[segment];
+  const b = course.simplifiedTrace[segment + 1];
+  const x = (b.lng - a.lng) * mPerLng;
+  const y = (b.lat - a.lat) * M_PER_DEG_LAT;
+  const spanM = lengthOf(x, y) || 1;
+  return {
+    segment,
+    simplifiedM: distanceAlong(course.simplifiedAlong, projection),
+    offset: { x: (lng - a.lng) * mPerLng - share * x, y: (lat - a.lat) * M_PER_DEG_LAT - share * y },
+    tangent: { x: x / spanM, y: y / spanM },
+    awayM,
+  };
+}
+
 /** Each place within `radiusM` where the route comes closest before it draws away again, nearest first. */
 export function candidatesNear(course: Course, point: QueryPoint, radiusM: number): Candidate[] {
   const x = point.lng * course.lngScale;
@@ -97,7 +118,7 @@ export function candidatesNear(course: Course, point: QueryPoint, radiusM: numbe
     const isCorner = share === 1 && segment + 2 < course.simplifiedTrace.length;
     if (isCorner && projectOn(course.simplifiedTrace, segment + 1, point).awayM < awayM - ROUNDING_M)
       continue;
-    candidates.push({ segment, simplifiedM: distanceAlong(course.simplifiedAlong, projection), awayM });
+    candidates.push(candidateAt(course, projection, point));
   }
   return candidates.sort((a, b) => a.awayM - b.awayM || a.simplifiedM - b.simplifiedM);
 }

@@ -1,86 +1,98 @@
 // Finds where on the route the walker is, by hidden Markov map matching: online Viterbi with a beam. Each fix gives
 // candidates (locate.ts). The cheapest path to each, in each direction, is a hypothesis (hypotheses.ts). The cheapest
-// of all leads, apart from ties on a shared path (overlaps.ts), and sets the direction of travel (travelDirection.ts).
-import type { UsableFix } from '../activity/track';
+// of all leads, apart from ties on a shared path (overlaps.ts). Guidance follows it with hysteresis (travel.ts).
 import { lengthOf } from '../geo/segment';
-import { M_PER_DEG_LAT, type Position } from '../geo/sphere';
+import type { Position } from '../geo/sphere';
 import type { Course } from './course';
-import { initialHypotheses, nextHypotheses, rank, type Hypothesis, type Move } from './hypotheses';
-import { distanceAlong, projectOnTrace, type Candidate, type QueryPoint } from './locate';
-import { continues } from './overlaps';
-import { nextTravelState, withLeaderFirst, type TravelState } from './travelDirection';
+import {
+  expectedStrideM,
+  initialHypotheses,
+  nextHypotheses,
+  withinBeam,
+  type Hypothesis,
+  type Move,
+} from './hypotheses';
+import { alongTraceM, type Candidate, type QueryPoint } from './locate';
+import { vectorTo, type Motion } from './motion';
+import { rankWithOverlaps } from './overlaps';
+import { isElsewhere, nextTravel, remotenessM, type Travel } from './travel';
 
 /** Where the walker is on the route, from the first time that they reach it. */
 export interface RouteMatcher {
   /** The leader first. */
   hypotheses: Hypothesis[];
+  /** The leader's place on the trace as drawn. */
   alongM: number;
-  travel: TravelState;
+  travel: Travel;
   /** Where the hypotheses were made, and when the last fix was matched. */
   last: Position & { timeMs: number };
-  /** The usual time between fixes, which one gap does not change much. */
-  intervalSec: number;
-  /** A point that follows the fixes once they leave a dead band around it, so that drift hardly moves it. */
-  trailing: Position;
-  /** Whether fixes have been left out since `last`. */
-  isInterrupted: boolean;
+  biasSamples: number;
+  /** Whether the walker has been off the route since `last`. */
+  hasLeft: boolean;
 }
 
-/** A fix on the route, its candidates, and what the odometer knows. */
+/** A fix on the route, and what is known of it. */
 interface Observation {
-  fix: UsableFix;
   point: QueryPoint;
   candidates: Candidate[];
+  motion: Motion;
   usualPaceMps: number;
   isAtRest: boolean;
-  /** A receiver can be rougher than its accuracy admits. */
-  roughM: number;
 }
 
-/** Accuracy is a radius of about two sigmas. The floor allows for the trace's own error. */
-const NOISE = { minM: 5, perAccuracy: 0.5 };
-/** Roughness is measured on means, which hide some noise, where fixes come within `averagedSec` of each other. */
-const NOISE_PER_ROUGHNESS = { averaged: 1.7, single: 1.2, averagedSec: 2 };
-/** The radius of the dead band, which holds most drift. */
-const DEAD_BAND_SIGMAS = 1.5;
+/** An error lasts a while, so one independent sample of it takes both this distance and this time. */
+const SAMPLE = { everyM: 15, everySec: 8, maxPerFix: 2 };
+/** A bias is the mean of this many samples: few at first, so that it is soon learnt. */
+const BIAS_SAMPLES = { first: 1.5, most: 10 };
 /** No drift goes this far: the rest is over, whatever the odometer says. */
 const REST_SIGMAS = 7;
+/** A gap this long that ends where it began was a rest, and no lap. */
+const SILENT_REST_SEC = 120;
 /** Between fixes within `sec`, a hop of up to `m` along the route is spread over them, `slackM` at a time. */
 const HOP = { sec: 5, m: 45, slackM: 6 };
-/** One gap lengthens the usual interval by no more than this factor. */
-const MAX_INTERVAL_GROWTH = 2;
 
-function metresTo({ lat, lng, mPerLng }: QueryPoint, to: Position): number {
-  return lengthOf((lng - to.lng) * mPerLng, (lat - to.lat) * M_PER_DEG_LAT);
-}
-
-function moveSince(before: RouteMatcher | null, { fix, point, roughM }: Observation): Move {
-  const { averaged, single, averagedSec } = NOISE_PER_ROUGHNESS;
-  const perRoughM = before && before.intervalSec <= averagedSec ? averaged : single;
-  const noiseM = Math.max(NOISE.minM, NOISE.perAccuracy * fix.accuracyM, perRoughM * roughM);
-  if (!before) return { sec: 0, chordM: 0, groundM: 0, noiseM, isInterrupted: false };
+function moveSince(before: RouteMatcher | null, { point, motion }: Observation): Move {
+  const { noiseM, groundM, timeMs } = motion;
+  const sec = before ? (timeMs - before.last.timeMs) / 1000 : 0;
+  const { x, y } = vectorTo(point, before?.last ?? point);
+  const chordM = lengthOf(x, y);
+  const hasLeft = before?.hasLeft ?? false;
+  const wasResting = sec > SILENT_REST_SEC && chordM < REST_SIGMAS * noiseM;
   return {
-    sec: (fix.timeMs - before.last.timeMs) / 1000,
-    chordM: metresTo(point, before.last),
-    groundM: Math.max(0, metresTo(point, before.trailing) - DEAD_BAND_SIGMAS * noiseM),
+    unseenSec: hasLeft || wasResting ? 0 : sec,
+    sec,
+    chordM,
+    groundM,
     noiseM,
-    isInterrupted: before.isInterrupted,
-  };
-}
-
-function nextTrailing(trailing: Position, to: Position, { groundM, noiseM }: Move): Position {
-  const share = groundM / (groundM + DEAD_BAND_SIGMAS * noiseM);
-  return {
-    lat: trailing.lat + (to.lat - trailing.lat) * share,
-    lng: trailing.lng + (to.lng - trailing.lng) * share,
+    samples: Math.min(SAMPLE.maxPerFix, groundM / SAMPLE.everyM, sec / SAMPLE.everySec),
+    biasSamples: before?.biasSamples ?? BIAS_SAMPLES.first,
+    hasLeft,
+    resumable:
+      before?.travel.isSettled && before.hypotheses[0].direction !== before.travel.direction
+        ? before.travel.direction
+        : null,
   };
 }
 
 /** Noise on the inside of a corner would otherwise hop over a turn before its cue. */
-function rateLimited(fromM: number, toM: number, { paceMps }: Hypothesis, move: Move): number {
-  if (move.isInterrupted || move.sec > HOP.sec || Math.abs(toM - fromM) > HOP.m) return toM;
-  const reachM = Math.max(move.chordM, paceMps * move.sec) + HOP.slackM;
+function rateLimited(fromM: number, toM: number, leader: Hypothesis, move: Move): number {
+  if (move.hasLeft || move.sec > HOP.sec || Math.abs(toM - fromM) > HOP.m) return toM;
+  const reachM = expectedStrideM(leader, move) + HOP.slackM;
   return Math.max(fromM - reachM, Math.min(fromM + reachM, toM));
+}
+
+/** An hour of drift would in the end favour some rival, so the hypotheses stand still during a rest. */
+function resting(course: Course, before: RouteMatcher, observation: Observation, move: Move): RouteMatcher {
+  const { candidates, point, motion } = observation;
+  const [leader] = before.hypotheses;
+  const gapM = ({ simplifiedM, awayM }: Candidate): number =>
+    Math.abs(simplifiedM - leader.at.simplifiedM) + awayM;
+  const at = candidates.reduce((best, candidate) => (gapM(candidate) < gapM(best) ? candidate : best));
+  const isNear = !isElsewhere(course, at.simplifiedM, leader, move);
+  const alongM = isNear ? alongTraceM(course, at, point) : before.alongM;
+  const travel = { ...before.travel, skippedM: 0 };
+  if (travel.alongM === before.alongM) travel.alongM = alongM;
+  return { ...before, alongM, travel, last: { ...before.last, timeMs: motion.timeMs } };
 }
 
 export function matchFix(
@@ -88,38 +100,36 @@ export function matchFix(
   before: RouteMatcher | null,
   observation: Observation,
 ): RouteMatcher {
-  const { fix, point, candidates, usualPaceMps } = observation;
-  const { lat, lng, timeMs } = fix;
+  const { point, candidates, motion, usualPaceMps } = observation;
   const move = moveSince(before, observation);
-  const alongOf = ({ segment }: Hypothesis): number =>
-    distanceAlong(course.along, projectOnTrace(course, segment, point));
+  // A frozen receiver repeats one position, which tells no more than a gap in the fixes.
+  if (before && move.chordM === 0 && before.travel.skippedM === 0) return before;
+  if (before && observation.isAtRest && !move.hasLeft && move.chordM < REST_SIGMAS * move.noiseM)
+    return resting(course, before, observation, move);
+
+  const was = before?.travel ?? null;
   const extended = before
     ? nextHypotheses(course, before.hypotheses, candidates, move)
-    : initialHypotheses(course, candidates, usualPaceMps, move.noiseM);
-  let ranked = rank(extended, move);
-  if (before) ranked = withLeaderFirst(course, ranked, before.hypotheses[0], before.travel, move);
-  const trailing = nextTrailing(before?.trailing ?? fix, fix, move);
-
-  // An hour of drift would in the end favour some rival, so the hypotheses stand still during a rest.
-  if (before && observation.isAtRest && !move.isInterrupted && move.chordM < REST_SIGMAS * move.noiseM) {
-    const held = before.hypotheses.find(({ direction }) => direction === before.travel.direction);
-    const successor = held && ranked.find((each) => continues(each, held, move));
-    const alongM = successor ? alongOf(successor) : before.alongM;
-    return { ...before, alongM, last: { ...before.last, timeMs }, trailing };
+    : initialHypotheses(course, candidates, usualPaceMps, move);
+  let hypotheses = withinBeam(
+    rankWithOverlaps(extended, (each) => remotenessM(course, was, each, move), move),
+  );
+  const [leader] = hypotheses;
+  const nearestM = alongTraceM(course, leader.at, point);
+  const alongM = before ? rateLimited(before.alongM, nearestM, leader, move) : nearestM;
+  const travel = nextTravel(course, was, before?.hypotheses[0] ?? null, hypotheses, alongM, move);
+  // Once a turn-back is announced, taking it back costs as much as another.
+  if (was?.isSettled && travel.direction !== was.direction) {
+    hypotheses = hypotheses.filter(
+      (each) => each.direction === travel.direction || isElsewhere(course, travel.simplifiedM, each, move),
+    );
   }
-
-  const [leader] = ranked;
-  const { travel, hypotheses } = nextTravelState(course, before?.travel ?? null, ranked, move);
   return {
     hypotheses,
-    alongM: before ? rateLimited(before.alongM, alongOf(leader), leader, move) : alongOf(leader),
+    alongM,
     travel,
-    last: { lat, lng, timeMs },
-    intervalSec: Math.min(
-      move.sec,
-      before?.intervalSec ? MAX_INTERVAL_GROWTH * before.intervalSec : Infinity,
-    ),
-    trailing,
-    isInterrupted: false,
+    last: { lat: point.lat, lng: point.lng, timeMs: motion.timeMs },
+    biasSamples: Math.min(BIAS_SAMPLES.most, move.biasSamples + move.samples),
+    hasLeft: false,
   };
 }

@@ -12,3 +12,8 @@ export const CHAINED_TURN_M = 40;
 export const OFF_ROUTE = { awayM: 40, fixes: 3, accuracyM: 25, repeatMs: 60_000 };
 export const BACK_ON_ROUTE_M = 25;
 export const WEAK_GPS_MS = 30_000;
+
+/** A walker who sets off further than this from the trace is on the way to it. */
+export const APPROACH_M = 150;
+/** A hazard is announced this far before it begins. */
+export const HAZARD_WARNING_M = 100;

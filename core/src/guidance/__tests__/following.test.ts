@@ -89,11 +89,11 @@ test('a lone jump along the route moves nothing and says nothing', () => {
   expect(lines[200].alongM).toBe(lines[199].alongM);
 });
 
-test('the view points to the route before it is reached and while off it, and to the next turn on it', () => {
+test('the view points to the start from afar, to the route while off it, and to the next turn on it', () => {
   const course = courseOf(CASES.line.trace);
   const at = (path) => viewOf(course, run(course, simulateWalk(draw(path))).state);
-  const before = at('200,-3000 200,-2990');
-  expect(before).toMatchObject({ alongM: null, next: null, wayBack: { distanceM: 2990 } });
+  const before = at('0,-3000 0,-2990');
+  expect(before).toMatchObject({ alongM: null, approaching: true, next: null, wayBack: { distanceM: 2990 } });
   expect(Math.cos((before.wayBack.bearingDeg * Math.PI) / 180)).toBeCloseTo(1);
   expect(at('0,0 200,0')).toMatchObject({
     alongM: 200,

@@ -1,7 +1,6 @@
 import { totalsOf } from '../../activity/odometer';
 import { turnListsOf } from '../../route/turns/turnLists';
-import { prepareCourse, progressInDirection } from '../course';
-import { turnsInDirection } from '../cues';
+import { marksInDirection, prepareCourse, progressInDirection, shorterWayM } from '../course';
 import { guide, startGuidance } from '../step';
 import { progressOf } from '../view';
 
@@ -49,8 +48,8 @@ function owedCues(course, fixes) {
     const [fromM, lastM, nowM] = [from, last.truth, truth].map(({ alongM }) =>
       progressInDirection(course, truth.direction, alongM),
     );
-    turnsInDirection(course, truth.direction).forEach(({ progressM, maneuver }, index, turns) => {
-      if (maneuver === 'arrive' || progressM <= lastM || progressM > nowM) return;
+    marksInDirection(course, truth.direction).turns.forEach(({ progressM, maneuver }, index, turns) => {
+      if (progressM >= course.lengthM || progressM <= lastM || progressM > nowM) return;
       const atM = Math.round(progressInDirection(course, truth.direction, progressM));
       const spacingM = progressM - (turns[index - 1]?.progressM ?? 0);
       if (progressM - fromM > 140 && spacingM > 100) owed.push({ atM, maneuver, inM: 100 });
@@ -60,14 +59,17 @@ function owedCues(course, fixes) {
   return owed;
 }
 
-/** All that went wrong with what was said, in words. `slackM` is how far from its mark a cue may come. */
+/** All that went wrong with what was said, in words. `slackM` is how far from its mark a cue may come, besides the
+ * three seconds by which it leads a cyclist. */
 export function faultsOf(
   course,
-  { turned = 0, alerts = 0, finishes },
+  { turned = 0, alerts = 0, skips = 0 },
   fixes,
   { events, ofType },
   slackM = 30,
 ) {
+  const [before, last] = fixes.slice(-3);
+  const earlyM = (3000 * (last.walkedM - before.walkedM)) / (last.timeMs - before.timeMs);
   const faults = [];
   const cues = ofType('cue');
   const name = ({ maneuver, inM, atM }) => `${maneuver} ${inM} at ${atM}`;
@@ -80,8 +82,8 @@ export function faultsOf(
   }
   for (const cue of cues) {
     const { truth } = cue.input;
-    const aheadM = truth && (cue.atM - truth.alongM) * truth.direction;
-    if (truth && (aheadM > cue.inM + slackM || aheadM < Math.min(cue.inM - 20, 60) - slackM)) {
+    const aheadM = truth && shorterWayM(course, cue.atM - truth.alongM) * truth.direction;
+    if (truth && (aheadM > cue.inM + earlyM + slackM || aheadM < Math.min(cue.inM - 20, 60) - slackM)) {
       faults.push(`said ${name(cue)} from ${Math.round(truth.alongM)}`);
     }
   }
@@ -90,8 +92,9 @@ export function faultsOf(
   if (ofType('back_on_route').length > alerts || (alerts === 0 && ofType('off_route').length > 0)) {
     faults.push('false alert');
   }
+  if (ofType('skipped').length !== skips) faults.push(`skipped ${ofType('skipped').length} times`);
   const arrivals = events.filter(({ type }) => type === 'arrived');
-  const isEarly = ({ input }) => !finishes && fixes.at(-1).walkedM - input.walkedM > 20 + slackM;
+  const isEarly = ({ input }) => fixes.at(-1).walkedM - input.walkedM > 20 + slackM;
   if (arrivals.length !== 1 || arrivals.some(isEarly)) {
     faults.push(`arrived at [${arrivals.map(({ input }) => Math.round(input.walkedM))}]`);
   }

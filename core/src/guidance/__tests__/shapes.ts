@@ -23,7 +23,7 @@ const LAPS = draw('-300,0 300,0 300,300 0,300 0,0 300,0 300,300 0,300 0,0 600,0'
 
 /**
  * What guidance must hold on. A walk is a list of legs: `[fromM, toM]` follows the route in either direction, and a
- * line leaves it. `turned` is how often a change of direction must be announced.
+ * line leaves it. `turned` is how often a change of direction must be announced, and `skips` a skip.
  */
 export const CASES = {
   line: { trace: LINE },
@@ -47,7 +47,13 @@ export const CASES = {
     turned: 1,
   },
   'joining mid-route': { trace: LINE, legs: [draw('700,800 700,400'), [1100, Infinity]], alerts: 1 },
-  'joining the other way': { trace: LOOP, legs: [[1900, 0]] },
+  'joining the other way': {
+    trace: LOOP,
+    legs: [
+      [1900, 0],
+      [Infinity, 1900],
+    ],
+  },
   'joining on switchbacks': { trace: zigzag(12, 120, 15), legs: [[660, Infinity]] },
   'round from mid-loop': {
     trace: LOOP,
@@ -55,7 +61,6 @@ export const CASES = {
       [1900, Infinity],
       [0, 1900],
     ],
-    finishes: true,
   },
   'turning back': {
     trace: LINE,
@@ -90,7 +95,7 @@ export const CASES = {
     ],
     turned: 1,
   },
-  shortcut: { trace: LINE, legs: [[0, 300], draw('300,0 650,400'), [1050, Infinity]], alerts: 2 },
+  shortcut: { trace: LINE, legs: [[0, 300], draw('300,0 650,400'), [1050, Infinity]], alerts: 2, skips: 2 },
   'cutting a switchback': {
     trace: zigzag(12, 200, 15),
     legs: [

@@ -1,0 +1,233 @@
+// The leading hypothesis can change at any fix, but a walker must not be told that they turned back, and then that
+// they did not. So the place and direction that guidance speaks for follow the leader with hysteresis. Above all,
+// retracing what may have been a wrong fork is no turn-back.
+import { partitionPoint } from '../binarySearch';
+import {
+  marksInDirection,
+  progressInDirection,
+  shorterWayM,
+  simplifiedLengthM,
+  type Course,
+  type TravelDirection,
+} from './course';
+import { expectedStrideM, isOnTrace, noiseReachM, type Hypothesis, type Move } from './hypotheses';
+import { overlap, SAME_PATH_M } from './overlaps';
+
+export interface Travel {
+  direction: TravelDirection;
+  /** Where the walker is taken to be. Both hold while the leader is elsewhere. */
+  alongM: number;
+  simplifiedM: number;
+  /** The most headway seen in this direction. */
+  headwayM: number;
+  /** How much of the latest headway may have been on a wrong fork. Under zero, they have retraced the route itself. */
+  unsureM: number;
+  /** The headway still to come that counts as unsure, wherever the fixes lie. */
+  probationM: number;
+  /** The leader's headway since it began to disagree, in place or direction. */
+  contraryM: number;
+  /** The route that the latest move left out. */
+  skippedM: number;
+  /** Whether the walker has gone far enough for a change of direction to be a turn-back. */
+  isSettled: boolean;
+  /** Whether the leader agrees, and is sure enough to give cues from. */
+  isSure: boolean;
+}
+
+/** Further along the route than noise or a cut corner can explain. */
+const ELSEWHERE_M = 60;
+/** Headway that shows a walker's direction through noise. From the start of a line there is only one. */
+const SURE_RUN_M = { anywhere: 20, loopStart: 8, lineStart: 0 };
+/** A run that began this near the start began at the start. */
+const START_M = 40;
+/** Headway that settles the direction. Joined on a switchback, it can take a whole leg. */
+const SETTLED_RUN_M = { usual: 50, inDoubt: 150 };
+/** Headway that bears out a leader elsewhere. Going against the route, the walker may be on a wrong fork. */
+const ELSEWHERE_RUN_M = { onward: 15, against: 65 };
+/** A turn-back needs this much of the route itself retraced, which is more than noise at a junction. */
+const RETRACED_M = 25;
+/**
+ * Unsure headway. A wrong fork can pass for the route this far after a turn. A walker who comes back to the route may
+ * meet it at the wrong place, and one who hears of a skip needs time to turn. Nothing is unsure for over `mostM`.
+ */
+const UNSURE = { afterTurnM: 80, afterReturnM: 50, afterSkipM: 200, mostM: 250 };
+/** Among overlaps, turning back counts as this far: where the route itself doubles back, the walker follows it. */
+const TURN_BACK_REMOTENESS_M = 200;
+/** The longest that a turn-back waits for a clear lead. One error can last a cyclist this far. */
+const MAX_WAIT_M = 150;
+/** Leads over the other direction: odds of about 20 and 150 to one. */
+const LEAD_COST = { clear: 3, decisive: 5 };
+/** A skip is worth telling from `minM`, beyond `perStride` times what the walker could have covered. */
+const TOLD_SKIP = { minM: 200, perStride: 1.5 };
+
+function gapM(course: Course, fromM: number, { at }: Hypothesis): number {
+  return shorterWayM(course, at.simplifiedM - fromM, simplifiedLengthM(course));
+}
+
+export function isElsewhere(course: Course, fromM: number, hypothesis: Hypothesis, move: Move): boolean {
+  return Math.abs(gapM(course, fromM, hypothesis)) > ELSEWHERE_M + expectedStrideM(hypothesis, move);
+}
+
+function progressOf(course: Course, { at, direction }: Hypothesis): number {
+  return direction === 1 ? at.simplifiedM : simplifiedLengthM(course) - at.simplifiedM;
+}
+
+/** The preference among overlaps: the nearest to where the walker was, or at first the earliest as drawn. */
+export function remotenessM(
+  course: Course,
+  travel: Travel | null,
+  hypothesis: Hypothesis,
+  move: Move,
+): number {
+  if (travel?.isSettled)
+    return (
+      Math.max(
+        0,
+        Math.abs(gapM(course, travel.simplifiedM, hypothesis)) - expectedStrideM(hypothesis, move),
+      ) + (hypothesis.direction === travel.direction ? 0 : TURN_BACK_REMOTENESS_M)
+    );
+  return progressOf(course, hypothesis) + (hypothesis.direction === 1 ? 0 : simplifiedLengthM(course));
+}
+
+/** How much cheaper the leader is than the best hypothesis in the other direction. */
+function leadOverOpposite(ranked: Hypothesis[]): number {
+  const rival = ranked.find(({ direction }) => direction !== ranked[0].direction);
+  return rival ? rival.cost - ranked[0].cost : Infinity;
+}
+
+/** The headway since the earliest turn that may have been missed. */
+function sinceTurnM(course: Course, direction: TravelDirection, alongM: number): number {
+  const { turns } = marksInDirection(course, direction);
+  const progressM = progressInDirection(course, direction, alongM);
+  const index = partitionPoint(turns.length, (i) => turns[i].progressM < progressM - UNSURE.afterTurnM);
+  return index < turns.length ? Math.max(0, progressM - turns[index].progressM) : 0;
+}
+
+function isSureOf(course: Course, leader: Hypothesis, headwayM: number, move: Move): boolean {
+  const fromStart = progressOf(course, leader) - leader.runM < START_M;
+  const sureRunM = SURE_RUN_M[!fromStart ? 'anywhere' : course.isLoop ? 'loopStart' : 'lineStart'];
+  return leader.slipM <= noiseReachM(move) && headwayM >= sureRunM;
+}
+
+/** The travel of a walker who is where the leader has them, and goes its way. */
+function following(course: Course, leader: Hypothesis, alongM: number, headwayM: number, move: Move): Travel {
+  return {
+    direction: leader.direction,
+    alongM,
+    simplifiedM: leader.at.simplifiedM,
+    headwayM,
+    unsureM: 0,
+    probationM: 0,
+    contraryM: 0,
+    skippedM: 0,
+    isSettled: true,
+    isSure: isSureOf(course, leader, headwayM, move),
+  };
+}
+
+/** Until the direction has settled, the leader is followed at once. */
+function settling(
+  course: Course,
+  before: Travel | null,
+  ranked: Hypothesis[],
+  alongM: number,
+  move: Move,
+): Travel {
+  const [leader] = ranked;
+  const headwayM = Math.max(before?.direction === leader.direction ? before.headwayM : 0, leader.runM);
+  // A walker who joins on a switchback may at first be taken for one going the other way on the next leg.
+  const isClear =
+    progressOf(course, leader) - leader.runM < START_M || leadOverOpposite(ranked) >= LEAD_COST.decisive;
+  const isSettled = headwayM >= SETTLED_RUN_M[isClear ? 'usual' : 'inDoubt'];
+  return { ...following(course, leader, alongM, headwayM, move), isSettled };
+}
+
+/** The walker has gone on at another place, in the same direction. */
+function landing(
+  course: Course,
+  before: Travel,
+  leader: Hypothesis,
+  alongM: number,
+  contraryM: number,
+  move: Move,
+): Travel {
+  const travel = following(course, leader, alongM, before.headwayM, move);
+  const aheadM = (alongM - before.alongM) * leader.direction - contraryM;
+  const strideM = (move.hasLeft ? 1 : TOLD_SKIP.perStride) * expectedStrideM(leader, move);
+  const isSkip = aheadM - strideM >= TOLD_SKIP.minM;
+  travel.skippedM = isSkip ? aheadM : 0;
+  travel.unsureM = contraryM + UNSURE.afterReturnM;
+  travel.probationM = isSkip ? UNSURE.afterSkipM : UNSURE.afterReturnM;
+  return travel;
+}
+
+/** Whether a walker who seems to have turned back may only have cut across to the next leg of a switchback. */
+function mayHaveCut(course: Course, ranked: Hypothesis[], contraryM: number, move: Move): boolean {
+  const [leader] = ranked;
+  const isCut = (rival: Hypothesis): boolean =>
+    rival.direction !== leader.direction &&
+    rival.cost < leader.cost + LEAD_COST.clear &&
+    isElsewhere(course, leader.at.simplifiedM, rival, move) &&
+    !overlap(rival, leader, SAME_PATH_M);
+  return contraryM < MAX_WAIT_M && ranked.some(isCut);
+}
+
+/** `ranked` follows on from the hypotheses that `previous` led. `alongM` is its leader's place on the trace. */
+export function nextTravel(
+  course: Course,
+  before: Travel | null,
+  previous: Hypothesis | null,
+  ranked: Hypothesis[],
+  alongM: number,
+  move: Move,
+): Travel {
+  if (!before?.isSettled || !previous) return settling(course, before, ranked, alongM, move);
+  const [leader] = ranked;
+  const { direction } = before;
+  const isSameLeader =
+    leader.direction === previous.direction && !isElsewhere(course, previous.at.simplifiedM, leader, move);
+  const stepM =
+    isSameLeader && isOnTrace(leader, move.noiseM)
+      ? gapM(course, previous.at.simplifiedM, leader) * leader.direction
+      : 0;
+  const contraryM = isSameLeader ? Math.max(0, before.contraryM + stepM) : 0;
+  const reversed = (): Travel => following(course, leader, alongM, leader.runM, move);
+
+  if (isElsewhere(course, before.simplifiedM, leader, move)) {
+    if (leader.direction === direction && contraryM >= ELSEWHERE_RUN_M.onward)
+      return landing(course, before, leader, alongM, contraryM, move);
+    if (contraryM >= ELSEWHERE_RUN_M.against && !mayHaveCut(course, ranked, contraryM, move))
+      return reversed();
+    return { ...before, contraryM, skippedM: 0, isSure: false };
+  }
+
+  const aheadM = gapM(course, before.simplifiedM, leader) * direction;
+  let unsureM = move.hasLeft
+    ? Math.max(before.unsureM + aheadM, UNSURE.afterReturnM)
+    : before.unsureM + aheadM;
+  const probationM = Math.max(0, before.probationM - aheadM);
+  if (leader.direction === direction) {
+    const travel = following(course, leader, alongM, Math.max(before.headwayM, leader.runM), move);
+    const isProven = isOnTrace(leader, move.noiseM) && probationM === 0 && aheadM > 0;
+    travel.unsureM = Math.min(unsureM, isProven ? sinceTurnM(course, direction, alongM) : UNSURE.mostM);
+    travel.probationM = Math.min(probationM, before.probationM);
+    if (move.hasLeft && aheadM - move.chordM >= TOLD_SKIP.minM) travel.skippedM = aheadM;
+    return travel;
+  }
+  unsureM = Math.min(unsureM, UNSURE.mostM);
+  if (
+    unsureM <= -RETRACED_M &&
+    leader.runM >= SURE_RUN_M.anywhere &&
+    !mayHaveCut(course, ranked, contraryM, move)
+  )
+    return reversed();
+  return {
+    ...before,
+    alongM,
+    simplifiedM: leader.at.simplifiedM,
+    unsureM,
+    contraryM,
+    skippedM: 0,
+    isSure: false,
+  };
+}
