@@ -1,6 +1,6 @@
 // Filters for heights that cannot be true. Each leaves a plausible profile exactly as it is.
 import { resample, type Trace } from '../geo/trace';
-import { climbTo, NO_CLIMB } from './climb';
+import { climbOf, climbTo, NO_CLIMB } from './climb';
 
 const SMOOTHING_M = 200;
 /** No path leaves the heights around it by more than `heightM`, and `slope` for each metre of the way. */
@@ -9,6 +9,8 @@ const SPIKE = { heightM: 20, slope: 0.8 };
 const MEDIAN_RADIUS = 5;
 /** Real ground does not turn from up to down, by 3 m or more, this many times within this distance. */
 const JITTER = { reversals: 7, withinM: 400 };
+/** Heights read from a terrain model ripple on steep slopes, and add less than both of these to the gain. */
+const HARMLESS = { share: 0.25, mPerKm: 35 };
 /** Fine enough for every point of a recording to count in the average. */
 const JITTER_STEP_M = 5;
 const MAX_JITTER_SAMPLES = 200_000;
@@ -76,5 +78,9 @@ export function withoutJitter(line: Trace, along: Float64Array): Trace {
   const steps = Math.min(MAX_JITTER_SAMPLES, Math.ceil(lengthM / JITTER_STEP_M) || 1);
   const heights = resample(line, steps + 1, along).map(({ ele = 0 }) => ele);
   const heightAt = smoothedProfile(heights, lengthM / steps || JITTER_STEP_M);
-  return line.map((point, i) => (isJittery[i] ? { ...point, ele: heightAt(along[i]) } : point));
+  const smoothed = line.map((point, i) => (isJittery[i] ? { ...point, ele: heightAt(along[i]) } : point));
+  const falseGainM = climb.gainM - climbOf(smoothed).gainM;
+  const isHarmless =
+    falseGainM < HARMLESS.share * climb.gainM && falseGainM < HARMLESS.mPerKm * (lengthM / 1000);
+  return isHarmless ? line : smoothed;
 }
