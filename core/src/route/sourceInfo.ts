@@ -12,7 +12,15 @@ export const practicalInfoSchema = z
   .partial();
 export type PracticalInfo = z.infer<typeof practicalInfoSchema>;
 
-export const IMPORT_WARNING_CODES = ['length_mismatch', 'unknown_difficulty', 'return_added'] as const;
+export const IMPORT_WARNING_CODES = [
+  'length_mismatch',
+  'unknown_difficulty',
+  'unknown_activity',
+  'return_added',
+  'not_a_loop',
+  'gap_bridged',
+  'wrong_way',
+] as const;
 
 /** A doubt about an imported route, for the operator and the moderator. `message` gives the figures, in English. */
 export interface ImportWarning {

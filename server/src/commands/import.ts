@@ -1,5 +1,6 @@
 import { ACTIVITY_KINDS, type ActivityKind } from '@sentier/core/route/model';
 import { Command, InvalidArgumentError, Option } from 'commander';
+import { describeImportCounts } from '../importing/importLog';
 import { FIELDS, type FieldNames } from '../importing/sourceRoute';
 import { withServices } from './context';
 
@@ -8,6 +9,7 @@ interface Flags {
   professional?: boolean;
   activity?: ActivityKind;
   field?: FieldNames;
+  credit?: string;
 }
 
 function addField(pair: string, earlier: FieldNames = {}): FieldNames {
@@ -19,24 +21,26 @@ function addField(pair: string, earlier: FieldNames = {}): FieldNames {
 }
 
 export const importCommand = new Command('import')
-  .description('load GPX and GeoJSON routes, as pending; importing a route again updates it')
-  .argument('<file...>', 'GPX or GeoJSON files')
+  .description('load routes, as pending; importing a route again updates it')
+  .argument('<file...>', 'GPX or GeoJSON files, or an .osm.pbf extract for its route relations')
   .option('--publish', 'publish the routes without a moderator')
   .option('--professional', 'give the routes the professional badge')
   .addOption(new Option('--activity <activity>', 'for routes whose file names none').choices(ACTIVITY_KINDS))
+  .option('--credit <text>', 'source and licence, for routes whose file gives none')
   .option(
     '--field <field=property>',
     `the GeoJSON property that holds a field (${FIELDS.join(', ')}); repeatable`,
     addField,
   )
-  .action((files: string[], { publish = false, professional = false, activity, field }: Flags) =>
+  .action((files: string[], { publish = false, professional = false, activity, field, credit }: Flags) =>
     withServices(async (services) => {
-      const { describeImportCounts, importFiles } = await import('../importing/importFiles');
+      const { importFiles } = await import('../importing/importFiles');
       const counts = await importFiles(services, files, {
         origin: 'import',
         publish,
         professional,
         fields: field,
+        credit,
         activityFor: () => activity,
       });
       console.log(describeImportCounts(counts));

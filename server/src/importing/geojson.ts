@@ -63,6 +63,7 @@ function routeOf(feature: unknown, collection: Record<string, unknown>, chosen: 
       ...fields,
       id: fields.id || (typeof id === 'string' || typeof id === 'number' ? String(id) : ''),
       parts,
+      warnings: [],
       // What converters from GPX call the times of the points.
       recorded:
         'coordTimes' in properties ||

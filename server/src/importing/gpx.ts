@@ -2,9 +2,10 @@ import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream';
 import type { TracePoint } from '@sentier/core/geo/trace';
 import { DecodeStream } from 'encoding-sniffer';
+import { decodeHTMLStrict } from 'entities';
 import { SaxesParser } from 'saxes';
 
-interface GpxPoint extends TracePoint {
+export interface GpxPoint extends TracePoint {
   timeMs?: number;
 }
 
@@ -52,9 +53,10 @@ export async function readGpx(file: string): Promise<GpxLine[]> {
   let points = 0;
   let text = '';
   let tagAt = 0;
+  let skippedLines = 0;
 
   const fail = (reason: string): never => {
-    throw new Error(`Line ${parser.line}: ${reason}`);
+    throw new Error(`Line ${skippedLines + parser.line}: ${reason}`);
   };
   const isPoint = (name: string, parent?: string): boolean =>
     name === 'trkpt' ? parent === 'trkseg' || parent === 'trk' : name === 'rtept' && parent === 'rte';
@@ -63,8 +65,12 @@ export async function readGpx(file: string): Promise<GpxLine[]> {
     name === 'rpt' && parent === 'RoutePointExtension';
 
   parser.on('error', ({ message }) => fail(`not well-formed XML: ${message.replace(/^[\d:]+ /, '')}`));
-  parser.on('text', (more) => (text += more));
-  parser.on('cdata', (more) => (text += more));
+  parser.on(
+    'doctype',
+    (doctype) => doctype.includes('<!ENTITY') && fail('entities of its own are not supported'),
+  );
+  parser.on('text', (more) => (text += decodeHTMLStrict(more)));
+  parser.on('cdata', (more) => (text += more.replaceAll('&amp;', '&')));
   parser.on('opentag', ({ name: prefixed, attributes }) => {
     const name = prefixed.slice(prefixed.indexOf(':') + 1);
     const parent = open.at(-1);
@@ -84,7 +90,7 @@ export async function readGpx(file: string): Promise<GpxLine[]> {
       if (++points > MAX_GPX_POINTS) fail(`over ${MAX_GPX_POINTS} points; split the file`);
       line.segments[line.segments.length - 1].push(point);
     } else if (name === 'copyright' && parent === 'metadata') {
-      fileTexts.copyright = attributes.author;
+      fileTexts.copyright = decodeHTMLStrict(attributes.author ?? '');
     }
     tagAt = parser.position;
   });
@@ -114,8 +120,12 @@ export async function readGpx(file: string): Promise<GpxLine[]> {
     decoder,
     () => undefined,
   ) as AsyncIterable<string>) {
-    parser.write(chars === 0 ? chunk.trimStart() : chunk);
-    chars += chunk.length;
+    // Many writers leave "&" bare or use HTML's entities, so the parser passes each "&" on for the handlers to read.
+    const xml = (chars === 0 ? chunk.trimStart() : chunk).replaceAll('&', '&amp;');
+    if (chars === 0)
+      skippedLines += chunk.slice(0, chunk.length - chunk.trimStart().length).split('\n').length - 1;
+    parser.write(xml);
+    chars += xml.length;
     if (chars > MAX_GPX_CHARS) fail(`the file is over ${MAX_GPX_CHARS / 1e6} MB; split it`);
     if (Math.max(chars - tagAt, text.length) > MAX_TOKEN_CHARS)
       fail(`one text or tag is over ${MAX_TOKEN_CHARS / 1e6} MB`);

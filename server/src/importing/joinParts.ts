@@ -1,19 +1,17 @@
 import { metresBetween } from '@sentier/core/geo/sphere';
 import { withoutRepeats, type Trace } from '@sentier/core/geo/trace';
 import { MAX_ROUTE_POINTS } from '@sentier/core/route/model';
+import { lineOf, netAsDrawnM, reversed } from './graph';
 import { InvalidRouteError } from './sourceRoute';
-import { MAX_GAP_M, buildRouteGraph } from './routeGraph';
+import { buildRouteGraph, checkPartCount, MAX_GAP_M, TOUCHING_M } from './routeGraph';
 import { traverseRouteGraph } from './traversal';
 
-/** Ends this close are one place, drawn twice. */
-const TOUCHING_M = 10;
 /** A recording that was paused may go on this far away. */
 const PAUSE_GAP_M = 300;
 /** A step this long, among far shorter ones, is a GPS error, or where someone chained parts that do not meet. */
 const JUMP = { leastM: 2000, timesMedian: 30 };
 /** Yet a route may cross this far in one straight step, by cable car or by boat. */
 const CROSSING_M = 5000;
-const MAX_PARTS = 2000;
 
 const endOf = (part: Trace): Trace[number] => part[part.length - 1];
 const gapBetweenM = (a: Trace, b: Trace): number => metresBetween(endOf(a), b[0]);
@@ -43,8 +41,8 @@ function isInOrder(parts: Trace[]): boolean {
     if (gapM <= TOUCHING_M) return true;
     if (isTimed(parts[i]) && isTimed(part)) return gapM <= PAUSE_GAP_M;
     const pair = [endOf(parts[i]), part[0]];
-    const isNearer = (tip: Trace[number]): boolean =>
-      !pair.includes(tip) && pair.some((end) => metresBetween(tip, end) < gapM / 2);
+    const isNearer = (tip: Trace[number], k: number): boolean =>
+      k !== 2 * i + 1 && k !== 2 * i + 2 && pair.some((end) => metresBetween(tip, end) < gapM / 2);
     return gapM <= MAX_GAP_M && !tips.some(isNearer);
   });
 }
@@ -59,19 +57,26 @@ function lacksWayBack(parts: Trace[]): boolean {
   );
 }
 
-/** One line through all the parts of a route, in any order and direction, or an `InvalidRouteError`. */
-export function joinParts(given: Trace[]): Trace {
-  const points = given.reduce((sum, part) => sum + part.length, 0);
+/** Whether the parts are the route as they stand, one after another. */
+export const formOneLine = (parts: Trace[]): boolean => isInOrder(parts) && !lacksWayBack(parts);
+
+export function checkPointCount(parts: Trace[]): void {
+  const points = parts.reduce((sum, part) => sum + part.length, 0);
   if (points > MAX_ROUTE_POINTS)
     throw new InvalidRouteError(`The route has ${points} points; the limit is ${MAX_ROUTE_POINTS}`);
+}
+
+/** One line through all the parts of a route, in any order and direction, or an `InvalidRouteError`. */
+export function joinParts(given: Trace[]): Trace {
+  checkPointCount(given);
   const drawn = given.map(withoutRepeats).filter((part) => part.length > 1);
   const parts = drawn.flatMap(splitAtJumps);
-  if (parts.length > MAX_PARTS)
-    throw new InvalidRouteError(`The route is in ${parts.length} parts; the limit is ${MAX_PARTS}`);
+  checkPartCount(parts);
   if (parts.length <= 1) return parts[0] ?? given.flat().slice(0, 1);
-  if (isInOrder(parts) && !lacksWayBack(parts)) return withoutRepeats(parts.flat());
+  if (formOneLine(parts)) return withoutRepeats(parts.flat());
   try {
-    return withoutRepeats(traverseRouteGraph(buildRouteGraph(parts)));
+    const steps = traverseRouteGraph(buildRouteGraph(parts));
+    return withoutRepeats(lineOf(netAsDrawnM(steps) >= 0 ? steps : reversed(steps)));
   } catch (error) {
     if (!(error instanceof InvalidRouteError) || !isInOrder(drawn)) throw error;
     const jumpM = Math.max(...parts.slice(1).map((part, i) => gapBetweenM(parts[i], part)));

@@ -26,7 +26,7 @@ export function plainText(source: string): string {
   if (TAG.test(text)) text = fromHtml(text);
   return text
     .normalize()
-    .replace(/[^\P{Cc}\n\t]/gu, '')
+    .replace(/[^\P{Cc}\n\t]|\p{Noncharacter_Code_Point}/gu, '')
     .split('\n')
     .map((line) => line.trim())
     .join('\n')

@@ -1,9 +1,9 @@
 import type { Field, FieldNames, SourceRoute } from './sourceRoute';
-import { foldText } from './vocabulary';
+import { foldText, parseActivity } from './vocabulary';
 
 /**
  * The properties that hold each field, best first: the national schema's, Geotrek's, and plain French and English.
- * Case, accents and separators do not matter. Each entry of `description` is a paragraph, and all are kept.
+ * Case, accents and separators do not matter. All values of `description` and `difficulty` count.
  */
 const USUAL_NAMES: Record<Field | 'producer' | 'licence' | 'link', string[]> = {
   id: ['id_local', 'eid', 'uuid', 'id', 'identifiant', 'pk', 'gid', 'id_osm', 'osm_id'],
@@ -30,25 +30,35 @@ const USUAL_NAMES: Record<Field | 'producer' | 'licence' | 'link', string[]> = {
     'usages',
     'sport',
   ],
-  difficulty: ['difficulte', 'difficulty', 'niveau', 'cotation'],
+  difficulty: ['difficulte', 'difficulty', 'niveau', 'cotation', 'sac_scale', 'niveau_difficulte'],
   ascent: ['denivele_positif', 'ascent', 'denivele_pos', 'denivele', 'denivelee', 'dplus', 'elevation_gain'],
   descent: ['denivele_negatif', 'descent', 'denivele_neg', 'dmoins', 'elevation_loss'],
+  length: ['longueur', 'length', 'distance', 'longueur_km', 'distance_km', 'length_km'],
+  shape: ['type_itineraire', 'type_parcours', 'shape', 'route'],
+  duration: ['duree', 'duration', 'temps', 'temps_parcours'],
+  access: ['acces_routier', 'access', 'acces'],
+  transport: ['transports', 'public_transport', 'transport'],
+  parking: ['parking_info', 'advised_parking', 'parking', 'stationnement'],
+  waymarking: ['balisage', 'waymarking', 'networks', 'symbol'],
   credit: ['credit', 'attribution', 'producteur', 'proprietaire', 'structure', 'author', 'auteur', 'source'],
   producer: ['producteur', 'proprietaire', 'structure'],
   licence: ['licence', 'license'],
   link: ['url', 'lien_web', 'origin'],
 };
+/** These name the activity in what OpenStreetMap and GPX converters export, and other things elsewhere. */
+const LOOSE_ACTIVITY_NAMES = ['route', 'type'];
 const MAX_NAME_CHARS = 64;
 
-type SourceFields = Omit<SourceRoute, 'parts' | 'recorded'>;
+type SourceFields = Omit<SourceRoute, 'parts' | 'recorded' | 'warnings'>;
 
 export function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-/** A value as text. Of a nested one, its label, or its French or English wording. */
+/** A value as text. Of a nested one, its label, its French or English wording, or a feature's properties. */
 function textOf(value: unknown): string {
   if (Array.isArray(value)) return value.map(textOf).filter(Boolean).join(', ');
+  if (isRecord(value) && isRecord(value.properties)) return textOf(Object.values(value.properties));
   if (isRecord(value)) return textOf(value.label ?? value.name ?? value.nom ?? value.fr ?? value.en);
   return typeof value === 'string' || typeof value === 'number' ? String(value).trim() : '';
 }
@@ -87,10 +97,18 @@ export function readProperties(
     title: first('title'),
     description: all('description'),
     advice: all('advice').join('\n\n'),
-    activity: first('activity'),
-    difficulty: first('difficulty'),
+    activity: first('activity') || (LOOSE_ACTIVITY_NAMES.map(named).find(parseActivity) ?? ''),
+    difficulty: all('difficulty'),
     ascent: isUnmeasured && first('ascent') === '0' ? '' : first('ascent'),
     descent: first('descent'),
+    length: first('length'),
+    shape: first('shape'),
+    duration: first('duration'),
+    access: first('access'),
+    transport: first('transport'),
+    parking: first('parking'),
+    waymarking: first('waymarking'),
+    propertyNames: Object.keys(properties),
     producer: first('producer'),
     credit: (['credit', 'licence', 'link'] as const)
       .map((field) => first(field) || ofFile(field))

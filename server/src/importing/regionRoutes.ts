@@ -5,6 +5,7 @@ import { ACTIVITY_KINDS } from '@sentier/core/route/model';
 import { version } from '../../../package.json';
 import { isValhallaInstalled } from '../paths/pathGraph';
 import type { Services } from '../services';
+import { describeImportCounts } from './importLog';
 
 const ROUTE_FILE = /^[^.].*\.(gpx|geojson|json)$/i;
 const MAP_FILE = /^(terrain|paths)\./;
@@ -39,7 +40,7 @@ export async function loadRegionRoutes(services: Services): Promise<void> {
   const { regionStamp } = await db.selectFrom('importState').select('regionStamp').executeTakeFirstOrThrow();
   if (files.length === 0 || stamp === regionStamp) return;
 
-  const { describeImportCounts, importFiles } = await import('./importFiles');
+  const { importFiles } = await import('./importFiles');
   const counts = await importFiles(services, files, {
     origin: region.isSample ? 'sample' : 'region',
     publish: true,

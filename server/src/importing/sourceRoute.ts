@@ -1,4 +1,5 @@
 import type { Trace } from '@sentier/core/geo/trace';
+import type { ImportWarning } from '@sentier/core/route/sourceInfo';
 
 export const FIELDS = [
   'id',
@@ -9,6 +10,13 @@ export const FIELDS = [
   'difficulty',
   'ascent',
   'descent',
+  'length',
+  'shape',
+  'duration',
+  'access',
+  'transport',
+  'parking',
+  'waymarking',
   'credit',
 ] as const;
 export type Field = (typeof FIELDS)[number];
@@ -16,14 +24,30 @@ export type Field = (typeof FIELDS)[number];
 export type FieldNames = Partial<Record<Field, string>>;
 
 /** A route as its file states it. A text is empty where the file gives none, and may hold HTML. */
-export interface SourceRoute extends Record<Exclude<Field, 'description'>, string> {
+export interface SourceRoute extends Record<Exclude<Field, 'description' | 'difficulty'>, string> {
   /** Its paragraphs, in reading order. */
   description: string[];
+  /** Each level or grade that it states. */
+  difficulty: string[];
   /** The organisation whose numbering `id` belongs to. */
   producer: string;
   parts: Trace[];
   recorded: boolean;
+  /** The names of its properties, to help an operator choose a `--field`. */
+  propertyNames: string[];
+  warnings: ImportWarning[];
 }
+
+export const BLANK_ROUTE: SourceRoute = {
+  ...(Object.fromEntries(FIELDS.map((field) => [field, ''])) as Record<Field, string>),
+  description: [],
+  difficulty: [],
+  producer: '',
+  parts: [],
+  recorded: false,
+  propertyNames: [],
+  warnings: [],
+};
 
 /** One route of a file. `read` throws an `InvalidRouteError` where the route cannot be read. */
 export interface SourceEntry {
@@ -44,6 +68,16 @@ export class InvalidRouteError extends Error {
   constructor(
     reason: string,
     readonly title = '',
+  ) {
+    super(reason);
+  }
+}
+
+/** A route lacks what one option of the command would give to all such routes, so it is reported once. */
+export class MissingOptionError extends InvalidRouteError {
+  constructor(
+    reason: string,
+    readonly option: 'activity' | 'title',
   ) {
     super(reason);
   }

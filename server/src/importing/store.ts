@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { withCorrections } from '../catalog/corrections';
 import { lockRoutes, putVersions, touchRoutes, type NewVersion, type RouteContent } from '../catalog/write';
 import { toFlag } from '../db/columns';
 import type { Db, Tables } from '../db/tables';
@@ -43,7 +44,8 @@ async function lockVersions(trx: Db, routeIds: string[]) {
   await lockRoutes(trx, (eb) => eb('id', 'in', routeIds));
   return trx
     .selectFrom('routeVersions')
-    .select(['id', 'routeId', 'slot', 'status', 'contentHash', 'rejectReason'])
+    .innerJoin('routes', 'routes.id', 'routeId')
+    .select(['routeVersions.id', 'routeId', 'slot', 'status', 'contentHash', 'rejectReason', 'corrections'])
     .where('routeId', 'in', routeIds)
     .execute();
 }
@@ -105,7 +107,9 @@ export class RouteStore {
         stored.find((row) => row.routeId === routeId && row.slot === slot),
       );
       const { outcome, put, dropsWork } = planUpdate({ live, work }, contentHash, publish);
-      if (put) versions.push({ routeId, status: put, content, rejectReason: work?.rejectReason });
+      const corrections = (live ?? work)?.corrections;
+      const corrected = corrections ? withCorrections(content, corrections) : content;
+      if (put) versions.push({ routeId, status: put, content: corrected, rejectReason: work?.rejectReason });
       if (dropsWork && work) dropped.push(work.id);
       if (!before) return 'added';
       return outcome === 'unchanged' && badged.includes(routeId) ? 'updated' : outcome;

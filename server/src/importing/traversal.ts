@@ -1,10 +1,20 @@
 // Route inspection (the Chinese postman problem): one line over every edge of a route's graph, with few repeats.
 // It picks the two ends, doubles the edges of a spanning tree that pair up the odd nodes, and takes an Euler path.
-import type { Trace } from '@sentier/core/geo/trace';
-import { UnionFind } from './unionFind';
+import {
+  adjacencyOf,
+  otherEnd,
+  shortestPaths,
+  totalM,
+  type Adjacency,
+  type Edge,
+  type Reached,
+  type Step,
+} from './graph';
 import { InvalidRouteError } from './sourceRoute';
-import type { Edge } from './routeGraph';
+import { UnionFind } from './unionFind';
 
+/** A route with less than this share of its length in cycles is one-way: they are roundabouts or small detours. */
+export const MIN_LOOP_SHARE = 0.2;
 /** A route with this much of its length in cycles is a loop, and its dead ends are walked there and back. */
 const LOOP_SHARE = 0.5;
 /** Walking more of the cycles twice means that the parts are a network of variants, not one route. */
@@ -13,22 +23,6 @@ const MAX_REPEATED_SHARE = 0.3;
 const MAX_REPEATED_M = 10_000;
 /** A dead end this long, on a loop, is the way in from the start. */
 const MIN_APPROACH_M = 30;
-
-type Adjacency = Map<number, Edge[]>;
-/** A node of a spanning tree, with the edge that leads back towards its root. */
-type Reached = { node: number; by?: Edge; awayM: number };
-
-const otherEnd = ({ from, to }: Edge, node: number): number => (node === from ? to : from);
-const totalM = (edges: Edge[]): number => edges.reduce((sum, { lengthM }) => sum + lengthM, 0);
-
-function adjacencyOf(edges: Edge[]): Adjacency {
-  const adjacency: Adjacency = new Map();
-  for (const edge of edges) {
-    for (const node of [edge.from, edge.to])
-      if (!adjacency.get(node)?.push(edge)) adjacency.set(node, [edge]);
-  }
-  return adjacency;
-}
 
 /** A spanning tree that leaves out an edge of the longest way between two junctions, in each cycle. */
 function spanningTree(edges: Edge[], adjacency: Adjacency): Edge[] {
@@ -42,15 +36,27 @@ function spanningTree(edges: Edge[], adjacency: Adjacency): Edge[] {
   return edges.toSorted((a, b) => weight(a) - weight(b)).filter(({ from, to }) => joined.union(from, to));
 }
 
-/** The nodes of a tree, each after the one that it is reached from. */
-function breadthFirst(root: number, tree: Adjacency): Reached[] {
-  const reached: Reached[] = [{ node: root, awayM: 0 }];
-  for (const { node, by, awayM } of reached) {
-    for (const next of tree.get(node) ?? []) {
-      if (next !== by) reached.push({ node: otherEnd(next, node), by: next, awayM: awayM + next.lengthM });
+/** The nodes of a tree, farthest from `root` first. */
+const farthestFirst = (root: number, tree: Adjacency): Reached[] =>
+  [...shortestPaths(root, tree).values()].reverse();
+
+/** The length of the edges that lie on a cycle. Each edge outside the tree contracts the tree's path between its ends. */
+function cyclesLengthM(edges: Edge[], tree: Adjacency): number {
+  const reached = shortestPaths(edges[0].from, tree);
+  const rank = new Map([...reached.keys()].map((node, index) => [node, index]));
+  const treeEdges = new Set([...reached.values()].map(({ by }) => by));
+  const onCycles = edges.filter((edge) => !treeEdges.has(edge));
+  const contracted = new UnionFind();
+  for (const { from, to } of [...onCycles]) {
+    while (contracted.find(from) !== contracted.find(to)) {
+      const [a, b] = [contracted.find(from), contracted.find(to)];
+      const deeper = (rank.get(a) ?? 0) > (rank.get(b) ?? 0) ? a : b;
+      const by = reached.get(deeper)?.by as Edge;
+      onCycles.push(by);
+      contracted.union(otherEnd(by, deeper), deeper);
     }
   }
-  return reached;
+  return totalM(onCycles);
 }
 
 /** The edges that lead only to dead ends. */
@@ -71,27 +77,32 @@ function spursOf(adjacency: Adjacency): Set<Edge> {
 /** Where the route starts and ends: at its two farthest dead ends, or twice at one place for a loop. */
 function endsOf(edges: Edge[], adjacency: Adjacency, tree: Adjacency, spurs: Set<Edge>): [number, number] {
   const drawnStart = edges[0].from;
+  const degreeOf = (node: number): number => adjacency.get(node)?.length ?? 0;
   const farthestLeaf = (from: number, within: Adjacency): Reached | undefined =>
-    breadthFirst(from, within)
-      .filter(({ node }) => node !== from && adjacency.get(node)?.length === 1)
-      .sort((a, b) => b.awayM - a.awayM)[0];
-  const first = farthestLeaf(drawnStart, tree)?.node ?? drawnStart;
-  const second = adjacency.get(first)?.length === 1 ? farthestLeaf(first, tree) : undefined;
-  const cyclesM = totalM(edges) - totalM([...spurs]);
-  if (second && cyclesM < LOOP_SHARE * totalM(edges)) return [second.node, first];
-
-  if (adjacency.get(drawnStart)?.length === 1) return [drawnStart, drawnStart];
+    farthestFirst(from, within).find(({ node }) => node !== from && degreeOf(node) === 1);
+  const farthestOdd = (from: number): number =>
+    farthestFirst(from, tree).find(({ node }) => degreeOf(node) % 2 === 1)?.node ?? from;
+  const cyclesShare = cyclesLengthM(edges, tree) / totalM(edges);
+  if (cyclesShare < MIN_LOOP_SHARE) {
+    const end = farthestOdd(drawnStart);
+    return [farthestOdd(end), end];
+  }
   const spurGraph = adjacencyOf([...spurs]);
   const approaches = [...spurGraph]
-    .filter(([node, { length }]) => length < (adjacency.get(node)?.length ?? 0))
+    .filter(([node, { length }]) => length < degreeOf(node))
     .flatMap(([node]) => farthestLeaf(node, spurGraph) ?? [])
     .filter(({ awayM }) => awayM >= MIN_APPROACH_M);
-  const start = approaches.length === 1 ? approaches[0].node : drawnStart;
+  if (approaches.length > 1 && cyclesShare < LOOP_SHARE) {
+    const end = farthestLeaf(drawnStart, tree)?.node ?? drawnStart;
+    return [farthestLeaf(end, tree)?.node ?? end, end];
+  }
+  const isApproached = approaches.length === 1 && (degreeOf(drawnStart) > 1 || cyclesShare < LOOP_SHARE);
+  const start = isApproached ? approaches[0].node : drawnStart;
   return [start, start];
 }
 
 /** Takes every edge once from `start` (Hierholzer), going on as drawn where there is a choice. */
-function eulerPath(edges: Edge[], start: number): { edge: Edge; asDrawn: boolean }[] {
+function eulerPath(edges: Edge[], start: number): Step[] {
   const left = adjacencyOf(edges);
   const steps = [];
   const trail: Reached[] = [{ node: start, awayM: 0 }];
@@ -111,8 +122,8 @@ function eulerPath(edges: Edge[], start: number): { edge: Edge; asDrawn: boolean
   return steps.reverse();
 }
 
-/** One line over every edge, which repeats little: the stem of a lollipop, or the way to a viewpoint. */
-export function traverseRouteGraph(edges: Edge[]): Trace {
+/** One way over every edge, which repeats little: the stem of a lollipop, or the way to a viewpoint. */
+export function traverseRouteGraph(edges: Edge[]): Step[] {
   if (edges.length === 0) return [];
   const adjacency = adjacencyOf(edges);
   const tree = adjacencyOf(spanningTree(edges, adjacency));
@@ -124,7 +135,7 @@ export function traverseRouteGraph(edges: Edge[]): Trace {
   const flip = (node: number): unknown => odd.delete(node) || odd.add(node);
   [start, end].forEach(flip);
   const repeated: Edge[] = [];
-  for (const { node, by } of breadthFirst(start, tree).reverse()) {
+  for (const { node, by } of farthestFirst(start, tree)) {
     if (!by || !odd.has(node)) continue;
     repeated.push(by);
     flip(otherEnd(by, node));
@@ -136,8 +147,5 @@ export function traverseRouteGraph(edges: Edge[]): Trace {
     );
   }
 
-  const steps = eulerPath([...edges, ...repeated.map((edge) => ({ ...edge }))], start);
-  const line = steps.flatMap(({ edge, asDrawn }) => (asDrawn ? edge.line : edge.line.toReversed()));
-  const asDrawnM = steps.reduce((sum, { edge, asDrawn }) => sum + (asDrawn ? 1 : -1) * edge.lengthM, 0);
-  return asDrawnM >= 0 ? line : line.reverse();
+  return eulerPath([...edges, ...repeated.map((edge) => ({ ...edge }))], start);
 }

@@ -1,23 +1,36 @@
-import type { ActivityKind, Difficulty } from '@sentier/core/route/model';
+import { DIFFICULTIES, type ActivityKind, type Difficulty } from '@sentier/core/route/model';
+import type { Shape } from '@sentier/core/route/shape';
 
 /** The first pattern that matches decides: "ski de rando" and "rando VTT" are not hikes. */
 const ACTIVITY_WORDS: [RegExp, ActivityKind | 'other'][] = [
   [
-    /equest|cheval|horse|ski|raquette|snow|kayak|canoe|paddl|\brow|sail|swim|\bnage|nautiq|canyon|escalade|climb|alpinis|ferrata|moto|quad|4x4|driv|voiture|parapente/,
+    /equest|cheval|horse|ski|raquette|snow|kayak|canoe|paddl|\brow|sail|swim|\bnage|nautiq|canyon|escalade|climb|alpinis|ferrata|moto|quad|4x4|driv|voiture|parapente|skat|roller|patin|surf|mountaineer|flying|glid|^(bus|train|tram|ferry|road|piste)$/,
     'other',
   ],
   [/vtt|vtc|vae|velo|cycl|bik|gravel|mtb|ride|voie verte/, 'cycle'],
-  [/hik|walk|foot|pied|pedest|rando|marche|balade|promenade|trek|trail|run|sentier|\b(pr|grp?)\b/, 'hike'],
+  [
+    /hik|walk|foot|pied|pedest|rando|marche|balade|promenade|trek|trail|run|jogg|sentier|\b(pr|grp?)\b/,
+    'hike',
+  ],
 ];
 const DIFFICULTY_WORDS: [RegExp, Difficulty][] = [
   [/pas difficile|sans difficulte/, 'easy'],
   [/peu difficile|moyennement|difficulte moyenne/, 'medium'],
-  [/\b(difficiles?|difficult|hard|expert|sportif|sportive|confirme|rouge|red|noire?|black|t[3-6])\b/, 'hard'],
+  [
+    /\b(difficiles?|difficult|hard|expert|sportif|sportive|confirme|rouge|red|noire?|black|t[3-6]|alpine|demanding)\b/,
+    'hard',
+  ],
   [/\b(moyen|moyenne|moderee?|intermediaire|medium|moderate|intermediate|bleue?|blue)\b/, 'medium'],
   [/\b(faciles?|easy|familial|familiale|famille|debutant|verte?|green)\b/, 'easy'],
 ];
+/** These say nothing of a route's length or climb: a blank, or a grade of ground that any walker can take. */
+const NO_DIFFICULTY =
+  /^([-?/ ]*|n[./]?[acdr]\.?|null|none|unknown|inconnue?|non (renseigne|communique|defini)e?|t[12]|(mountain )?hiking|strolling)$/;
+const SHAPE_WORDS: [RegExp, Shape][] = [
+  [/aller\W*(et\W*)?retour|^a\W?r$|out\W*(and\W*)?back|there and back/, 'out_and_back'],
+  [/boucle|loop|circular/, 'loop'],
+];
 const MAX_WORD_CHARS = 200;
-const MAX_CLIMB_M = 500_000;
 
 /** Lower case, without accents. */
 export function foldText(text: string): string {
@@ -43,12 +56,18 @@ export function parseDifficulty(text: string): Difficulty | null {
   return meaningOf(text.slice(0, MAX_WORD_CHARS), DIFFICULTY_WORDS) ?? null;
 }
 
-/** Reads "140", "-140.5", "D+ 1 250 m" and the like. Null where it is no height, or could be two, as "1,250" could. */
-export function parseMetres(text: string): number | null {
-  const compact = foldText(text.slice(0, MAX_WORD_CHARS)).replace(/\s/g, '');
-  const [, whole, decimals = ''] =
-    /^d?[+-]?(\d+)(?:[.,](\d+))?(?:m|metres?|meters?)?(?:d?[+-])?$/.exec(compact) ?? [];
-  if (!whole || (decimals.length === 3 && /^[1-9]\d?$/.test(whole))) return null;
-  const metres = Number(`${whole}.${decimals}`);
-  return metres <= MAX_CLIMB_M ? metres : null;
+/** The hardest of the levels that a source states, and those that are not understood. */
+export function parseDifficulties(levels: string[]): { hardest: Difficulty | null; unknown: string[] } {
+  const stated = levels.filter(
+    (level) => !meaningOf(level.slice(0, MAX_WORD_CHARS), [[NO_DIFFICULTY, true]]),
+  );
+  const known = stated.map(parseDifficulty);
+  return {
+    hardest: DIFFICULTIES.findLast((difficulty) => known.includes(difficulty)) ?? null,
+    unknown: stated.filter((_, i) => known[i] === null),
+  };
+}
+
+export function parseShape(text: string): Shape | null {
+  return meaningOf(text.slice(0, MAX_WORD_CHARS), SHAPE_WORDS) ?? null;
 }

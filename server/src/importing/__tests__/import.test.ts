@@ -3,7 +3,8 @@ import path from 'node:path';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { startTestServer } from '../../__tests__/testServer';
 import { selectVersions } from '../../catalog/read';
-import { describeImportCounts, importFiles } from '../importFiles';
+import { importFiles } from '../importFiles';
+import { describeImportCounts } from '../importLog';
 import { loadRegionRoutes } from '../regionRoutes';
 import { CLIMB, collection, feature, gpx, write } from './files';
 
@@ -116,6 +117,39 @@ describe('sentier import', () => {
     });
   });
 
+  test('a cause that many routes share is told once, with what to do', async () => {
+    const { dir, sentier } = server.sandbox;
+    const fileOf = (name, properties) =>
+      write(dir, name, collection(...[1, 2, 3].map((i) => feature(properties, moved(i * 500)))));
+    const problems = async (...args) =>
+      (await sentier('import', ...args)).stderr.split('\n').filter((line) => /^(Refused|Warning)/.test(line));
+    const noActivity = ['a.json', 'b.json'].map((name) => fileOf(name, { activity: undefined }));
+    expect(await problems(...noActivity)).toEqual([expect.stringMatching(/and 5 more: .*--activity hike/)]);
+    expect(await problems(fileOf('c.json', { name: undefined, LIB_ITI: 'Tour' }))).toEqual([
+      expect.stringMatching(/and 2 more: .*--field title=NAME, with one of "activity", "LIB_ITI"/),
+    ]);
+    expect(await problems(fileOf('d.json', { difficulty: 'Pour bons marcheurs' }))).toEqual([
+      expect.stringMatching(/and 2 more: .*"Pour bons marcheurs", is not understood/),
+    ]);
+    expect((await versions()).map(({ difficulty }) => difficulty)).toEqual(['medium', 'medium', 'medium']);
+  });
+
+  test('--credit serves where the file gives none, and practical information reaches the API', async () => {
+    const features = [
+      feature({ name: 'A', temps: '1h10', balisage: 'Jaune' }),
+      feature({ name: 'B', credit: 'Club' }),
+    ];
+    const file = write(server.sandbox.dir, 'a.json', collection(...features));
+    await server.sandbox.sentier('import', file, '--publish', '--credit', 'Mairie, Licence Ouverte');
+    const details = await Promise.all(
+      (await versions()).map(async ({ routeId }) => (await server.guest.get(`/api/routes/${routeId}`)).body),
+    );
+    expect(details).toMatchObject([
+      { credit: 'Mairie, Licence Ouverte', practicalInfo: { statedDurationMin: 70, waymarking: 'Jaune' } },
+      { credit: 'Club' },
+    ]);
+  });
+
   test('two imports at once double nothing', async () => {
     const features = Array.from({ length: 450 }, (_, i) => feature({ name: `Route ${i}` }));
     const file = write(server.sandbox.dir, 'many.geojson', collection(...features));
@@ -176,6 +210,20 @@ describe('importing again', () => {
     await server.db.updateTable('routes').set({ hidden: 1, professional: 1 }).execute();
     await loadText('two', publish);
     expect(await versions()).toMatchObject([{ hidden: 1, professional: 1, description: 'two' }]);
+  });
+
+  test("a moderator's corrections outlast a new import", async () => {
+    await loadText('one', publish);
+    const corrections = { title: 'Le vrai Puy', difficulty: 'hard', activity: 'cycle' };
+    await server.db
+      .updateTable('routes')
+      .set({ corrections: JSON.stringify(corrections) })
+      .execute();
+    expect([await loadText('one', publish), await loadText('two', publish)]).toEqual([
+      '1 unchanged',
+      '1 updated',
+    ]);
+    expect(await versions()).toMatchObject([{ ...corrections, description: 'two', durationMin: 14 }]);
   });
 
   test('a badge that a moderator took away does not come back', async () => {

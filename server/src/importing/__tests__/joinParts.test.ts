@@ -1,4 +1,4 @@
-import { onPlan, planLine } from '@sentier/core/__tests__/plan';
+import { hairpins, onPlan, planLine } from '@sentier/core/__tests__/plan';
 import { metresBetween } from '@sentier/core/geo/sphere';
 import { resample, traceLengthM } from '@sentier/core/geo/trace';
 import fc from 'fast-check';
@@ -125,4 +125,81 @@ test('a GPS spike is dropped, a cable car is kept, and a jump across the country
   expect(traceLengthM(joinParts([[...first, onPlan([7000, 0]), ...second]]))).toBeCloseTo(1000, 0);
   expect(traceLengthM(joinParts([[...first, ...dense([0, 3000], [0, 3500])]]))).toBeCloseTo(3500, 0);
   expect(() => joinParts([[...first, ...dense([0, 30_500], [0, 31_000])]])).toThrow('jumps 30.0 km');
+});
+
+/** Cuts a line at the given points, and shuffles and reverses the pieces. */
+const inPieces = (line) =>
+  fc
+    .uniqueArray(fc.integer({ min: 1, max: line.length - 2 }), { minLength: 1, maxLength: 12 })
+    .map((cuts) => [0, ...cuts.toSorted((a, b) => a - b), line.length - 1])
+    .map((cuts) => cuts.slice(1).map((end, i) => line.slice(cuts[i], end + 1)))
+    .chain((pieces) =>
+      fc.tuple(fc.shuffledSubarray(pieces, { minLength: pieces.length }), fc.infiniteStream(fc.boolean())),
+    )
+    .map(([pieces, flips]) => pieces.map((piece) => (flips.next().value ? piece.toReversed() : piece)));
+
+test.each([
+  ['hairpins up to its tip', resample(planLine(...hairpins(14)), 120)],
+  [
+    'a tip that curls back beside it',
+    resample(planLine([0, 0], [0, 1200], [300, 1200], [300, 900], [20, 900]), 150),
+  ],
+])('a one-way line with %s is never doubled, however it is cut', (_, line) => {
+  fc.assert(
+    fc.property(inPieces(line), (pieces) => {
+      expect(traceLengthM(joinParts(pieces))).toBeCloseTo(traceLengthM(line), 3);
+    }),
+  );
+});
+
+const ring = (northM) => [
+  [0, northM],
+  [-20, northM + 20],
+  [0, northM + 40],
+  [20, northM + 20],
+  [0, northM],
+];
+
+test('small cycles at the ends or along a long line leave it one-way', () => {
+  const atEnd = join(ring(4000), [
+    [0, 0],
+    [0, 2000],
+    [0, 4000],
+  ]);
+  const along = join(
+    ring(500),
+    ring(3500),
+    [
+      [0, 3540],
+      [0, 4000],
+    ],
+    [
+      [0, 540],
+      [0, 3500],
+    ],
+    [
+      [0, 0],
+      [0, 500],
+    ],
+  );
+  expect(traceLengthM(atEnd)).toBeCloseTo(4113, 0);
+  expect(traceLengthM(along)).toBeLessThan(4300);
+  expect(metresBetween(along[0], along.at(-1))).toBeCloseTo(4000, 0);
+});
+
+test('a loop on a long stem is a round trip from the tip of the stem, even with a stub', () => {
+  const line = join(
+    [
+      [500, 500],
+      [508, 508],
+    ],
+    SQUARE,
+    [
+      [0, 0],
+      [0, -1500],
+      [0, -3000],
+    ],
+  );
+  expect([line[0], line.at(-1)]).toEqual(planLine([0, -3000], [0, -3000]));
+  expect(traceLengthM(line)).toBeCloseTo(8023, 0);
 });

@@ -6,11 +6,9 @@ import fc from 'fast-check';
 import { afterAll, describe, expect, test } from 'vitest';
 import { readGpx } from '../gpx';
 import { sliceFeatures } from '../jsonSlices';
-import { plainText } from '../plainText';
 import { rawRouteOf } from '../rawRoute';
 import { openSourceFile } from '../sourceFile';
 import { InvalidRouteError } from '../sourceRoute';
-import { parseActivity, parseDifficulty, parseMetres } from '../vocabulary';
 import { CLIMB, collection, feature, gpx, positions, trackPoints, write } from './files';
 
 const dir = mkdtempSync(path.join(tmpdir(), 'sentier-readers-'));
@@ -44,6 +42,8 @@ describe('the same route, however it was saved', () => {
     ['GPX in Latin-1', Buffer.from(gpx(undefined, 'ISO-8859-1'), 'latin1')],
     ['GPX in UTF-16', Buffer.from(`\uFEFF${gpx(undefined, 'UTF-16')}`, 'utf16le')],
     ['GPX with decimal commas', gpx().replace(/(lat|lon)="(\d+)\./g, '$1="$2,')],
+    ['GPX with an entity of HTML', gpx().replace('ê', '&ecirc;')],
+    ['GPX with characters that XML forbids', gpx().replace('ê', '&#234;&#11;&#xFFFE;')],
     ['GPX with prefixes', gpx().replace(/<(\/?)(?=[a-z])/g, '<$1g:')],
     [
       'a GPX route, named by its file',
@@ -84,11 +84,12 @@ describe('a file that cannot be read says why', () => {
   const many = (text, times) => () => text.repeat(times);
   test.each([
     [/empty/, ' \n'],
-    [/Neither GPX nor GeoJSON/, 'lat,lng\n1,2'],
+    [/Not GPX, GeoJSON or an .osm.pbf/, 'lat,lng\n1,2'],
     [/a <kml>/, '<kml/>'],
     [/Line 4: not well-formed/, gpx().slice(0, -20)],
+    [/Line 5: <trkpt>/, `\n\n\n${gpx().replace(/lat="[^"]*"/, '')}`],
     [/Line 2: <trkpt> needs lat/, gpx().replace(/lat="[^"]*"/, 'lat=""')],
-    [/undefined entity/, `<!DOCTYPE gpx [<!ENTITY a "aaaa">]><gpx><name>&a;</name></gpx>`],
+    [/entities of its own/, `<!DOCTYPE gpx [<!ENTITY a "aaaa">]><gpx><name>&a;</name></gpx>`],
     [/save the file as UTF-8/, Buffer.from(gpx(), 'latin1')],
     [/save the file as UTF-8/, Buffer.from(JSON_TEXT, 'latin1')],
     [/save the file as UTF-8/, Buffer.from(`\uFEFF${JSON_TEXT}`, 'utf16le')],
@@ -129,7 +130,7 @@ describe('random input', () => {
   /** A reader may refuse, but only on purpose: a TypeError or a RangeError is a fault. */
   async function expectRoutesOrReason(content) {
     const routes = await read(content).catch((error) => {
-      if (![Error, InvalidRouteError].includes(error.constructor)) throw error;
+      if (error.constructor !== Error && !(error instanceof InvalidRouteError)) throw error;
       return [];
     });
     for (const { lat, lng } of routes.flatMap(({ line }) => line))
@@ -225,64 +226,4 @@ test("the way between the points of a Garmin route is read, and a route away fro
 test("a waymark's colour is no difficulty, and a negative ascent is no ascent", async () => {
   const [route] = await read(feature({ couleur: 'vert', denivele: -9999 }));
   expect(route).toMatchObject({ difficulty: null, statedAscentM: undefined });
-});
-
-test.each(
-  [
-    [parseActivity, 'Pédestre - Équestre', 'hike'],
-    [parseActivity, 'GR de Pays', 'hike'],
-    [parseActivity, 'Sentier de découverte', 'hike'],
-    [parseActivity, 'Voie verte', 'cycle'],
-    [parseActivity, 'Rando quad', 'other'],
-    [parseDifficulty, 'TRES_DIFFICILE', 'hard'],
-    [parseDifficulty, 'Pas difficile', 'easy'],
-  ].map(([readWord, word, meaning]) => [word, meaning, readWord]),
-)('"%s" is %s', (word, meaning, readWord) => {
-  expect(readWord(word)).toBe(meaning);
-});
-
-test("a source's words", () => {
-  const all = (readWord, ...words) => words.map(readWord);
-  expect(
-    all(
-      parseActivity,
-      'Pédestre',
-      'trail',
-      'A cheval, A pied',
-      'Rando VTT',
-      'cyclo',
-      'gravel',
-      'mountain_biking',
-    ),
-  ).toEqual(['hike', 'hike', 'hike', 'cycle', 'cycle', 'cycle', 'cycle']);
-  expect(all(parseActivity, 'ski de rando', 'Randonnée équestre', 'raquettes', 'autre')).toEqual([
-    'other',
-    'other',
-    'other',
-    null,
-  ]);
-  expect(
-    all(
-      parseDifficulty,
-      'Très facile',
-      'Vert',
-      'Bleu',
-      'facile à moyen',
-      'peu difficile',
-      'Rouge',
-      'TRÈS DIFFICILE',
-      '',
-    ),
-  ).toEqual(['easy', 'easy', 'medium', 'medium', 'medium', 'hard', 'hard', null]);
-  expect(
-    all(parseMetres, '140 m', '1\u202f250 m', 'D+ 140,5', '-1035', '1035.827', '1.250', '2 km', ''),
-  ).toEqual([140, 1250, 140.5, 1035, 1035.827, null, null, null]);
-});
-
-test('HTML becomes plain text, and plain text stays as it is', () => {
-  expect(
-    plainText('<h2>Col</h2><p>a&nbsp;b<br>c <a href="x">d</a></p><script>x()</script><ul><li>e</li></ul>'),
-  ).toBe('Col\n\na\u00a0b\nc d\n\n• e');
-  expect(plainText('&lt;p&gt;Col&lt;/p&gt;')).toBe('Col');
-  expect(plainText('Pente <30 % &amp; <raide>\r\nsuite\0')).toBe('Pente <30 % & <raide>\nsuite');
 });
