@@ -20,6 +20,7 @@ import { reviewsApi } from './reviews/api';
 import { searchApi } from './search/api';
 import { submissionsApi } from './submissions/api';
 import { createApi, type Feature } from './http/api';
+import { admitInOrder } from './http/admission';
 import { compressJson } from './http/compression';
 import { sendProblem } from './http/errors';
 import { setSecurityHeaders } from './http/headers';
@@ -58,12 +59,13 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     bodyLimit: MAX_SMALL_BYTES,
     frameworkErrors: sendProblem,
   });
+  const admission = admitInOrder(app);
   checkInput(app);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendProblem);
   setSecurityHeaders(app);
   warnOfUntrustedProxies(app);
-  compressJson(app);
+  compressJson(app, admission);
   await app.register(rateLimit, { global: false, timeWindow: 60_000 });
   await app.register(swagger, {
     openapi: {
