@@ -69,8 +69,8 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/images/icon-foreground.png', backgroundColor: ACTION },
     // Tracks stay on the phone: they are not copied to a cloud backup.
     allowBackup: false,
-    // expo-task-manager schedules persisted jobs, which Android refuses without this.
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    // The first shows the walk in progress. Without the second, Android refuses expo-task-manager's persisted jobs.
+    permissions: ['android.permission.POST_NOTIFICATIONS', 'android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/images/favicon.png', themeColor: CANVAS },
@@ -80,6 +80,7 @@ const config: ExpoConfig = {
     'expo-router',
     '@maplibre/maplibre-react-native',
     'expo-sqlite',
+    './plugins/excludeFromBackup',
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['fr', 'en'] }],
     ['expo-splash-screen', { image: './assets/images/splash.png', imageWidth: 160, backgroundColor: CANVAS }],
@@ -95,6 +96,7 @@ const config: ExpoConfig = {
         isAndroidForegroundServiceEnabled: true,
       },
     ],
+    './plugins/locationWithoutJobs',
     [
       'expo-audio',
       {

@@ -1,6 +1,7 @@
 // What can be proved of the phone app with no platform SDK: both bundles compile, and the projects that
 // prebuild writes ask for the right permissions and background modes. `npm run check:native`.
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -15,6 +16,7 @@ const ANDROID_PERMISSIONS = [
   'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
+  'POST_NOTIFICATIONS',
   'RECEIVE_BOOT_COMPLETED',
   'VIBRATE',
 ];
@@ -54,6 +56,24 @@ function checkAndroid(): void {
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
 }
 
+/** Gradle takes a prebuilt expo-location, and so ignores the patch, unless autolinking says otherwise. */
+function checkFixesNeedNoJob(): void {
+  const resolve = ['expo-modules-autolinking', 'resolve', '--platform', 'android', '--json'];
+  const linked: { configuration?: object; modules: { projects?: { name: string; sourceDir: string }[] }[] } =
+    JSON.parse(execFileSync('npx', ['--no', '--', ...resolve], { cwd: inApp('.'), encoding: 'utf8' }));
+  assert.deepEqual(linked.configuration, { buildFromSource: ['expo-location'] });
+  const project = linked.modules
+    .flatMap(({ projects = [] }) => projects)
+    .find(({ name }) => name === 'expo-location');
+  assert(project, 'expo-location is not linked');
+  const consumer = 'src/main/java/expo/modules/location/taskConsumers/LocationTaskConsumer.kt';
+  const calls = found(
+    readFileSync(path.join(project.sourceDir, consumer), 'utf8'),
+    /Utils\.(scheduleJob|executeTask)\(/g,
+  );
+  assert.deepEqual(calls, ['executeTask', 'executeTask']);
+}
+
 function checkIos(): void {
   const info = read('ios/Sentier/Info.plist');
   const [modes] = found(info, /<key>UIBackgroundModes<\/key>\s*<array>([^]*?)<\/array>/g);
@@ -69,6 +89,7 @@ function checkIos(): void {
     assert.deepEqual(found(strings, /(NS\w+UsageDescription)"? = "Sentier/g), IOS_PROMPTS);
   }
   assert.match(read('ios/Sentier/PrivacyInfo.xcprivacy'), /NSPrivacyCollectedDataTypePreciseLocation/);
+  assert.match(read('ios/Sentier/AppDelegate.swift'), /"packs"[^]*isExcludedFromBackup = true/);
 }
 
 const projects = ['android', 'ios'].map(inApp);
@@ -91,5 +112,6 @@ run(
 );
 run('expo', ['prebuild', '--no-install'], options);
 checkAndroid();
+checkFixesNeedNoJob();
 checkIos();
 console.log('The Android and iOS bundles compile, and both projects ask for what they should.');
