@@ -4,6 +4,8 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import type { GuidanceEvent } from '@sentier/core/guidance/events';
+import type { Hazard } from '@sentier/core/route/ground';
 import type { Maneuver } from '@sentier/core/route/model';
 
 /** A Bluetooth headset sleeps between clips and swallows what it gets while waking. */
@@ -17,10 +19,11 @@ interface Script {
   far: (order: string) => string;
   near: (order: string) => string;
   then: (order: string) => string;
-  notices: Record<
-    'started' | 'off_route' | 'back_on_route' | 'weak_gps' | 'turned_around' | 'arrived',
-    string
-  >;
+  hazards: Record<Hazard, string>;
+  caution: (hazard: string) => string;
+  compass: Record<'n' | 'ne' | 'e' | 'se' | 's' | 'sw' | 'w' | 'nw', string>;
+  approach: (direction: string) => string;
+  notices: Record<Exclude<GuidanceEvent['type'], 'cue' | 'hazard'> | 'started' | 'route_reached', string>;
 }
 
 const SCRIPTS: Record<string, Script> = {
@@ -38,13 +41,36 @@ const SCRIPTS: Record<string, Script> = {
     far: (order) => `In 100 metres, ${order}.`,
     near: (order) => `In 20 metres, ${order}.`,
     then: (order) => `Then ${order}.`,
+    hazards: {
+      demanding: 'demanding mountain path',
+      alpine: 'alpine terrain',
+      via_ferrata: 'via ferrata',
+      ladder: 'ladders or fixed ropes',
+      glacier: 'glacier',
+      off_path: 'no known path',
+    },
+    caution: (hazard) => `Caution: ${hazard} ahead.`,
+    compass: {
+      n: 'north',
+      ne: 'north east',
+      e: 'east',
+      se: 'south east',
+      s: 'south',
+      sw: 'south west',
+      w: 'west',
+      nw: 'north west',
+    },
+    approach: (direction) => `The start of the route is to the ${direction}.`,
     notices: {
       started: 'Guidance started.',
+      route_reached: 'You have reached the route.',
+      skipped: 'You have skipped part of the route.',
+      moving_while_paused: 'Your outing is still paused. Resume it to be guided.',
       off_route: 'You are off the route.',
       back_on_route: 'You are back on the route.',
       weak_gps: 'Weak G P S signal.',
       turned_around: 'You are now following the route the other way.',
-      arrived: 'You have arrived.',
+      arrived: 'You have arrived. You can now finish your outing.',
     },
   },
   fr: {
@@ -61,24 +87,51 @@ const SCRIPTS: Record<string, Script> = {
     far: (order) => `Dans 100 mètres, ${order}.`,
     near: (order) => `Dans 20 mètres, ${order}.`,
     then: (order) => `Puis, ${order}.`,
+    hazards: {
+      demanding: 'sentier de montagne exigeant',
+      alpine: 'terrain alpin',
+      via_ferrata: 'via ferrata',
+      ladder: 'échelles ou cordes fixes',
+      glacier: 'glacier',
+      off_path: 'passage hors sentier',
+    },
+    caution: (hazard) => `Attention, ${hazard} devant vous.`,
+    // Spelled so that "est" cannot be read as the verb, whose consonants are silent.
+    compass: {
+      n: 'au nord',
+      ne: 'au nord-este',
+      e: "à l'este",
+      se: 'au sud-este',
+      s: 'au sud',
+      sw: 'au sud-ouest',
+      w: "à l'ouest",
+      nw: 'au nord-ouest',
+    },
+    approach: (direction) => `Le départ se trouve ${direction}.`,
     notices: {
       started: 'Le guidage commence.',
+      route_reached: "Vous avez rejoint l'itinéraire.",
+      skipped: "Vous avez sauté une partie de l'itinéraire.",
+      moving_while_paused: 'Votre sortie est toujours en pause. Pensez à la reprendre.',
       off_route: "Vous avez quitté l'itinéraire.",
       back_on_route: "Vous êtes de retour sur l'itinéraire.",
       weak_gps: 'Signal G P S faible.',
       turned_around: "Vous suivez maintenant l'itinéraire dans l'autre sens.",
-      arrived: 'Vous êtes arrivé.',
+      arrived: 'Vous êtes arrivé. Vous pouvez terminer votre sortie.',
     },
   },
 };
 
-function sentencesOf({ orders, far, near, then, notices }: Script): [string, string][] {
+function sentencesOf(script: Script): string[][] {
+  const { orders, far, near, then, hazards, caution, compass, approach, notices } = script;
   return [
-    ...Object.entries(orders).flatMap(([maneuver, order]): [string, string][] => [
+    ...Object.entries(orders).flatMap(([maneuver, order]) => [
       [`${maneuver}_100`, far(order)],
       [`${maneuver}_20`, near(order)],
       [`then_${maneuver}`, then(order)],
     ]),
+    ...Object.entries(hazards).map(([hazard, words]) => [`hazard_${hazard}`, caution(words)]),
+    ...Object.entries(compass).map(([point, words]) => [`approach_${point}`, approach(words)]),
     ...Object.entries(notices),
   ];
 }
