@@ -9,10 +9,10 @@ import { showWalkContinuesToast } from '../../lib/walk/stopPrompt';
 
 export default function GuidancePage(): ReactElement | null {
   const { t } = useTranslation();
-  const walk = useOpenWalk((open) => open);
+  const plan = useOpenWalk((walk) => walk.plan);
   useEffect(() => showWalkContinuesToast, []);
-  if (walk === undefined) return null;
-  if (walk === null) {
+  if (plan === undefined) return null;
+  if (plan === null) {
     return (
       <Page title={t('walk.guidance.title')}>
         <EmptyState
@@ -26,7 +26,7 @@ export default function GuidancePage(): ReactElement | null {
   return (
     <>
       <Stack.Screen options={NO_SWIPE} />
-      <GuidanceScreen walk={walk} />
+      <GuidanceScreen plan={plan} />
     </>
   );
 }

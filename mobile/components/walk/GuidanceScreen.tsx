@@ -1,84 +1,99 @@
-import { extentOf } from '@sentier/core/geo/trace';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { CameraTarget } from '../../lib/map/types';
-import { goBack } from '../../lib/navigation/goBack';
-import { space } from '../../lib/theme';
-import type { WalkSnapshot } from '../../lib/walk/store';
-import { useWalkOverlays } from '../../lib/walk/useWalkOverlays';
-import { TrailMap } from '../map/TrailMap';
+import { useCompass } from '../../lib/location/useCompass';
+import { useToastTop } from '../../lib/prompts/toast';
+import { space, TOUCH_PT } from '../../lib/theme';
+import type { WalkPlan } from '../../lib/walk/plan';
+import { useOpenWalk } from '../../lib/walk/useOpenWalk';
+import { MapLegendButton } from '../map/MapLegendButton';
 import { RoundButton } from '../ui/RoundButton';
 import { CurrentInstruction } from './CurrentInstruction';
+import { GuidanceMap } from './GuidanceMap';
 import { WalkSheet } from './WalkSheet';
 import { WalkWarnings } from './WalkWarnings';
 
-const FOLLOW_ZOOM = { hike: 15.5, cycle: 14.5 };
-/** Further from the route than this, the map widens to show the way back whole. */
-const FAR_OFF_M = 150;
-
-function aimAtWalker({ plan, view: { position, wayBack } }: WalkSnapshot): CameraTarget | null {
-  if (!position) return null;
-  if (wayBack && wayBack.distanceM > FAR_OFF_M) return { extent: extentOf([position, wayBack.to]) };
-  return { center: { lat: position.lat, lng: position.lng }, zoom: FOLLOW_ZOOM[plan.activity] };
-}
-
-export function GuidanceScreen({ walk }: { walk: WalkSnapshot }): ReactElement {
+/** From the top: the banner, warnings, the map's buttons and the sheet. All but the banner give way on a small screen. */
+export function GuidanceScreen({ plan }: { plan: WalkPlan }): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const [isFollowing, setFollowing] = useState(true);
-  const [boardPt, setBoardPt] = useState(0);
+  const [isHeadingUp, setHeadingUp] = useState(false);
+  const [isSheetUp, setSheetUp] = useState(false);
+  const [bannerPt, setBannerPt] = useState(0);
   const [sheetPt, setSheetPt] = useState(0);
-  const overlays = useWalkOverlays(walk);
-  const { route } = walk.plan;
-  const wholeRoute = useMemo(() => route && { extent: extentOf(route.geometry) }, [route]);
+  const compassDeg = useCompass(!plan.simulated);
+  const upDeg = useOpenWalk(({ map }) => (isHeadingUp ? (compassDeg ?? map?.headingDeg) : 0)) ?? 0;
+  useFocusEffect(
+    useCallback(() => {
+      useToastTop.setState(bannerPt, true);
+      return () => useToastTop.setState(null, true);
+    }, [bannerPt]),
+  );
 
   return (
     <View style={styles.screen}>
-      <TrailMap
-        style={StyleSheet.absoluteFill}
-        routeId={route?.id}
-        camera={isFollowing ? (aimAtWalker(walk) ?? wholeRoute) : null}
-        inset={{ top: boardPt, bottom: sheetPt }}
-        overlays={overlays}
-        position={walk.view.position}
+      <GuidanceMap
+        {...{ plan, compassDeg, upDeg, isFollowing }}
+        inset={{ top: bannerPt, bottom: sheetPt }}
         onUserPan={() => setFollowing(false)}
       />
       <View
-        style={[styles.board, { paddingTop: top + space.sm }]}
-        onLayout={({ nativeEvent }) => setBoardPt(nativeEvent.layout.height)}
+        style={[styles.banner, { paddingTop: top + space.sm }]}
+        onLayout={({ nativeEvent }) => setBannerPt(nativeEvent.layout.height)}
       >
-        <CurrentInstruction walk={walk} />
-        <WalkWarnings walk={walk} />
+        <CurrentInstruction upDeg={upDeg} />
       </View>
-      <View style={styles.mapButtons}>
-        <RoundButton floating icon="chevron-back" label={t('walk.guidance.leave')} onPress={() => goBack()} />
-        {!isFollowing && (
-          <RoundButton
-            floating
-            icon="locate"
-            tone="link"
-            label={t('walk.guidance.recentre')}
-            onPress={() => setFollowing(true)}
-          />
+      <WalkWarnings />
+      <View style={[styles.mapButtons, !isSheetUp && styles.roomForButtons]}>
+        {!isSheetUp && (
+          <>
+            {!isFollowing && (
+              <RoundButton
+                floating
+                icon="locate"
+                tone="link"
+                label={t('walk.guidance.recentre')}
+                onPress={() => setFollowing(true)}
+              />
+            )}
+            <MapLegendButton />
+            <RoundButton
+              floating
+              icon={isHeadingUp ? 'navigate' : 'compass-outline'}
+              tone={isHeadingUp ? 'link' : 'ink'}
+              label={t(isHeadingUp ? 'walk.guidance.northUp' : 'walk.guidance.headingUp')}
+              onPress={() => {
+                setHeadingUp(!isHeadingUp);
+                setFollowing(true);
+              }}
+            />
+          </>
         )}
       </View>
-      <WalkSheet walk={walk} onLayout={({ nativeEvent }) => setSheetPt(nativeEvent.layout.height)} />
+      <WalkSheet
+        plan={plan}
+        isUp={isSheetUp}
+        onChange={setSheetUp}
+        onLayout={({ nativeEvent }) => isSheetUp || setSheetPt(nativeEvent.layout.height)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  board: { gap: space.sm, paddingHorizontal: space.sm, pointerEvents: 'box-none' },
+  banner: { padding: space.sm, pointerEvents: 'box-none' },
   mapButtons: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
+    gap: space.sm,
     paddingHorizontal: space.sm,
-    paddingBottom: space.lg,
     pointerEvents: 'box-none',
   },
+  roomForButtons: { minHeight: TOUCH_PT + space.lg, paddingBottom: space.lg },
 });

@@ -5,8 +5,8 @@ import { askForLocation, locationProblem, useLocationAccess } from '../../lib/lo
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 
-/** Why guidance cannot start, and the way to put it right. Nothing where it can. */
-export function LocationRefused(): ReactElement | null {
+/** Why guidance cannot start, and the way to put it right. Nothing where it can. `text` is for another need than guidance. */
+export function LocationRefused({ text }: { text?: string }): ReactElement | null {
   const { t } = useTranslation();
   const problem = locationProblem(useLocationAccess());
   if (!problem) return null;
@@ -15,7 +15,7 @@ export function LocationRefused(): ReactElement | null {
       intent="danger"
       icon="location-outline"
       title={t(`walk.location.${problem}`)}
-      text={t(`walk.location.${problem}Hint`)}
+      text={text ?? t(`walk.location.${problem}Hint`)}
     >
       {Platform.OS === 'web' ? (
         <Button kind="plain" label={t('common.retry')} onPress={askForLocation} />

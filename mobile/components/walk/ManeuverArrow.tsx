@@ -1,7 +1,7 @@
 import type { Maneuver } from '@sentier/core/route/model';
 import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { palette } from '../../lib/theme';
+import { palette, type Tone } from '../../lib/theme';
 
 const RIGHT = 'M14 58V32q0 -10 10 -10H54M40 8L54 22L40 36';
 const SLIGHT_RIGHT = 'M20 58V42q0 -5 4 -9L47 10M27 9H48V30';
@@ -21,9 +21,11 @@ const SHAPES: Record<Maneuver, { d: string; transform?: string }> = {
 export const ManeuverArrow = memo(function Arrow({
   maneuver,
   size,
+  tone = 'surface',
 }: {
   maneuver: Maneuver;
   size: number;
+  tone?: Tone;
 }): ReactElement {
   const { d, transform } = SHAPES[maneuver];
   return (
@@ -32,7 +34,7 @@ export const ManeuverArrow = memo(function Arrow({
         d={d}
         transform={transform}
         fill="none"
-        stroke={palette.surface}
+        stroke={palette[tone]}
         strokeWidth={9}
         strokeLinecap="round"
         strokeLinejoin="round"

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { packOf, useDownload } from '../../lib/downloads/store';
 import { distanceText, durationText, heightText } from '../../lib/i18n/units';
 import { DownloadControl } from '../downloads/DownloadControl';
+import { HazardWarning } from '../route/HazardWarning';
 import { AppText } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
@@ -30,6 +31,7 @@ export function Prestart({ route }: { route: RouteDetail }): ReactElement {
         />
       )}
       <LocationRefused />
+      <HazardWarning route={route} />
       <Card title={route.title}>
         <Figures
           figures={[

@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { showToast } from '../../lib/prompts/toast';
 import { palette, space } from '../../lib/theme';
 import { resumeInterruptedWalk } from '../../lib/walk/controller';
+import { useWalk } from '../../lib/walk/store';
 import { useOpenWalk } from '../../lib/walk/useOpenWalk';
-import { walkTitle } from '../../lib/walk/wording';
+import { interruptionText, walkTitle } from '../../lib/walk/wording';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
@@ -15,7 +17,7 @@ export function WalkInProgress(): ReactElement | null {
   const { t } = useTranslation();
   const plan = useOpenWalk((walk) => walk.plan);
   const status = useOpenWalk(({ feed, view }) =>
-    feed === null ? 'interrupted' : view.paused ? 'paused' : 'running',
+    feed === null ? 'interrupted' : view.paused ? 'paused' : view.arrived ? 'arrived' : 'running',
   );
   if (!plan || !status) return null;
   const action = t(status === 'interrupted' ? 'walk.guidance.resume' : 'walk.bar.open');
@@ -24,6 +26,8 @@ export function WalkInProgress(): ReactElement | null {
       aria-label={`${t(`walk.bar.${status}`)}, ${walkTitle(plan)}, ${action}`}
       style={styles.bar}
       onPress={() => {
+        const interruption = useWalk.getState().walk?.interruption;
+        if (interruption) showToast({ text: interruptionText(interruption) });
         void resumeInterruptedWalk();
         router.navigate('/guidance');
       }}

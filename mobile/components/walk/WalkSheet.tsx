@@ -1,68 +1,101 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { distanceText, heightText, stopwatchText } from '../../lib/i18n/units';
-import { space } from '../../lib/theme';
-import { askToStop } from '../../lib/walk/stopPrompt';
-import { pressPause, resumeInterruptedWalk } from '../../lib/walk/controller';
-import type { WalkSnapshot } from '../../lib/walk/store';
+import { PanResponder, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { goBack } from '../../lib/navigation/goBack';
+import { corner, palette, space } from '../../lib/theme';
+import type { WalkPlan } from '../../lib/walk/plan';
 import { walkTitle } from '../../lib/walk/wording';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { Figures } from '../ui/Figures';
-import { SheetPanel } from '../ui/Sheet';
+import { RoundButton } from '../ui/RoundButton';
+import { SheetHandle, SheetPanel } from '../ui/Sheet';
+import { Tappable } from '../ui/Tappable';
 import { SimulationControls } from './SimulationControls';
+import { WalkControls } from './WalkControls';
+import { WalkDetails } from './WalkDetails';
+import { WalkFigures } from './WalkFigures';
+
+/** A finger that moves this far is pulling, not tapping. */
+const PULL_PT = 12;
 
 interface Props extends Pick<ViewProps, 'onLayout'> {
-  walk: WalkSnapshot;
+  plan: WalkPlan;
+  isUp: boolean;
+  onChange: (isUp: boolean) => void;
 }
 
-export function WalkSheet({ walk: { plan, view, feed, elapsedSec }, onLayout }: Props): ReactElement {
+function SheetHeader({ plan, isUp, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const isHalted = feed === null || view.paused;
+  const pull = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponderCapture: (_event, { dy }) => {
+          if (Math.abs(dy) > PULL_PT) onChange(dy < 0);
+          return Math.abs(dy) > PULL_PT;
+        },
+      }),
+    [onChange],
+  );
+  const small = { maxFontSizeMultiplier: 1.25, numberOfLines: 1 };
   return (
-    <SheetPanel onLayout={onLayout}>
-      <View style={styles.row}>
-        <AppText role="heading" variant="small" tone="muted" numberOfLines={1} style={styles.fill}>
+    <View {...pull.panHandlers} style={styles.header}>
+      <RoundButton
+        icon="chevron-back"
+        label={t('walk.guidance.leave')}
+        style={styles.back}
+        onPress={() => goBack()}
+      />
+      <Tappable
+        aria-label={`${walkTitle(plan)}, ${t('walk.sheet.details')}`}
+        aria-expanded={isUp}
+        style={styles.handle}
+        onPress={() => onChange(!isUp)}
+      >
+        <SheetHandle />
+        <AppText {...small} variant="small" tone="muted" centred>
           {walkTitle(plan)}
         </AppText>
-        {view.remainingM !== null && !view.arrived && (
-          <AppText variant="small" strong>
-            {t('walk.guidance.remaining', { distance: distanceText(view.remainingM) })}
-          </AppText>
-        )}
-      </View>
-      <Figures
-        figures={[
-          { label: t('walk.figures.time'), value: stopwatchText(elapsedSec) },
-          { label: t('route.distance'), value: distanceText(view.totals.distanceM) },
-          { label: t('walk.figures.gain'), value: heightText(view.totals.gainM) },
-        ]}
-      />
-      {plan.simulated && <SimulationControls />}
-      <View style={styles.row}>
-        <Button
-          kind={view.arrived ? 'plain' : 'main'}
-          icon={isHalted ? 'play' : 'pause'}
-          label={t(isHalted ? 'walk.guidance.resume' : 'walk.guidance.pause')}
-          onPress={() =>
-            feed === null ? resumeInterruptedWalk() : pressPause(view.paused ? 'resume' : 'pause')
-          }
-          style={styles.fill}
-        />
-        <Button
-          kind={view.arrived ? 'main' : 'plain'}
-          icon={view.arrived ? 'flag' : 'stop'}
-          label={t(view.arrived ? 'walk.guidance.finish' : 'walk.guidance.stop')}
-          onPress={() => askToStop(plan)}
-          style={styles.fill}
-        />
-      </View>
+      </Tappable>
+      <Tappable
+        aria-label={`SOS, ${t('walk.emergency.title')}`}
+        style={styles.emergency}
+        onPress={() => router.navigate('/emergency')}
+      >
+        <AppText {...small} variant="small" strong tone="danger">
+          SOS
+        </AppText>
+      </Tappable>
+    </View>
+  );
+}
+
+/** Its header and buttons always show. What lies between them scrolls where the screen is too short. */
+export function WalkSheet({ onLayout, ...props }: Props): ReactElement {
+  const { plan, isUp } = props;
+  return (
+    <SheetPanel handle={<SheetHeader {...props} />} style={styles.sheet} onLayout={onLayout}>
+      <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.content}>
+        <WalkFigures />
+        {plan.simulated && <SimulationControls />}
+        {isUp && <WalkDetails route={plan.route} />}
+      </ScrollView>
+      <WalkControls plan={plan} />
     </SheetPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  fill: { flex: 1 },
+  // It gives way long before the warnings above it do.
+  sheet: { flexShrink: 100, minHeight: 220, gap: space.sm },
+  header: { flexDirection: 'row', gap: space.sm },
+  back: { backgroundColor: palette.canvas },
+  handle: { flex: 1, justifyContent: 'space-between', paddingBottom: space.xs },
+  emergency: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.round,
+    backgroundColor: palette.dangerTint,
+  },
+  scroller: { flexGrow: 1, marginHorizontal: -space.md },
+  content: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.xs },
 });

@@ -19,9 +19,9 @@ export const speaker: Speaker = {
 
   play(asset, onEnd) {
     const element = elementFor(asset);
-    element.onended = onEnd;
+    element.onended = () => onEnd(true);
     element.currentTime = 0;
-    element.play().catch(onEnd);
+    element.play().catch(() => onEnd(false));
     return () => {
       element.onended = null;
       element.pause();

@@ -2,6 +2,6 @@
 export interface Speaker {
   /** Gets ready to play these with no network, and with the screen off. */
   prepare(assets: number[]): Promise<void>;
-  /** Starts a file and returns the function that cuts it short. `onEnd` is called when it is over or has failed. May throw. */
-  play(asset: number, onEnd: () => void): () => void;
+  /** Starts a file and returns the function that cuts it short. `onEnd` says whether it played through. May throw. */
+  play(asset: number, onEnd: (didFinish: boolean) => void): () => void;
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { onAppReturn } from './appReturn';
 import { receiver } from './receiver';
 import type { LocationAccess } from './receiverTypes';
 
@@ -43,6 +43,7 @@ export async function askForGuidanceAccess(): Promise<boolean> {
   const access = await askIfUnanswered();
   if (access.foreground !== 'precise') return false;
   if (access.background === 'unasked') await receiver.askBackground();
+  await receiver.askNotifications();
   return true;
 }
 
@@ -50,10 +51,7 @@ export async function askForGuidanceAccess(): Promise<boolean> {
 export function useLocationAccess(): LocationAccess | null {
   useEffect(() => {
     void readLocationAccess();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void readLocationAccess();
-    });
-    return () => subscription.remove();
+    return onAppReturn(() => void readLocationAccess());
   }, []);
   return useAccessStore();
 }

@@ -1,12 +1,18 @@
 import * as Location from 'expo-location';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { BACKGROUND_TASK, type LocationAccess, type Receiver, type WatchPurpose } from './receiverTypes';
 import { toFix } from './toFix';
 
-const WATCH_OPTIONS: Record<WatchPurpose, Location.LocationOptions> = {
-  browsing: { accuracy: Location.Accuracy.High, timeInterval: 3000, distanceInterval: 10 },
-  guiding: { accuracy: Location.Accuracy.BestForNavigation, timeInterval: 1000, distanceInterval: 0 },
+const SPARING = { accuracy: Location.Accuracy.High, timeInterval: 3000, distanceInterval: 10 };
+const BEST = { accuracy: Location.Accuracy.BestForNavigation, timeInterval: 1000, distanceInterval: 0 };
+const LAST_KNOWN: Record<WatchPurpose, Location.LocationLastKnownOptions | null> = {
+  browsing: { maxAge: 10 * 60_000 },
+  guiding: null,
+  emergency: {},
 };
-const RECENT_MS = 10 * 60_000;
+/** Of expo-location's four grades, the one from which the error is under 35°. */
+const USABLE_COMPASS_ACCURACY = 2;
+const ANDROID_13 = 33;
 
 let hasAskedThisRun = false;
 
@@ -45,21 +51,40 @@ export const receiver: Receiver = {
     await Location.requestBackgroundPermissionsAsync();
   },
 
+  // Android stops showing the prompt once it has been refused twice.
+  async askNotifications() {
+    if (Platform.OS === 'android' && Platform.Version >= ANDROID_13)
+      await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+  },
+
+  watchCompass(onBearing) {
+    const subscription = Location.watchHeadingAsync(({ trueHeading, magHeading, accuracy }) => {
+      // True north is negative until the phone knows where it is.
+      const bearingDeg = trueHeading < 0 ? magHeading : trueHeading;
+      onBearing(accuracy >= USABLE_COMPASS_ACCURACY ? bearingDeg : null);
+    }).catch(() => null);
+    return () => void subscription.then((active) => active?.remove());
+  },
+
   watch(purpose, onFix) {
     let watching = true;
-    let newestMs = -Infinity;
+    let hasFix = false;
     const deliver = (reading: Location.LocationObject | null): void => {
       const fix = reading && toFix(reading.coords, reading.timestamp);
-      if (!watching || !fix || fix.timeMs <= newestMs) return;
-      newestMs = fix.timeMs;
+      if (!watching || !fix) return;
+      hasFix = true;
       onFix(fix);
     };
     // These fail only when access has been withdrawn, which the screens learn from `readAccess`.
-    if (purpose === 'browsing')
-      Location.getLastKnownPositionAsync({ maxAge: RECENT_MS }).then(deliver, () => {});
+    const lastKnown = LAST_KNOWN[purpose];
+    if (lastKnown)
+      Location.getLastKnownPositionAsync(lastKnown).then(
+        (old) => hasFix || deliver(old),
+        () => {},
+      );
     const subscription = Location.watchPositionAsync(
       // Android's dialog asks for network positioning, and declining it would cancel the watch. GPS alone will do.
-      { ...WATCH_OPTIONS[purpose], mayShowUserSettingsDialog: false },
+      { ...(purpose === 'browsing' ? SPARING : BEST), mayShowUserSettingsDialog: false },
       deliver,
     ).catch(() => null);
     return () => {
@@ -70,7 +95,7 @@ export const receiver: Receiver = {
 
   startBackgroundFixes: ({ title, body }) =>
     Location.startLocationUpdatesAsync(BACKGROUND_TASK, {
-      ...WATCH_OPTIONS.guiding,
+      ...BEST,
       activityType: Location.ActivityType.Fitness,
       // True by default on iOS, where a rest would end the updates for good.
       pausesUpdatesAutomatically: false,

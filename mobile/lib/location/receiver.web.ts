@@ -26,6 +26,10 @@ export const receiver: Receiver = {
 
   askBackground: async () => {},
 
+  askNotifications: async () => {},
+
+  watchCompass: () => () => {},
+
   watch(purpose, onFix) {
     const id = navigator.geolocation.watchPosition(
       ({ coords }) => {
@@ -34,7 +38,7 @@ export const receiver: Receiver = {
         if (fix) onFix(fix);
       },
       null,
-      { enableHighAccuracy: purpose === 'guiding' },
+      { enableHighAccuracy: purpose !== 'browsing' },
     );
     return () => navigator.geolocation.clearWatch(id);
   },

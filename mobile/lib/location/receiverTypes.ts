@@ -8,8 +8,8 @@ export interface LocationAccess {
   background: 'unasked' | 'denied' | 'granted' | 'unsupported';
 }
 
-/** `browsing` spares the battery; `guiding` asks for the best fix there is, every second. */
-export type WatchPurpose = 'browsing' | 'guiding';
+/** `browsing` spares the battery; `guiding` asks for the best fix there is, every second. `emergency` does too, after the last one known, however old. */
+export type WatchPurpose = 'browsing' | 'guiding' | 'emergency';
 
 /** What Android shows for as long as the app follows the walker from the background. */
 export interface ServiceNotification {
@@ -22,6 +22,10 @@ export interface Receiver {
   readAccess(): Promise<LocationAccess>;
   askForeground(): Promise<void>;
   askBackground(): Promise<void>;
+  /** From Android 13, the notification of a walk in progress shows only with the user's leave. */
+  askNotifications(): Promise<void>;
+  /** Gives degrees from north, or null while the compass is unreliable. Returns the function that stops it. */
+  watchCompass(onBearing: (bearingDeg: number | null) => void): () => void;
   /** Gives fixes while the app is on screen. Returns the function that stops it. */
   watch(purpose: WatchPurpose, onFix: (fix: Fix) => void): () => void;
   /** Has fixes delivered to `BACKGROUND_TASK`, on screen or not, until `stopBackgroundFixes`. Outlives the process. */

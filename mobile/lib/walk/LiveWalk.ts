@@ -5,15 +5,18 @@ import type { Position } from '@sentier/core/geo/sphere';
 import { prepareCourse, type Course } from '@sentier/core/guidance/course';
 import type { GuidanceEvent } from '@sentier/core/guidance/events';
 import { guide, startGuidance, type GuidanceInput, type GuidanceState } from '@sentier/core/guidance/step';
-import { viewOf } from '@sentier/core/guidance/view';
+import { elapsedSec, viewOf } from '@sentier/core/guidance/view';
 import { breadcrumbsFrom, lineOf, withBreadcrumb, type Breadcrumbs } from './breadcrumbs';
+import { newFixesIn } from './fixIntake';
 import { openJournal, readBreadcrumbs, readEntries, readOpenWalk, type Journal } from './journal';
 import type { WalkPlan } from './plan';
 
 /** Within this, the phone's clock and the fixes' are taken to agree. */
 const CLOCK_SLACK_MS = 5000;
-/** After a longer interruption the walker may well have driven home: what they did meanwhile is left out. */
-const LONG_INTERRUPTION_MS = 15 * 60_000;
+/** Up to this, an interruption counts as any gap between fixes does. After it, the walker has probably gone home. */
+const LONG_INTERRUPTION_MS = 3 * 3600_000;
+/** Time enough to hear of a skipped stretch, stop, and take the phone out. */
+const SKIP_SHOWN_MS = 3 * 60_000;
 
 /** Whether the engine can show a stored state, and take a fix from it. */
 function isWorkable(course: Course | null, state: GuidanceState): boolean {
@@ -33,16 +36,21 @@ export class LiveWalk {
   breadcrumbs: Breadcrumbs = breadcrumbsFrom([]);
   /** False while the phone's storage refuses the walk. It is then held in memory, and guidance goes on. */
   isSaved = true;
+  /** The time of the last fix or press, by the receiver's clock. */
+  lastEntryMs: number;
 
   private journal: Journal | null = null;
   private isBackground = false;
-  private newestFixMs: number | null = null;
+  private hasNewDatum = false;
+  private readonly recentFixes: Fix[] = [];
+  private skip: { skippedM: number; atMs: number } | null = null;
   private clockAheadMs = 0;
   private saving = Promise.resolve();
 
   private constructor(readonly plan: WalkPlan) {
     this.course = plan.route && prepareCourse(plan.route);
     this.state = startGuidance(plan.activity, plan.startedAtMs);
+    this.lastEntryMs = plan.startedAtMs;
   }
 
   static begin(plan: WalkPlan): LiveWalk {
@@ -58,13 +66,20 @@ export class LiveWalk {
     if (!stored) return null;
     const { plan, checkpoint, isBackground } = stored;
     const walk = new LiveWalk(plan);
-    const { state, entryCount } =
-      checkpoint && isWorkable(walk.course, checkpoint.state) ? checkpoint : { ...walk, entryCount: 0 };
+    const {
+      state,
+      entryCount,
+      lastEntryMs = plan.startedAtMs,
+    } = checkpoint && isWorkable(walk.course, checkpoint.state) ? checkpoint : { ...walk, entryCount: 0 };
     const entries = await readEntries(plan.id, entryCount);
     walk.state = entries.reduce((before, entry) => guide(walk.course, before, entry).state, state);
     walk.journal = openJournal(plan, entryCount + entries.length);
     walk.isBackground = isBackground;
-    walk.newestFixMs = walk.state.position?.timeMs ?? null;
+    walk.lastEntryMs = entries[entries.length - 1]?.timeMs ?? lastEntryMs;
+    newFixesIn(
+      entries.filter((entry) => entry.type === 'fix'),
+      walk.recentFixes,
+    );
     return walk;
   }
 
@@ -79,25 +94,27 @@ export class LiveWalk {
     return Date.now() - this.clockAheadMs;
   }
 
-  isStale(): boolean {
-    return this.nowMs() - this.state.nowMs > LONG_INTERRUPTION_MS;
+  elapsedSec(atMs: number): number {
+    return elapsedSec(this.state, atMs);
   }
 
-  /** Takes a batch as the system gives it: late, in any order, and with repeats. */
+  isStale(): boolean {
+    return this.nowMs() - this.lastEntryMs > LONG_INTERRUPTION_MS;
+  }
+
+  recentlySkippedM(): number | null {
+    return this.skip && this.nowMs() - this.skip.atMs < SKIP_SHOWN_MS ? this.skip.skippedM : null;
+  }
+
   takeFixes(batch: Fix[]): GuidanceEvent[] {
-    const isFirstBatch = this.newestFixMs === null;
-    const entries: TrackEntry[] = [];
-    for (const fix of [...batch].sort((a, b) => a.timeMs - b.timeMs)) {
-      if (fix.timeMs <= (this.newestFixMs ?? -Infinity)) continue;
-      this.newestFixMs = fix.timeMs;
-      // A receiver starts by repeating where it last was, perhaps hours ago.
-      if (isFirstBatch && fix.timeMs < this.plan.startedAtMs - CLOCK_SLACK_MS) continue;
-      entries.push({ type: 'fix', ...fix });
-    }
-    if (entries.length === 0) return [];
-    const aheadMs = Date.now() - entries[entries.length - 1].timeMs;
+    // A receiver starts by repeating where it last was, perhaps hours ago.
+    const isFirstBatch = this.recentFixes.length === 0 && !this.state.position;
+    const sinceMs = isFirstBatch ? this.plan.startedAtMs - CLOCK_SLACK_MS : -Infinity;
+    const fixes = newFixesIn(batch, this.recentFixes).filter(({ timeMs }) => timeMs >= sinceMs);
+    if (fixes.length === 0) return [];
+    const aheadMs = Date.now() - fixes[fixes.length - 1].timeMs;
     this.clockAheadMs = Math.abs(aheadMs) > CLOCK_SLACK_MS ? aheadMs : 0;
-    return this.run(entries);
+    return this.run(fixes.flatMap((fix) => this.entriesOf(fix)));
   }
 
   tick(): GuidanceEvent[] {
@@ -111,14 +128,14 @@ export class LiveWalk {
   /** Leaves out of the figures the time since the last input, and any change of height across it. */
   skipGap(): void {
     if (isPaused(this.state.odometer.pauses)) return;
-    this.press('pause', this.state.nowMs);
+    this.press('pause', this.lastEntryMs);
     this.press('resume');
   }
 
   /** On iOS the background task's heights are some 50 m above the others, which must not count as a climb. */
   setSource(isBackground: boolean): void {
     if (isBackground === this.isBackground) return;
-    if (this.state.position) this.skipGap();
+    this.hasNewDatum = this.state.position !== null;
     this.isBackground = isBackground;
     this.run([]);
   }
@@ -130,9 +147,24 @@ export class LiveWalk {
     return this.isSaved;
   }
 
+  /** Heights start afresh after a pause, so one of no length stands between two datums. */
+  private entriesOf(fix: Fix): TrackEntry[] {
+    const { timeMs, lat, lng, accuracyM } = fix;
+    const needsPause = this.hasNewDatum && !isPaused(this.state.odometer.pauses);
+    this.hasNewDatum = false;
+    if (!needsPause) return [{ type: 'fix', ...fix }];
+    return [
+      { type: 'fix', timeMs, lat, lng, accuracyM },
+      { type: 'pause', timeMs },
+      { type: 'resume', timeMs },
+    ];
+  }
+
   private step(input: GuidanceInput): GuidanceEvent[] {
     const { state, events } = guide(this.course, this.state, input);
     this.state = state;
+    for (const event of events)
+      if (event.type === 'skipped') this.skip = { skippedM: event.skippedM, atMs: input.timeMs };
     return events;
   }
 
@@ -140,13 +172,18 @@ export class LiveWalk {
     const added: Position[] = [];
     const events = entries.flatMap((entry) => {
       const stepEvents = this.step(entry);
+      this.lastEntryMs = entry.timeMs;
       const counted = countedPosition(this.state.odometer);
       const breadcrumbs = counted ? withBreadcrumb(this.breadcrumbs, counted) : this.breadcrumbs;
       if (counted && breadcrumbs !== this.breadcrumbs) added.push(counted);
       this.breadcrumbs = breadcrumbs;
       return stepEvents;
     });
-    const saving = this.journal?.(entries, added, { state: this.state, fromPocket: this.isBackground });
+    const saving = this.journal?.(entries, added, {
+      state: this.state,
+      lastEntryMs: this.lastEntryMs,
+      fromPocket: this.isBackground,
+    });
     if (saving) this.saving = saving.then((isSaved) => void (this.isSaved = isSaved));
     return events;
   }

@@ -7,11 +7,14 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import { i18n } from '../i18n';
+import { onAppReturn } from '../location/appReturn';
 import { closeFeed, openFeed, type FeedKind } from '../location/feed';
-import { onUserChange } from '../session/store';
+import { useEndedAccount } from '../session/endedSessions';
+import { onErasure } from '../session/ownData';
+import { currentUser, onUserChange } from '../session/store';
 import { saveActivity, type PhoneActivity } from './activities';
 import { finishedActivityOf } from './finishedActivity';
-import { deleteOpenWalk, readOpenWalk } from './journal';
+import { deleteOpenWalk } from './journal';
 import { LiveWalk } from './LiveWalk';
 import type { WalkPlan } from './plan';
 import { snapshotOf, useSimulatedActivity, useWalk } from './store';
@@ -30,14 +33,33 @@ function serialized<T>(change: () => Promise<T>): Promise<T> {
   return oneAtATime(() => restoreWalk().then(change));
 }
 
-function publish(): void {
-  useWalk.setState({ isKnown: true, walk: walk && snapshotOf(walk, running?.feed ?? null) });
+/** A session can expire on the trail. Its walk then guides on, for as long as nobody else signs in. */
+function belongsToOther({ plan }: LiveWalk): boolean {
+  const user = currentUser() ?? (running ? { id: plan.userId } : useEndedAccount.getState());
+  return plan.userId !== null && plan.userId !== user?.id;
 }
+
+function publish(): void {
+  const before = useWalk.getState().walk;
+  const shown = walk && !belongsToOther(walk) ? snapshotOf(walk, running?.feed ?? null, before) : null;
+  useWalk.setState({ isKnown: true, walk: shown });
+}
+
+/** Nobody is looking at a screen in a pocket. It catches up when the app returns. */
+const isOnScreen = (): boolean => AppState.currentState !== 'background';
 
 function report(events: GuidanceEvent[], from: LiveWalk): void {
   sayEvents(events, from);
-  // Nobody is looking at a screen in a pocket. It catches up when the app returns.
-  if (AppState.currentState !== 'background') publish();
+  if (isOnScreen()) publish();
+}
+
+/** Most ticks move only the stopwatch. */
+function tick(live: LiveWalk): void {
+  const events = live.tick();
+  const shown = useWalk.getState().walk;
+  if (events.length > 0 || shown?.isSaved !== live.isSaved) return report(events, live);
+  const elapsedSec = live.elapsedSec(live.nowMs());
+  if (isOnScreen() && elapsedSec !== shown.elapsedSec) useWalk.setState({ walk: { ...shown, elapsedSec } });
 }
 
 function takeFixes(fixes: Fix[]): void {
@@ -46,9 +68,8 @@ function takeFixes(fixes: Fix[]): void {
 
 function run(live: LiveWalk, feed: FeedKind): void {
   running?.stop();
-  const timer = setInterval(() => report(live.tick(), live), TICK_MS);
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') return;
+  const timer = setInterval(() => tick(live), TICK_MS);
+  const unsubscribe = onAppReturn(() => {
     publish();
     // The walker may have been to the settings, to allow background location or to switch location back on.
     if (feed !== 'simulated')
@@ -56,7 +77,7 @@ function run(live: LiveWalk, feed: FeedKind): void {
   });
   const stop = (): void => {
     clearInterval(timer);
-    subscription.remove();
+    unsubscribe();
     deactivateKeepAwake().catch(() => undefined);
   };
   running = { feed, stop };
@@ -100,9 +121,10 @@ export function restoreWalk(): Promise<void> {
   ));
 }
 
-/** Does nothing while another walk is open: that one must be finished or discarded first. */
+/** Does nothing while the user has another walk open. One that another account left open is saved for that account. */
 export function startWalk(outing: Omit<WalkPlan, 'id' | 'startedAtMs'>): Promise<void> {
   return serialized(async () => {
+    if (walk && belongsToOther(walk)) await finish();
     if (walk) return;
     await prepareVoice();
     walk = LiveWalk.begin({ ...outing, id: randomUUID(), startedAtMs: Date.now() });
@@ -142,22 +164,25 @@ export function pressPause(press: 'pause' | 'resume'): void {
   publish();
 }
 
+async function finish(): Promise<PhoneActivity | null> {
+  if (!walk) return null;
+  const endMs = running ? walk.nowMs() : walk.lastEntryMs;
+  walk.press('pause', endMs);
+  publish();
+  if (!(await walk.flush())) throw new Error('The track could not be stored.');
+  const activity = await finishedActivityOf(walk, endMs);
+  if (walk.plan.simulated) useSimulatedActivity.setState(activity, true);
+  else await saveActivity(activity);
+  await end();
+  return activity;
+}
+
 /**
  * Ends the walk and gives its activity, saved unless it was simulated.
  * Where storage refuses it, this throws and the walk stays open, paused.
  */
 export function finishWalk(): Promise<PhoneActivity | null> {
-  return serialized(async () => {
-    if (!walk) return null;
-    walk.press('pause', running ? walk.nowMs() : walk.state.nowMs);
-    publish();
-    if (!(await walk.flush())) throw new Error('The track could not be stored.');
-    const activity = await finishedActivityOf(walk);
-    if (walk.plan.simulated) useSimulatedActivity.setState(activity, true);
-    else await saveActivity(activity);
-    await end();
-    return activity;
-  });
+  return serialized(finish);
 }
 
 async function discard(): Promise<void> {
@@ -171,8 +196,14 @@ export function discardWalk(): Promise<void> {
   return serialized(discard);
 }
 
-// A walk outlives a sign-out, and stays its walker's. Deleting the account erases it from storage, and so ends it.
-onUserChange(() => {
-  if (!walk?.plan.userId) return;
-  void serialized(async () => (walk?.isSaved && !(await readOpenWalk()) ? discard() : undefined));
+/** Should storage fail, the walk stays hidden, and the next start tries again. */
+function endIf(isOver: (open: LiveWalk) => boolean, ending: () => Promise<unknown>): void {
+  serialized(async () => walk && isOver(walk) && ending()).catch(() => undefined);
+}
+
+useEndedAccount.subscribe(() => walk && publish());
+onErasure((userId) => endIf(({ plan }) => plan.userId === userId, discard));
+onUserChange((user) => {
+  if (walk) publish();
+  if (user) endIf(belongsToOther, finish);
 });

@@ -1,16 +1,14 @@
-import { elapsedSec, viewOf } from '@sentier/core/guidance/view';
+import { stopwatchMs } from '@sentier/core/activity/clock';
+import { totalsOf } from '@sentier/core/activity/odometer';
 import { encodeOutline } from '@sentier/core/route/outline';
 import type { PhoneActivity } from './activities';
 import { lineOf } from './breadcrumbs';
 import { readBreadcrumbs } from './journal';
 import type { LiveWalk } from './LiveWalk';
 
-export async function finishedActivityOf({
-  plan,
-  course,
-  state,
-  breadcrumbs,
-}: LiveWalk): Promise<PhoneActivity> {
+/** `endMs` is by the receiver's clock, which may have been changed on the way. */
+export async function finishedActivityOf(walk: LiveWalk, endMs: number): Promise<PhoneActivity> {
+  const { plan, state, breadcrumbs } = walk;
   const line = plan.simulated ? lineOf(breadcrumbs) : await readBreadcrumbs(plan.id);
   return {
     id: plan.id,
@@ -19,9 +17,9 @@ export async function finishedActivityOf({
     title: plan.route?.title ?? null,
     activity: plan.activity,
     startedAt: new Date(plan.startedAtMs).toISOString(),
-    endedAt: new Date(Math.max(plan.startedAtMs, state.nowMs)).toISOString(),
-    elapsedSec: elapsedSec(state, state.nowMs),
-    ...viewOf(course, state).totals,
+    endedAt: new Date(Math.max(plan.startedAtMs, stopwatchMs(state.clock, endMs))).toISOString(),
+    elapsedSec: walk.elapsedSec(endMs),
+    ...totalsOf(state.odometer),
     outline: line.length > 1 ? encodeOutline(line) : '',
   };
 }

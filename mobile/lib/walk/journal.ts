@@ -3,15 +3,17 @@
 import type { TrackEntry } from '@sentier/core/activity/track';
 import type { Position } from '@sentier/core/geo/sphere';
 import type { GuidanceState } from '@sentier/core/guidance/step';
+import type { SQLiteStatement } from 'expo-sqlite';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { version } from '../../package.json';
-import { inTransaction, withDb } from '../storage/database';
+import { withDb } from '../storage/database';
 import { parseStored } from '../storage/parseStored';
 import { storedPlan, type WalkPlan } from './plan';
+import { packRow, unpackRows } from './trackRows';
 
 /** A resume replays about this many entries at most, however long the walk. */
-const CHECKPOINT_EVERY = 60;
+const CHECKPOINT_EVERY = 600;
 /** Bounds the work of each failed attempt while the disk is full. */
 const MAX_ENTRIES_PER_ROW = 200;
 
@@ -19,6 +21,8 @@ const MAX_ENTRIES_PER_ROW = 200;
 const storedCheckpoint = z.object({
   version: z.string().optional(),
   state: z.custom<GuidanceState>(),
+  /** By the receiver's clock. */
+  lastEntryMs: z.number().optional(),
   /** Whether fixes came from the background task, whose heights have another datum on iOS. */
   fromPocket: z.boolean(),
 });
@@ -27,12 +31,30 @@ type Checkpoint = z.infer<typeof storedCheckpoint>;
 interface StoredWalk {
   plan: WalkPlan;
   /** The state after `entryCount` entries. Null where it is absent, unreadable or another release's. */
-  checkpoint: { state: GuidanceState; entryCount: number } | null;
+  checkpoint: (Checkpoint & { entryCount: number }) | null;
   isBackground: boolean;
 }
 
 /** Stores entries, the breadcrumbs that they added and the state after them. False if that failed: all is kept for the next call. */
 export type Journal = (entries: TrackEntry[], added: Position[], after: Checkpoint) => Promise<boolean>;
+
+/** A row goes to the newest open walk, and so to none once an account's deletion has taken that away. */
+const INSERT_ROW = 'insert into trackEntries select id, ?, ?, ? from openWalks order by rowid desc limit 1';
+let insertStatement: SQLiteStatement | null = null;
+
+/** Runs every second for hours, so its statement is prepared once, and again only after a failure. */
+function insertRow(values: (string | number | null)[]): Promise<void> {
+  return withDb(async (db) => {
+    const statement = (insertStatement ??= await db.prepareAsync(INSERT_ROW));
+    try {
+      await statement.executeAsync(values);
+    } catch (error) {
+      insertStatement = null;
+      await statement.finalizeAsync().catch(() => undefined);
+      throw error;
+    }
+  });
+}
 
 /** A kill between any two writes leaves a walk that can be resumed. `storedCount` is null for a new walk. */
 export function openJournal(plan: WalkPlan, storedCount: number | null): Journal {
@@ -43,6 +65,7 @@ export function openJournal(plan: WalkPlan, storedCount: number | null): Journal
   let savedCount = storedCount ?? 0;
   let checkpointed = { entryCount: -Infinity, fromPocket: false };
   let latest: Checkpoint;
+  let base: number[] | null = null;
   const write = (sql: string, ...values: (string | number | null)[]): Promise<unknown> =>
     withDb((db) => db.runAsync(sql, [plan.id, ...values]));
 
@@ -53,13 +76,16 @@ export function openJournal(plan: WalkPlan, storedCount: number | null): Journal
       const entries = unsaved.slice(0, MAX_ENTRIES_PER_ROW);
       const breadcrumbs = unsavedBreadcrumbs.slice(0, MAX_ENTRIES_PER_ROW);
       const line = breadcrumbs.length > 0 ? JSON.stringify(breadcrumbs) : null;
-      await write('insert into trackEntries values (?, ?, ?, ?)', savedCount, JSON.stringify(entries), line);
+      const row = packRow(entries, base);
+      await insertRow([savedCount, row.json, line]);
+      base = row.base;
       unsavedBreadcrumbs.splice(0, breadcrumbs.length);
       unsaved.splice(0, entries.length);
       savedCount += entries.length;
     }
     const { fromPocket } = latest;
     if (savedCount - checkpointed.entryCount >= CHECKPOINT_EVERY || fromPocket !== checkpointed.fromPocket) {
+      base = null;
       const checkpoint = JSON.stringify({ ...latest, version });
       await write('insert or replace into walkCheckpoints values (?, ?, ?)', savedCount, checkpoint);
       checkpointed = { entryCount: savedCount, fromPocket };
@@ -82,8 +108,9 @@ async function readColumn<T>(column: 'entries' | 'crumbs', walkId: string, fromI
   return rows.flatMap(({ json }) => JSON.parse(json) as T[]);
 }
 
-export const readEntries = (walkId: string, fromIndex = 0): Promise<TrackEntry[]> =>
-  readColumn('entries', walkId, fromIndex);
+/** `fromIndex` is a checkpoint's count of entries. */
+export const readEntries = async (walkId: string, fromIndex = 0): Promise<TrackEntry[]> =>
+  unpackRows(await readColumn('entries', walkId, fromIndex));
 
 /** The line that was walked, without GPS jumps or drift at rest. */
 export const readBreadcrumbs = (walkId: string): Promise<Position[]> => readColumn('crumbs', walkId, 0);
@@ -92,7 +119,8 @@ export const readBreadcrumbs = (walkId: string): Promise<Position[]> => readColu
 export async function readOpenWalk(): Promise<StoredWalk | null> {
   const row = await withDb((db) =>
     db.getFirstAsync<Pick<WalkPlan, 'id' | 'userId'> & { plan: string; json?: string; entryCount: number }>(
-      'select id, userId, plan, checkpoint as json, entryCount from openWalks left join walkCheckpoints on walkId = id',
+      `select id, userId, plan, checkpoint as json, entryCount
+       from openWalks left join walkCheckpoints on walkId = id order by openWalks.rowid desc`,
     ),
   );
   if (!row) return null;
@@ -100,17 +128,14 @@ export async function readOpenWalk(): Promise<StoredWalk | null> {
   const saved = parseStored(storedCheckpoint, row.json);
   const isBackground = saved?.fromPocket ?? false;
   const plan = parseStored(storedPlan, row.plan);
-  const checkpoint = saved?.version === version ? { state: saved.state, entryCount } : null;
+  const checkpoint = saved?.version === version ? { ...saved, entryCount } : null;
   if (plan) return { plan, checkpoint, isBackground };
   const startedAtMs = (await readEntries(id))[0]?.timeMs ?? Date.now();
   const recording = { id, userId, activity: 'hike', route: null, startedAtMs, simulated: false } as const;
   return { plan: recording, checkpoint: null, isBackground };
 }
 
-/** Also removes the rows written since an account's deletion took the walk away. */
+/** A trigger removes its track. */
 export async function deleteOpenWalk(walkId: string): Promise<void> {
-  await inTransaction(async (db) => {
-    await db.runAsync('delete from trackEntries where walkId = ?', walkId);
-    await db.runAsync('delete from openWalks where id = ?', walkId);
-  });
+  await withDb((db) => db.runAsync('delete from openWalks where id = ?', walkId));
 }

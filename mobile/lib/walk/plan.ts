@@ -1,5 +1,6 @@
 import { MANEUVERS, type ActivityKind, type RouteDetail, type TurnLists } from '@sentier/core/route/model';
 import { z } from 'zod';
+import { storedGround } from '../storage/storedGround';
 
 /** All that is settled when a walk starts. */
 export interface WalkPlan {
@@ -8,7 +9,7 @@ export interface WalkPlan {
   userId: string | null;
   activity: ActivityKind;
   /** A copy, so that the walk goes on if the download is updated or deleted. Null for a recording. */
-  route: (Pick<RouteDetail, 'id' | 'title' | 'geometry'> & TurnLists) | null;
+  route: (Pick<RouteDetail, 'id' | 'title' | 'geometry' | 'hazardSections' | 'landmarks'> & TurnLists) | null;
   startedAtMs: number;
   simulated: boolean;
 }
@@ -23,6 +24,8 @@ export const storedPlanRoute = z.object({
   geometry: z.array(position.extend({ ele: z.number().optional() })).min(2),
   instructions: turns,
   reverseInstructions: turns,
+  hazardSections: storedGround.shape.hazardSections,
+  landmarks: storedGround.shape.landmarks,
 });
 
 export const storedPlan: z.ZodType<WalkPlan> = z.object({

@@ -1,10 +1,10 @@
 import type { Course } from '@sentier/core/guidance/course';
-import { elapsedSec, viewOf, type GuidanceView } from '@sentier/core/guidance/view';
+import { viewOf, type GuidanceView } from '@sentier/core/guidance/view';
 import { create } from 'zustand';
 import type { FeedKind } from '../location/feed';
 import type { PhoneActivity } from './activities';
-import type { Breadcrumbs } from './breadcrumbs';
 import type { LiveWalk } from './LiveWalk';
+import { nextMapState, type MapState } from './mapState';
 import type { WalkPlan } from './plan';
 
 /** What the screens know of the walk in progress. */
@@ -12,11 +12,15 @@ export interface WalkSnapshot {
   plan: WalkPlan;
   course: Course | null;
   view: GuidanceView;
+  map: MapState | null;
   elapsedSec: number;
-  breadcrumbs: Breadcrumbs;
-  /** Null for a walk that was interrupted, until the walker takes it up again. */
+  /** Null for a walk that was interrupted, until the walker resumes it. */
   feed: FeedKind | null;
   isSaved: boolean;
+  /** How much of the route was skipped, for a few minutes after it happened. */
+  skippedM: number | null;
+  /** For an interrupted walk: when it was last heard of, and whether a resume would count the way since. */
+  interruption: { sinceMs: number; isCounted: boolean } | null;
 }
 
 /** `isKnown` is false until storage has said whether a walk was left open. */
@@ -28,16 +32,23 @@ export const useWalk = create<{ isKnown: boolean; walk: WalkSnapshot | null }>((
 /** The result of the last simulated walk, which is shown but never saved. */
 export const useSimulatedActivity = create<PhoneActivity | null>(() => null);
 
-export function snapshotOf(walk: LiveWalk, feed: FeedKind | null): WalkSnapshot {
-  const { plan, course, state, breadcrumbs, isSaved } = walk;
-  const elapsed = elapsedSec(state, feed ? walk.nowMs() : state.nowMs);
+export function snapshotOf(
+  walk: LiveWalk,
+  feed: FeedKind | null,
+  before?: WalkSnapshot | null,
+): WalkSnapshot {
+  const { plan, course, state, breadcrumbs, isSaved, lastEntryMs } = walk;
+  const view = viewOf(course, state);
+  const shown = before?.plan === plan ? before.map : null;
   return {
     plan,
     course,
-    view: viewOf(course, state),
-    elapsedSec: elapsed,
-    breadcrumbs,
+    view,
+    map: nextMapState(shown, { activity: plan.activity, course, view, breadcrumbs }),
+    elapsedSec: walk.elapsedSec(feed ? walk.nowMs() : lastEntryMs),
     feed,
     isSaved,
+    skippedM: walk.recentlySkippedM(),
+    interruption: feed ? null : { sinceMs: lastEntryMs, isCounted: !view.paused && !walk.isStale() },
   };
 }

@@ -1,16 +1,16 @@
 import type { Position } from '@sentier/core/geo/sphere';
-import { progressInDirection } from '@sentier/core/guidance/course';
+import type { Course } from '@sentier/core/guidance/course';
 import type { Feature, LineString } from 'geojson';
 import { useMemo } from 'react';
 import { lngLatOf, traceOverlay } from '../map/overlays';
 import type { Overlay, OverlayLayer } from '../map/types';
 import { palette } from '../theme';
+import type { MapState } from './mapState';
 import { farProgress, nearProgress, pieceStartM, stretchOf } from './progressLines';
-import type { WalkSnapshot } from './store';
 
 /** Arrows stop here, or they would point both ways wherever the route comes back on itself. */
 const ARROWS_AHEAD_M = 800;
-const ARROWS_STEP_M = 50;
+const ARROWS_STEP_M = 100;
 const BOLDER_ARROWS = { 'symbol-spacing': 56, 'text-size': 22 };
 const NOWHERE: Position[] = [];
 
@@ -52,37 +52,35 @@ function marksOverlay(id: string, trace: readonly Position[], type: 'symbol' | '
 }
 
 /** Done and remaining trace with its arrows and the way back to it, or else the line being recorded. */
-export function useWalkOverlays({ course, view, breadcrumbs }: WalkSnapshot): Overlay[] {
-  const { alongM, position, wayBack } = view;
-  const way = view.direction === 'forward' ? 1 : -1;
-  const progressM = course && alongM !== null ? Math.max(0, progressInDirection(course, way, alongM)) : 0;
+export function useWalkOverlays(course: Course | null, map: MapState | null): Overlay[] {
+  const { direction = 1, originM = 0, progressM = 0 } = map?.focus ?? {};
+  const walked = useMemo(() => course && { course, direction, originM }, [course, direction, originM]);
   const startM = pieceStartM(progressM);
   const arrowsFromM = Math.ceil(progressM / ARROWS_STEP_M) * ARROWS_STEP_M;
-  const settled = course ? NOWHERE : breadcrumbs.settled;
-  const recent = course ? NOWHERE : breadcrumbs.recent;
+  const { settled = NOWHERE, recent = NOWHERE } = (course ? null : map?.breadcrumbs) ?? {};
 
   const far = useMemo(
-    () => linesOverlay('far', course ? farProgress(course, way, startM) : { ahead: settled }),
-    [course, way, startM, settled],
+    () => linesOverlay('far', walked ? farProgress(walked, startM) : { ahead: settled }),
+    [walked, startM, settled],
   );
   const near = useMemo(
-    () => linesOverlay('near', course ? nearProgress(course, way, progressM) : { ahead: recent }),
-    [course, way, progressM, recent],
+    () => linesOverlay('near', walked ? nearProgress(walked, progressM) : { ahead: recent }),
+    [walked, progressM, recent],
   );
   const arrows = useMemo(
     () =>
       marksOverlay(
         'arrows',
-        course ? stretchOf(course, way, arrowsFromM, arrowsFromM + ARROWS_AHEAD_M) : [],
+        walked ? stretchOf(walked, arrowsFromM, arrowsFromM + ARROWS_AHEAD_M) : [],
         'symbol',
       ),
-    [course, way, arrowsFromM],
+    [walked, arrowsFromM],
   );
   const ends = useMemo(() => {
-    const tips = course ? [course.trace[0], course.trace[course.trace.length - 1]] : [];
-    return marksOverlay('ends', way === 1 ? tips : tips.reverse(), 'circle');
-  }, [course, way]);
-  const [from, to] = wayBack ? [position, wayBack.to] : [];
+    const line = walked ? stretchOf(walked, 0, Infinity) : [];
+    return marksOverlay('ends', [...line.slice(0, 1), ...line.slice(-1)], 'circle');
+  }, [walked]);
+  const [from, to] = map?.wayBack ? [map.position, map.wayBack.to] : [];
   const back = useMemo(() => linesOverlay('back', { wayBack: from && to ? [from, to] : [] }), [from, to]);
   return [far, near, arrows, ends, back];
 }

@@ -16,7 +16,7 @@ jest.mock('../../../lib/downloads/store', () => ({
   storeTrace: jest.fn(),
 }));
 
-const ROUTE = { ...DOGLEG, status: 'published', distanceM: 900, durationMin: 11, gainM: 0 };
+const ROUTE = { ...DOGLEG, status: 'published', distanceM: 900, durationMin: 11, gainM: 0, hazards: [] };
 const UNASKED = { status: 'undetermined', granted: false };
 const DENIED = { status: 'denied', granted: false };
 const go = () => screen.getByRole('button', { name: 'Go' });
@@ -74,6 +74,12 @@ test('with background location denied and a full disk, it warns and still starts
   renderInApp(<Prestart route={ROUTE} />);
   expect(await screen.findByText('Keep Sentier on screen')).toBeVisible();
   expect((await tapGo()).feed).toBe('screen');
+});
+
+test('a hazard is warned of, and Go stays one tap', async () => {
+  renderInApp(<Prestart route={{ ...ROUTE, hazards: ['via_ferrata'] }} />);
+  expect((await screen.findAllByText(/via ferrata/i))[0]).toBeVisible();
+  expect((await tapGo()).feed).toBe('background');
 });
 
 test('a withdrawn route is warned about, and an open walk is never replaced', async () => {

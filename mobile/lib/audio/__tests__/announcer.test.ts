@@ -4,16 +4,19 @@ function setUp() {
   jest.useFakeTimers();
   const log = [];
   let end;
-  const announcer = createAnnouncer({
-    play(asset, onEnd) {
-      log.push(`play ${asset}`);
-      end = onEnd;
-      return () => log.push(`stop ${asset}`);
+  const announcer = createAnnouncer(
+    {
+      play(asset, onEnd) {
+        log.push(`play ${asset}`);
+        end = onEnd;
+        return () => log.push(`stop ${asset}`);
+      },
     },
-  });
+    () => log.push('failed'),
+  );
   const say = (topic, assets, more = {}) =>
-    announcer.announce([{ topic, assets, urgent: false, stillTrue: () => true, ...more }]);
-  return { log, say, announcer, endClip: () => end() };
+    announcer.announce([{ topic, assets, priority: 'normal', stillTrue: () => true, ...more }]);
+  return { log, say, announcer, endClip: () => end(true) };
 }
 
 test('a clip waits for the one before it, and a chain is never split', () => {
@@ -30,9 +33,19 @@ test('an urgent alert cuts a cue short and goes before those waiting', () => {
   const { log, say, endClip } = setUp();
   say('cue', ['left', 'then']);
   say('weak', ['weak']);
-  say('off', ['off'], { urgent: true });
+  say('off', ['off'], { priority: 'high' });
   endClip();
   expect(log).toEqual(['play left', 'stop left', 'play off', 'stop off', 'play weak']);
+});
+
+test('a warning never delays a cue, and is said again whole after it', () => {
+  const { log, say, endClip } = setUp();
+  say('hazard', ['ladder'], { priority: 'low' });
+  say('cue', ['left']);
+  expect(log).toEqual(['play ladder', 'stop ladder', 'play left']);
+  endClip();
+  endClip();
+  expect(log.slice(3)).toEqual(['stop left', 'play ladder', 'stop ladder']);
 });
 
 test('what went stale or was replaced while it waited is dropped', () => {
@@ -42,14 +55,14 @@ test('what went stale or was replaced while it waited is dropped', () => {
   say('weak', ['weak'], { stillTrue: () => isWeak });
   say('cue', ['far']);
   say('cue', ['near']);
-  say('off', ['off'], { urgent: true, stillTrue: () => false });
+  say('off', ['off'], { priority: 'high', stillTrue: () => false });
   isWeak = false;
   endClip();
   endClip();
   expect(log).toEqual(['play started', 'stop started', 'play near', 'stop near']);
 });
 
-test('hush stops the clip and empties the queue', () => {
+test('stopping ends the clip and empties the queue', () => {
   const { log, say, announcer } = setUp();
   say('cue', ['left', 'then']);
   say('weak', ['weak']);

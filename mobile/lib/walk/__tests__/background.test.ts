@@ -56,7 +56,7 @@ test('a walk is spoken, recorded and saved with no screen', async () => {
   expect(await app.listActivities('ada')).toEqual([activity]);
   expect(await app.listActivities(null)).toEqual([]);
   expect(Math.abs(activity.distanceM - 900)).toBeLessThan(30);
-  expect(activity).toMatchObject(figuresOf(await app.readActivityTrack(activity)));
+  expect(activity).toMatchObject(figuresOf(await app.readActivityTrack(activity), lastDrawn.course));
   expect([phone.taskOptions, phone.awake, app.screen()]).toEqual([null, false, null]);
 });
 
@@ -154,7 +154,7 @@ test.each(['throws', 'errs', 'hangs'])('a clip that %s silences nothing after it
   expect(phone.heard).toEqual(ALL_CLIPS.slice(2));
 });
 
-test('a pause is silent and adds nothing', async () => {
+test('a pause adds nothing and gives no cue, but a walker who moves on is told of it', async () => {
   await app.startWalk(outingOn(DOGLEG));
   await deliverEach(upTo(150));
   app.pressPause('pause');
@@ -163,7 +163,7 @@ test('a pause is silent and adds nothing', async () => {
   expect(app.screen()).toMatchObject({ elapsedSec, view: { totals: view.totals, paused: true } });
   app.pressPause('resume');
   await deliverEach(from(400));
-  expect(phone.heard).toEqual(['started', ...ALL_CLIPS.slice(3)]);
+  expect(phone.heard).toEqual(['started', 'moving_while_paused', ...ALL_CLIPS.slice(3)]);
 });
 
 describe('without the background task', () => {
@@ -233,14 +233,28 @@ test('a simulated walk is spoken, can stray, and stores nothing', async () => {
 test('the sentence that follows a clip is not cut off, and music comes back after both', async () => {
   const { createAnnouncer } = require('../../audio/announcer');
   const { speaker } = require('../../audio/speaker');
-  createAnnouncer(speaker).announce([
-    { topic: 'cue', assets: ['left_20', 'then_right'], urgent: false, stillTrue: () => true },
+  await speaker.prepare(['left_20', 'then_right']);
+  createAnnouncer(speaker, () => {}).announce([
+    { topic: 'cue', assets: ['left_20', 'then_right'], priority: 'normal', stillTrue: () => true },
   ]);
   await jest.advanceTimersByTimeAsync(4000);
   expect(phone).toMatchObject({ clipsCutOff: 0, ducksOthers: true });
   await jest.advanceTimersByTimeAsync(2000);
   expect(phone.heard).toEqual(['left_20', 'then_right']);
   expect(phone).toMatchObject({ clipsCutOff: 0, ducksOthers: false });
+});
+
+test('Android 13 is asked for notifications, and location switched on from the shade restarts the fixes', async () => {
+  const { PermissionsAndroid, Platform } = require('react-native');
+  Object.defineProperties(Platform, { OS: { value: 'android' }, Version: { value: 33 } });
+  const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+  expect(await require('../../location/access').askForGuidanceAccess()).toBe(true);
+  expect(request).toHaveBeenCalledWith('android.permission.POST_NOTIFICATIONS');
+
+  await app.startWalk(outingOn(DOGLEG));
+  phone.taskOptions = null;
+  await app.closeShade();
+  expect(phone.taskOptions).not.toBeNull();
 });
 
 test('a lapsed "Only this time" on Android is asked for again, and a refusal is then believed', async () => {

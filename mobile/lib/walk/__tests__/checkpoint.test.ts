@@ -16,6 +16,8 @@ beforeEach(() => {
 test.each(readdirSync(RELEASES))('the walk left open in %s goes on to its finish', async (name) => {
   const dump = readFileSync(path.join(RELEASES, name), 'utf8');
   globalThis.phoneDatabases['sentier.db'] = new Sqlite(':memory:').exec(dump);
+  const id = phoneDb().prepare('select userId from openWalks').pluck().get();
+  require('../../session/store').useSession.setState({ session: { user: { id } } });
   await app.restoreWalk();
   const { plan, course, view, elapsedSec } = app.screen();
   expect(view).toMatchObject({ paused: true, next: { maneuver: 'right' } });

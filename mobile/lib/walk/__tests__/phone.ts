@@ -16,6 +16,9 @@ const freshPhone = () => ({
   audioMode: null,
   audioFault: null,
   heard: [],
+  vibrations: [],
+  compass: null,
+  lastKnown: null,
   playing: new Set(),
   mostAtOnce: 0,
   ducksOthers: false,
@@ -34,7 +37,9 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: async () => (globalThis.phone.awake = true),
   deactivateKeepAwake: async () => (globalThis.phone.awake = false),
 }));
-jest.mock('expo-asset', () => ({ Asset: { loadAsync: async () => [] } }));
+jest.mock('expo-asset', () => ({
+  Asset: { loadAsync: async (clips) => clips.map((clip) => ({ localUri: `file:///${clip}` })) },
+}));
 jest.mock('../../../assets/voice', () => {
   const names = Object.keys(jest.requireActual('../../../assets/voice').CLIP_ASSETS.en);
   return { CLIP_ASSETS: { en: Object.fromEntries(names.map((name) => [name, name])) } };
@@ -52,6 +57,11 @@ jest.mock('expo-location', () => {
       phone.watchers.add(watcher);
       return { remove: () => phone.watchers.delete(watcher) };
     },
+    getLastKnownPositionAsync: async () => phone.lastKnown,
+    async watchHeadingAsync(listener) {
+      phone.compass = listener;
+      return { remove: () => (phone.compass = null) };
+    },
     async startLocationUpdatesAsync(_name, options) {
       if (phone.refusesTask) throw new Error('Foreground service cannot be started');
       phone.taskOptions = options;
@@ -65,7 +75,7 @@ jest.mock('expo-audio', () => {
   return {
     setAudioModeAsync: async (mode) => (phone.audioMode = mode),
     setIsAudioActiveAsync: async (active) => active || phone.endSession(),
-    createAudioPlayer(clip, { keepAudioSessionActive } = {}) {
+    createAudioPlayer(uri, { keepAudioSessionActive } = {}) {
       let listener, timer;
       const player = {
         addListener: (_event, onStatus) => ((listener = onStatus), { remove: () => (listener = null) }),
@@ -73,7 +83,7 @@ jest.mock('expo-audio', () => {
           if (phone.audioFault === 'throws') throw new Error('Session activation failed');
           const status = phone.audioFault === 'errs' ? { error: 'Source error' } : { didJustFinish: true };
           if (phone.audioFault !== 'hangs') timer = setTimeout(() => listener?.(status), 2500);
-          if (!phone.audioFault) phone.heard.push(clip);
+          if (!phone.audioFault) phone.heard.push(/^file:\/\/\/(.*)/.exec(uri)[1]);
           phone.playing.add(player);
           phone.ducksOthers = true;
           phone.mostAtOnce = Math.max(phone.mostAtOnce, phone.playing.size);
@@ -113,28 +123,30 @@ export function launch() {
   jest.resetModules();
   phone.watchers.clear();
   phone.playing.clear();
-  const { AppState } = require('react-native');
-  const listeners = new Set();
+  const { AppState, Vibration } = require('react-native');
+  Vibration.vibrate = (pattern) => phone.vibrations.push(Array.isArray(pattern) ? 'alert' : 'pulse');
+  const listeners = { change: new Set(), focus: new Set() };
   AppState.currentState = 'active';
-  AppState.addEventListener = (_event, listener) => (
-    listeners.add(listener),
-    { remove: () => listeners.delete(listener) }
+  AppState.addEventListener = (event, listener) => (
+    listeners[event].add(listener),
+    { remove: () => listeners[event].delete(listener) }
   );
+  async function emit(event, state) {
+    [...listeners[event]].forEach((listener) => listener(state));
+    await jest.advanceTimersByTimeAsync(0);
+  }
   require('../backgroundTask');
   const { useWalk } = require('../store');
   return {
     ...require('../controller'),
     ...require('../activities'),
     screen: () => useWalk.getState().walk,
-    async goTo(state) {
-      AppState.currentState = state;
-      [...listeners].forEach((listener) => listener(state));
-      await jest.advanceTimersByTimeAsync(0);
-    },
+    goTo: (state) => emit('change', (AppState.currentState = state)),
+    closeShade: () => emit('focus'),
   };
 }
 
-const readingOf = ({ lat, lng, accuracyM, ele, timeMs }) => ({
+export const readingOf = ({ lat, lng, accuracyM, ele, timeMs }) => ({
   timestamp: timeMs,
   coords: { latitude: lat, longitude: lng, accuracy: accuracyM, altitude: ele ?? 0, altitudeAccuracy: 4 },
 });
@@ -167,6 +179,8 @@ export function routeThrough(corners, turns = []) {
     title: 'Test route',
     activity: 'hike',
     geometry,
+    hazardSections: [],
+    landmarks: [],
     instructions: listOf(turns),
     reverseInstructions: listOf(turns.map(([atM, maneuver]) => [lengthM - atM, mirror[maneuver]]).reverse()),
   };
