@@ -158,6 +158,6 @@ export async function tapGo(page: Page) {
 
 /** Stops and saves the walk in progress, arrived or not. */
 export async function stopWalk(page: Page) {
-  await page.getByRole('button', { name: /^(Stop|Finish)$/ }).click();
+  await page.getByRole('button', { name: 'Stop', exact: true }).click();
   await page.getByRole('button', { name: 'Finish and save' }).click();
 }
