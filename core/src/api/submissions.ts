@@ -10,19 +10,21 @@ import {
   routeSummarySchema,
   tracePointSchema,
 } from '../route/model';
+import { SHAPES } from '../route/shape';
 import { idParams, idSchema, typedText, type Endpoint } from './endpoint';
 import { pageQuery, pageSchema } from './page';
+import { typedName } from './text';
 
 export const MAX_ROUTE_PHOTOS = 6;
 const MAX_STATED_ASCENT_M = 100_000;
 
 /** What an author says about a route. The form and the server both check it with this. */
 export const routeFormSchema = z.object({
-  title: typedText(MIN_TITLE_CHARS, MAX_TITLE_CHARS),
+  title: typedName(MIN_TITLE_CHARS, MAX_TITLE_CHARS),
   description: typedText(0, MAX_DESCRIPTION_CHARS),
   activity: z.enum(ACTIVITY_KINDS),
-  difficulty: z.enum(DIFFICULTIES).nullable().describe('Null lets distance and gain decide'),
-  isLoop: z.boolean(),
+  difficulty: z.enum(DIFFICULTIES).nullable().describe('Null lets distance, gain and ground decide'),
+  shape: z.enum(SHAPES).nullable().default(null).describe('Null lets the line decide'),
   ascentM: z
     .int()
     .min(0)
@@ -33,6 +35,7 @@ export const routeFormSchema = z.object({
 });
 
 const submissionSchema = routeFormSchema.extend({
+  isLoop: z.boolean().optional().describe('Counts only with no `shape`'),
   photoIds: z.array(idSchema).max(MAX_ROUTE_PHOTOS),
   // Counted before its points are read, so that an oversized line is refused at once.
   geometry: z
@@ -91,4 +94,12 @@ export const getMyRoute = {
   access: 'member',
   params: idParams,
   response: versionDetailSchema,
+} as const satisfies Endpoint;
+
+export const withdrawVersion = {
+  method: 'DELETE',
+  path: '/api/my-routes/:id/versions/:versionId',
+  summary: 'Withdraws a pending or rejected version. A published one stays, and gives 409',
+  access: 'member',
+  params: idParams.extend({ versionId: idSchema }),
 } as const satisfies Endpoint;

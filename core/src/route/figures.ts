@@ -1,7 +1,7 @@
 import { metresBetween } from '../geo/sphere';
 import type { Trace } from '../geo/trace';
 import { minDifficultyFor, type Hazard } from './ground';
-import { DIFFICULTIES, type ActivityKind, type Difficulty } from './model';
+import type { ActivityKind, Difficulty } from './model';
 
 const EASY_UNDER = { distanceM: 8_000, gainM: 300 };
 const HARD_OVER = { distanceM: 18_000, gainM: 900 };
@@ -24,7 +24,7 @@ export function derivedDifficulty(
   floor: Difficulty = 'easy',
 ): Difficulty {
   const levels = [difficultyFor(distanceM, gainM), minDifficultyFor(hazards), floor];
-  return DIFFICULTIES[Math.max(...levels.map((level) => DIFFICULTIES.indexOf(level)))];
+  return (['hard', 'medium'] as const).find((level) => levels.includes(level)) ?? 'easy';
 }
 
 export function durationMinFor(activity: ActivityKind, distanceM: number, gainM: number): number {

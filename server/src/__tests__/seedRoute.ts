@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { travel } from '@sentier/core/geo/sphere';
+import { storedLineOf } from '../catalog/storedLine';
 import { putVersion, touchRoute } from '../catalog/write';
 
 /** Stores a straight route that heads north, and gives its ID. `route` overrides columns, the rest overrides content. */
@@ -11,6 +12,15 @@ export async function seedRoute(
   const distanceM = content.distanceM ?? 2000;
   const end = travel(start, 0, distanceM);
   const arriveAt = (place) => [{ ...place, distanceFromStartM: distanceM, maneuver: 'arrive' }];
+  const {
+    geometry = [
+      { ...start, ele: 1000 },
+      { ...end, ele: 1100 },
+    ],
+    instructions = arriveAt(end),
+    reverseInstructions = arriveAt(start),
+    ...fields
+  } = content;
   await db.transaction().execute(async (trx) => {
     await trx
       .insertInto('routes')
@@ -29,13 +39,8 @@ export async function seedRoute(
       lossM: 0,
       credit: null,
       photoIds: [],
-      geometry: [
-        { ...start, ele: 1000 },
-        { ...end, ele: 1100 },
-      ],
-      instructions: arriveAt(end),
-      reverseInstructions: arriveAt(start),
-      ...content,
+      line: storedLineOf(geometry, { instructions, reverseInstructions }),
+      ...fields,
     });
     await touchRoute(trx, id);
   });

@@ -1,11 +1,32 @@
 import { getRoute } from '@sentier/core/api/catalog';
+import { LRUCache } from 'lru-cache';
 import type { Feature } from '../http/api';
-import { loadDetail, requirePublished } from './read';
+import { MAX_SMALL_BYTES } from '../http/rawBody';
+import { requirePublished } from './read';
+import { keepSurveyed } from './resurvey';
+import { createDetailSender } from './sendDetail';
 
-export const catalogApi: Feature = (api, { db }) => {
-  api.serve(getRoute, async ({ params, reply }) => {
-    const detail = await loadDetail(db, await requirePublished(db, params.id));
-    // Checking every point against the schema would take longer than reading them.
-    return reply.type('application/json').send(JSON.stringify(detail));
+/** About 2,000 day routes, gzipped. */
+const CACHED_DETAIL_BYTES = 24_000_000;
+
+export const catalogApi: Feature = (api, services) => {
+  const sendDetail = createDetailSender(api, services);
+  const details = new LRUCache<string, Uint8Array>({
+    maxSize: CACHED_DETAIL_BYTES,
+    sizeCalculation: ({ buffer }) => buffer.byteLength,
   });
+
+  api.serve(getRoute, async (call) => {
+    const row = await requirePublished(services.db, call.params.id);
+    const key = [row.id, row.revision, row.authorId].join(' ');
+    const cached = details.get(key);
+    // zlib's result is a view of a larger buffer, which a copy lets go.
+    if (!cached)
+      return sendDetail(call, row, { onBuilt: (gzipped) => details.set(key, new Uint8Array(gzipped)) });
+    return api.sendGzippedJson(call.reply, { isLarge: cached.length > MAX_SMALL_BYTES, load: () => cached });
+  });
+
+  const stopping = new AbortController();
+  api.app.addHook('onListen', async () => void keepSurveyed(services, stopping.signal));
+  api.app.addHook('preClose', async () => stopping.abort());
 };

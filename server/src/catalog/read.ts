@@ -1,17 +1,10 @@
-import { UNCHECKED_GROUND, type Ground } from '@sentier/core/route/ground';
-import type {
-  Instruction,
-  Maneuver,
-  RouteDetail,
-  RouteSummary,
-  Turn,
-  TurnLists,
-} from '@sentier/core/route/model';
+import type { RouteDetail, RouteSummary } from '@sentier/core/route/model';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { toIso } from '../db/columns';
+import { precompile } from '../db/precompile';
 import type { Db, Tables } from '../db/tables';
 import { notFound, Refusal } from '../http/refusal';
-import { traceFromBytes } from './traceBytes';
+import { detailOf, type StoredDetail } from './detail';
 
 const ROUTE_COLUMNS = [
   'authorId',
@@ -28,23 +21,14 @@ export type VersionRow = Selectable<Tables['routeVersions']> &
   Pick<Selectable<Tables['routes']>, (typeof ROUTE_COLUMNS)[number]>;
 export type VersionQuery = SelectQueryBuilder<Tables, 'routes' | 'routeVersions', VersionRow>;
 
-const INSTRUCTION_TEXT: Record<Maneuver, string> = {
-  left: 'Tournez à gauche',
-  right: 'Tournez à droite',
-  slight_left: 'Restez à gauche',
-  slight_right: 'Restez à droite',
-  straight: 'Continuez tout droit',
-  uturn: 'Faites demi-tour',
-  arrive: 'Arrivée',
-};
-
-/** Every version of every route, whoever may see it. */
+/** The published and working versions of every route, whoever may see them. */
 export function selectVersions(db: Db): VersionQuery {
   return db
     .selectFrom('routes')
     .innerJoin('routeVersions', 'routeVersions.routeId', 'routes.id')
     .selectAll('routeVersions')
-    .select(ROUTE_COLUMNS);
+    .select(ROUTE_COLUMNS)
+    .where('slot', '!=', 'previous');
 }
 
 /** The published versions, those of hidden routes included. */
@@ -52,9 +36,11 @@ export function selectLive(db: Db): VersionQuery {
   return selectVersions(db).where('slot', '=', 'live');
 }
 
+const selectLiveRoute = precompile((db, routeId) => selectLive(db).where('routes.id', '=', routeId));
+
 /** The published version of a route. Refuses with 404 where there is none, and with 410 once it is hidden. */
 export async function requirePublished(db: Db, routeId: string): Promise<VersionRow> {
-  const row = await selectLive(db).where('routes.id', '=', routeId).executeTakeFirst();
+  const [row] = await selectLiveRoute(db, routeId);
   if (!row) throw notFound('route');
   if (row.hidden) throw new Refusal(410, 'withdrawn', 'This route has been withdrawn');
   return row;
@@ -88,33 +74,24 @@ export function toSummary(row: VersionRow): RouteSummary {
   };
 }
 
-export async function loadDetail(db: Db, row: VersionRow): Promise<RouteDetail> {
-  const stored = await db
+const selectTraceRow = precompile((db, versionId) =>
+  db
     .selectFrom('routeTraces')
-    .select(['turns', 'geometry', 'ground', 'practicalInfo'])
-    .select((eb) =>
-      eb.selectFrom('users').select('displayName').where('id', '=', row.authorId).as('authorName'),
-    )
-    .where('versionId', '=', row.id)
-    .executeTakeFirst();
-  if (!stored) throw new Refusal(503, 'unavailable', 'This route has just changed: ask again');
-  const turns: TurnLists = JSON.parse(stored.turns);
-  const ground: Ground = stored.ground ? JSON.parse(stored.ground) : UNCHECKED_GROUND;
-  const worded = (list: Turn[]): Instruction[] =>
-    list.map((turn, index) => ({
-      routeId: row.routeId,
-      index,
-      ...turn,
-      text: INSTRUCTION_TEXT[turn.maneuver],
-    }));
-  return {
-    ...toSummary(row),
-    authorName: stored.authorName,
-    credit: row.credit,
-    geometry: traceFromBytes(stored.geometry),
-    instructions: worded(turns.instructions),
-    reverseInstructions: worded(turns.reverseInstructions),
-    practicalInfo: JSON.parse(stored.practicalInfo),
-    ...ground,
-  };
+    .innerJoin('routeVersions', 'routeVersions.id', 'versionId')
+    .innerJoin('routes', 'routes.id', 'routeId')
+    .leftJoin('users', 'users.id', 'authorId')
+    .select(['turns', 'geometry', 'ground', 'practicalInfo', 'displayName as authorName'])
+    .where('versionId', '=', versionId),
+);
+
+/** Reads a version whole, and parses nothing. */
+export async function loadStoredDetail(db: Db, row: VersionRow, extra: object = {}): Promise<StoredDetail> {
+  const [found] = await selectTraceRow(db, row.id);
+  if (!found) throw new Refusal(503, 'unavailable', 'This route has just changed: ask again');
+  const { authorName, ...stored } = found;
+  return { ...stored, fields: { ...toSummary(row), authorName, credit: row.credit, ...extra } };
+}
+
+export async function loadDetail(db: Db, row: VersionRow): Promise<RouteDetail> {
+  return detailOf(await loadStoredDetail(db, row));
 }

@@ -23,13 +23,14 @@ export interface CatalogTables {
     corrections: Generated<JsonText>;
   };
   /**
-   * A route has at most two: the published one (`live`), and one that is pending or rejected (`work`).
+   * A route has at most three: the published one (`live`), one that is pending or rejected (`work`), and the one that
+   * an approval replaced (`previous`), for as long as that can be undone.
    * Changed content always gets a new ID, so an ID names exactly what a moderator saw.
    */
   routeVersions: {
     id: string;
     routeId: string;
-    slot: 'live' | 'work';
+    slot: 'live' | 'work' | 'previous';
     status: VersionStatus;
     activity: ActivityKind;
     difficulty: Difficulty;
@@ -52,6 +53,8 @@ export interface CatalogTables {
     outline: string;
     description: string;
     hazards: JsonText;
+    /** Names the region data that its ground was surveyed with. */
+    groundStamp: string | null;
     /** Those of its import. */
     warnings: JsonText;
     /** Set it to 0 with any change in place, so that the moderators' queues follow. */

@@ -16,12 +16,38 @@ export function traceToBytes(trace: Trace): Buffer {
   return bytes;
 }
 
+export const pointCountOf = (bytes: Uint8Array): number => bytes.byteLength / POINT_BYTES;
+
+/** Every point has a height, or none has. */
+export const hasHeights = (bytes: Uint8Array): boolean =>
+  traceFromBytes(bytes.subarray(0, POINT_BYTES))[0].ele !== undefined;
+
 export function traceFromBytes(bytes: Uint8Array): TracePoint[] {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  return Array.from({ length: bytes.byteLength / POINT_BYTES }, (_, i) => {
+  return Array.from({ length: pointCountOf(bytes) }, (_, i) => {
     const lat = view.getInt32(i * POINT_BYTES, true) / UNITS_PER_DEG;
     const lng = view.getInt32(i * POINT_BYTES + 4, true) / UNITS_PER_DEG;
     const height = view.getInt32(i * POINT_BYTES + 8, true);
     return height === NO_HEIGHT ? { lat, lng } : { lat, lng, ele: height / UNITS_PER_M };
   });
+}
+
+/** A trace at full precision, in a form that passes between threads at no cost. NaN stands for no height. */
+export function packTrace(trace: Trace): Float64Array {
+  const packed = new Float64Array(3 * trace.length);
+  trace.forEach(({ lat, lng, ele = NaN }, i) => {
+    packed[3 * i] = lat;
+    packed[3 * i + 1] = lng;
+    packed[3 * i + 2] = ele;
+  });
+  return packed;
+}
+
+export function unpackTrace(packed: Float64Array): TracePoint[] {
+  const trace: TracePoint[] = [];
+  for (let i = 0; i < packed.length; i += 3) {
+    const [lat, lng, ele] = [packed[i], packed[i + 1], packed[i + 2]];
+    trace.push(Number.isNaN(ele) ? { lat, lng } : { lat, lng, ele });
+  }
+  return trace;
 }

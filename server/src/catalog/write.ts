@@ -1,25 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import type { Trace } from '@sentier/core/geo/trace';
 import { hazardsOf, type Ground } from '@sentier/core/route/ground';
-import type { RouteSummary, TurnLists } from '@sentier/core/route/model';
-import { encodeOutline } from '@sentier/core/route/outline';
+import type { RouteSummary } from '@sentier/core/route/model';
 import type { ImportWarning, PracticalInfo } from '@sentier/core/route/sourceInfo';
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import { toFlag } from '../db/columns';
 import type { Db, Tables } from '../db/tables';
+import type { StoredLine } from './storedLine';
 import type { VersionStatus } from './tables';
-import { traceToBytes } from './traceBytes';
 
 type Figures = 'distanceM' | 'durationMin' | 'gainM' | 'lossM';
 type AuthorFields = 'title' | 'description' | 'activity' | 'difficulty' | 'shape' | 'photoIds';
 
 /** One version of a route, with its figures and turns worked out. */
-export interface RouteContent extends Pick<RouteSummary, Figures | AuthorFields>, TurnLists {
+export interface RouteContent extends Pick<RouteSummary, Figures | AuthorFields> {
   difficultyStated: boolean;
   credit: string | null;
-  geometry: Trace;
+  line: StoredLine;
   contentHash?: string;
   ground?: Ground;
+  groundStamp?: string;
   practicalInfo?: PracticalInfo;
   warnings?: ImportWarning[];
 }
@@ -68,7 +67,7 @@ export interface NewVersion {
 export async function putVersions(trx: Db, versions: NewVersion[]): Promise<string[]> {
   if (versions.length === 0) return [];
   const rows = versions.map(({ routeId, status, content, rejectReason = null }) => {
-    const { geometry, instructions, reverseInstructions, ground, practicalInfo = {}, ...fields } = content;
+    const { line, ground, practicalInfo = {}, ...fields } = content;
     const id = randomUUID();
     const version = {
       ...fields,
@@ -81,15 +80,15 @@ export async function putVersions(trx: Db, versions: NewVersion[]): Promise<stri
       warnings: JSON.stringify(fields.warnings ?? []),
       difficultyStated: toFlag(fields.difficultyStated),
       photoIds: JSON.stringify(fields.photoIds),
-      startLat: geometry[0].lat,
-      startLng: geometry[0].lng,
-      outline: encodeOutline(geometry),
+      startLat: line.start.lat,
+      startLng: line.start.lng,
+      outline: line.outline,
       updatedAt: Date.now(),
     };
     const trace = {
       versionId: id,
-      turns: JSON.stringify({ instructions, reverseInstructions }),
-      geometry: traceToBytes(geometry),
+      turns: line.turns,
+      geometry: line.geometry,
       ground: ground ? JSON.stringify(ground) : null,
       practicalInfo: JSON.stringify(practicalInfo),
     };

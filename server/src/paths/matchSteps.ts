@@ -1,36 +1,29 @@
+// Valhalla's answer to one query, as the steps from each sample to the next.
+import polyline from '@mapbox/polyline';
 import { bearingDeg, type Position } from '@sentier/core/geo/sphere';
 import { cumulativeM, pointAt } from '@sentier/core/geo/trace';
 import type { Branch, Junction } from '@sentier/core/route/turns/junction';
-import { decodeShape, type PathGraph } from './pathGraph';
 
-interface SideEdge {
-  begin_heading: number;
+interface AnswerEdge {
+  way_id: number;
   use: string;
-  walkability?: string;
-  cyclability?: string;
-}
-
-interface Edge {
-  use: string;
-  names?: string[];
-  sac_scale?: number;
   roundabout?: boolean;
+  tunnel?: boolean;
+  bridge?: boolean;
   end_shape_index: number;
-  end_node?: { intersecting_edges?: SideEdge[] };
+  end_node?: { intersecting_edges?: { begin_heading: number; use: string }[] };
 }
 
-interface MatchedPoint {
-  type: 'matched' | 'interpolated' | 'unmatched';
-  lat: number;
-  lon: number;
-  edge_index?: number;
-  begin_route_discontinuity?: boolean;
-}
-
-export interface MatchAnswer {
+interface Answer {
   shape: string;
-  edges?: Edge[];
-  matched_points: MatchedPoint[];
+  edges?: AnswerEdge[];
+  matched_points: {
+    type: 'matched' | 'interpolated' | 'unmatched';
+    lat: number;
+    lon: number;
+    edge_index?: number;
+    begin_route_discontinuity?: boolean;
+  }[];
 }
 
 /** A junction that the match passes. */
@@ -41,48 +34,51 @@ export interface MatchedJunction extends Pick<Junction, 'back' | 'ahead' | 'othe
   entersRoundabout: boolean;
 }
 
-/** The way that the network offers from one sample of a trace to the next. */
+/** The part of a way that the match takes between two nodes of the graph. */
+export interface MatchedEdge {
+  wayId: number;
+  /** A road, a track or a pavement, which nobody would grade. */
+  isRoadOrTrack: boolean;
+  isTunnelOrBridge: boolean;
+  line: Position[];
+  /** At its end. */
+  junction: MatchedJunction | null;
+}
+
+/** From a sample to the next, where both are near a path. */
 export interface MatchStep {
   /** The index of the sample that it starts from. */
   sample: number;
-  way: Position[];
-  junctions: MatchedJunction[];
+  ends: [Position, Position];
+  /** Empty where no path joins the two. The first and the last may also be those of the steps before and after. */
+  edges: MatchedEdge[];
 }
 
-const ATTRIBUTES = [
+export const SHAPE_DECIMALS = 6;
+export const MATCH_ATTRIBUTES = [
   'shape',
-  'edge.use',
-  'edge.roundabout',
-  'edge.end_shape_index',
-  'node.intersecting_edge.begin_heading',
-  'node.intersecting_edge.use',
-  'node.intersecting_edge.walkability',
-  'node.intersecting_edge.cyclability',
-  'matched.point',
-  'matched.type',
-  'matched.edge_index',
-  'matched.begin_route_discontinuity',
+  ...['way_id', 'use', 'roundabout', 'tunnel', 'bridge', 'end_shape_index'].map((name) => `edge.${name}`),
+  ...['begin_heading', 'use'].map((name) => `node.intersecting_edge.${name}`),
+  ...['point', 'type', 'edge_index', 'begin_route_discontinuity'].map((name) => `matched.${name}`),
 ];
 const ROAD_USES = ['road', 'living_street', 'ramp', 'turn_channel', 'culdesac'];
+const PATH_USES = ['path', 'footway', 'steps', 'bridleway'];
 /** Nobody takes these for the way on. */
-const IGNORED_USES = ['driveway', 'parking_aisle', 'drive_through', 'emergency_access', 'sidewalk', 'ferry'];
+const IGNORED_USES = ['driveway', 'parking_aisle', 'drive_through', 'emergency_access', 'sidewalk'];
 /** Valhalla measures the heading of a side path over the same distance. */
 const HEADING_OVER_M = 15;
 
-function branchesAfter({ end_node }: Edge): Branch[] {
+export function decodeShape(shape: string): Position[] {
+  return polyline.decode(shape, SHAPE_DECIMALS).map(([lat, lng]) => ({ lat, lng }));
+}
+
+function branchesAfter({ end_node }: AnswerEdge): Branch[] {
   return (end_node?.intersecting_edges ?? [])
-    .filter(
-      ({ use, walkability, cyclability }) => (walkability ?? cyclability) && !IGNORED_USES.includes(use),
-    )
+    .filter(({ use }) => !IGNORED_USES.includes(use))
     .map(({ begin_heading, use }) => ({ headingDeg: begin_heading, isRoad: ROAD_USES.includes(use) }));
 }
 
-/** Follows samples of a trace along the network. Where two in a row are not joined by a path, there is no step. */
-export async function stepsAlong(graph: PathGraph, samples: Position[]): Promise<MatchStep[]> {
-  const answer = await graph.match(samples, ATTRIBUTES, 'map_snap');
-  if (!answer?.edges) return [];
-  const { edges, matched_points: points } = answer;
-  const shape = decodeShape(answer.shape);
+function edgesOf(edges: AnswerEdge[], shape: Position[]): MatchedEdge[] {
   const along = cumulativeM(shape);
   const sides = edges.map(branchesAfter);
   const endM = (edge: number): number => along[edges[edge].end_shape_index];
@@ -100,30 +96,44 @@ export async function stepsAlong(graph: PathGraph, samples: Position[]): Promise
     };
   }
 
-  const steps: MatchStep[] = [];
-  for (let sample = 0; sample + 1 < points.length; sample++) {
-    const [from, to] = [points[sample], points[sample + 1]];
-    const [first, last] = [from.edge_index ?? -1, to.edge_index ?? -1];
-    const isJoined = from.type !== 'unmatched' && to.type !== 'unmatched' && !from.begin_route_discontinuity;
-    if (!isJoined || !edges[first] || !edges[last]) continue;
-    const step: MatchStep = { sample, way: [{ lat: from.lat, lng: from.lon }], junctions: [] };
-    for (let edge = first; edge < last; edge++) {
-      const place = shape[edges[edge].end_shape_index];
-      step.way.push(place);
-      if (sides[edge].length === 0) continue;
-      const [back, ahead] = [branchAt(edge, -1), branchAt(edge, 1)];
-      const entersRoundabout = edges[edge + 1].roundabout === true;
-      step.junctions.push({
-        matchM: endM(edge),
-        entersRoundabout,
-        place,
-        back,
-        ahead,
-        others: sides[edge],
-      });
-    }
-    step.way.push({ lat: to.lat, lng: to.lon });
-    steps.push(step);
+  function junctionAfter(edge: number): MatchedJunction | null {
+    if (sides[edge].length === 0 || !edges[edge + 1]) return null;
+    return {
+      place: shape[edges[edge].end_shape_index],
+      matchM: endM(edge),
+      entersRoundabout: edges[edge + 1].roundabout === true,
+      back: branchAt(edge, -1),
+      ahead: branchAt(edge, 1),
+      others: sides[edge],
+    };
   }
-  return steps;
+
+  return edges.map(({ way_id, use, tunnel, bridge, end_shape_index }, edge) => ({
+    wayId: way_id,
+    isRoadOrTrack: !PATH_USES.includes(use),
+    isTunnelOrBridge: Boolean(tunnel || bridge),
+    line: shape.slice(edges[edge - 1]?.end_shape_index ?? 0, end_shape_index + 1),
+    junction: junctionAfter(edge),
+  }));
+}
+
+export function stepsOf(json: string): MatchStep[] {
+  const { shape, edges: answered = [], matched_points: points }: Answer = JSON.parse(json);
+  const edges = edgesOf(answered, decodeShape(shape));
+  return points.slice(1).flatMap((to, sample): MatchStep[] => {
+    const from = points[sample];
+    if (from.type === 'unmatched' || to.type === 'unmatched') return [];
+    const [first, last] = [from.edge_index ?? -1, to.edge_index ?? -1];
+    const isJoined = edges[first] && edges[last] && !from.begin_route_discontinuity;
+    return [
+      {
+        sample,
+        ends: [
+          { lat: from.lat, lng: from.lon },
+          { lat: to.lat, lng: to.lon },
+        ],
+        edges: isJoined ? edges.slice(first, last + 1) : [],
+      },
+    ];
+  });
 }

@@ -1,23 +1,52 @@
+// Places Valhalla's answers along a trace: its junctions, and the ways that it takes.
 import { metresBetween, turnDeg, type Position } from '@sentier/core/geo/sphere';
-import { cumulativeM, nearestAlong, pointAt, type Trace } from '@sentier/core/geo/trace';
-import { cornersOf } from '@sentier/core/route/turns/corners';
+import { nearestAlong } from '@sentier/core/geo/trace';
 import type { Branch, Junction } from '@sentier/core/route/turns/junction';
 import { isCovered, type NetworkMatch } from '@sentier/core/route/turns/turnLists';
-import { stepsAlong, type MatchedJunction } from './matchSteps';
-import type { PathGraph } from './pathGraph';
+import { SAMPLE_STEP_M, type MatchPiece, type MatchPlan } from './matchPlan';
+import { stepsOf, type MatchedEdge, type MatchedJunction } from './matchSteps';
+import type { SampledTrace } from './sampledTrace';
+import { mergeSpans, spanLengthM, type Span } from './spans';
 
-const SAMPLE_STEP_M = 30; // Closer samples of a noisy trace split the match.
-const PIECE = { samples: 400, overlap: 8 }; // So that no one query takes long. The overlap settles each end.
-const ON_TRACE_M = 25; // A path farther than this from the trace is not the one that it follows.
+/** A stretch of the trace that follows one way. */
+export interface WaySpan extends Span {
+  edges: MatchedEdge[];
+}
+
+export interface TraceMatch extends NetworkMatch {
+  ways: WaySpan[];
+  /** Wider than `covered`: also where the trace is beside paths that do not join. */
+  nearPaths: Span[];
+  /** Nothing is known past this, where the budget ran out. */
+  untilM: number;
+}
+
+export interface MatchAnswer {
+  query: keyof MatchPiece['queries'];
+  /** Null where Valhalla found no path. */
+  json: string | null;
+}
+
+/** One for each piece. It ends early where time ran out. */
+export type MatchAnswers = MatchAnswer[];
+
+export const ON_TRACE_M = 25; // A path farther than this from the trace is not the one that it follows.
 const CROSSROADS_M = 9; // Junctions this close are one crossroads to someone who stands in it.
 const ROUNDABOUT_M = 150; // The longest way round that is still one turn.
 const SPUR_M = 70; // A match that is back at a junction within this only entered a side path, after a stray sample.
-const SAME_PLACE_M = 1; // Valhalla rounds positions to about a tenth of this.
+export const SAME_PLACE_M = 1; // Valhalla rounds positions to about a tenth of this.
 const MIN_COVERED_M = 100; // A trace that is near paths for no longer than this only crosses them.
 const REVERSAL_M = 12; // This near where the route turns back, "turn around" says it all.
+const MIN_PART_OF_WAY_M = 15; // A trace that ends at a junction may overshoot into the next way by this much.
 
 interface PlacedJunction extends MatchedJunction, Junction {
-  sample: number;
+  isOwn: boolean;
+}
+
+/** A way's span, with the nodes by which the match enters and leaves it. It has none where the match breaks. */
+interface OpenWaySpan extends WaySpan {
+  entry?: Position;
+  exit?: Position;
 }
 
 const apartDeg = (a: Branch, b: Branch): number => Math.abs(turnDeg(a.headingDeg, b.headingDeg));
@@ -52,69 +81,93 @@ function mergeJunctions(placed: PlacedJunction[]): PlacedJunction[] {
   return merged;
 }
 
-/** Finds the junctions along a trace, and the stretches of it that follow the network. */
-export async function matchTrace(graph: PathGraph, trace: Trace): Promise<NetworkMatch> {
-  const along = cumulativeM(trace);
-  const match: NetworkMatch = { junctions: [], covered: [] };
+/** A way counts if the match goes through it, however short it is, or else follows it for a while. */
+function isTaken(span: OpenWaySpan): boolean {
+  const { entry, exit } = span;
+  return (
+    (entry && exit && metresBetween(entry, exit) >= SAME_PLACE_M) || spanLengthM(span) >= MIN_PART_OF_WAY_M
+  );
+}
 
-  function cover(fromM: number, toM: number): void {
-    const last = match.covered.at(-1);
-    if (last && fromM - last.toM < SAME_PLACE_M) last.toM = toM;
-    else match.covered.push({ fromM, toM });
+function addPiece(
+  match: TraceMatch,
+  { trace, along }: SampledTrace,
+  piece: MatchPiece,
+  { query, json }: MatchAnswer,
+): void {
+  const { leg } = piece;
+  const { samplesM } = piece.queries[query];
+  const placed: PlacedJunction[] = [];
+  const ways: OpenWaySpan[] = [];
+  for (const { sample, ends, edges } of json ? stepsOf(json) : []) {
+    const step = { fromM: samplesM[sample], toM: samplesM[sample + 1] };
+    const isOwn = step.fromM >= piece.fromM && step.fromM < piece.toM;
+    const [nearFromM, nearToM] = [
+      Math.max(leg.fromM, step.fromM - SAMPLE_STEP_M),
+      Math.min(leg.toM, step.toM + SAMPLE_STEP_M),
+    ];
+    const locate = (place: Position): { place: Position; atM: number; awayM: number } => ({
+      place,
+      ...nearestAlong(trace, along, place, nearFromM, nearToM),
+    });
+    if (ends.some((place) => locate(place).awayM > ON_TRACE_M)) continue;
+    if (isOwn) match.nearPaths.push(step);
+    const nodes = edges.slice(0, -1).map(({ line }) => locate(line[line.length - 1]));
+    if (edges.length === 0 || nodes.some(({ awayM }) => awayM > ON_TRACE_M)) continue;
+    if (isOwn) match.covered.push(step);
+
+    edges.forEach((edge, i) => {
+      const [entry, exit] = [nodes[i - 1], nodes[i]];
+      const last = ways.at(-1);
+      const goesOn = entry ? last?.edges[0].wayId === edge.wayId : last?.toM === step.fromM;
+      if (!goesOn) ways.push({ fromM: entry?.atM ?? step.fromM, toM: 0, edges: [], entry: entry?.place });
+      const way = Object.assign(ways[ways.length - 1], { toM: exit?.atM ?? step.toM, exit: exit?.place });
+      if (way.edges.at(-1) !== edge) way.edges.push(edge);
+      if (exit && edge.junction) placed.push({ ...edge.junction, isOwn, atM: exit.atM, exitM: exit.atM });
+    });
   }
 
-  /** A leg never turns back on itself, which a matcher handles badly. */
-  async function matchLeg(startM: number, endM: number): Promise<void> {
-    const count = Math.ceil((endM - startM) / SAMPLE_STEP_M);
-    const sampleM = (sample: number): number => startM + ((endM - startM) * sample) / count;
-    const locate = (place: Position, sample: number): { atM: number; awayM: number } =>
-      nearestAlong(
-        trace,
-        along,
-        place,
-        sampleM(Math.max(0, sample - 1)),
-        sampleM(Math.min(count, sample + 2)),
-      );
-
-    for (let own = 0; own < count; own += PIECE.samples) {
-      const first = Math.max(0, own - PIECE.overlap);
-      const last = Math.min(count, own + PIECE.samples + PIECE.overlap);
-      const samples = Array.from({ length: last - first + 1 }, (_, i) =>
-        pointAt(trace, along, sampleM(first + i)),
-      );
-      if (!graph.mayCover(samples)) continue;
-      const isOwn = (sample: number): boolean => sample >= own && sample < own + PIECE.samples;
-      const placed: PlacedJunction[] = [];
-      for (const step of await stepsAlong(graph, samples)) {
-        const sample = first + step.sample;
-        if (step.way.some((place) => locate(place, sample).awayM > ON_TRACE_M)) continue;
-        if (isOwn(sample)) cover(sampleM(sample), sampleM(sample + 1));
-        for (const junction of step.junctions) {
-          const { atM } = locate(junction.place, sample);
-          placed.push({ ...junction, sample, atM, exitM: atM });
-        }
-      }
-      for (const { sample, atM, exitM, back, ahead, others } of mergeJunctions(placed)) {
-        if (!isOwn(sample) || exitM - startM < REVERSAL_M || endM - atM < REVERSAL_M) continue;
-        // The network's order holds, also where the trace passes two junctions at one point.
-        const afterM = (match.junctions.at(-1)?.exitM ?? 0) + SAME_PLACE_M;
-        match.junctions.push({
-          atM: Math.max(atM, afterM),
-          exitM: Math.max(atM, exitM, afterM),
-          back,
-          ahead,
-          others,
-        });
-      }
-    }
+  for (const way of ways.filter(isTaken)) {
+    const [fromM, toM] = [
+      Math.max(way.fromM, piece.fromM),
+      Math.min(Math.max(way.fromM, way.toM), piece.toM),
+    ];
+    if (fromM <= toM) match.ways.push({ fromM, toM, edges: way.edges });
   }
-
-  const reversalsM = cornersOf(trace, along).flatMap(({ atM, isReversal }) => (isReversal ? [atM] : []));
-  let startM = 0;
-  for (const endM of [...reversalsM, along[along.length - 1]]) {
-    await matchLeg(startM, endM);
-    startM = endM;
+  for (const { isOwn, atM, exitM, back, ahead, others } of mergeJunctions(placed)) {
+    if (!isOwn || exitM - leg.fromM < REVERSAL_M || leg.toM - atM < REVERSAL_M) continue;
+    // The network's order holds, also where the trace passes two junctions at one point.
+    const afterM = Math.max(atM, (match.junctions.at(-1)?.exitM ?? 0) + SAME_PLACE_M);
+    match.junctions.push({ atM: afterM, exitM: Math.max(exitM, afterM), back, ahead, others });
   }
-  const covered = match.covered.filter(({ fromM, toM }) => toM - fromM > MIN_COVERED_M);
-  return { covered, junctions: match.junctions.filter(({ atM }) => isCovered(covered, atM, SAMPLE_STEP_M)) };
+}
+
+export function readMatch(
+  sampled: SampledTrace,
+  { pieces, untilM }: MatchPlan,
+  answers: MatchAnswers,
+): TraceMatch {
+  const all: TraceMatch = { junctions: [], covered: [], nearPaths: [], ways: [], untilM };
+  answers.forEach((answer, i) => addPiece(all, sampled, pieces[i], answer));
+  const followed = (spans: Span[], gapM: number): Span[] =>
+    mergeSpans(spans, gapM).filter(
+      (span) => spanLengthM(span) > Math.min(MIN_COVERED_M, sampled.lengthM / 2),
+    );
+  const covered = followed(all.covered, SAME_PLACE_M);
+  const nearPaths = followed(all.nearPaths, SAMPLE_STEP_M);
+  return {
+    covered,
+    nearPaths,
+    junctions: all.junctions.filter(({ atM }) => isCovered(covered, atM, SAMPLE_STEP_M)),
+    ways: all.ways.filter(({ fromM, toM }) => isCovered(nearPaths, (fromM + toM) / 2)),
+    untilM: pieces[answers.length]?.fromM ?? untilM,
+  };
+}
+
+/** Where the trace is not on the ground that the terrain describes. */
+export function tunnelsAndBridges({ ways }: TraceMatch): Span[] {
+  return mergeSpans(
+    ways.filter(({ edges }) => edges[0].isTunnelOrBridge),
+    SAME_PLACE_M,
+  );
 }

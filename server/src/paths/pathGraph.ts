@@ -1,58 +1,42 @@
-import { readdir } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import polyline from '@mapbox/polyline';
 import type { Position } from '@sentier/core/geo/sphere';
-import { extentOf } from '@sentier/core/geo/trace';
+import type { Extent } from '@sentier/core/geo/trace';
 import pLimit from 'p-limit';
-import type { MatchAnswer } from './matchSteps';
+import type { MatchPiece } from './matchPlan';
+import { decodeShape } from './matchSteps';
+import type { MatchAnswer, MatchAnswers } from './matchTrace';
 import { valhallaConfig } from './valhallaConfig';
 
-interface Actor {
-  route(query: object): Promise<{ trip: { legs: { shape: string }[] } }>;
-  traceAttributes(query: object): Promise<MatchAnswer>;
-}
+/** JSON in and out. The package's wrapper would parse each answer on the event loop. */
+type NativeActor = Record<'route' | 'traceAttributes', (query: string, isBinary: false) => Promise<string>>;
 
 /** The part of the optional package that is used here. It is typed by hand, so that Sentier builds without it. */
 export interface Valhalla {
-  Actor: new (config: object) => Actor;
-  getTileIdsFromBbox(...extentAndLevels: [number, number, number, number, number[]]): { tileid(): number }[];
+  Actor: new (config: object) => { actor: NativeActor };
+  getTileIdsFromBbox(...extentAndLevels: [...Extent, number[]]): { tileid(): number }[];
   VALHALLA_VERSION: string;
   builderProgram: string;
 }
 
-/** A built graph, ready for questions. They run on Node's thread pool. */
+/** A built graph, ready for queries. They run on Node's thread pool. */
 export interface PathGraph {
-  /** False where the graph surely has nothing near these points. */
-  mayCover(points: readonly Position[]): boolean;
-  route(ends: [Position, Position], costing: object): Promise<Position[] | null>;
-  match(
-    points: readonly Position[],
-    attributes: string[],
-    how: 'map_snap' | 'walk_or_snap',
-  ): Promise<MatchAnswer | null>;
+  route(ends: [Position, Position], options: object): Promise<Position[] | null>;
+  /** Answers one piece at a time, so that other callers get theirs in between. */
+  match(pieces: MatchPiece[], signal?: Pick<AbortSignal, 'throwIfAborted'>): Promise<MatchAnswers>;
+  /** The files of the tiles under an extent, from the graph's folder, whether or not it has them. */
+  tileFilesIn(extent: Extent): string[];
 }
 
 const PACKAGE = '@valhallajs/valhallajs';
 const PATH_LEVEL = 2;
-const SHAPE_DECIMALS = 6;
-/** A route is matched to the paths that it takes, whether or not Sentier would have chosen them. */
-const ANY_PATH = {
-  costing: 'pedestrian',
-  costing_options: {
-    pedestrian: {
-      max_hiking_difficulty: 6,
-      ignore_access: true,
-      ignore_oneways: true,
-      ignore_restrictions: true,
-    },
-  },
-};
+/** France's longest trail takes about a third of this. */
+const MATCH_BUDGET_MS = 10_000;
 
 /** The pool has four threads, and files and passwords need one too. */
 const limitQueries = pLimit(3);
 /** The binding caches each thread's state by its actor's address, so a freed actor could pass its graph to a new one. */
-const everyActor: Actor[] = [];
+const everyActor: NativeActor[] = [];
 const require = createRequire(import.meta.url);
 
 /** Null where the package is not installed, or has no binary for this machine. */
@@ -65,11 +49,13 @@ export function loadValhalla(): Valhalla | null {
   }
 }
 
-/** Valhalla keeps no more decimals, and long numbers are slow to write and to read. */
-const rounded = (deg: number): number => Math.round(deg * 10 ** SHAPE_DECIMALS) / 10 ** SHAPE_DECIMALS;
-
-export function decodeShape(shape: string): Position[] {
-  return polyline.decode(shape, SHAPE_DECIMALS).map(([lat, lng]) => ({ lat, lng }));
+/** Answers without loading the binary. */
+export function isValhallaInstalled(): boolean {
+  try {
+    return Boolean(require.resolve(PACKAGE));
+  } catch {
+    return false;
+  }
 }
 
 /** Valhalla's numbered errors say that it found no path, or none near. Any other is a fault. */
@@ -78,42 +64,43 @@ function nullWithoutPath(error: { code?: unknown }): null {
   throw error;
 }
 
-export async function openPathGraph(valhalla: Valhalla, folder: string): Promise<PathGraph> {
-  const actor = new valhalla.Actor(valhallaConfig(folder));
+export const toLocation = ({ lat, lng }: Position): object => ({ lat, lon: lng });
+
+export function openPathGraph(valhalla: Valhalla, folder: string): PathGraph {
+  const { actor } = new valhalla.Actor(valhallaConfig(folder));
   everyActor.push(actor);
-  const files = await readdir(folder, { recursive: true });
-  // Tile 784107 of level 2 is the file 2/000/784/107.gph.
-  const tileIds = new Set(
-    files.filter((file) => file.endsWith('.gph')).map((file) => Number(file.slice(1).replace(/\D/g, ''))),
-  );
-  const toLocations = (points: readonly Position[]): object[] =>
-    points.map(({ lat, lng }) => ({ lat: rounded(lat), lon: rounded(lng) }));
 
   return {
-    mayCover: (points) =>
-      valhalla
-        .getTileIdsFromBbox(...extentOf(points), [PATH_LEVEL])
-        .some((tile) => tileIds.has(tile.tileid())),
-
-    async route(ends, costing) {
-      const query = { ...costing, locations: toLocations(ends), directions_type: 'none' };
-      const answer = await limitQueries(() => actor.route(query)).catch(nullWithoutPath);
-      return answer && decodeShape(answer.trip.legs[0].shape);
+    async route(ends, options) {
+      const query = JSON.stringify({ ...options, locations: ends.map(toLocation), directions_type: 'none' });
+      const answer = await limitQueries(() => actor.route(query, false)).catch(nullWithoutPath);
+      return answer === null ? null : decodeShape(JSON.parse(answer).trip.legs[0].shape);
     },
 
-    match(points, attributes, how) {
-      const filters = { action: 'include', attributes };
-      const query = { ...ANY_PATH, shape: toLocations(points), shape_match: how, filters };
-      return limitQueries(() => actor.traceAttributes(query)).catch(nullWithoutPath);
+    async match(pieces, signal) {
+      let spentMs = 0;
+      const ask = (piece: MatchPiece, query: MatchAnswer['query']): Promise<MatchAnswer> =>
+        limitQueries(async () => {
+          signal?.throwIfAborted();
+          const startMs = performance.now();
+          const json = await actor.traceAttributes(piece.queries[query].json, false).catch(nullWithoutPath);
+          spentMs += performance.now() - startMs;
+          return { query, json };
+        });
+      const answers: MatchAnswers = [];
+      for (const piece of pieces) {
+        if (spentMs > MATCH_BUDGET_MS) break;
+        const answer = await ask(piece, 'sparse');
+        answers.push(answer.json?.includes('"unmatched"') ? await ask(piece, 'full') : answer);
+      }
+      return answers;
     },
+
+    // Tile 784107 of level 2 is the file 2/000/784/107.gph.
+    tileFilesIn: (extent) =>
+      valhalla.getTileIdsFromBbox(...extent, [PATH_LEVEL]).map((tile) => {
+        const digits = String(tile.tileid()).padStart(9, '0');
+        return `${PATH_LEVEL}${digits.replace(/\d{3}/g, `${path.sep}$&`)}.gph`;
+      }),
   };
-}
-
-/** Answers without loading the binary. */
-export function isValhallaInstalled(): boolean {
-  try {
-    return Boolean(require.resolve(PACKAGE));
-  } catch {
-    return false;
-  }
 }

@@ -1,53 +1,84 @@
+// Snapping. Valhalla knows only the SAC grade, so each way that it finds is surveyed, and asked for again with its
+// hazards closed off, until one is clear.
 import type { Position } from '@sentier/core/geo/sphere';
-import { withoutRepeats } from '@sentier/core/geo/trace';
+import { pointAt, withoutRepeats } from '@sentier/core/geo/trace';
+import { hazardsOf, type Hazard, type HazardSection } from '@sentier/core/route/ground';
 import type { ActivityKind } from '@sentier/core/route/model';
-import type { PathGraph } from './pathGraph';
+import { groundIndexAt } from './groundIndex';
+import { DEMANDING_GRADE } from './groundTags';
+import { mappedHazards } from './hazards';
+import { planMatch } from './matchPlan';
+import { readMatch } from './matchTrace';
+import { toLocation } from './pathGraph';
+import type { PathData } from './paths';
+import { SampledTrace } from './sampledTrace';
+import { MAX_EXCLUDED_PLACES } from './valhallaConfig';
 
-/** On the SAC scale, T4 and above are alpine: they need hands, and often a rope. A via ferrata counts as T6. */
-const HARDEST_HIKING_GRADE = 3;
-const VIA_FERRATA = /ferra[td]a/i;
-
-const onFoot = (more: object): object => ({
-  costing: 'pedestrian',
-  costing_options: {
-    pedestrian: { max_hiking_difficulty: HARDEST_HIKING_GRADE, use_ferry: 0, use_tracks: 1, ...more },
-  },
-});
-const byBike = (more: object): object => ({
-  costing: 'bicycle',
-  costing_options: { bicycle: { use_ferry: 0, ...more } },
-});
-
-/**
- * The usual way of travelling, then a more cautious one. Valhalla has no hiking limit for a bike, which it would have
- * carried up a rock face, and it takes a via ferrata that is mapped as steps.
- */
-const COSTINGS: Record<ActivityKind, object[]> = {
-  hike: [onFoot({}), onFoot({ step_penalty: 43_200 })],
-  cycle: [byBike({ bicycle_type: 'hybrid' }), byBike({ bicycle_type: 'mountain', avoid_bad_surfaces: 1 })],
-};
-
-async function isSafe(graph: PathGraph, way: Position[]): Promise<boolean> {
-  const line = withoutRepeats(way);
-  if (line.length < 2) return true;
-  const answer = await graph.match(line, ['edge.sac_scale', 'edge.use', 'edge.names'], 'walk_or_snap');
-  return (
-    answer?.edges?.every(
-      ({ sac_scale = 0, use, names }) =>
-        sac_scale <= HARDEST_HIKING_GRADE && !(use === 'steps' && VIA_FERRATA.test(String(names))),
-    ) ?? false
-  );
+export interface SnappedWay {
+  /** Null where no path joins the two places, or only a hazardous one. */
+  line: Position[] | null;
+  /** Those of the line. With no line, those of the way that was not taken. */
+  hazards: Hazard[];
 }
 
-/** A way between two places that takes no climbing path, or null. */
+interface SurveyedWay {
+  line: Position[];
+  sections: (HazardSection & { middle: Position })[];
+}
+
+const HARDEST_GRADE = 6;
+/** Each takes a few milliseconds, and a cliff seldom has more ways up. */
+const MAX_DETOURS = 5;
+
+const onFoot = (maxGrade: number): object => ({
+  costing: 'pedestrian',
+  costing_options: { pedestrian: { max_hiking_difficulty: maxGrade, use_tracks: 1 } },
+});
+const COSTINGS: Record<ActivityKind, object> = {
+  hike: onFoot(DEMANDING_GRADE),
+  cycle: { costing: 'bicycle', costing_options: { bicycle: { bicycle_type: 'hybrid' } } },
+};
+
+async function findWay(
+  { graph, indexFile }: PathData,
+  ends: [Position, Position],
+  options: object,
+): Promise<SurveyedWay | null> {
+  const line = await graph.route(ends, options);
+  if (!line) return null;
+  const trace = withoutRepeats(line);
+  if (trace.length < 2) return { line, sections: [] };
+  const [sampled, index] = [new SampledTrace(trace), groundIndexAt(indexFile)];
+  const { pieces, untilM } = planMatch(sampled, [], index);
+  const plan = { pieces: pieces.filter(({ isNearHazard }) => isNearHazard), untilM };
+  const match = readMatch(sampled, plan, await graph.match(plan.pieces));
+  const sections = mappedHazards(sampled, match, index).map((section) => ({
+    ...section,
+    middle: pointAt(trace, sampled.along, (section.fromM + section.toM) / 2),
+  }));
+  return { line, sections };
+}
+
+/** A way that takes no hazard but demanding paths. Failing that, a hazardous one if the caller allows it. */
 export async function safeWay(
-  graph: PathGraph,
+  data: PathData,
   ends: [Position, Position],
   activity: ActivityKind,
-): Promise<Position[] | null> {
-  for (const costing of COSTINGS[activity]) {
-    const way = await graph.route(ends, costing);
-    if (!way || (await isSafe(graph, way))) return way;
+  allowsHazards: boolean,
+): Promise<SnappedWay> {
+  const closed: object[] = [];
+  let hazardous: SurveyedWay | null = null;
+  for (let detour = 0; detour <= MAX_DETOURS && closed.length <= MAX_EXCLUDED_PLACES; detour++) {
+    const way = await findWay(data, ends, { ...COSTINGS[activity], exclude_locations: closed });
+    if (!way) break;
+    const avoided = way.sections.filter(({ hazard }) => hazard !== 'demanding');
+    if (avoided.length === 0) return { line: way.line, hazards: hazardsOf(way.sections) };
+    hazardous ??= way;
+    closed.push(...avoided.map(({ middle }) => toLocation(middle)));
   }
-  return null;
+  hazardous ??= await findWay(data, ends, onFoot(HARDEST_GRADE));
+  const hazards = hazardsOf(hazardous?.sections ?? []);
+  // A way on foot that has nothing to avoid is closed to this bike for another reason.
+  if (!hazardous || hazards.every((hazard) => hazard === 'demanding')) return { line: null, hazards: [] };
+  return { line: allowsHazards ? hazardous.line : null, hazards };
 }

@@ -1,5 +1,6 @@
 const TILE_CACHE_BYTES = 24_000_000;
 const RESERVED_LABELS = 50_000;
+export const MAX_EXCLUDED_PLACES = 100;
 
 const limits = (maxDistanceM: number): object => ({
   max_distance: maxDistanceM,
@@ -9,12 +10,13 @@ const limits = (maxDistanceM: number): object => ({
 });
 
 /** Valhalla's own `getConfig` needs Python. This holds the keys that it requires, sized for a small server. */
-export function valhallaConfig(tileDir: string): Record<string, unknown> {
+export function valhallaConfig(tileDir: string, profileFile?: string): Record<string, unknown> {
   return {
     logging: { type: '' },
     // Road hierarchies only speed up driving. Without them, each junction is one node with all its branches.
     mjolnir: {
       tile_dir: tileDir,
+      graph_lua_name: profileFile,
       hierarchy: false,
       shortcuts: false,
       use_simple_mem_cache: true,
@@ -76,7 +78,7 @@ export function valhallaConfig(tileDir: string): Record<string, unknown> {
         max_alternates_shape: 0,
       },
       skadi: { max_shape: 0, min_resample: 10 },
-      max_exclude_locations: 0,
+      max_exclude_locations: MAX_EXCLUDED_PLACES,
       max_exclude_polygons_length: 0,
       max_reachability: 100,
       max_radius: 200,

@@ -1,14 +1,15 @@
-import { hash } from 'node:crypto';
-import type { Submission } from '@sentier/core/api/submissions';
-import { lockUser } from '../users/users';
+import { isDeepStrictEqual } from 'node:util';
 import { prepareRoute } from '../catalog/prepare';
 import { selectVersions, type VersionRow } from '../catalog/read';
-import { putVersion } from '../catalog/write';
+import { hasHeights } from '../catalog/traceBytes';
+import { lockRoutes, putVersion, type RouteContent } from '../catalog/write';
 import type { Db } from '../db/tables';
 import { notFound } from '../http/refusal';
 import { claimPhotos } from '../photos/usage';
 import type { Services } from '../services';
-import { latestOf } from './versions';
+import { chargeStorage } from '../users/quota';
+import { lockUser } from '../users/users';
+import type { ParsedSubmission } from './submissions.worker';
 
 /** Makes the route at its first submission. Refuses one that is someone else's. */
 async function claimRoute(trx: Db, routeId: string, authorId: string): Promise<void> {
@@ -26,36 +27,65 @@ async function claimRoute(trx: Db, routeId: string, authorId: string): Promise<v
   if (route?.authorId !== authorId) throw notFound('route');
 }
 
+/** Whether a version is this very submission, or says all that it says, as when an edit is sent back untouched. */
+async function holds(
+  trx: Db,
+  version: VersionRow,
+  submission: ParsedSubmission,
+  content: RouteContent,
+): Promise<boolean> {
+  if (version.contentHash === submission.contentHash) return true;
+  const wording = (one: VersionRow | RouteContent): unknown[] => [
+    ...[one.title, one.description, one.activity, one.shape],
+    one.difficultyStated ? one.difficulty : null,
+  ];
+  const isWordedAlike =
+    isDeepStrictEqual(wording(version), wording(content)) &&
+    isDeepStrictEqual(JSON.parse(version.photoIds), [...new Set(submission.photoIds)]);
+  if (!isWordedAlike) return false;
+  const { geometry } = await trx
+    .selectFrom('routeTraces')
+    .select('geometry')
+    .where('versionId', '=', version.id)
+    .executeTakeFirstOrThrow();
+  const isSameLine = [submission.lineBytes, content.line.geometry].some(
+    (bytes) => Buffer.compare(bytes, geometry) === 0,
+  );
+  return isSameLine && (hasHeights(geometry) || version.gainM === content.gainM);
+}
+
 /**
- * Stores a submission as the route's pending version, and gives the version that now holds it.
- * Where the latest version is this very submission, pending or published, it stays: a repeated call changes nothing.
+ * Stores a submission as the route's pending version, and gives the version that now holds it. One that the pending
+ * version holds already changes nothing. One that the published version holds takes back any edit.
  */
 export async function storeSubmission(
   services: Services,
-  routeId: string,
-  authorId: string,
-  submission: Submission,
+  { routeId, authorId, signal }: { routeId: string; authorId: string; signal: AbortSignal },
+  submission: ParsedSubmission,
 ): Promise<VersionRow> {
-  const { geometry, ascentM, photoIds, ...form } = submission;
-  const contentHash = hash('sha256', JSON.stringify(submission));
+  const { ascentM, contentHash, lineBytes: _, ...fields } = submission;
   // The terrain comes first for a drawn line too: its heights were smoothed one segment at a time.
-  const content = await prepareRoute(services, {
-    ...form,
-    line: geometry,
-    recorded: true,
-    statedAscentM: ascentM ?? undefined,
-  });
+  const raw = { ...fields, recorded: true, statedAscentM: ascentM ?? undefined };
+  const content = await prepareRoute(services, raw, { signal, owner: authorId });
   return services.db.transaction().execute(async (trx) => {
     await claimRoute(trx, routeId, authorId);
+    await lockRoutes(trx, (eb) => eb('id', '=', routeId));
     const versions = selectVersions(trx).where('routes.id', '=', routeId);
-    const latest = await latestOf(versions);
-    const isCurrent = latest?.status === 'pending' || (latest?.status === 'published' && !latest.hidden);
-    if (isCurrent && latest.contentHash === contentHash) return latest;
-    const versionId = await putVersion(trx, routeId, 'pending', {
-      ...content,
-      contentHash,
-      photoIds: await claimPhotos(trx, authorId, photoIds),
-    });
+    const stored = await versions.execute();
+    const pending = stored.find(({ status }) => status === 'pending');
+    if (pending && (await holds(trx, pending, submission, content))) return pending;
+    const published = stored.find(({ slot, hidden }) => slot === 'live' && !hidden);
+    if (published && (await holds(trx, published, submission, content))) {
+      await trx
+        .deleteFrom('routeVersions')
+        .where('routeId', '=', routeId)
+        .where('slot', '=', 'work')
+        .execute();
+      return published;
+    }
+    await chargeStorage(trx, authorId, content.line.geometry.length + content.line.turns.length);
+    const photoIds = await claimPhotos(trx, authorId, submission.photoIds);
+    const versionId = await putVersion(trx, routeId, 'pending', { ...content, contentHash, photoIds });
     return versions.where('routeVersions.id', '=', versionId).executeTakeFirstOrThrow();
   });
 }

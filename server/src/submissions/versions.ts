@@ -1,5 +1,6 @@
 import type { PageQuery } from '@sentier/core/api/page';
 import type { VersionDetail, VersionPage, VersionSummary } from '@sentier/core/api/submissions';
+import type { RouteDetail } from '@sentier/core/route/model';
 import { loadDetail, toSummary, type VersionQuery, type VersionRow } from '../catalog/read';
 import { newestFirst } from '../db/newestFirst';
 import type { Db } from '../db/tables';
@@ -22,9 +23,17 @@ export async function summarizeVersions(db: Db, rows: VersionRow[]): Promise<Ver
   }));
 }
 
+/** What a `VersionDetail` has beyond a route's detail. */
+export async function versionFieldsOf(
+  db: Db,
+  row: VersionRow,
+): Promise<Omit<VersionDetail, keyof RouteDetail>> {
+  const [{ versionId, liveStatus }] = await summarizeVersions(db, [row]);
+  return { versionId, liveStatus, difficultyStated: row.difficultyStated === 1 };
+}
+
 export async function loadVersion(db: Db, row: VersionRow): Promise<VersionDetail> {
-  const [summary] = await summarizeVersions(db, [row]);
-  return { ...summary, ...(await loadDetail(db, row)), difficultyStated: row.difficultyStated === 1 };
+  return { ...(await loadDetail(db, row)), ...(await versionFieldsOf(db, row)) };
 }
 
 export async function pageVersions(db: Db, versions: VersionQuery, query: PageQuery): Promise<VersionPage> {

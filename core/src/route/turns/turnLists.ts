@@ -3,7 +3,7 @@
 import { partitionPoint } from '../../binarySearch';
 import { cumulativeM, pointAt, type Trace } from '../../geo/trace';
 import type { Turn, TurnLists } from '../model';
-import { cornersOf } from './corners';
+import { cornersOf, type Corner } from './corners';
 import { maneuverAt, type Junction } from './junction';
 import { turnManeuver, type PlacedManeuver } from './maneuver';
 
@@ -25,10 +25,14 @@ export function isCovered(covered: NetworkMatch['covered'], atM: number, slackM 
 }
 
 /** The turns for both directions: at junctions where the match covers the trace, else at its clear corners. */
-export function turnListsOf(trace: Trace, { junctions, covered }: NetworkMatch = UNMATCHED): TurnLists {
+export function turnListsOf(
+  trace: Trace,
+  { junctions, covered }: NetworkMatch = UNMATCHED,
+  allCorners?: Corner[],
+): TurnLists {
   const along = cumulativeM(trace);
   const lengthM = along[along.length - 1];
-  const corners = cornersOf(trace, along).filter(
+  const corners = (allCorners ?? cornersOf(trace, along)).filter(
     ({ atM, isReversal }) => isReversal || !isCovered(covered, atM),
   );
 

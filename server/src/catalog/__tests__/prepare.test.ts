@@ -1,13 +1,22 @@
 import { planLine } from '@sentier/core/__tests__/plan';
-import { expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { openPaths } from '../../paths/paths';
+import { createWorkers } from '../../workers/pool';
 import { isInFrance } from '../france';
 import { prepareRoute } from '../prepare';
+import { traceFromBytes } from '../traceBytes';
+
+const workers = createWorkers();
+afterAll(() => workers.close());
 
 const climbing = async (points) => points.map(({ lat }) => (lat - 45.1) * 11_119.5);
 const prepare = (heights, more = {}, heightsAt = async () => null) =>
   prepareRoute(
-    { region: { heightsAt }, paths: openPaths(null, {}, () => {}) },
+    {
+      workers,
+      region: { heightsAt, map: async () => ({ files: {} }) },
+      paths: openPaths(null, {}, () => {}),
+    },
     {
       line: planLine([0, 0, heights[0]], [0, 10_000, heights[1]]),
       recorded: false,
@@ -44,8 +53,8 @@ test.each([
 });
 
 test('a stated ascent gives no profile', async () => {
-  const { geometry } = await prepare([0, 0], { statedAscentM: 50 });
-  expect(geometry.map((point) => 'ele' in point)).toEqual([false, false]);
+  const { line } = await prepare([0, 0], { statedAscentM: 50 });
+  expect(traceFromBytes(line.geometry).map((point) => 'ele' in point)).toEqual([false, false]);
 });
 
 test.each([

@@ -81,7 +81,8 @@ test('a repeated submission makes no second route or version, even at once or af
 test.each([
   ['title', 'invalid', { title: ' ab ' }],
   ['title', 'invalid', { title: 'x'.repeat(81) }],
-  ['title', 'invalid', { title: 'a\0bc' }],
+  ['title', 'invalid', { title: 'a\0\u200bb' }],
+  ['shape', 'invalid', { shape: 'square' }],
   ['description', 'invalid', { description: 'x'.repeat(20_001) }],
   ['activity', 'invalid', { activity: 'ski' }],
   ['difficulty', 'invalid', { difficulty: 'extreme' }],
@@ -127,6 +128,55 @@ test.each([
   },
   60_000,
 );
+
+test('an author may correct the shape, and a program may still say whether it is a loop', async () => {
+  const geometry = [...lineOf(1000), ...lineOf(1000).toReversed()];
+  const shapeFor = async (changes) => (await submit(author, { geometry, ...changes })).shape;
+  expect(await shapeFor({ isLoop: undefined })).toBe('out_and_back');
+  expect(await shapeFor({ shape: 'loop' })).toBe('loop');
+  expect(await shapeFor({ geometry: lineOf(1000), isLoop: true })).toBe('loop');
+});
+
+test.each([
+  ['heights', {}, {}],
+  ['a stated ascent', { geometry: flat(lineOf(900)), ascentM: 420 }, { ascentM: 420 }],
+])(
+  'an edit of a route with %s that changes nothing makes no version, and takes back one that did',
+  async (_, first, again) => {
+    const version = await submit(author, { ...first, photoIds: [await uploadPicture(author)] });
+    const { geometry, shape, photoIds } = (await author.get(`/api/my-routes/${version.id}`)).body;
+    const edit = (changes) => submit(author, { geometry, shape, photoIds, ...again, ...changes }, version.id);
+    expect(await edit()).toEqual(version);
+    await approve(moderator, version);
+    for (const changes of [
+      { title: 'Another' },
+      { difficulty: 'easy' },
+      { photoIds: [] },
+      { geometry: geometry.slice(1) },
+    ]) {
+      expect((await edit(changes)).status).toBe('pending');
+      expect(await edit()).toMatchObject({ versionId: version.versionId, status: 'published' });
+      expect((await mine()).items).toHaveLength(1);
+    }
+  },
+);
+
+test('an author withdraws a pending version, but not a published one, nor that of another', async () => {
+  const withdraw = async ({ id, versionId }, user = author) =>
+    (await user.delete(`/api/my-routes/${id}/versions/${versionId}`)).status;
+  const version = await submit(author);
+  expect([await withdraw(version, moderator), await withdraw(version), await withdraw(version)]).toEqual([
+    404, 204, 404,
+  ]);
+  expect((await mine()).items).toEqual([]);
+  expect((await approve(moderator, version)).status).toBe(409);
+
+  const published = await submit(author, {}, version.id);
+  await approve(moderator, published);
+  expect(await withdraw(published)).toBe(409);
+  expect(await withdraw(await submit(author, { title: 'Edited' }, version.id))).toBe(204);
+  expect((await mine()).items).toMatchObject([{ versionId: published.versionId, status: 'published' }]);
+});
 
 describe('what is not published', () => {
   async function statusesFor(caller, routeId, photoId) {

@@ -1,0 +1,298 @@
+import { onPlan, planLine } from '@sentier/core/__tests__/plan';
+import { traceLengthM } from '@sentier/core/geo/trace';
+import { describe, expect, test } from 'vitest';
+import { isValhallaInstalled } from '../pathGraph';
+import { openTestPaths } from './testPaths';
+
+// Each case has a strip of its own, which runs north from `eastM`.
+const north = (eastM, ...northsM) => northsM.map((northM) => [eastM, northM]);
+const box = (west, south, east, top) => [
+  [west, south],
+  [east, south],
+  [east, top],
+  [west, top],
+  [west, south],
+];
+/** A path of 1,000 m whose middle 200 m has these tags. */
+const strip = (eastM, tags) => [
+  { corners: north(eastM, 0, 400), sac_scale: 'hiking' },
+  { corners: north(eastM, 400, 500, 600), ...tags },
+  { corners: north(eastM, 600, 1000), highway: 'track' },
+];
+const TAGGED = [
+  [{ sac_scale: 'mountain_hiking' }, []],
+  [{ sac_scale: 'demanding_mountain_hiking' }, ['demanding']],
+  [{ sac_scale: 'alpine_hiking' }, ['alpine']],
+  [{ sac_scale: 'T3;T5', access: 'no' }, ['alpine']],
+  [{ highway: 'via_ferrata' }, ['via_ferrata']],
+  [{ via_ferrata_scale: '2+' }, ['via_ferrata']],
+  [{ highway: 'steps', name: 'Via Ferrata du Roc' }, ['via_ferrata']],
+  [{ highway: 'steps', name: 'Accès à la via ferrata' }, []],
+  [{ ladder: 'yes' }, ['ladder']],
+  [{ safety_rope: 'yes', sac_scale: 'alpine_hiking' }, ['alpine', 'ladder']],
+  [{ ladder: 'no', safety_rope: 'no' }, []],
+];
+const eastOf = (i) => i * 1000;
+const sectionsOf = ({ ground }) =>
+  ground.hazardSections.map(({ hazard, fromM, toM }) => [
+    hazard,
+    Math.round(fromM / 10) * 10,
+    Math.round(toM / 10) * 10,
+  ]);
+
+describe.skipIf(!isValhallaInstalled())('hazards', () => {
+  const paths = openTestPaths([
+    ...TAGGED.flatMap(([tags], i) => strip(eastOf(i), tags)),
+    ...strip(20_000, {}),
+    { at: [20_000, 500], ladder: 'yes' },
+    { corners: north(21_000, 0, 200, 500, 700, 1000) },
+    {
+      corners: [
+        [20_800, 200],
+        [21_000, 200],
+        [21_200, 200],
+      ],
+      highway: 'via_ferrata',
+    },
+    {
+      corners: [
+        [21_000, 500],
+        [21_015, 520],
+        [21_015, 680],
+        [21_000, 700],
+      ],
+      sac_scale: 'alpine_hiking',
+    },
+    {
+      corners: [
+        [21_000, 1000],
+        [21_000, 1008],
+        [21_000, 1200],
+      ],
+      highway: 'via_ferrata',
+    },
+    { at: [21_000, 1008], ladder: 'yes' },
+    { corners: north(22_000, 0, 500) },
+    { corners: north(22_000, 500, 506), highway: 'ladder' },
+    { corners: north(22_000, 506, 1000) },
+    { corners: north(23_000, 0, 1000) },
+    {
+      natural: 'glacier',
+      rings: [
+        box(22_900, 200, 23_100, 800).slice(0, 3),
+        box(22_900, 200, 23_100, 800).slice(2),
+        box(22_950, 400, 23_050, 600),
+      ],
+    },
+    { corners: north(24_000, 0, 1000) },
+    { corners: box(24_000, 200, 24_300, 800), highway: null, natural: 'glacier' },
+    ...strip(25_000, { tunnel: 'yes' }),
+    { corners: box(24_900, 450, 25_100, 550), highway: null, natural: 'glacier' },
+    { corners: north(26_000, 0, 300) },
+    { corners: north(26_000, 700, 1000) },
+    { corners: north(27_000, 0, 450) },
+    { corners: north(27_000, 550, 1000) },
+  ]);
+  const along = (eastM, fromM = 0, toM = 1000) => paths.survey(planLine(...north(eastM, fromM, toM)));
+
+  test.each(TAGGED.map((row, i) => [...row, eastOf(i)]))(
+    '%j gives %j, both ways and from 10 m aside',
+    async (_, hazards, eastM) => {
+      const expected = hazards.map((hazard) => [hazard, 400, 600]);
+      for (const survey of [along(eastM), along(eastM + 10), along(eastM, 1000, 0)])
+        expect(sectionsOf(await survey)).toEqual(expected);
+    },
+  );
+
+  test('a ladder counts as a node, and as a way of 6 m', async () => {
+    expect((await along(20_008)).ground.hazardSections).toEqual([{ hazard: 'ladder', fromM: 495, toM: 505 }]);
+    expect((await along(22_008)).ground.hazardSections).toEqual([{ hazard: 'ladder', fromM: 500, toM: 506 }]);
+  });
+
+  test('a hazard that the route crosses, runs beside or stops short of does not count', async () => {
+    expect(sectionsOf(await along(21_000, 0, 1005))).toEqual([]);
+  });
+
+  test('an out-and-back meets its hazard twice', async () => {
+    const survey = await paths.survey(planLine(...north(eastOf(2), 0, 800, 0)));
+    expect(sectionsOf(survey)).toEqual([
+      ['alpine', 400, 600],
+      ['alpine', 1000, 1200],
+    ]);
+  });
+
+  test('a glacier counts less its holes, and not along its edge or over a tunnel', async () => {
+    const { hazardSections } = (await along(23_000)).ground;
+    expect(hazardSections.map(({ hazard }) => hazard)).toEqual(['glacier', 'glacier']);
+    hazardSections
+      .flatMap(({ fromM, toM }) => [fromM, toM])
+      .forEach((atM, i) => expect(Math.abs(atM - 200 * (i + 1))).toBeLessThan(11));
+    expect(sectionsOf(await along(24_008))).toEqual([]);
+    const tunnel = await along(25_000);
+    expect(sectionsOf(tunnel)).toEqual([]);
+    expect(tunnel.tunnelsAndBridges.map(({ fromM, toM }) => [fromM, toM].map(Math.round))).toEqual([
+      [400, 600],
+    ]);
+  });
+
+  test('400 m with no path is a hazard, 100 m is not, and beyond the map nothing is checked', async () => {
+    const [[hazard, fromM, toM], ...others] = sectionsOf(await along(26_000));
+    expect([hazard, others]).toEqual(['off_path', []]);
+    expect(Math.max(Math.abs(fromM - 300), Math.abs(toM - 700))).toBeLessThanOrEqual(30);
+    expect(sectionsOf(await along(27_000))).toEqual([]);
+    const { ground } = await along(0, 0, 10_000);
+    expect([ground.hazardSections, ground.groundCoverage.checkedShare]).toEqual([[], 0.1]);
+    expect((await along(90_000)).ground.groundCoverage.checkedShare).toBe(0);
+  });
+
+  test('coverage tells graded paths, roads and the rest apart', async () => {
+    expect((await along(20_000)).ground.groundCoverage).toEqual({
+      checkedShare: 1,
+      gradedShare: 0.4,
+      roadShare: 0.4,
+    });
+  });
+
+  test('a scribble gets a few hundred queries, and the rest of it is not checked', async () => {
+    const scribble = planLine(
+      ...Array.from(
+        { length: 4001 },
+        (_, i) =>
+          [
+            [0, 100],
+            [0, 190],
+            [0, 100],
+            [90, 100],
+          ][i % 4],
+      ),
+    );
+    const { ground } = await paths.survey(scribble);
+    expect(ground.groundCoverage.checkedShare).toBeLessThan(0.3);
+  });
+});
+
+describe.skipIf(!isValhallaInstalled())('a region with no grades', () => {
+  const paths = openTestPaths([
+    { corners: north(0, 0, 4000) },
+    { at: [300, -400], place: 'village', name: 'Le Bourg' },
+    { corners: box(10, -20, 60, 20), highway: null, amenity: 'parking' },
+    { at: [20, 300], amenity: 'parking' },
+    { at: [10, 600], natural: 'spring' },
+    { at: [10, 900], amenity: 'fountain' },
+    { at: [10, 1400], amenity: 'drinking_water' },
+    { at: [10, 2000], amenity: 'drinking_water', drinking_water: 'no', name: 'Font Vieille' },
+    { at: [100, 2500], tourism: 'alpine_hut', name: 'Refuge du Plan' },
+    { corners: box(90, 2510, 110, 2520), highway: null, tourism: 'alpine_hut', name: 'Refuge du Plan' },
+    { at: [10, 2800], amenity: 'shelter', shelter_type: 'public_transport' },
+    {
+      natural: 'water',
+      name: 'Lac Vert',
+      rings: [
+        [
+          [30, 3000],
+          [900, 2900],
+          [900, 3100],
+          [30, 3000],
+        ],
+      ],
+    },
+    { at: [0, 3500], natural: 'saddle', name: 'Col Long' },
+    { at: [400, 3700], natural: 'peak', name: 'Pic Voisin' },
+    { at: [0, 4000], natural: 'peak', name: 'Pic Rond' },
+  ]);
+
+  test('is not checked, and still gives its landmarks', async () => {
+    const { ground } = await paths.survey(planLine([0, 0], [0, 4000], [0, 3200]));
+    expect(ground.groundCoverage.checkedShare).toBe(0);
+    expect(ground.startPlace).toBe('Le Bourg');
+    expect(
+      ground.landmarks.map(({ kind, name, atM, drinkable }) => [
+        kind,
+        name,
+        Math.round(atM / 100),
+        drinkable,
+      ]),
+    ).toEqual([
+      ['parking', null, 0, false],
+      ['water', null, 6, false],
+      ['water', null, 14, true],
+      ['water', 'Font Vieille', 20, false],
+      ['hut', 'Refuge du Plan', 25, false],
+      ['lake', 'Lac Vert', 30, false],
+      ['pass', 'Col Long', 35, false],
+      ['summit', 'Pic Rond', 40, false],
+      ['pass', 'Col Long', 45, false],
+    ]);
+  });
+});
+
+describe.skipIf(!isValhallaInstalled())('snapping', () => {
+  const AVOIDED = TAGGED.filter(
+    ([tags, hazards]) => !tags.access && hazards.some((hazard) => hazard !== 'demanding'),
+  );
+  const shortCuts = AVOIDED.map(([tags], i) => ({
+    corners: [
+      [0, 0],
+      [20 * i - 50, 500],
+      [0, 1000],
+    ],
+    ...tags,
+  }));
+  const paths = openTestPaths([
+    {
+      corners: [
+        [0, -200],
+        [0, 0],
+        [900, 500],
+        [0, 1000],
+        [0, 1200],
+      ],
+      highway: 'track',
+      surface: 'compacted',
+    },
+    ...shortCuts,
+    {
+      corners: [
+        [0, 0],
+        [-100, 500],
+        [0, 1000],
+      ],
+    },
+    { at: [-100, 500], safety_rope: 'yes' },
+    {
+      corners: [
+        [0, 0],
+        [200, 500],
+        [0, 1000],
+      ],
+      highway: 'trunk',
+    },
+    ...strip(5000, { via_ferrata_scale: '3' }),
+    ...strip(7000, { sac_scale: 'alpine_hiking' }),
+    ...strip(9000, { sac_scale: 'demanding_mountain_hiking' }),
+  ]);
+  const between = (eastM, ...rest) => paths.wayBetween(onPlan([eastM, 100]), onPlan([eastM, 900]), ...rest);
+
+  test.each(['hike', 'cycle'])('a %s goes round every hazard, and the dual carriageway', async (activity) => {
+    const { line, hazards } = await paths.wayBetween(onPlan([10, -100]), onPlan([10, 1100]), activity);
+    expect(hazards).toEqual([]);
+    expect(traceLengthM(line)).toBeCloseTo(2259, -1);
+  });
+
+  test.each([
+    [5000, 'via_ferrata'],
+    [7000, 'alpine'],
+  ])(
+    'where the only way is hazardous, it is named, and taken only on request (%#)',
+    async (eastM, hazard) => {
+      for (const activity of ['hike', 'cycle'])
+        expect(await between(eastM, activity)).toEqual({ line: null, hazards: [hazard] });
+      const { line, hazards } = await between(eastM, 'hike', true);
+      expect([Math.round(traceLengthM(line)), hazards]).toEqual([800, [hazard]]);
+    },
+  );
+
+  test('a demanding path is taken, and named', async () => {
+    expect(await between(9000, 'hike')).toEqual({ line: expect.any(Array), hazards: ['demanding'] });
+  });
+});
