@@ -3,7 +3,6 @@ import path from 'node:path';
 import { difficultyFor } from '@sentier/core/route/figures';
 import type { ActivityKind } from '@sentier/core/route/model';
 import { prepareRoute } from '../catalog/prepare';
-import { traceToBytes } from '../catalog/traceBytes';
 import type { RouteContent } from '../catalog/write';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
@@ -29,7 +28,7 @@ export const sourceKeyOf = ({ producer, id }: SourceRoute): string =>
 function hashOf(content: RouteContent): string {
   const { title, description, activity, difficultyStated, shape, distanceM, durationMin, gainM, lossM } =
     content;
-  const { credit, photoIds, instructions, reverseInstructions, practicalInfo = {}, warnings = [] } = content;
+  const { credit, photoIds, line, practicalInfo = {}, warnings = [] } = content;
   const difficulty = difficultyStated ? content.difficulty : difficultyFor(distanceM, gainM);
   const isLoop = shape !== 'one_way';
   const fields = {
@@ -48,8 +47,8 @@ function hashOf(content: RouteContent): string {
   };
   const later = [...Object.entries(practicalInfo), ...warnings.map(({ code }) => code)];
   return createHash('sha256')
-    .update(JSON.stringify({ ...fields, instructions, reverseInstructions }))
-    .update(traceToBytes(content.geometry))
+    .update(`${JSON.stringify(fields).slice(0, -1)},${line.turns.slice(1)}`)
+    .update(line.geometry)
     .update(later.length > 0 ? JSON.stringify(later) : '')
     .digest('base64');
 }
@@ -70,10 +69,8 @@ export async function prepareImport(
       mismatch?.message ?? `Its ascent, ${quoted(source.ascent)}, is not a clear number of metres`;
     throw new InvalidRouteError(`It has no elevation, and the region's terrain does not cover it. ${cause}`);
   });
-  const difficulty: RouteContent['difficulty'] =
-    prepared.difficulty === 'easy' ? (raw.minDifficulty ?? 'easy') : prepared.difficulty;
-  const content = { ...prepared, difficulty, warnings: [...warnings, ...(prepared.warnings ?? [])] };
-  const contentHash = hashOf({ ...prepared, warnings });
+  const content = { ...prepared, warnings };
+  const contentHash = hashOf(content);
   const identity = {
     sourceId: source.id.slice(0, MAX_KEY_CHARS).replaceAll('\0', '') || null,
     producer: keyOf(source.producer),

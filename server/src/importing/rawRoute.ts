@@ -88,7 +88,7 @@ function refuseBeeline(line: Trace, lengthM: number): void {
 export function rawRouteOf(
   source: SourceRoute,
   fallbackActivity?: ActivityKind,
-): RawRoute & { minDifficulty?: 'medium'; warnings: ImportWarning[] } {
+): RawRoute & { warnings: ImportWarning[] } {
   const activity = activityOf(source, fallbackActivity);
   const texts = [...Object.values(source), ...source.description];
   if (texts.some((text) => typeof text === 'string' && text.length > MAX_MARKUP_CHARS))
