@@ -27,6 +27,7 @@ const SCREENS = [
   ['create/draw/[id]', '/create/draw/lake', 'Undo'],
   ['create/recorded', '/create/recorded?activityId=gone', 'draft'],
   ['downloads', '/downloads', 'Downloads'],
+  ['emergency', '/emergency', 'Call 112'],
   ['guidance/index', '/guidance', 'No outing in progress'],
   ['history', '/history', '150'],
   ['loyalty', '/loyalty', 'M-1'],
