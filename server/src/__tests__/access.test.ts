@@ -66,6 +66,8 @@ const CALLS = [
   ['GET /api/routes/{id}/pack', [404, 404, 404], { id: pending.id }],
   ['GET /api/routes/{id}/pack/info', OPEN, { id: route }],
   ['GET /api/routes/{id}/pack/info', [404, 404, 404], { id: pending.id }],
+  ['GET /api/routes/{id}/thumbnail', [204, 204, 204], { id: route }],
+  ['GET /api/routes/{id}/thumbnail', [404, 404, 404], { id: pending.id }],
   ['GET /api/routes/{id}/reviews', OPEN, { id: route }],
   ['GET /api/articles', OPEN],
   ['GET /api/articles/{id}', OPEN, { id: 'weather-fr' }],
