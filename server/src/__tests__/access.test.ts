@@ -38,6 +38,7 @@ const [pending, toApprove, toReject, decided] = [
   await submit(),
 ];
 await moderator.post(`/api/moderation/versions/${decided.versionId}/reject`, { reason: 'No' });
+const toWithdraw = await submit();
 const [notice] = (await owner.get('/api/notices')).body.items;
 const photo = await uploadPicture(owner);
 await owner.put('/api/activities/own', { track: steadyTrack() });
@@ -110,6 +111,11 @@ const CALLS = [
   ['GET /api/my-routes', MEMBERS],
   ['GET /api/my-routes/{id}', OWNER, { id: pending.id }],
   ['PUT /api/my-routes/{id}', OWNER, { id: pending.id, body: submission }],
+  [
+    'DELETE /api/my-routes/{id}/versions/{versionId}',
+    [401, 404, 204],
+    { url: `/api/my-routes/${toWithdraw.id}/versions/${toWithdraw.versionId}` },
+  ],
   ['GET /api/notices', MEMBERS],
   ['GET /api/moderation/routes', refused(200)],
   ['GET /api/moderation/routes/{id}', refused(200), { id: pending.id }],
