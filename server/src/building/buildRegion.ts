@@ -2,7 +2,7 @@ import path from 'node:path';
 import { requirePrograms } from '../osm/programs';
 import { buildBasemap } from './basemap';
 import { readExtract, type Extract } from './extracts';
-import { buildPaths } from './paths';
+import { buildPathGraph, buildPaths } from './paths';
 import type { Report } from './progress';
 import { availableResources, checkResources } from './resources';
 import { checkSeaSource, findSource, seaShapefile, type Source } from './sources';
@@ -58,8 +58,10 @@ async function runSteps(
     extracts.flatMap(({ tiles }) => tiles),
   );
   const paths = await buildPaths(workspace, extracts);
+  const graph = await buildPathGraph(workspace, paths);
   const basemap = await buildBasemap(workspace, extracts, { shapefile, isLowOnMemory });
-  return [heights, basemap, paths];
+  // A running server looks for the graph as soon as it sees the new paths.
+  return [heights, basemap, graph, paths];
 }
 
 /** Builds or updates a region folder. A failure leaves the region as it was, and the next call goes on from there. */

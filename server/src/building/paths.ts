@@ -3,13 +3,11 @@ import path from 'node:path';
 import { pbfInput } from '../osm/opl';
 import { runProgram } from '../osm/programs';
 import { ROUTE_RELATIONS_FILTER } from '../osm/routeKinds';
+import { PATHS_FILTER } from '../paths/groundTags';
+import { buildPathData, PATH_DATA_FOLDER } from '../paths/pathData';
 import type { Extract } from './extracts';
 import { fingerprint, type Workspace } from './workspace';
 
-const PATHS_FILTER =
-  'w/highway n/highway nw/ladder nw/safety_rope nw/rungs nw/via_ferrata_scale nw/assisted_trail n/barrier=ladder nwr/landuse=reservoir n/man_made=water_tap nwr/natural=glacier,water,peak,volcano,saddle,spring nwr/tourism=alpine_hut,wilderness_hut nwr/amenity=drinking_water,shelter,parking,water_point,fountain n/mountain_pass n/place'.split(
-    ' ',
-  );
 const FILTER = [...PATHS_FILTER, ...ROUTE_RELATIONS_FILTER];
 
 const osmium = (output: string, ...args: string[]): Promise<string> =>
@@ -39,5 +37,23 @@ export function buildPaths(workspace: Workspace, extracts: Extract[]): Promise<s
     inputs: [FILTER, extracts.map(({ file }) => [file, fingerprint(file)])],
     output: 'paths.osm.pbf',
     make: (output) => writePaths(extracts, output),
+  });
+}
+
+/** Builds the path graph and the index of hazards and landmarks, which the server would otherwise make on first use. */
+export function buildPathGraph(workspace: Workspace, pathsFile: string): Promise<string> {
+  return workspace.run({
+    name: 'graph',
+    title: 'Path graph',
+    inputs: fingerprint(pathsFile),
+    output: PATH_DATA_FOLDER,
+    async make(output) {
+      const exiting = new AbortController();
+      process.once('exit', () => exiting.abort());
+      if (!(await buildPathData(pathsFile, path.dirname(output), workspace.report, exiting.signal)))
+        workspace.report(
+          'Warning: Valhalla is not installed, so routes will have no junctions and no hazards.',
+        );
+    },
   });
 }

@@ -37,7 +37,9 @@ export const shortHash = (text: string): string => hash('sha256', text).slice(0,
 export function fingerprint(file: string): string | null {
   const stats = statSync(file, { throwIfNoEntry: false });
   if (!stats) return null;
-  return stats.isDirectory() ? readdirSync(file).join() : `${stats.size} ${stats.mtimeMs}`;
+  return stats.isDirectory()
+    ? readdirSync(file, { recursive: true }).sort().join()
+    : `${stats.size} ${stats.mtimeMs}`;
 }
 
 const remove = (entry: string): void => rmSync(entry, { recursive: true, force: true });

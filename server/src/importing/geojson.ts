@@ -6,6 +6,7 @@ import { hasProperty, isRecord, readProperties } from './properties';
 import { InvalidRouteError, type FieldNames, type SourceFile, type SourceRoute } from './sourceRoute';
 
 const LINE_TYPES: unknown[] = ['LineString', 'MultiLineString'];
+const DECIMAL = /^-?\d+(\.\d+)?$/;
 const READ_BYTES = 1 << 20;
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 
@@ -16,14 +17,18 @@ function parseJson(bytes: Uint8Array): unknown {
     const { message } = error as Error;
     throw new InvalidRouteError(
       error instanceof SyntaxError
-        ? `Not valid JSON: ${message}`
+        ? `Not valid JSON: ${message.replace(/ in JSON at position.*/, '').replace(/\s+/g, ' ')}`
         : 'The text is not UTF-8; save the file as UTF-8',
     );
   }
 }
 
+/** Exports from spreadsheets write numbers as text. */
+const asNumber = (value: unknown): unknown =>
+  typeof value === 'string' && DECIMAL.test(value) ? Number(value) : value;
+
 function pointOf(position: unknown): TracePoint {
-  const [lng, lat, ele]: unknown[] = Array.isArray(position) ? position : [];
+  const [lng, lat, ele]: unknown[] = Array.isArray(position) ? position.map(asNumber) : [];
   if (typeof lng !== 'number' || typeof lat !== 'number') {
     throw new InvalidRouteError(
       `A position is not [longitude, latitude] in numbers: ${JSON.stringify(position).slice(0, 60)}`,

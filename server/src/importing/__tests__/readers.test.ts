@@ -61,6 +61,7 @@ describe('the same route, however it was saved', () => {
       gpx().replace('</trk>', `</trk><rte>${trackPoints([CLIMB[0], CLIMB[2]], 'rtept')}</rte>`),
     ],
     ['GeoJSON with a BOM and CRLF', `\uFEFF${JSON_TEXT.replaceAll('\n', '\r\n')}`],
+    ['GeoJSON with numbers as text', JSON_TEXT.replace(/[\d.]{3,}/g, '"$&"')],
     ['one feature', feature({ name: { fr: 'Crête', en: 'Ridge' } })],
     ['a list of features', [feature({ name: undefined, NOM: 'Cr&ecirc;te' })]],
     [
