@@ -1,11 +1,13 @@
 // Writes places.json: every commune of the departments, with its postal codes and population (INSEE and La Poste, through
-// Etalab, Licence Ouverte), and the positions that GeoNames has for it and for its villages (CC BY 4.0).
+// Etalab, Licence Ouverte), and the positions that GeoNames has for it and for its villages (CC BY 4.0). A commune
+// that it does not locate gets an estimate from its neighbours.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { metresBetween, type Position } from '@sentier/core/geo/sphere';
 import { departmentCodeOf, type BundledTable, type Commune } from '../../server/src/places/bundledTable';
-import { nameKey } from '../../server/src/places/words';
+import { nameKey } from '@sentier/core/search/text/words';
+import { createEstimator } from './places/estimatePosition';
 
 interface Division {
   code: string;
@@ -13,6 +15,7 @@ interface Division {
   zone: 'metro' | 'drom' | 'com';
   type?: 'commune-actuelle' | 'commune-deleguee' | 'commune-associee' | 'arrondissement-municipal';
   chefLieu?: string;
+  arrondissement?: string;
   anciensCodes?: string[];
   codesPostaux?: string[];
   population?: number;
@@ -33,11 +36,17 @@ const DISTRICT_CODES_FROM: Record<string, number> = { Paris: 75100, Lyon: 69380,
 
 const MAX_FROM_NEIGHBOURS_M = 30_000;
 
+/** What neighbours' names share: the river or the country in Aix-sur-Cloie and Saint-Jean-en-Royans, or a town's name. */
+const NAME_QUALIFIER = /^.*?-(?:sur|en|lès|les|sous|de|du|près)-/;
+
 const { resolve } = createRequire(import.meta.url);
 
+function readEtalab<Row>(name: string): Row[] {
+  return JSON.parse(readFileSync(resolve(`@etalab/decoupage-administratif/data/${name}.json`), 'utf8'));
+}
+
 function readDivisions(name: string): Division[] {
-  const file = resolve(`@etalab/decoupage-administratif/data/${name}.json`);
-  return (JSON.parse(readFileSync(file, 'utf8')) as Division[]).filter(({ zone }) => zone !== 'com');
+  return readEtalab<Division>(name).filter(({ zone }) => zone !== 'com');
 }
 
 function readSettlements(): Settlement[] {
@@ -105,6 +114,35 @@ const strays = [...byPostalCode.values()]
   .filter((group) => group.length > 1)
   .flatMap((group) => group.filter((one) => !group.some((other) => other !== one && isNear(one, other))));
 for (const commune of strays) delete commune.position;
+
+const arrondissements = new Map(
+  divisions.filter((one) => !one.chefLieu).map((one) => [one.code, one.arrondissement]),
+);
+const intercommunalities = new Map(
+  readEtalab<{ code: string; membres: { code: string }[] }>('epci').flatMap(({ code, membres }) =>
+    membres.map((member) => [member.code, code]),
+  ),
+);
+
+/** The groups of neighbours that a commune belongs to, smallest first. */
+function groupsOf({ code, name, postalCodes }: Commune): string[] {
+  const intercommunality = intercommunalities.get(code) ?? code;
+  return [
+    ...postalCodes.map((postalCode) => `postal code ${postalCode}`),
+    `intercommunality ${intercommunality}`,
+    `name ${name.replace(NAME_QUALIFIER, '')} in ${intercommunality}`,
+    `arrondissement ${arrondissements.get(code) ?? code}`,
+    `department ${departmentCodeOf(code)}`,
+  ];
+}
+
+const estimate = createEstimator(
+  [...communes.values()].flatMap((commune) =>
+    commune.position ? { position: commune.position, groups: groupsOf(commune) } : [],
+  ),
+);
+for (const commune of communes.values())
+  if (!commune.position) commune.estimate = estimate(groupsOf(commune));
 
 const departments = Object.fromEntries(readDivisions('departements').map(({ code, nom }) => [code, nom]));
 const table: BundledTable = {

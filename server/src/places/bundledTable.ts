@@ -18,6 +18,8 @@ export interface Commune {
   postalCodes: string[];
   population: number;
   position?: Position;
+  /** Where it has no `position`: where its neighbours put it. */
+  estimate?: Position;
   villages?: Village[];
 }
 

@@ -4,7 +4,7 @@ import { metresBetween, type Position } from '@sentier/core/geo/sphere';
 import { parse, type Options } from 'csv-parse';
 import { departmentCodeOf, type BundledTable } from './bundledTable';
 import type { PostalTable } from './postalTable';
-import { wordsOf } from './words';
+import { wordsOf } from '@sentier/core/search/text/words';
 
 /** The headings that La Poste has given each column over the years, less case, accents and punctuation. */
 const HEADINGS = {

@@ -1,5 +1,6 @@
 import type { Db } from '../db/tables';
 import { readBundledTable } from './bundledTable';
+import { estimateErrors, FAR_OFF_M } from './estimateErrors';
 import { readLaPoste } from './laPoste';
 import { locatePlaces } from './locate';
 import { storePostalTable } from './postalTable';
@@ -15,10 +16,14 @@ export async function loadPlaces(db: Db, file: string): Promise<string> {
   });
   const communes = Object.values(table);
   const located = communes.filter(({ position }) => position).length;
-  const places = locatePlaces(bundled, await storePostalTable(db, table));
+  const places = await locatePlaces(bundled, await storePostalTable(db, table));
   const approximate = places.filter((place) => place.approximate && !place.commune).length;
+  const { count, medianM, p95M, farOff } = estimateErrors(bundled, table);
+  const km = (metres: number): string => `${Number((metres / 1000).toFixed(1))} km`;
+  const errors = `That corrects ${count} estimates, which were ${km(medianM)} off at the median and ${km(p95M)} at the 95th percentile; ${farOff} were over ${km(FAR_OFF_M)} off.`;
   return [
     `Loaded ${communes.length} communes, ${located} with a position. Left out ${outside} rows outside the departments.`,
+    ...(count > 0 ? [errors] : []),
     `Search now knows ${places.length} places; ${approximate} communes have only an approximate position.`,
     ...(located === 0 ? [NO_POSITIONS] : []),
   ].join('\n');

@@ -1,31 +1,13 @@
 import { metresBetween, type Position } from '@sentier/core/geo/sphere';
 import { departmentCodeOf, type BundledTable, type Commune } from './bundledTable';
+import { inSlices } from './inSlices';
+import { roundedPosition, type Place } from './place';
 import type { PostalTable } from './postalTable';
-import { fromCapitals, nameKey } from './words';
+import { fromCapitals, nameKey } from '@sentier/core/search/text/words';
 
-export interface Locality extends Position {
-  name: string;
-  postalCodes: string[];
-  departmentCode: string;
-  /** For a village: the name of its commune. */
-  commune?: string;
-  population: number;
-  approximate: boolean;
-}
-
-const POSITION_DECIMALS = 5;
 /** Arles, the largest commune outside French Guiana, lies 15 km from its middle. */
 const MAX_TOWN_FROM_MIDDLE_M = 16_000;
 const GUIANA = '973';
-
-const rounded = (deg: number): number => Number(deg.toFixed(POSITION_DECIMALS));
-
-function middleOf(positions: readonly Position[]): Position | undefined {
-  if (positions.length === 0) return undefined;
-  const mean = (axis: keyof Position): number =>
-    positions.reduce((sum, one) => sum + one[axis], 0) / positions.length;
-  return { lat: mean('lat'), lng: mean('lng') };
-}
 
 /**
  * La Poste gives the middle of the territory, which in the mountains can be a glacier, so the town's own position wins,
@@ -58,65 +40,59 @@ function mergeCommunes({ communes }: BundledTable, postal: PostalTable): Commune
   });
 }
 
+/** A commune's villages: those of the bundled table, then those that have a line of their own in La Poste's. */
+function villagesOf({ code, name, postalCodes, villages = [] }: Commune, postal: PostalTable) {
+  const localities = new Map(postal[code]?.localities.map((one) => [nameKey(one.name), one]));
+  if (localities.size > 0) localities.delete(nameKey(name));
+  const bundled = villages.map((village) => {
+    const key = nameKey(village.name);
+    const ownCode = localities.get(key)?.postalCode;
+    localities.delete(key);
+    return {
+      name: village.name,
+      postalCodes: ownCode ? [ownCode] : postalCodes,
+      population: village.population ?? 0,
+      position: village.position ?? postal[village.code ?? '']?.position,
+    };
+  });
+  const listed = [...localities.values()].map((locality) => ({
+    name: fromCapitals(locality.name),
+    postalCodes: [locality.postalCode],
+    population: 0,
+    position: undefined,
+  }));
+  return [...bundled, ...listed];
+}
+
 /**
- * Every place that has a position. A commune with none of its own takes the middle of those that share its postal code,
- * and a village takes its commune's: both are marked approximate. A commune with no such neighbour is left out.
+ * Every commune and village. A commune with no position of its own takes the bundled estimate or, if only La Poste lists
+ * it, that of a commune with its postal code. A village takes its commune's. These are marked approximate.
  */
-export function locatePlaces(bundled: BundledTable, postal: PostalTable): Locality[] {
+export async function locatePlaces(bundled: BundledTable, postal: PostalTable): Promise<Place[]> {
   const communes = mergeCommunes(bundled, postal);
-  const byPostalCode = new Map<string, Position[]>();
+  const byPostalCode = new Map<string, Position>();
   for (const { position, postalCodes } of communes) {
-    if (!position) continue;
-    for (const code of postalCodes) byPostalCode.set(code, [...(byPostalCode.get(code) ?? []), position]);
+    if (position) for (const code of postalCodes) byPostalCode.set(code, position);
   }
 
-  const places: Locality[] = [];
-  for (const { code, name, postalCodes, population, position, villages = [] } of communes) {
-    const centre = position ?? middleOf(postalCodes.flatMap((one) => byPostalCode.get(one) ?? []));
-    if (!centre || postalCodes.length === 0) continue;
-    const departmentCode = departmentCodeOf(code);
-    const add = (
-      place: Pick<Locality, 'name' | 'postalCodes' | 'commune' | 'population'>,
-      own?: Position,
-    ): void => {
-      const { lat, lng } = own ?? centre;
+  const places: Place[] = [];
+  await inSlices(communes, (commune) => {
+    const centre = commune.position ?? commune.estimate ?? byPostalCode.get(commune.postalCodes[0]);
+    if (!centre) return;
+    for (const place of [commune, ...villagesOf(commune, postal)]) {
+      const { lat, lng } = roundedPosition(place.position ?? centre);
       places.push({
         name: place.name,
+        kind: place === commune ? 'commune' : 'village',
         postalCodes: place.postalCodes,
-        commune: place.commune,
+        departmentCode: departmentCodeOf(commune.code),
+        commune: place === commune ? undefined : commune.name,
         population: place.population,
-        departmentCode,
-        lat: rounded(lat),
-        lng: rounded(lng),
-        approximate: !own,
-      });
-    };
-    add({ name, postalCodes, population }, position);
-
-    const localities = new Map(postal[code]?.localities.map((one) => [nameKey(one.name), one]));
-    if (localities.size > 0) localities.delete(nameKey(name));
-    for (const village of villages) {
-      const key = nameKey(village.name);
-      const ownCode = localities.get(key)?.postalCode;
-      localities.delete(key);
-      add(
-        {
-          name: village.name,
-          postalCodes: ownCode ? [ownCode] : postalCodes,
-          commune: name,
-          population: village.population ?? 0,
-        },
-        village.position ?? postal[village.code ?? '']?.position,
-      );
-    }
-    for (const locality of localities.values()) {
-      add({
-        name: fromCapitals(locality.name),
-        postalCodes: [locality.postalCode],
-        commune: name,
-        population: 0,
+        lat,
+        lng,
+        approximate: !place.position,
       });
     }
-  }
+  });
   return places;
 }

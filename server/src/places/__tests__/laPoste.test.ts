@@ -99,6 +99,7 @@ describe('sentier places', () => {
   test.skipIf(!hasRealData)('locates nearly every commune from the real table', async () => {
     const { stdout } = await server.sandbox.sentier('places', realData('places/laposte-2023.csv'));
     expect(Number(/(\d+) communes have only an approximate/.exec(stdout)[1])).toBeLessThan(20);
+    expect(stdout).toMatch(/corrects 20\d{3} estimates, which were 5.\d km off at the median/);
     expect(await first('paris 11')).toMatchObject({ lat: 48.85905, lng: 2.38003, approximate: false });
     // The town, not the middle of its glaciers.
     expect(await first('chamonix')).toMatchObject({ lat: 45.92375, lng: 6.86933 });

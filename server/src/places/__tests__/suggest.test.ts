@@ -1,20 +1,29 @@
+import { hasRealData, realData } from '@sentier/core/__tests__/realData';
 import { metresBetween } from '@sentier/core/geo/sphere';
+import { nameKey } from '@sentier/core/search/text/words';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer } from '../../__tests__/testServer';
 import { readBundledTable } from '../bundledTable';
+import { estimateErrors } from '../estimateErrors';
 import { Gazetteer } from '../gazetteer';
+import { readLaPoste } from '../laPoste';
+import { locatePlaces } from '../locate';
 
 let server;
 beforeAll(async () => (server = await startTestServer()));
 afterAll(() => server.close());
 
-const suggest = async (text) =>
-  (await server.guest.get(`/api/places?q=${encodeURIComponent(text)}`)).body.items;
+const CHAMONIX = { lat: 45.924, lng: 6.869 };
+const suggest = async (q, near = {}) =>
+  (await server.guest.get(`/api/places?${new URLSearchParams({ q, ...near })}`)).body.items;
+const gazetteerOf = async (table) => Gazetteer.build(await locatePlaces(table, {}), table.departments);
+const bundled = readBundledTable();
 
 test('gives the name, postal code, department and position', async () => {
   const [chamonix] = await suggest('chamonix');
   expect(chamonix).toMatchObject({
     name: 'Chamonix-Mont-Blanc',
+    kind: 'commune',
     postalCode: '74400',
     department: 'Haute-Savoie',
     departmentCode: '74',
@@ -51,6 +60,20 @@ test.each([
   ['with a typo and St', 'st ettienne', 'Saint-Étienne'],
   ['with a figure for a word', 'les 2 alpes', 'Les Deux Alpes'],
   ['that is a district', 'lyon 3e', 'Lyon 3e Arrondissement'],
+  ['that is a district, as it is said', 'Lyon 3ème', 'Lyon 3e Arrondissement'],
+  ['that is a first district', 'paris 1er', 'Paris 1er Arrondissement'],
+  ['that is a second district', 'Marseille 2ième arr.', 'Marseille 2e Arrondissement'],
+  ['that is a district with a zero', 'paris 05', 'Paris 5e Arrondissement'],
+  ['with its country', 'Chamonix France', 'Chamonix-Mont-Blanc'],
+  ['with its country half typed', 'annecy fra', 'Annecy'],
+  ['with its code and country', '38000 Grenoble, France', 'Grenoble'],
+  ['by its code and country', '74400 France', 'Chamonix-Mont-Blanc'],
+  ['with its department and country', 'Samoëns, Haute-Savoie, France', 'Samoëns'],
+  ['with its department half typed', 'passy haute sav', 'Passy'],
+  ['that ends in France', 'fort de france', 'Fort-de-France'],
+  ['with no located neighbour', 'vallorcine', 'Vallorcine'],
+  ['with no located neighbour, by its code', '05320', 'La Grave'],
+  ['with no located neighbour, with St', 'st veran', 'Saint-Véran'],
   ['that is a former commune', 'florac', 'Florac'],
   ['written in one word, beside its namesake in two', 'lasalle', 'Lasalle'],
   ['written in two words, beside its namesake in one', 'la salle', 'La Salle'],
@@ -84,40 +107,53 @@ test('ranks homonyms of one size by nearness', async () => {
     departments: { 15: 'Cantal', 58: 'Nièvre' },
     communes: [namesake('15020', 45), namesake('58026', 47)],
   };
-  const gazetteer = await Gazetteer.build(table, {});
+  const gazetteer = await gazetteerOf(table);
   expect(gazetteer.suggest('beaulieu', { lat: 44, lng: 3 })[0].department).toBe('Cantal');
   expect(gazetteer.suggest('beaulieu', { lat: 48, lng: 3 })[0].department).toBe('Nièvre');
 });
 
-test('marks a position taken from neighbours, and gives none where it has no neighbour', async () => {
-  const commune = (code, name, postalCode, position) => ({
-    code,
-    name,
-    postalCodes: [postalCode],
-    population: 50,
-    position,
-  });
-  const communes = [
-    commune('15001', 'Nord', '15100', { lat: 45.2, lng: 3 }),
-    commune('15002', 'Midi', '15100', { lat: 45, lng: 3.2 }),
-    commune('15003', 'Entre', '15100'),
-    commune('15004', 'Perdu', '15200'),
-  ];
-  const gazetteer = await Gazetteer.build({ departments: { 15: 'Cantal' }, communes }, {});
-  expect(gazetteer.suggest('entre', null)).toMatchObject([{ lat: 45.1, lng: 3.1, approximate: true }]);
-  expect(gazetteer.suggest('perdu', null)).toEqual([]);
+test.each([
+  ['st gervais', CHAMONIX, 'Saint-Gervais-les-Bains'],
+  ['les ouches', CHAMONIX, 'Les Houches'],
+  ['st pierre', { lat: -21.3, lng: 55.5 }, 'Saint-Pierre'],
+  ['st remy', { lat: 43.8, lng: 4.8 }, 'Saint-Rémy-de-Provence'],
+  ['villard', { lat: 45.1, lng: 5.6 }, 'Villard-de-Lans'],
+])('nearness counts: "%s" finds the local one', async (text, near, name) => {
+  const [first] = await suggest(text, near);
+  expect(first.name).toBe(name);
+  expect(metresBetween(first, near)).toBeLessThan(30_000);
 });
 
-test('finds every located commune first by its name and code', async () => {
-  const bundled = readBundledTable();
-  const gazetteer = await Gazetteer.build(bundled, {});
-  const missed = bundled.communes
-    .filter(({ position }, i) => position && i % 7 === 0)
-    .filter(
-      ({ name, postalCodes }) => gazetteer.suggest(`${postalCodes[0]} ${name}`, null)[0]?.name !== name,
+test('every commune is found by its name and code, and nearly every one first by its name alone, from afar', async () => {
+  const gazetteer = await gazetteerOf(bundled);
+  const some = bundled.communes.filter((_, i) => i % 7 === 0);
+  const missedBy = (textOf, near) =>
+    some.filter(
+      (commune) => nameKey(gazetteer.suggest(textOf(commune), near)[0]?.name ?? '') !== nameKey(commune.name),
     );
-  expect(missed.map(({ name }) => name)).toEqual([]);
+  expect(missedBy(({ name, postalCodes }) => `${postalCodes[0]} ${name}`, CHAMONIX)).toEqual([]);
+  expect(missedBy(({ name }) => name, CHAMONIX).length / some.length).toBeLessThan(0.01);
 });
+
+test('no commune is left out, and those with no position of their own are marked', async () => {
+  const communes = (await locatePlaces(bundled, {})).filter(({ kind }) => kind === 'commune');
+  expect(communes.map(({ name, approximate }) => [name, approximate])).toEqual(
+    bundled.communes.map(({ name, position }) => [name, !position]),
+  );
+});
+
+test.skipIf(!hasRealData)(
+  'against La Poste’s table, no postal code is missing and estimates are close',
+  async () => {
+    const { table } = await readLaPoste(realData('places/laposte-2023.csv'), bundled);
+    const codes = new Set(bundled.communes.flatMap(({ postalCodes }) => postalCodes));
+    const listed = Object.values(table).flatMap(({ postalCodes }) => postalCodes);
+    expect(listed.filter((code) => !codes.has(code))).toEqual([]);
+    const { medianM, p95M } = estimateErrors(bundled, table);
+    expect(medianM).toBeLessThan(5_700);
+    expect(p95M).toBeLessThan(13_500);
+  },
+);
 
 test.each(['', '   ', '%_*', 'qqqqqqqq', '\0', '東京', '00000'])('finds nothing for %j', async (text) => {
   expect(await suggest(text)).toEqual([]);

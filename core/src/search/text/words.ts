@@ -30,7 +30,10 @@ const SAINTS = new Set(['saint', 'sainte', 'saints', 'saintes']);
 
 /** Lower case, with no accents and no punctuation. */
 export function wordsOf(text: string): string[] {
-  const plain = text.toLowerCase().normalize('NFKD').replace(/\p{M}/gu, '');
+  const plain = text
+    .toLowerCase()
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '');
   return (
     plain
       .replaceAll('œ', 'oe')
