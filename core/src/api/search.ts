@@ -3,6 +3,7 @@ import { positionSchema, routeSummarySchema } from '../route/model';
 import type { Criteria } from '../search/criteria';
 import { FILTER_NAMES, FILTERS, type FilterName } from '../search/filters';
 import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM, MIN_RADIUS_KM } from '../search/radius';
+import { DEFAULT_SORT, SORTS } from '../search/sort';
 import type { Endpoint } from './endpoint';
 import { numberParam, optionalPositionQuery, positionQuery } from './query';
 
@@ -35,7 +36,8 @@ export const criteriaQuery = z.object({
     .enum(['true', 'false', ''], 'Expected true or false')
     .optional()
     .transform((value) => FILTERS.loop.values.filter((only) => only === value))
-    .describe('`true` keeps loops only. `false` is the same as leaving it out'),
+    .describe('`true` keeps loops only, as `shape=loop` does. `false` is the same as leaving it out'),
+  shape: valuesParam(FILTERS.shape.values),
 } satisfies Record<FilterName | 'radiusKm', z.ZodType>);
 
 /** The reverse of `criteriaQuery`. */
@@ -55,9 +57,13 @@ export type FoundRoute = z.infer<typeof foundRouteSchema>;
 export const findRoutes = {
   method: 'GET',
   path: '/api/routes',
-  summary: 'Published routes that start within a radius and match the filters, nearest first',
+  summary: 'Published routes that start within a radius and match the filters',
   access: 'guest',
   query: matchesQuery.extend({
+    sort: z
+      .enum(SORTS, `Expected one of ${SORTS.join(', ')}`)
+      .default(DEFAULT_SORT)
+      .describe('Nearest start, shortest duration or best rating first'),
     limit: numberParam(z.int().min(1).max(MAX_PAGE_SIZE)).default(DEFAULT_PAGE_SIZE),
     cursor: z
       .string()
@@ -92,14 +98,15 @@ export const getPins = {
 const routeAreaSchema = positionSchema.extend({
   name: z.string().nullable().describe('The nearest commune. Null for the made-up sample valley'),
   awayM: z.int().nullable(),
+  isMatch: z.boolean().describe('False where no route anywhere passes the filters, which were then left out'),
 });
 export type RouteArea = z.infer<typeof routeAreaSchema>;
 
 export const getNearestArea = {
   method: 'GET',
   path: '/api/routes/nearest',
-  summary: 'Where the nearest route starts, however far. With no position, where routes are most numerous',
+  summary: 'Where the nearest match starts, however far. With no position, where matches are most numerous',
   access: 'guest',
-  query: optionalPositionQuery,
+  query: optionalPositionQuery.safeExtend(criteriaQuery.shape),
   response: z.object({ area: routeAreaSchema.nullable().describe('Null while the catalog is empty') }),
 } as const satisfies Endpoint;

@@ -1,9 +1,10 @@
 import { ACTIVITY_KINDS, DIFFICULTIES, type RouteSummary } from '../route/model';
+import { SHAPES } from '../route/shape';
 
 /** What the filters look at. */
 export type RouteTraits = Pick<
   RouteSummary,
-  'activity' | 'difficulty' | 'isLoop' | 'distanceM' | 'durationMin' | 'gainM'
+  'activity' | 'difficulty' | 'shape' | 'distanceM' | 'durationMin' | 'gainM'
 >;
 
 /** `5-10` includes 5 and excludes 10. `50-` has no upper bound. */
@@ -35,14 +36,18 @@ function bands<const Value extends Band>(
   return { values, indexFor: (route) => tops.findIndex((top) => read(route) < top) };
 }
 
-/** Every filter. The query string, the index, the live count and the filter screen all follow this table. */
+/**
+ * Every filter. The query string, the index and the live count all follow this table. Its order is that of the bits of a
+ * filter mask, which installed apps read: a new filter goes last.
+ */
 export const FILTERS = {
   activity: oneOf(ACTIVITY_KINDS, (route) => route.activity),
   difficulty: oneOf(DIFFICULTIES, (route) => route.difficulty),
-  loop: oneOf(['true'], (route) => String(route.isLoop)),
+  loop: oneOf(['true'], (route) => String(route.shape === 'loop')),
   length: bands(['0-5', '5-10', '10-15', '15-25', '25-50', '50-'], (route) => route.distanceM / 1000),
   duration: bands(['0-60', '60-120', '120-240', '240-360', '360-'], (route) => route.durationMin),
   gain: bands(['0-100', '100-300', '300-600', '600-900', '900-'], (route) => route.gainM),
+  shape: oneOf(SHAPES, (route) => route.shape),
 };
 
 export type FilterName = keyof typeof FILTERS;

@@ -14,7 +14,7 @@ import { metresBetween, type Position } from '@sentier/core/geo/sphere';
 import type { Criteria } from '@sentier/core/search/criteria';
 import { decodePins, PIN_ROUNDING_M } from '@sentier/core/search/pins';
 import { maxAwayM } from '@sentier/core/search/radius';
-import type { FacetCounts } from '@sentier/core/search/facetCounts';
+import { readFacetRows, type FacetCounts } from '@sentier/core/search/facetCounts';
 import {
   skipToken,
   useInfiniteQuery,
@@ -45,7 +45,7 @@ export function useFacetCounts(centre: Position | null): UseQueryResult<FacetCou
   return useQuery({
     queryKey: [SEARCH_KEY, 'counts', query],
     queryFn: query
-      ? async ({ signal }) => (await callApi(getFacetCounts, { query }, { signal })).census
+      ? async ({ signal }) => readFacetRows((await callApi(getFacetCounts, { query }, { signal })).census)
       : skipToken,
   });
 }

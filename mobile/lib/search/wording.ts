@@ -25,6 +25,8 @@ export function optionText(option: FilterOption, style: BandStyle = 'band'): str
       return bandText(option.value, style, 'h', MIN_PER_HOUR);
     case 'gain':
       return bandText(option.value, style, 'm');
+    case 'shape':
+      return i18n.t(`route.shape.${option.value}`);
     case 'loop':
       return i18n.t('search.names.loop');
   }

@@ -1,25 +1,30 @@
 import { hash } from 'node:crypto';
-import { toCriteriaQuery } from '@sentier/core/api/search';
+import { FILTER_NAMES } from '@sentier/core/search/filters';
 import { invalid } from '../http/refusal';
-import type { Rank, Search } from './routeIndex';
+import type { Rank, SortedSearch } from './routeIndex';
 
 const CHECKSUM_CHARS = 12;
 
 /**
- * A cursor names the last route given, so pages neither repeat nor skip when the catalog changes between them.
- * Its checksum ties it to its search. It guards nothing private and needs no secret, so any process can go on from it.
+ * A cursor names the last route given, so pages neither repeat nor skip when the catalog changes between them. Its
+ * checksum ties it to its search. It guards nothing private and needs no secret, so any process can go on from it.
  */
-export function toCursor(search: Search, { squaredChord, id }: Rank): string {
-  const checksum = hash(
-    'sha256',
-    JSON.stringify([search.lat, search.lng, toCriteriaQuery(search), squaredChord, id]),
-  );
-  return Buffer.from(`${squaredChord} ${id} ${checksum.slice(0, CHECKSUM_CHARS)}`).toString('base64url');
+export function toCursor(search: SortedSearch, { sortKey, squaredChord, id }: Rank): string {
+  const rank = `${sortKey} ${squaredChord} ${id}`;
+  const asked = [
+    search.lat,
+    search.lng,
+    search.radiusKm,
+    search.sort,
+    ...FILTER_NAMES.map((name) => search[name]),
+  ];
+  const checksum = hash('sha256', `${asked.join(' ')} ${rank}`).slice(0, CHECKSUM_CHARS);
+  return Buffer.from(`${rank} ${checksum}`).toString('base64url');
 }
 
-export function readCursor(search: Search, cursor: string): Rank {
-  const [squaredChord, id] = Buffer.from(cursor, 'base64url').toString().split(' ');
-  const rank = { squaredChord: Number(squaredChord), id };
+export function readCursor(search: SortedSearch, cursor: string): Rank {
+  const [sortKey, squaredChord, id] = Buffer.from(cursor, 'base64url').toString().split(' ');
+  const rank = { sortKey: Number(sortKey), squaredChord: Number(squaredChord), id };
   if (toCursor(search, rank) !== cursor) throw invalid('cursor', 'Not a cursor of this search');
   return rank;
 }

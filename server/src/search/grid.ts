@@ -8,6 +8,7 @@ const MARGIN_M = 1;
 
 /** Each point takes this many numbers of `Cell.points`: x, y and z on the unit sphere, then its tag. */
 export const STRIDE = 4;
+export const TAG = 3;
 
 export interface Cell<Item> {
   items: Item[];

@@ -4,14 +4,14 @@ import type { ChangePoller } from '../db/changePoller';
 import type { Db } from '../db/tables';
 import { toCursor } from './cursor';
 import type { CatalogReplica } from './catalogReplica';
-import type { IndexedRoute, Rank, Search } from './routeIndex';
+import type { IndexedRoute, Rank, SortedSearch } from './routeIndex';
 import { toMetres } from './squaredChord';
 
 const CACHE_BYTES = 64 * 2 ** 20;
 const MAX_ATTEMPTS = 3;
 
 /** Gives the JSON of a page of results. */
-export type PageWriter = (search: Search, limit: number, after?: Rank) => Promise<Buffer>;
+export type PageWriter = (search: SortedSearch, limit: number, after?: Rank) => Promise<Buffer>;
 
 function joinPage(
   total: number,
@@ -75,8 +75,7 @@ export function createPageWriter(db: Db, replica: CatalogReplica, poller: Change
       }
 
       const last = matches.at(-1);
-      const nextCursor =
-        hasMore && last ? toCursor(search, { squaredChord: last.squaredChord, id: last.route.id }) : null;
+      const nextCursor = hasMore && last ? toCursor(search, last) : null;
       const items = matches.flatMap(({ route, squaredChord }) => {
         const json = found.get(route);
         return json ? { json, awayM: Math.round(toMetres(squaredChord)) } : [];

@@ -1,10 +1,13 @@
 import { EARTH_RADIUS_M, type Position } from '@sentier/core/geo/sphere';
+import type { RouteSummary } from '@sentier/core/route/model';
 import type { Criteria } from '@sentier/core/search/criteria';
-import type { RouteTraits } from '@sentier/core/search/filters';
-import { filterMaskOf, exclusionMaskOf } from '@sentier/core/search/filterMask';
-import { MAX_RADIUS_KM, RADIUS_STEP_KM, radiusKmOf, maxAwayM, RING_COUNT } from '@sentier/core/search/radius';
-import type { FacetCounts } from '@sentier/core/search/facetCounts';
-import { Grid, STRIDE } from './grid';
+import type { FacetRows } from '@sentier/core/search/facetCounts';
+import { bitsIn, excludedBits, filterMaskOf } from '@sentier/core/search/filterMask';
+import type { Choices, RouteTraits } from '@sentier/core/search/filters';
+import { MAX_RADIUS_KM, maxAwayM, RADIUS_STEP_KM, radiusKmOf, RING_COUNT } from '@sentier/core/search/radius';
+import type { Sort } from '@sentier/core/search/sort';
+import { TitleIndex } from '@sentier/core/search/text/titleIndex';
+import { Grid, STRIDE, TAG } from './grid';
 import { squaredChordTo, toSquaredChord, toUnitVector } from './squaredChord';
 
 const RING_SQUARED_CHORDS = Float64Array.from({ length: RING_COUNT }, (_, ring) =>
@@ -19,56 +22,72 @@ function ringAt(squaredChord: number): number {
   return squaredChord > RING_SQUARED_CHORDS[ring] ? ring + 1 : ring;
 }
 
+type Shown = 'id' | 'title' | 'activity' | 'distanceM' | 'durationMin' | 'ratingAvg' | 'ratingCount';
+
 /** A listed route, at its start. */
-export interface IndexedRoute extends Position {
-  id: string;
+export interface IndexedRoute extends Position, Pick<RouteSummary, Shown | 'isSample'> {
   revision: number;
-  isSample: boolean;
 }
 
-export interface Match {
-  route: IndexedRoute;
-  squaredChord: number;
-}
-
-/** A place in the order of results: by distance, then by ID, since many routes share a start. */
+/** A place in the order of results: by the sort's key, by distance, then by ID, since many routes share a start. */
 export interface Rank {
+  sortKey: number;
   squaredChord: number;
   id: string;
+}
+
+export interface Match extends Rank {
+  route: IndexedRoute;
 }
 
 export type Search = Position & Criteria;
+export type SortedSearch = Search & { sort: Sort };
 
-const BEFORE_ALL: Rank = { squaredChord: -1, id: '' };
+/** More reviews than a route can have, so that their number only settles ties between equal ratings. */
+const MAX_RATING_COUNT = 2 ** 32;
 
-function insertInOrder(matches: Match[], match: Match, limit: number): void {
-  let at = matches.length;
-  for (; at > 0; at--) {
-    const other = matches[at - 1];
-    if (
-      other.squaredChord < match.squaredChord ||
-      (other.squaredChord === match.squaredChord && other.route.id < match.route.id)
-    )
-      break;
-    if (at < limit) matches[at] = other;
-  }
-  if (at < limit) matches[at] = match;
+/** Lowest first. */
+function sortKeyOf(sort: Sort, route: IndexedRoute): number {
+  if (sort === 'nearest') return 0;
+  if (sort === 'duration') return route.durationMin;
+  return 0 - Math.round(route.ratingAvg * 100) * MAX_RATING_COUNT - route.ratingCount;
 }
 
-/** The listed routes in a spatial grid. A search scans the cells that its circle touches, and tests each route's filter mask. */
+/** Negative if the route ranks before `rank`. Its ID is read only for a tie. */
+function compare(sortKey: number, squaredChord: number, route: IndexedRoute, rank: Rank): number {
+  const gap = sortKey - rank.sortKey || squaredChord - rank.squaredChord;
+  return gap || (route.id < rank.id ? -1 : route.id > rank.id ? 1 : 0);
+}
+
+function insertInOrder(matches: Match[], match: Match, limit: number): void {
+  let at = Math.min(matches.length, limit - 1);
+  for (; at > 0 && compare(match.sortKey, match.squaredChord, match.route, matches[at - 1]) < 0; at--) {
+    matches[at] = matches[at - 1];
+  }
+  matches[at] = match;
+}
+
+/**
+ * The listed routes, in a spatial grid and by title. A search scans the cells that its circle touches. Routes share a few
+ * hundred filter masks, so it tests each mask once, and each route by looking its mask up.
+ */
 export class RouteIndex {
+  readonly titles = new TitleIndex<IndexedRoute>();
   private readonly grid = new Grid<IndexedRoute>();
   private readonly routes = new Map<string, IndexedRoute>();
   /** The filter masks met so far. A point's tag in the grid is an index into this list. */
-  private readonly filterMasks: number[] = [];
-  private readonly tags = new Map<number, number>();
+  private readonly facets: { mask: number; bits: number[] }[] = [];
+  private readonly tagsByMask = new Map<number, number>();
 
   put(route: IndexedRoute, traits: RouteTraits): void {
-    this.remove(route.id);
-    const filterMask = filterMaskOf(traits);
-    if (!this.tags.has(filterMask)) this.tags.set(filterMask, this.filterMasks.push(filterMask) - 1);
+    const before = this.routes.get(route.id);
+    if (before) this.grid.remove(before);
+    const mask = filterMaskOf(traits);
+    if (!this.tagsByMask.has(mask))
+      this.tagsByMask.set(mask, this.facets.push({ mask, bits: bitsIn(mask) }) - 1);
     this.routes.set(route.id, route);
-    this.grid.add(route, this.tags.get(filterMask)!);
+    this.grid.add(route, this.tagsByMask.get(mask)!);
+    this.titles.put(route);
   }
 
   remove(id: string): void {
@@ -76,36 +95,32 @@ export class RouteIndex {
     if (!route) return;
     this.routes.delete(id);
     this.grid.remove(route);
+    this.titles.remove(id);
   }
 
   /** The first `limit` matches that rank behind `after`. */
   page(
-    search: Search,
+    search: SortedSearch,
     limit: number,
-    after: Rank = BEFORE_ALL,
+    after?: Rank,
   ): { total: number; matches: Match[]; hasMore: boolean } {
-    const { filterMasks } = this;
+    const { sort } = search;
     const from = toUnitVector(search);
-    const excluded = exclusionMaskOf(search);
+    const isRuledOut = this.tagsRuledOutBy(search);
     const maxSquaredChord = toSquaredChord(maxAwayM(search.radiusKm));
     const matches: Match[] = [];
-    let worstSquaredChord = Infinity;
     let total = 0;
     let remaining = 0;
     for (const { items, points } of this.grid.cellsAround(search, search.radiusKm * 1000)) {
       for (let i = 0; i < items.length; i++) {
         const squaredChord = squaredChordTo(from, points, i * STRIDE);
-        if (squaredChord > maxSquaredChord || filterMasks[points[i * STRIDE + 3]] & excluded) continue;
+        if (squaredChord > maxSquaredChord || isRuledOut[points[i * STRIDE + TAG]]) continue;
         total++;
-        if (
-          squaredChord < after.squaredChord ||
-          (squaredChord === after.squaredChord && items[i].id <= after.id)
-        )
-          continue;
-        remaining++;
-        if (squaredChord > worstSquaredChord) continue;
-        insertInOrder(matches, { route: items[i], squaredChord }, limit);
-        if (matches.length === limit) worstSquaredChord = matches[limit - 1].squaredChord;
+        const route = items[i];
+        const sortKey = sortKeyOf(sort, route);
+        if (after && compare(sortKey, squaredChord, route, after) <= 0) continue;
+        if (++remaining > limit && compare(sortKey, squaredChord, route, matches[limit - 1]) > 0) continue;
+        insertInOrder(matches, { sortKey, squaredChord, id: route.id, route }, limit);
       }
     }
     return { total, matches, hasMore: remaining > limit };
@@ -113,7 +128,7 @@ export class RouteIndex {
 
   starts(search: Search): Position[] {
     const from = toUnitVector(search);
-    const excluded = exclusionMaskOf(search);
+    const isRuledOut = this.tagsRuledOutBy(search);
     const maxSquaredChord = toSquaredChord(maxAwayM(search.radiusKm));
     return this.grid
       .cellsAround(search, search.radiusKm * 1000)
@@ -121,49 +136,67 @@ export class RouteIndex {
         items.filter(
           (_, i) =>
             squaredChordTo(from, points, i * STRIDE) <= maxSquaredChord &&
-            !(this.filterMasks[points[i * STRIDE + 3]] & excluded),
+            !isRuledOut[points[i * STRIDE + TAG]],
         ),
       );
   }
 
-  facetCounts(centre: Position): FacetCounts {
+  facetRows(centre: Position): FacetRows {
     const from = toUnitVector(centre);
-    const counts = new Int32Array(this.filterMasks.length * RING_COUNT);
-    const ringsUsed = new Uint8Array(this.filterMasks.length);
+    const counts = new Int32Array(this.facets.length * RING_COUNT);
+    const ringsUsed = new Uint8Array(this.facets.length);
     for (const { points } of this.grid.cellsAround(centre, MAX_RADIUS_KM * 1000)) {
       for (let offset = 0; offset < points.length; offset += STRIDE) {
         const squaredChord = squaredChordTo(from, points, offset);
         if (squaredChord > RING_SQUARED_CHORDS[RING_COUNT - 1]) continue;
         const ring = ringAt(squaredChord);
-        const tag = points[offset + 3];
+        const tag = points[offset + TAG];
         counts[tag * RING_COUNT + ring]++;
         if (ring >= ringsUsed[tag]) ringsUsed[tag] = ring + 1;
       }
     }
-    const facetCounts: FacetCounts = [];
-    this.filterMasks.forEach((filterMask, tag) => {
+    const rows: FacetRows = [];
+    this.facets.forEach(({ mask }, tag) => {
       if (ringsUsed[tag] === 0) return;
-      const row = [filterMask];
+      const row = [mask];
       for (let ring = 0; ring < ringsUsed[tag]; ring++) row.push(counts[tag * RING_COUNT + ring]);
-      facetCounts.push(row);
+      rows.push(row);
     });
-    return facetCounts;
+    return rows;
   }
 
-  nearest(position: Position): Match | undefined {
+  /** The nearest match, however far. */
+  nearest(position: Position, choices: Choices): IndexedRoute | undefined {
     const from = toUnitVector(position);
-    let best: Match | undefined;
+    const isRuledOut = this.tagsRuledOutBy(choices);
+    let best = { route: undefined as IndexedRoute | undefined, squaredChord: Infinity };
     for (const { items, points } of this.grid.allCells()) {
-      items.forEach((route, i) => {
+      for (let i = 0; i < items.length; i++) {
         const squaredChord = squaredChordTo(from, points, i * STRIDE);
-        if (!best || squaredChord < best.squaredChord) best = { route, squaredChord };
-      });
+        if (squaredChord >= best.squaredChord || isRuledOut[points[i * STRIDE + TAG]]) continue;
+        best = { route: items[i], squaredChord };
+      }
     }
-    return best;
+    return best.route;
   }
 
-  /** A route of the area that has the most. */
-  inBusiestArea(): IndexedRoute | undefined {
-    return this.grid.allCells().sort((a, b) => b.items.length - a.items.length)[0]?.items[0];
+  /** A match in the area that has the most. */
+  inBusiestArea(choices: Choices): IndexedRoute | undefined {
+    const isRuledOut = this.tagsRuledOutBy(choices);
+    let most: IndexedRoute[] = [];
+    for (const { items, points } of this.grid.allCells()) {
+      if (items.length <= most.length) continue;
+      const matches = items.filter((_, i) => !isRuledOut[points[i * STRIDE + TAG]]);
+      if (matches.length > most.length) most = matches;
+    }
+    return most[0];
+  }
+
+  private tagsRuledOutBy(choices: Choices): Uint8Array {
+    const excluded = excludedBits(choices);
+    const isRuledOut = new Uint8Array(this.facets.length);
+    if (!excluded.includes(true)) return isRuledOut;
+    this.facets.forEach(({ bits }, tag) => (isRuledOut[tag] = Number(bits.some((bit) => excluded[bit]))));
+    return isRuledOut;
   }
 }

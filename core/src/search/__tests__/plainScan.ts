@@ -15,10 +15,11 @@ const VALUES = {
   duration: bandNames(BANDS.duration),
   gain: bandNames(BANDS.gain),
   loop: ['true'],
+  shape: ['loop', 'out_and_back', 'one_way'],
 };
 
 function has(route, name, value) {
-  if (name === 'loop') return route.isLoop;
+  if (name === 'loop') return route.shape === 'loop';
   if (!BANDS[name]) return route[name] === value;
   const { read, unit } = BANDS[name];
   const [from, to] = value.split('-');
@@ -55,7 +56,9 @@ const onOrNearEdges = ({ edges, unit }) =>
 export const anyRoute = fc.record({
   activity: fc.constantFrom(...VALUES.activity),
   difficulty: fc.constantFrom(...VALUES.difficulty),
-  isLoop: fc.boolean(),
+  shape: fc.constantFrom(...VALUES.shape),
+  ratingAvg: fc.constantFrom(0, 3, 4.5, 4.67, 5),
+  ratingCount: fc.nat(3),
   distanceM: onOrNearEdges(BANDS.length),
   durationMin: onOrNearEdges(BANDS.duration),
   gainM: onOrNearEdges(BANDS.gain),
@@ -73,3 +76,12 @@ export const anyCriteria = fc.record({
     Object.entries(VALUES).map(([name, values]) => [name, fc.oneof(fc.constant([]), fc.subarray(values))]),
   ),
 });
+
+const byNearness = (a, b) => a.awayM - b.awayM;
+/** Each order as the documentation words it. Ties go by ID. */
+export const PLAIN_ORDERS = {
+  nearest: byNearness,
+  duration: (a, b) => a.durationMin - b.durationMin || byNearness(a, b),
+  rating: (a, b) => b.ratingAvg - a.ratingAvg || b.ratingCount - a.ratingCount || byNearness(a, b),
+};
+export const anySort = fc.constantFrom(...Object.keys(PLAIN_ORDERS));

@@ -2,12 +2,13 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { criteriaQuery, toCriteriaQuery } from '../../api/search';
 import { activeFilters, ANY_ROUTE, chosenOptions, withToggled } from '../criteria';
+import { readFacetRows } from '../facetCounts';
 import { filterMaskOf } from '../filterMask';
 import { ringOf } from '../radius';
 import { relaxationsOf } from '../relaxations';
 import { anyCriteria, anyRoute, plainScan } from './plainScan';
 
-const facetCountsOf = (routes) =>
+const facetRowsOf = (routes) =>
   routes
     .filter(({ awayM }) => awayM <= 100_000)
     .map((route) => [filterMaskOf(route), ...new Array(Math.max(0, ringOf(route.awayM / 1000))).fill(0), 1]);
@@ -17,7 +18,7 @@ test('every search with no result has a true way out, unless nothing lies within
     fc.property(fc.array(anyRoute, { maxLength: 12 }), anyCriteria, (routes, criteria) => {
       const count = (change) => plainScan(routes, { ...criteria, ...change }).length;
       fc.pre(count({}) === 0);
-      const ways = relaxationsOf(facetCountsOf(routes), criteria);
+      const ways = relaxationsOf(readFacetRows(facetRowsOf(routes)), criteria);
       expect(ways.length > 0).toBe(routes.some(({ awayM }) => awayM <= 100_000));
       for (const way of ways) {
         expect(way.total).toBeGreaterThan(0);

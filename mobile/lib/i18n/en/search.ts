@@ -20,6 +20,7 @@ export const search = {
     duration: 'Duration',
     gain: 'Elevation gain',
     loop: 'Loop only',
+    shape: 'Shape',
   } satisfies Record<FilterName, string>,
   band: {
     under: 'Under {{to}} {{unit}}',

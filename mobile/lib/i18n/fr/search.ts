@@ -20,6 +20,7 @@ export const search: typeof english = {
     duration: 'Durée',
     gain: 'Dénivelé',
     loop: 'Boucles seulement',
+    shape: 'Forme',
   },
   band: {
     under: 'Moins de {{to}} {{unit}}',

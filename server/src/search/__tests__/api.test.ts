@@ -14,14 +14,22 @@ beforeAll(async () => {
   server = await startTestServer();
   const seed = (title, awayM, more) =>
     seedRoute(server.db, { title, start: travel(HERE, 70, awayM), ...more });
-  await seed('On the radius', 30_000, { distanceM: 20_000, difficulty: 'hard', gainM: 900 });
-  await seed('Near “loop”', 1_000, { isLoop: true, distanceM: 4_999 });
+  await seed('On the radius', 30_000, {
+    distanceM: 20_000,
+    difficulty: 'hard',
+    gainM: 900,
+    shape: 'out_and_back',
+    durationMin: 20,
+    route: { ratingSum: 8, ratingCount: 2 },
+  });
+  await seed('Near “loop”', 1_000, { shape: 'loop', distanceM: 4_999 });
   await seed('Ride', 12_000, {
     activity: 'cycle',
     distanceM: 5_000,
     durationMin: 60,
-    isLoop: true,
+    shape: 'loop',
     difficulty: 'medium',
+    route: { ratingSum: 4, ratingCount: 1 },
   });
   await seed('Just outside', 30_000.01);
   await seed('Pending', 10, { status: 'pending' });
@@ -51,6 +59,10 @@ describe('GET /api/routes', () => {
     ['length=0-5,15-25', ['Near “loop”', 'On the radius']],
     ['length=0-5&length=15-25', ['Near “loop”', 'On the radius']],
     ['length=5-10&duration=60-120&activity=cycle', ['Ride']],
+    ['loop=true', ['Near “loop”', 'Ride']],
+    ['shape=loop', ['Near “loop”', 'Ride']],
+    ['shape=out_and_back,one_way&radiusKm=35', ['On the radius', 'Just outside']],
+    ['shape=out_and_back&loop=true', []],
     ['gain=900-', ['On the radius']],
     ['gain=600-900', []],
     ['length=&radiusKm=11.5', ['Near “loop”']],
@@ -68,6 +80,8 @@ describe('GET /api/routes', () => {
     [`${AT}&activity=ski`, 'activity'],
     [`${AT}&difficulty=constructor`, 'difficulty'],
     [`${AT}&loop=yes`, 'loop'],
+    [`${AT}&shape=round`, 'shape'],
+    [`${AT}&sort=price`, 'sort'],
     [`${AT}&radiusKm=4.9`, 'radiusKm'],
     [`${AT}&radiusKm=101`, 'radiusKm'],
     [`${AT}&radiusKm=far`, 'radiusKm'],
@@ -88,6 +102,20 @@ describe('GET /api/routes', () => {
     expect(body.message).toContain(field);
   });
 
+  test.each([
+    ['nearest', ['Near “loop”', 'Ride', 'On the radius']],
+    ['duration', ['On the radius', 'Near “loop”', 'Ride']],
+    ['rating', ['On the radius', 'Ride', 'Near “loop”']],
+  ])('pages in the order of %s', async (sort, expected) => {
+    const seen = [];
+    for (let cursor = ''; cursor !== null;) {
+      const { body } = await server.guest.get(`/api/routes?${AT}&sort=${sort}&limit=1&cursor=${cursor}`);
+      seen.push(body.items[0].title);
+      cursor = body.nextCursor;
+    }
+    expect(seen).toEqual(expected);
+  });
+
   test('refuses a misspelt filter by name', async () => {
     const { status, body } = await server.guest.get(`/api/routes?${AT}&dificulty=easy`);
     expect([status, body.message]).toEqual([400, expect.stringContaining('dificulty')]);
@@ -100,6 +128,7 @@ describe('GET /api/routes', () => {
     for (const query of [
       `${AT}&cursor=${forged}`,
       `${AT}&loop=true&cursor=${nextCursor}`,
+      `${AT}&sort=rating&cursor=${nextCursor}`,
       `lat=45&lng=5.8&cursor=${nextCursor}`,
     ]) {
       expect((await server.guest.get(`/api/routes?${query}`)).body).toMatchObject({
@@ -123,6 +152,20 @@ describe('GET /api/routes', () => {
     } while (cursor);
     expect(seen).toEqual(ids.sort());
   });
+});
+
+test('only published routes are found by title, however far away', async () => {
+  const suggest = async (text) =>
+    (await server.guest.get(`/api/places?q=${text}&lat=-21&lng=55`)).body.routes;
+  expect(await suggest('ride')).toMatchObject([{ title: 'Ride', activity: 'cycle', distanceM: 5_000 }]);
+  for (const text of ['pending', 'rejected', 'hidden', 'sample']) expect(await suggest(text)).toEqual([]);
+});
+
+test('the nearest area holds a match of the filters, or says that none does', async () => {
+  const area = async (query) => (await server.guest.get(`/api/routes/nearest?${query}`)).body.area;
+  expect(await area(`${AT}&activity=cycle`)).toMatchObject({ awayM: 12_000, isMatch: true });
+  expect(await area('activity=cycle')).toMatchObject({ ...travel(HERE, 70, 12_000), isMatch: true });
+  expect(await area(`${AT}&activity=cycle&difficulty=hard`)).toMatchObject({ awayM: 1_000, isMatch: false });
 });
 
 test('the OpenAPI page describes the search parameters', async () => {

@@ -1,6 +1,7 @@
 import { ANY_ROUTE } from '@sentier/core/search/criteria';
-import { countMatches } from '@sentier/core/search/facetCounts';
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { countMatches, readFacetRows } from '@sentier/core/search/facetCounts';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { seedCatalog } from '../../../../bench/lib/catalog';
 import { seedRoute } from '../../__tests__/seedRoute';
 import { startTestServer } from '../../__tests__/testServer';
 import { touchRoute, touchRoutes } from '../../catalog/write';
@@ -14,7 +15,8 @@ afterEach(() => server.close());
 
 const found = async () => (await server.guest.get(`/api/routes?${AT}`)).body;
 const counted = async () =>
-  countMatches((await server.guest.get(`/api/routes/counts?${AT}`)).body.census, ANY_ROUTE).total;
+  countMatches(readFacetRows((await server.guest.get(`/api/routes/counts?${AT}`)).body.census), ANY_ROUTE)
+    .total;
 const change = (id, columns) =>
   server.db.transaction().execute(async (trx) => {
     await trx.updateTable('routes').set(columns).where('id', '=', id).execute();
@@ -32,6 +34,28 @@ test('a new route, a rating and a withdrawal each show in the very next search',
   expect([await counted(), (await found()).total]).toEqual([0, 0]);
   await change(id, { hidden: 0 });
   expect([await counted(), (await found()).total]).toEqual([1, 1]);
+});
+
+test('a new title, and the loss of the published version, each show in the very next suggestion', async () => {
+  const suggested = async (text) =>
+    (await server.guest.get(`/api/places?q=${text}`)).body.routes.map(({ id }) => id);
+  const id = await seedRoute(server.db, { title: 'Cascade du Dard' });
+  expect(await suggested('dard')).toEqual([id]);
+  await server.db.updateTable('routeVersions').set({ title: 'Chalet du Cerro' }).execute();
+  await touchRoute(server.db, id);
+  expect([await suggested('dard'), await suggested('cerro')]).toEqual([[], [id]]);
+  await server.db.updateTable('routeVersions').set({ slot: 'work', status: 'pending' }).execute();
+  await touchRoute(server.db, id);
+  expect([await suggested('cerro'), await counted()]).toEqual([[], 0]);
+});
+
+test('routes that share a revision are all copied, across batches', async () => {
+  const ids = await seedCatalog(server.db, 1_200, { pointsPerTrace: 9 });
+  await touchRoutes(server.db, (eb) => eb('revision', '>', 0));
+  const replica = new CatalogReplica(server.db, false);
+  const put = vi.spyOn(replica.index, 'put');
+  await replica.copyAll();
+  expect(put.mock.calls.map(([{ id }]) => id).sort()).toEqual(ids.sort());
 });
 
 test('another process sees a write in its very next search', async () => {
@@ -67,7 +91,7 @@ test('a database restored to an earlier state is read again', async () => {
   expect((await found()).items).toMatchObject([{ id: kept }]);
 });
 
-test('more changes than one batch holds are all copied', async () => {
+test('a catch-up waits for one batch of a large change, and the rest is copied behind it', async () => {
   const first = await seedRoute(server.db);
   for (let batch = 0; batch < 3; batch++) {
     const drafts = Array.from({ length: 3000 }, (_, i) => ({
@@ -81,6 +105,9 @@ test('more changes than one batch holds are all copied', async () => {
   const last = await seedRoute(server.db);
   const replica = new CatalogReplica(server.db, false);
   await replica.catchUp();
+  await replica.catchUp();
+  expect(replica.index.starts({ ...HERE, ...ANY_ROUTE })).toMatchObject([{ id: first }]);
+  await replica.settled();
   expect(replica.index.starts({ ...HERE, ...ANY_ROUTE })).toMatchObject([{ id: first }, { id: last }]);
 });
 
@@ -107,8 +134,9 @@ test('the nearest area is named after its commune, and the busiest serves when t
     ...HERE,
     name: 'Chamonix-Mont-Blanc',
     awayM: expect.closeTo(471_000, -4),
+    isMatch: true,
   });
-  expect(await area('')).toEqual({ ...cilaos, name: 'Cilaos', awayM: null });
+  expect(await area('')).toEqual({ ...cilaos, name: 'Cilaos', awayM: null, isMatch: true });
 });
 
 test('the sample’s routes are listed only while it is the region in use', async () => {

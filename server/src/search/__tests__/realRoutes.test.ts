@@ -4,8 +4,14 @@ import path from 'node:path';
 import { hasRealData, realData } from '@sentier/core/__tests__/realData';
 import { toCriteriaQuery } from '@sentier/core/api/search';
 import { metresBetween } from '@sentier/core/geo/sphere';
-import { anyCriteria, plainScan, plainCounts } from '@sentier/core/search/__tests__/plainScan';
-import { countMatches } from '@sentier/core/search/facetCounts';
+import {
+  anyCriteria,
+  anySort,
+  PLAIN_ORDERS,
+  plainScan,
+  plainCounts,
+} from '@sentier/core/search/__tests__/plainScan';
+import { countMatches, readFacetRows } from '@sentier/core/search/facetCounts';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startTestServer } from '../../__tests__/testServer';
@@ -41,11 +47,11 @@ describe.skipIf(!hasRealData)('the published routes of the Cévennes and of Gren
       const { census } = (await server.guest.get(`/api/routes/counts?lat=${lat}&lng=${lng}`)).body;
 
       await fc.assert(
-        fc.asyncProperty(anyCriteria, async (criteria) => {
-          expect(countMatches(census, criteria)).toEqual(plainCounts(routes, criteria));
-          const query = new URLSearchParams({ lat, lng, limit: 100, ...toCriteriaQuery(criteria) });
+        fc.asyncProperty(anyCriteria, anySort, async (criteria, sort) => {
+          expect(countMatches(readFacetRows(census), criteria)).toEqual(plainCounts(routes, criteria));
+          const query = new URLSearchParams({ lat, lng, sort, limit: 100, ...toCriteriaQuery(criteria) });
           const expected = plainScan(routes, criteria).sort(
-            (a, b) => a.awayM - b.awayM || (a.id < b.id ? -1 : 1),
+            (a, b) => PLAIN_ORDERS[sort](a, b) || (a.id < b.id ? -1 : 1),
           );
           const { total, items } = (await server.guest.get(`/api/routes?${query}`)).body;
           expect(total).toBe(expected.length);

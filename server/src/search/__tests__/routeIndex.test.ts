@@ -1,6 +1,13 @@
 import { metresBetween, travel } from '@sentier/core/geo/sphere';
-import { anyCriteria, anyRoute, plainScan, plainCounts } from '@sentier/core/search/__tests__/plainScan';
-import { countMatches } from '@sentier/core/search/facetCounts';
+import {
+  anyCriteria,
+  anyRoute,
+  anySort,
+  PLAIN_ORDERS,
+  plainScan,
+  plainCounts,
+} from '@sentier/core/search/__tests__/plainScan';
+import { countMatches, readFacetRows } from '@sentier/core/search/facetCounts';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { RouteIndex } from '../routeIndex';
@@ -31,7 +38,14 @@ function indexed(centre, changes) {
   for (const [number, bearing, route] of changes) {
     const id = `route-${number}`;
     if (route) {
-      const listed = { id, revision: 1, isSample: false, ...travel(centre, bearing, route.awayM) };
+      const listed = {
+        ...route,
+        id,
+        title: id,
+        revision: 1,
+        isSample: false,
+        ...travel(centre, bearing, route.awayM),
+      };
       index.put(listed, route);
       routes.set(id, { ...route, ...listed });
     } else {
@@ -46,31 +60,29 @@ test('the live count and every option count equal a plain scan, at band and radi
   fc.assert(
     fc.property(anyCentre, anyChanges, anyCriteria, (centre, changes, criteria) => {
       const { index, routes } = indexed(centre, changes);
-      expect(countMatches(index.facetCounts(centre), criteria)).toEqual(plainCounts(routes, criteria));
+      expect(countMatches(readFacetRows(index.facetRows(centre)), criteria)).toEqual(
+        plainCounts(routes, criteria),
+      );
     }),
     { numRuns: 400 },
   );
 });
 
-test('pages and pins hold the routes of a plain scan, once each, nearest first', () => {
+test('pages and pins hold the routes of a plain scan, once each, in each order', () => {
   fc.assert(
     fc.property(
       anyCentre,
       anyChanges,
       anyCriteria,
+      anySort,
       fc.integer({ min: 1, max: 9 }),
-      (centre, changes, criteria, limit) => {
+      (centre, changes, criteria, sort, limit) => {
         const { index, routes } = indexed(centre, changes);
-        const search = { ...centre, ...criteria };
+        const search = { ...centre, ...criteria, sort };
         const expected = plainScan(routes, criteria);
         const paged = [];
         for (let more = true; more;) {
-          const last = paged.at(-1);
-          const { total, matches, hasMore } = index.page(
-            search,
-            limit,
-            last && { squaredChord: last.squaredChord, id: last.route.id },
-          );
+          const { total, matches, hasMore } = index.page(search, limit, paged.at(-1));
           expect(total).toBe(expected.length);
           expect(matches.length).toBe(Math.min(limit, total - paged.length));
           paged.push(...matches);
@@ -81,10 +93,24 @@ test('pages and pins hold the routes of a plain scan, once each, nearest first',
         expect(ids(index.starts(search))).toEqual(ids(expected));
         paged.forEach(({ route, squaredChord }, i) => {
           expect(toMetres(squaredChord)).toBeCloseTo(metresBetween(centre, route), 5);
-          expect(squaredChord).toBeGreaterThanOrEqual(paged[i - 1]?.squaredChord ?? 0);
+          expect(PLAIN_ORDERS[sort](paged[i - 1]?.route ?? route, route)).toBeLessThanOrEqual(0);
         });
       },
     ),
     { numRuns: 400 },
+  );
+});
+
+test('the nearest match is that of a plain scan, however far, and the busiest area holds a match', () => {
+  fc.assert(
+    fc.property(anyCentre, anyChanges, anyCriteria, (centre, changes, criteria) => {
+      const { index, routes } = indexed(centre, changes);
+      const matches = plainScan(routes, { ...criteria, radiusKm: Infinity });
+      expect(index.nearest(centre, criteria)?.awayM ?? Infinity).toBe(
+        Math.min(...matches.map(({ awayM }) => awayM)),
+      );
+      const busiest = index.inBusiestArea(criteria);
+      expect(matches.some(({ id }) => id === busiest?.id)).toBe(matches.length > 0);
+    }),
   );
 });
