@@ -15,7 +15,6 @@ import { moderationApi } from './moderation/api';
 import { noticesApi } from './notices/api';
 import { pathsApi } from './paths/api';
 import { photosApi } from './photos/api';
-import { placesApi } from './places/api';
 import { reviewsApi } from './reviews/api';
 import { searchApi } from './search/api';
 import { submissionsApi } from './submissions/api';
@@ -36,7 +35,6 @@ const FEATURES: Feature[] = [
   catalogApi,
   mapsApi,
   searchApi,
-  placesApi,
   pathsApi,
   accountsApi,
   photosApi,

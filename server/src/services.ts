@@ -6,6 +6,7 @@ import { guardRegion } from './db/regionGuard';
 import type { Db } from './db/tables';
 import { openRegion, type Region } from './maps/region';
 import { openPaths, type Paths } from './paths/paths';
+import { PlaceDirectory } from './places/directory';
 import { createWorkers, type Workers } from './workers/pool';
 
 /** What features and commands share. */
@@ -15,6 +16,7 @@ export interface Services {
   sessions: Sessions;
   region: Region;
   paths: Paths;
+  places: PlaceDirectory;
   folders: Folders;
   workers: Workers;
   /** Shows the operator one line of progress or warning. */
@@ -35,6 +37,7 @@ export async function openServices(config: Config, report: Services['report']): 
     sessions: await createSessions(db),
     region,
     paths,
+    places: new PlaceDirectory(db, region, report),
     folders,
     workers,
     report,
