@@ -53,12 +53,12 @@ function isSetBack(last: Position, fix: Fix, earlierMs: number): boolean {
 }
 
 /** What changes in the clock with a fix that comes `sinceMs` after the last. Null where it is not believed. */
-function changeAt(clock: Clock, timeMs: number, sinceMs: number): Partial<Clock> | null {
+function changeAt(clock: Clock, timeMs: number, sinceMs: number, isBack: boolean): Partial<Clock> | null {
   const { intervalMs, stepMs, setBackMs, retractedMs, suspectMs } = clock;
   const backMs = intervalMs - sinceMs;
   const isReturn =
     Math.abs(backMs - stepMs) < Math.max(MIN_STEP_MS, intervalMs) && Math.abs(sinceMs) >= MIN_STEP_MS;
-  if (isReturn && stepMs > 0 && sinceMs < 0) return { retractedMs: retractedMs + backMs, stepMs: 0 };
+  if (isReturn && stepMs > 0 && isBack) return { retractedMs: retractedMs + backMs, stepMs: 0 };
   if (isReturn && stepMs < 0 && sinceMs > 0) return { setBackMs: setBackMs + backMs, stepMs: 0 };
   if (sinceMs > 0) {
     if (-backMs < MIN_STEP_MS) return { intervalMs: sinceMs };
@@ -76,9 +76,10 @@ function changeAt(clock: Clock, timeMs: number, sinceMs: number): Partial<Clock>
 export function clockAfterFix(before: Clock, fix: Fix): { clock: Clock; timeMs: number | null } {
   const { lat, lng, timeMs } = fix;
   const last = before.last ?? { lat, lng, timeMs: timeMs - before.intervalMs };
-  const change = changeAt(before, timeMs, timeMs - last.timeMs);
+  const isBack = isSetBack(last, fix, last.timeMs - timeMs);
+  const change = changeAt(before, timeMs, timeMs - last.timeMs, isBack);
   if (!change) {
-    const suspectMs = isSetBack(last, fix, last.timeMs - timeMs) ? timeMs : null;
+    const suspectMs = isBack ? timeMs : null;
     return { clock: suspectMs === before.suspectMs ? before : { ...before, suspectMs }, timeMs: null };
   }
   const clock = { ...before, last: { lat, lng, timeMs }, isAfterGap: false, suspectMs: null, ...change };

@@ -139,8 +139,7 @@ function startFrom(before: Odometer, timeMs: number, reading: Reading): Odometer
 }
 
 /** Takes a fix whose time is later than the last one's. `onRoute` is null off the route. */
-export function countFix(odometer: Odometer, fix: UsableFix, at: RoutePosition | number | null): Odometer {
-  const onRoute = typeof at === 'number' ? { alongM: 0, profileM: at } : at;
+export function countFix(odometer: Odometer, fix: UsableFix, onRoute: RoutePosition | null): Odometer {
   const { activity, pauses, lastMs, filter: before } = odometer;
   const { timeMs, lat, lng, accuracyM, ele } = fix;
   if (fallsInPause(pauses, timeMs)) return odometer;

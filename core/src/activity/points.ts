@@ -3,7 +3,7 @@ import type { LeftOut } from './leftOut';
 import { MAX_PLAUSIBLE_KMH, MIN_EARNING_SEC, POINTS_PER_HOUR } from './rules';
 import type { Totals } from './track';
 
-export interface Earning {
+interface Earning {
   points: number;
   /** Why there are none. */
   reason: 'too_short' | 'implausible' | null;

@@ -5,8 +5,6 @@ import { withLeftOut, type LeftOut } from './leftOut';
 import { correctionM, extendStretch, startStretch, type RouteStretch } from './routeDistance';
 import { transportOf, type Sample } from './sample';
 
-export { USUAL_PACE_MPS } from './gaps';
-
 /** What a run of samples adds up to. */
 export interface RunningTotals {
   movingSec: number;

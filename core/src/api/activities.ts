@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { POINTS_REASONS, POINTS_STATUSES } from '../activity/award';
+import { LEFT_OUT_REASONS } from '../activity/leftOut';
 import { trackSchema } from '../activity/track';
 import { ACTIVITY_KINDS } from '../route/model';
 import { idParams, idSchema, type Endpoint } from './endpoint';
@@ -17,6 +18,9 @@ const activitySchema = z.object({
   startedAt: z.iso.datetime(),
   endedAt: z.iso.datetime(),
   ...totals,
+  leftOut: z
+    .array(z.object({ reason: z.enum(LEFT_OUT_REASONS), sec: z.int(), distanceM: z.int() }))
+    .describe('What the track shows and the totals do not count, pauses and rests aside'),
   pointsStatus: z.enum(POINTS_STATUSES),
   points: z.int(),
   pointsReason: z.enum(POINTS_REASONS).nullable(),
@@ -57,6 +61,15 @@ export const getActivity = {
   access: 'member',
   params: idParams,
   response: activitySchema,
+} as const satisfies Endpoint;
+
+export const deleteActivity = {
+  method: 'DELETE',
+  path: '/api/activities/:id',
+  summary:
+    'Deletes one of the caller’s activities, if it is there. Pending points are dropped; all still count for the daily cap and overlaps',
+  access: 'member',
+  params: idParams,
 } as const satisfies Endpoint;
 
 export const getActivityTrack = {

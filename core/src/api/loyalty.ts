@@ -24,6 +24,21 @@ export const getLoyalty = {
   response: loyaltySchema,
 } as const satisfies Endpoint;
 
+const timeMs = z.int().describe('Milliseconds since 1970, UTC');
+
+export const getLedger = {
+  method: 'GET',
+  path: '/api/loyalty/ledger',
+  summary: 'The caller’s links and earnings of the last 32 days, from which the app works out points offline',
+  access: 'member',
+  response: z.object({
+    links: z.array(z.object({ memberId: z.string(), linkedAt: timeMs, unlinkedAt: timeMs.nullable() })),
+    earnings: z.array(
+      z.object({ memberId: z.string(), startedAt: timeMs, endedAt: timeMs, points: z.int() }),
+    ),
+  }),
+} as const satisfies Endpoint;
+
 export const getLoyaltySignIn = {
   method: 'GET',
   path: '/api/loyalty/sign-in',
@@ -56,6 +71,6 @@ export const linkLoyalty = {
 export const unlinkLoyalty = {
   method: 'DELETE',
   path: '/api/loyalty/link',
-  summary: 'Removes the link. Points already earned are still credited',
+  summary: 'Removes the link. An activity that started before it still earns',
   access: 'member',
 } as const satisfies Endpoint;

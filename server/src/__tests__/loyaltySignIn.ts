@@ -18,3 +18,11 @@ export async function signInAtDemo(url, card) {
     if (next.protocol === 'sentier:') return next.href;
   }
 }
+
+/** Moves every link a day back, so that a walk which has already taken place can earn. */
+export async function backdateLinks(db) {
+  await db
+    .updateTable('users')
+    .set((eb) => ({ loyaltyLinkedAt: eb('loyaltyLinkedAt', '-', 86_400_000) }))
+    .execute();
+}

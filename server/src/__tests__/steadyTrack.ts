@@ -1,10 +1,10 @@
 import { travel } from '@sentier/core/geo/sphere';
 
-/** A clean straight walk to the north, with a fix every 10 s. */
+/** A clean straight walk to the north, with a fix every 10 s, that ends now. */
 export function steadyTrack({
   minutes = 90,
   kmh = 4,
-  startMs = Date.now(),
+  startMs = Date.now() - minutes * 60_000,
   activity = 'hike',
   everySec = 10,
 } = {}) {

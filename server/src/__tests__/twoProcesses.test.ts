@@ -1,6 +1,8 @@
 import { afterAll, expect, test } from 'vitest';
 import { picture } from '../photos/__tests__/upload';
-import { signInAtDemo } from './loyaltySignIn';
+import { readConfig } from '../config';
+import { openDatabase } from '../db/open';
+import { backdateLinks, signInAtDemo } from './loyaltySignIn';
 import { caller, formWith, signUpAt } from './overHttp';
 import { createSandbox } from './sandbox';
 import { steadyTrack } from './steadyTrack';
@@ -33,6 +35,8 @@ test('a link begun on one ends on the other, and an activity sent to both is cre
   expect(
     (await two('POST', '/api/loyalty/link', { ticket, resultUrl: await signInAtDemo(url, '1234') })).status,
   ).toBe(200);
+  const db = await openDatabase(readConfig(sandbox.env));
+  await backdateLinks(db).finally(() => db.destroy());
   const body = { track: steadyTrack() };
   await Promise.all(
     [one, two, one, two].flatMap((call) =>

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import {
+  getLedger,
   getLoyalty,
   getLoyaltySignIn,
   linkLoyalty,
@@ -11,33 +12,19 @@ import {
 import type { FastifyRequest } from 'fastify';
 import { EncryptJWT, jwtDecrypt } from 'jose';
 import { getOrCreateSecret } from '../db/secrets';
-import { accountGone, lockUser } from '../users/users';
-import type { Db } from '../db/tables';
+import { accountGone } from '../users/users';
 import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
+import { repeatWhileOpen } from '../http/repeat';
 import type { Services } from '../services';
+import { forgetOldEarnings, readOwnLedger } from './ledger';
+import { changeLink } from './links';
 import type { LoyaltyProvider, SignInChecks } from './provider';
 
 const TICKET_LIFETIME = '1h';
+const FORGET_EVERY_MS = 3_600_000;
 
 const randomText = (): string => randomBytes(32).toString('base64url');
-
-function link(db: Db, userId: string, memberId: string): Promise<void> {
-  return db.transaction().execute(async (trx) => {
-    if ((await lockUser(trx, userId)).loyaltyMemberId === memberId) return;
-    await trx
-      .updateTable('users')
-      .set({ loyaltyMemberId: memberId, loyaltyLinkedAt: Date.now() })
-      .where('id', '=', userId)
-      .execute()
-      .catch((error: { code?: string }) => {
-        const isTaken = error.code === 'SQLITE_CONSTRAINT_UNIQUE' || error.code === '23505';
-        throw isTaken
-          ? new Refusal(409, 'member_taken', 'This member ID is linked to another account')
-          : error;
-      });
-  });
-}
 
 export async function loyaltyApi(
   api: Api,
@@ -70,6 +57,10 @@ export async function loyaltyApi(
 
   api.serve(getLoyalty, ({ viewer, request }) => status(viewer.id, request));
 
+  api.serve(getLedger, ({ viewer }) =>
+    provider ? readOwnLedger(db, viewer.id) : { links: [], earnings: [] },
+  );
+
   api.serve(getLoyaltySignIn, async ({ viewer, query, request }) => {
     const checks = {
       state: `${query.returnTo}.${randomText()}`,
@@ -98,15 +89,11 @@ export async function loyaltyApi(
     );
     if (!ticket)
       throw new Refusal(400, 'link_failed', 'ticket: expired, or made for another account', 'ticket');
-    await link(db, viewer.id, await required().confirm(ticket.payload, new URL(body.resultUrl).search));
+    await changeLink(db, viewer.id, await required().confirm(ticket.payload, new URL(body.resultUrl).search));
     return status(viewer.id, request);
   });
 
-  api.serve(unlinkLoyalty, async ({ viewer }) => {
-    await db
-      .updateTable('users')
-      .set({ loyaltyMemberId: null, loyaltyLinkedAt: null })
-      .where('id', '=', viewer.id)
-      .execute();
-  });
+  api.serve(unlinkLoyalty, ({ viewer }) => changeLink(db, viewer.id, null));
+
+  repeatWhileOpen(api.app, FORGET_EVERY_MS, () => forgetOldEarnings(db));
 }

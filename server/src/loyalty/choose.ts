@@ -23,5 +23,8 @@ export async function chooseProvider(
     if (!value) throw new Error(`${name} must be set when LOYALTY_ISSUER is`);
     return value;
   });
-  return connectProvider({ issuer: config.LOYALTY_ISSUER, clientId, clientSecret, apiUrl, rewardsUrl });
+  return connectProvider(
+    { issuer: config.LOYALTY_ISSUER, clientId, clientSecret, apiUrl, rewardsUrl },
+    app.log,
+  );
 }

@@ -1,10 +1,16 @@
 import type { Configuration } from 'openid-client';
-import { z } from 'zod';
 import { Refusal } from '../http/refusal';
+import {
+  connectPointsApi,
+  TIMEOUT_SEC,
+  type Fetch,
+  type Log,
+  type PointsApi,
+  type PointsSettings,
+} from './pointsApi';
 
-const TIMEOUT_SEC = 5;
-/** The provider will never take this credit. Any other failure may pass. */
-const FINAL_REFUSALS = [404, 410, 422];
+/** The OAuth errors that are the provider's own, or our settings'. No user can mend them by signing in again. */
+const PROVIDER_ERRORS = ['server_error', 'temporarily_unavailable', 'unauthorized_client', 'invalid_scope'];
 
 /** What ties the end of a sign-in to its start. */
 export interface SignInChecks {
@@ -14,33 +20,32 @@ export interface SignInChecks {
   redirectUri: string;
 }
 
-export interface LoyaltyProvider {
+export interface LoyaltyProvider extends PointsApi {
   isDemo: boolean;
   /** Absolute, or a path on this server. So is the answer of `signInUrl`. */
   rewardsUrl: string;
   signInUrl(checks: SignInChecks): Promise<string>;
   /** The member ID that the provider vouches for, given the query with which its sign-in ended. */
   confirm(checks: SignInChecks, query: string): Promise<string>;
-  /** Safe to repeat. `unknown` means that it has to be. */
-  credit(memberId: string, activityId: string, points: number): Promise<'credited' | 'refused' | 'unknown'>;
-  /** Null while the provider does not answer. */
-  balance(memberId: string): Promise<number | null>;
 }
 
-export interface ProviderSettings {
+export interface ProviderSettings extends PointsSettings {
   issuer: string;
-  clientId: string;
-  clientSecret: string;
-  apiUrl: string;
   rewardsUrl: string;
 }
 
-export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
+const linkFailed = (): Refusal =>
+  new Refusal(400, 'link_failed', 'resultUrl: the provider did not confirm this sign-in', 'resultUrl');
 
 /** A provider that signs in by OpenID Connect, and has the points API that docs/accounts.md describes. */
-export function connectProvider(settings: ProviderSettings, send: Fetch = fetch): LoyaltyProvider {
-  const { issuer, clientId, clientSecret, apiUrl, rewardsUrl } = settings;
+export function connectProvider(settings: ProviderSettings, log: Log, send: Fetch = fetch): LoyaltyProvider {
+  const { issuer, clientId, clientSecret, rewardsUrl } = settings;
   let discovered: Configuration | undefined;
+
+  function providerDown(error: Error & { error?: string }): never {
+    log.warn(`The loyalty provider's sign-in failed: ${error.error ?? error.message}`);
+    throw new Refusal(502, 'provider_down', 'The loyalty provider is not working. Try again later');
+  }
 
   async function discover(): Promise<[typeof import('openid-client'), Configuration]> {
     const oidc = await import('openid-client');
@@ -51,20 +56,12 @@ export function connectProvider(settings: ProviderSettings, send: Fetch = fetch)
         // Plain HTTP never leaves this machine: the settings see to that.
         execute: issuer.startsWith('http:') ? [oidc.allowInsecureRequests] : [],
       })
-      .catch(() => undefined);
-    if (!discovered) throw new Refusal(502, 'provider_down', 'The loyalty provider does not answer');
+      .catch(providerDown);
     return [oidc, discovered];
   }
 
-  const callPoints = (memberId: string, path: string, init?: RequestInit): Promise<Response | null> =>
-    send(`${apiUrl.replace(/\/$/, '')}/members/${encodeURIComponent(memberId)}/${path}`, {
-      ...init,
-      headers: { authorization: basicCredentials(settings), 'content-type': 'application/json' },
-      redirect: 'error',
-      signal: AbortSignal.timeout(TIMEOUT_SEC * 1000),
-    }).catch(() => null);
-
   return {
+    ...connectPointsApi(settings, log, send),
     isDemo: false,
     rewardsUrl,
 
@@ -81,42 +78,20 @@ export function connectProvider(settings: ProviderSettings, send: Fetch = fetch)
     },
 
     async confirm({ state, nonce, verifier, redirectUri }, query) {
+      const result = new URL(redirectUri + query);
+      const { searchParams } = result;
+      const error = searchParams.get('error');
+      if (searchParams.get('state') !== state) throw linkFailed();
+      if (error && PROVIDER_ERRORS.includes(error)) providerDown(new Error(error));
+      if (error || !searchParams.get('code')) throw linkFailed();
       const [oidc, server] = await discover();
       const checks = { expectedState: state, expectedNonce: nonce, pkceCodeVerifier: verifier };
-      const tokens = await oidc
-        .authorizationCodeGrant(server, new URL(redirectUri + query), checks)
-        .catch(() => null);
-      const memberId = tokens?.claims()?.sub;
-      if (!memberId)
-        throw new Refusal(
-          400,
-          'link_failed',
-          'resultUrl: the provider did not confirm this sign-in',
-          'resultUrl',
-        );
-      return memberId;
-    },
-
-    async credit(memberId, activityId, points) {
-      const response = await callPoints(memberId, `credits/${activityId}`, {
-        method: 'PUT',
-        body: JSON.stringify({ points }),
+      const tokens = await oidc.authorizationCodeGrant(server, result, checks).catch((failure: Error) => {
+        if (failure instanceof oidc.ResponseBodyError && failure.error === 'invalid_grant')
+          throw linkFailed();
+        return providerDown(failure);
       });
-      await response?.body?.cancel();
-      if (response?.ok) return 'credited';
-      return response && FINAL_REFUSALS.includes(response.status) ? 'refused' : 'unknown';
-    },
-
-    async balance(memberId) {
-      const answer = await (await callPoints(memberId, 'balance'))?.json().catch(() => null);
-      return z.object({ balance: z.int() }).safeParse(answer).data?.balance ?? null;
+      return tokens.claims()?.sub ?? providerDown(new Error('no member ID in its answer'));
     },
   };
-}
-
-export function basicCredentials({
-  clientId,
-  clientSecret,
-}: Pick<ProviderSettings, 'clientId' | 'clientSecret'>): string {
-  return `Basic ${Buffer.from(`${clientId}:${clientSecret}`).toString('base64')}`;
 }

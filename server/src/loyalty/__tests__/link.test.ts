@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
-import { signInAtDemo } from '../../__tests__/loyaltySignIn';
+import { backdateLinks, signInAtDemo } from '../../__tests__/loyaltySignIn';
 import { steadyTrack } from '../../__tests__/steadyTrack';
 import { startTestServer } from '../../__tests__/testServer';
 
@@ -16,10 +16,39 @@ test('a member links, earns, sees the balance and unlinks', async () => {
   const user = await server.member();
   const linked = await user.post('/api/loyalty/link', await signIn(user, '1234'));
   expect(linked.body).toMatchObject({ memberId: 'DEMO-1234', balance: 0, provider: { isDemo: true } });
+  await backdateLinks(server.db);
   await user.put('/api/activities/first', { track: steadyTrack() });
   expect((await user.get('/api/loyalty')).body.balance).toBe(150);
   await user.delete('/api/loyalty/link');
   expect((await user.get('/api/loyalty')).body).toMatchObject({ memberId: null, balance: null });
+});
+
+test('a walk that is sent late earns for the card that was linked when it started', async () => {
+  const user = await server.member();
+  const link = async (card) => user.post('/api/loyalty/link', await signIn(user, card));
+  const send = async (id, hoursAgo) => {
+    const track = steadyTrack({ startMs: Date.now() - hoursAgo * 3_600_000 });
+    return (await user.put(`/api/activities/${id}`, { track })).body;
+  };
+  await link('7001');
+  await backdateLinks(server.db);
+  await user.delete('/api/loyalty/link');
+  expect(await send('unlinked', 20)).toMatchObject({ points: 150, pointsStatus: 'credited' });
+  expect(await send('never-linked', 30)).toMatchObject({ points: 0, pointsReason: 'not_linked' });
+  await link('7002');
+  expect((await send('other-card', 15)).points).toBe(150);
+  expect((await user.get('/api/loyalty')).body).toMatchObject({ memberId: 'DEMO-7002', balance: 0 });
+  await link('7001');
+  expect((await send('relinked', 10)).points).toBe(150);
+  expect((await send('too-early', 28)).pointsReason).toBe('before_link');
+  expect((await user.get('/api/loyalty')).body.balance).toBe(450);
+
+  const ledger = (await user.get('/api/loyalty/ledger')).body;
+  expect([ledger.links.length, ledger.earnings.length]).toEqual([3, 3]);
+  await user.delete('/api/loyalty/link');
+  const next = await server.member();
+  await next.post('/api/loyalty/link', await signIn(next, '7001'));
+  expect((await next.get('/api/loyalty/ledger')).body.earnings).toEqual([]);
 });
 
 test('one member ID links to one account', async () => {
