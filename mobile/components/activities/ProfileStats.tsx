@@ -10,9 +10,8 @@ import { Pending } from '../ui/Pending';
 
 export function ProfileStats(): ReactElement {
   const { t } = useTranslation();
-  const query = useStats();
+  const { stats, query } = useStats();
   useRefetchOnFocus(query.refetch, true);
-  const stats = query.data;
   if (!stats) return <Pending query={query} blocks={1} />;
   return (
     <Card title={t('activities.stats')}>

@@ -1,45 +1,39 @@
-import { getStats, type Stats } from '@sentier/core/api/activities';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { z } from 'zod';
-import { callApi } from '../session/callApi';
-import { isUnanswered } from '../api/failure';
-import { ownKey } from '../session/ownData';
+import type { Stats } from '@sentier/core/api/activities';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useUser } from '../session/store';
-import { networkFirst } from '../api/networkFirst';
-import { PHONE_ACTIVITIES } from '../walk/activities';
-import { listOnPhone } from './uploadResults';
+import type { AwardedActivity } from './awards';
+import { isCounted, type ServerRecord } from './serverRecord';
+import { usePhoneActivities } from './usePhoneActivities';
 
-const storedStats: z.ZodType<Stats> = z.record(
-  z.enum(['activityCount', 'movingSec', 'distanceM', 'gainM', 'points']),
-  z.number(),
-);
 const NO_STATS: Stats = { activityCount: 0, movingSec: 0, distanceM: 0, gainM: 0, points: 0 };
 
-/** Null offline, until the server's totals have been seen once. */
-export function loadServerStats(userId: string): Promise<Stats | null> {
-  const fetchStats = (): Promise<Stats> => callApi(getStats, {}, { asUser: userId });
-  return networkFirst(ownKey(userId, 'stats'), fetchStats, storedStats).catch((error) =>
-    isUnanswered(error) ? null : Promise.reject(error),
-  );
+type Counted = Pick<AwardedActivity, 'id' | 'movingSec' | 'distanceM' | 'gainM' | 'award' | 'isOnServer'>;
+
+/** The totals with an activity, or with a `sign` of -1 without it. */
+export function withActivity(stats: Stats, { movingSec, distanceM, gainM, award }: Counted, sign = 1): Stats {
+  return {
+    activityCount: stats.activityCount + sign,
+    movingSec: stats.movingSec + sign * movingSec,
+    distanceM: stats.distanceM + sign * distanceM,
+    gainM: stats.gainM + sign * gainM,
+    points: stats.points + (award.pointsStatus === 'credited' ? sign * award.points : 0),
+  };
 }
 
-/** The server's totals, plus the activities that only this phone holds. */
-async function loadStats(userId: string | null): Promise<Stats> {
-  const server = userId ? await loadServerStats(userId) : null;
-  const phoneOnly = (await listOnPhone(userId)).filter(({ award }) => !award || !server);
-  return phoneOnly.reduce(
-    (sum, activity) => ({
-      ...sum,
-      activityCount: sum.activityCount + 1,
-      movingSec: sum.movingSec + activity.movingSec,
-      distanceM: sum.distanceM + activity.distanceM,
-      gainM: sum.gainM + activity.gainM,
-    }),
-    server ?? NO_STATS,
-  );
+/** The server's totals, plus the phone's activities that they do not count. */
+export function statsOf(record: ServerRecord | null, activities: Counted[]): Stats {
+  return activities
+    .filter(({ id, isOnServer }) => !isCounted(record, id, isOnServer))
+    .reduce((stats, activity) => withActivity(stats, activity), record ?? NO_STATS);
 }
 
-export function useStats(): UseQueryResult<Stats> {
-  const userId = useUser()?.id ?? null;
-  return useQuery({ queryKey: [PHONE_ACTIVITIES, 'stats', userId], queryFn: () => loadStats(userId) });
+export function useStats(): { stats: Stats | undefined; query: UseQueryResult } {
+  const user = useUser();
+  const { activities, query, record } = usePhoneActivities(user?.id ?? null, user);
+  // With nothing from the server yet, an empty phone does not mean that there are no activities.
+  const isKnown = activities && (record.data !== undefined || (record.isError && activities.length > 0));
+  return {
+    stats: isKnown ? statsOf(record.data ?? null, activities) : undefined,
+    query: query.isError ? query : record,
+  };
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { withDb } from '../storage/database';
 import { parseStored } from '../storage/parseStored';
 import { storedProblem } from '../storage/storedProblem';
-import type { PhoneActivity } from '../walk/activities';
+import { activityFromRow, type ActivityRow, type PhoneActivity } from '../walk/activities';
 
 /** What the server said to an upload. */
 export interface UploadResult {
@@ -29,18 +29,15 @@ export async function storeUploadResult(activityId: string, result: UploadResult
   await withDb((db) => db.runAsync(sql, JSON.stringify(result), activityId));
 }
 
-async function select(where: string, value: string | null): Promise<ActivityWithResult[]> {
-  const sql = `select activities.*, answer from activities left join activityAnswers on activityId = id where ${where}`;
-  const rows = await withDb((db) => db.getAllAsync<PhoneActivity & { answer: string | null }>(sql, value));
-  return rows.map(({ answer, ...activity }) => ({ ...activity, ...parseStored(storedResult, answer) }));
+/** One user's activities on the phone, or with null the guests'. */
+export async function listOnPhone(userId: string | null): Promise<ActivityWithResult[]> {
+  const sql = `select activities.*, answer from activities left join activityAnswers on activityId = id
+    where userId is ? order by startedAt`;
+  const rows = await withDb((db) => db.getAllAsync<ActivityRow & { answer: string | null }>(sql, userId));
+  return rows.map(({ answer, ...row }) => ({
+    ...activityFromRow(row),
+    ...parseStored(storedResult, answer),
+  }));
 }
 
-export const readWithResult = async (id: string): Promise<ActivityWithResult | null> =>
-  (await select('id = ?', id))[0] ?? null;
-
-/** This user's activities on the phone, and those that were done on it as a guest. */
-export const listOnPhone = (userId: string | null): Promise<ActivityWithResult[]> =>
-  select('userId is null or userId = ?', userId);
-
-export const listNotUploaded = (userId: string): Promise<ActivityWithResult[]> =>
-  select('userId = ? and answer is null', userId);
+export const isUnsent = ({ award, refusal }: UploadResult): boolean => !award && !refusal;

@@ -43,6 +43,9 @@ export function sizeText(bytes: number): string {
 
 export const dateText = (date: string | number): string => format(date, 'PPP', { locale });
 
+/** "6 Jan 2027, 09:30". */
+export const dateTimeText = (date: string | number): string => format(date, 'PP, p', { locale });
+
 /** "3 days ago". A time ahead of the phone's clock is "just now" too. */
 export function agoText(date: string | number): string {
   if (Date.now() - new Date(date).getTime() < 60_000) return i18n.t('common.justNow');

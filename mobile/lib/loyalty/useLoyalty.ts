@@ -51,7 +51,11 @@ export function useLoyalty(userId: string): LoyaltyLink {
       await (action === 'link' ? link() : callApi(unlinkLoyalty, {}));
       await reloadAccount();
     },
-    onSettled: () => queryClient.invalidateQueries({ queryKey: ['loyalty'] }),
+    // What an activity earns depends on the link too.
+    onSettled: () => {
+      void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'loyalty' });
+      return queryClient.invalidateQueries({ queryKey: ['loyalty'] });
+    },
   });
   return { status, change };
 }

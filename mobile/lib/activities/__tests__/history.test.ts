@@ -1,11 +1,12 @@
 import { mergeHistory } from '../history';
 
 const on = (id, day) => ({ id, startedAt: `2027-01-0${day}T08:00:00.000Z` });
+const sent = (id, day) => ({ ...on(id, day), award: {}, isOnServer: true, isOnPhone: false });
 const listed = (entries) => entries.map(({ id, isOnPhone, award }) => [id, isOnPhone, Boolean(award)]);
 
 test('an activity that both hold is listed once, and the phone’s own take their place by date', () => {
   const merged = mergeHistory(
-    [on('both', 5), on('server', 3)],
+    [sent('both', 5), sent('server', 3)],
     [on('old', 1), on('unsent', 4), on('both', 5)],
     false,
   );
@@ -18,5 +19,5 @@ test('an activity that both hold is listed once, and the phone’s own take thei
 });
 
 test('older activities of the phone wait until the server’s pages reach them', () => {
-  expect(mergeHistory([on('server', 3)], [on('old', 1)], true).map(({ id }) => id)).toEqual(['server']);
+  expect(mergeHistory([sent('server', 3)], [on('old', 1)], true).map(({ id }) => id)).toEqual(['server']);
 });

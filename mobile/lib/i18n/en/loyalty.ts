@@ -12,10 +12,10 @@ export const loyalty = {
   rewards: 'See rewards',
   unlink: 'Unlink',
   unlinkTitle: 'Unlink your loyalty account?',
-  unlinkHint: 'You keep your points. Activities sent from now on will earn none.',
+  unlinkHint: 'You keep your points. Activities that start from now on will earn none.',
   problems: {
     loyalty_unavailable: 'Linking is unavailable on this server.',
-    provider_down: 'The loyalty programme does not answer. Try again later.',
+    provider_down: 'The loyalty programme is not working. Try again later.',
     link_failed: 'The loyalty programme did not confirm your sign-in. Try again.',
     member_taken: 'This loyalty account is already linked to another Sentier account.',
   } satisfies Record<LoyaltyProblem, string>,

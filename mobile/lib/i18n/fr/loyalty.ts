@@ -12,10 +12,10 @@ export const loyalty: typeof english = {
   rewards: 'Voir les récompenses',
   unlink: 'Dissocier',
   unlinkTitle: 'Dissocier votre compte fidélité\u00a0?',
-  unlinkHint: 'Vous gardez vos points. Les activités envoyées ensuite n’en rapporteront plus.',
+  unlinkHint: 'Vous gardez vos points. Les activités commencées ensuite n’en rapporteront plus.',
   problems: {
     loyalty_unavailable: 'Ce serveur ne permet pas d’associer un compte fidélité.',
-    provider_down: 'Le programme de fidélité ne répond pas. Réessayez plus tard.',
+    provider_down: 'Le programme de fidélité est indisponible. Réessayez plus tard.',
     link_failed: 'Le programme de fidélité n’a pas confirmé votre connexion. Réessayez.',
     member_taken: 'Ce compte fidélité est déjà associé à un autre compte Sentier.',
   },
