@@ -4,6 +4,7 @@ import { PlayfairDisplay_700Bold } from '@expo-google-fonts/playfair-display/700
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import './api/explain';
+import './i18n';
 import { restoreSearch } from './search/store';
 import { restoreSession } from './session/restore';
 import { withDb } from './storage/database';
