@@ -1,3 +1,5 @@
+import { travel } from '@sentier/core/geo/sphere';
+import { seedRoute } from '../server/src/__tests__/seedRoute';
 import { createAccount, signInAs, signOut } from './support/account';
 import {
   approveAs,
@@ -12,6 +14,7 @@ import {
   tapAlong,
 } from './support/contribute';
 import { expectDrawn } from './support/map';
+import { inDatabase } from './support/search';
 import { button, expect, openTab, shown, test } from './support/test';
 
 const TITLE = 'Up the valley';
@@ -132,7 +135,7 @@ test('a moderator hides and restores a route, and hides a flagged review', async
   await button(page, 'Moderate this route').click();
   await button(page, 'Hide the published route').click();
   await expect.poll(() => searchTitles(server)).not.toContain(TITLE);
-  await page.getByRole('radio', { name: 'Hidden' }).click();
+  await page.getByRole('radio', { name: /^Hidden,/ }).click();
   await expect(cardOf(page, TITLE)).toContainText('Withdrawn');
   await cardOf(page, TITLE).getByRole('link').click();
   await button(page, 'Restore the published route').click();
@@ -145,6 +148,54 @@ test('a moderator hides and restores a route, and hides a flagged review', async
   await expect(shown(page, 'Nothing in this queue')).toBeVisible();
   expect((await moderator.call('GET', `/api/routes/${route.id}/reviews`)).items).toEqual([]);
 
+  await page.getByRole('radio', { name: 'Hidden reviews' }).click();
+  await button(page, 'Restore').click();
+  await expect(shown(page, 'Nothing in this queue')).toBeVisible();
+  expect((await moderator.call('GET', `/api/routes/${route.id}/reviews`)).items).toHaveLength(1);
+
   await button(page, 'Show a test notice').click();
   await expect(shown(page, '“Test route” was rejected')).toBeVisible();
+});
+
+test('a moderator goes from route to route, undoes, corrects, and approves the rest at once', async ({
+  page,
+  server,
+}) => {
+  const warnings = [{ code: 'length_mismatch', message: 'The source states 9 km' }];
+  await inDatabase(server, async (db) => {
+    for (const [i, title] of ['Doubtful', 'Fourth', 'Third', 'Second', 'First'].entries()) {
+      const start = travel(JUNCTIONS[0], 90, 500 * i);
+      await seedRoute(db, { status: 'pending', title, start, warnings: i === 0 ? warnings : [] });
+    }
+  });
+  const onRoute = (title) => expect(page.getByRole('heading', { name: title })).toBeVisible();
+  await signInNew(page, server, { moderator: true });
+  await openFromProfile(page, /^Moderation/);
+  await page.getByRole('radio', { name: 'Imported, 5' }).click();
+  await expect(cardOf(page, 'Doubtful')).toContainText('The source states 9 km');
+
+  await cardOf(page, 'First').getByRole('link').click();
+  await button(page, 'Approve').dblclick({ delay: 120 });
+  await onRoute('Second');
+  expect(await searchTitles(server)).not.toContain('Second');
+  await button(page, 'Undo').click();
+  await onRoute('First');
+  expect(await searchTitles(server)).not.toContain('First');
+  await button(page, 'Correct this route').click();
+  await field(page, 'Title').fill('Premier');
+  await button(page, 'Save the correction').click();
+  await onRoute('Premier');
+  await button(page, 'Back').click();
+
+  await page.getByRole('checkbox', { name: 'Select Third' }).click();
+  await button(page, 'Reject 1').click();
+  await field(page, 'Reason').fill(REASON);
+  await button(page, 'Send rejection').click();
+  await button(page, 'Approve all (3)').click();
+  await expect(shown(page, '1 route with a warning is left out.')).toBeVisible();
+  await button(page, 'Publish').click();
+  await expect(page.getByRole('radio', { name: 'Imported, 1' })).toBeVisible();
+  expect(await searchTitles(server)).toEqual(expect.arrayContaining(['Premier', 'Second', 'Fourth']));
+  await page.getByRole('radio', { name: 'Rejected, 1' }).click();
+  await expect(cardOf(page, 'Third')).toContainText(REASON);
 });

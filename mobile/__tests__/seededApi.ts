@@ -3,7 +3,12 @@ import { getArticle, listArticles } from '@sentier/core/api/advice';
 import { getRoute } from '@sentier/core/api/catalog';
 import { getLoyalty } from '@sentier/core/api/loyalty';
 import { getMapInfo, getPackInfo } from '@sentier/core/api/maps';
-import { getRouteToModerate, listFlaggedReviews, listRoutesToModerate } from '@sentier/core/api/moderation';
+import {
+  countModerationQueues,
+  getRouteToModerate,
+  listFlaggedReviews,
+  listRoutesToModerate,
+} from '@sentier/core/api/moderation';
 import { listNotices } from '@sentier/core/api/notices';
 import { suggestPlaces } from '@sentier/core/api/places';
 import { findRoutes, getFacetCounts, getNearestArea, getPins } from '@sentier/core/api/search';
@@ -27,6 +32,11 @@ export function installSeededApi(course) {
   };
   const day = route.updatedAt;
   const version = { ...route, status: 'pending', versionId: 'v1', liveStatus: null, difficultyStated: true };
+  const screened = {
+    ...{ ...version, nearestPlace: 'Passy (74)', sourceFile: null },
+    warnings: [{ code: 'difficulty_conflict', message: '' }],
+    duplicates: [{ id: 'other', title: 'Tarn', status: 'published' }],
+  };
   const review = {
     ...{ id: 'review', routeId: 'lake', authorId: 'camille', authorName: 'Camille' },
     ...{ stars: 4, text: '', photoIds: ['photo'], hidden: false, createdAt: day },
@@ -77,8 +87,17 @@ export function installSeededApi(course) {
     [getLoyalty, { provider: { isDemo: true, rewardsUrl: '' }, memberId: 'M-1', balance: 0 }],
     [listMyRoutes, pageOf(version)],
     [getMyRoute, version],
-    [listRoutesToModerate, pageOf(version)],
-    [getRouteToModerate, version],
+    [listRoutesToModerate, { ...pageOf(screened), total: 1 }],
+    [
+      countModerationQueues,
+      {
+        routes: { submitted: 1, imported: 0, rejected: 0, hidden: 0 },
+        reviews: { flagged: 1, hidden: 0 },
+        sources: [],
+        withoutWarnings: 0,
+      },
+    ],
+    [getRouteToModerate, screened],
     [listFlaggedReviews, pageOf({ ...review, routeTitle: 'Lake', flagCount: 1 })],
   ];
   for (const [endpoint, answer] of answers) api.serve(endpoint, () => answer);

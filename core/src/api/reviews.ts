@@ -6,8 +6,11 @@ export const MAX_STARS = 5;
 export const MAX_REVIEW_CHARS = 1000;
 export const MAX_REVIEW_PHOTOS = 3;
 export const FLAGS_TO_HIDE = 3;
+/** Keeps a few new accounts from hiding a route's reviews wholesale. */
+export const MAX_FLAGS_PER_HOUR = 5;
 
-export type ReviewProblem = 'not_walked' | 'newer_review' | 'own_review' | 'review_hidden' | 'review_settled';
+export type ReviewProblem =
+  'not_walked' | 'newer_review' | 'own_review' | 'review_hidden' | 'review_settled' | 'too_many_flags';
 
 const reviewSchema = z.object({
   id: z.string(),

@@ -1,74 +1,40 @@
-import type { RouteQueue } from '@sentier/core/api/moderation';
-import { router } from 'expo-router';
+import { REVIEW_QUEUES, ROUTE_QUEUES, type ReviewQueue } from '@sentier/core/api/moderation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ListRenderItem } from 'react-native';
-import type { Pages } from '../../lib/api/usePages';
-import { useFlaggedReviews, useRouteQueue } from '../../lib/moderation/queues';
+import { ScrollView, StyleSheet } from 'react-native';
+import { countText } from '../../lib/i18n/units';
+import { useQueueCounts, useQueueFilter, useReviewQueue } from '../../lib/moderation/queues';
 import { localChannel } from '../../lib/notices/pushChannel';
-import { VersionCard } from '../create/VersionCard';
-import { EmptyState } from '../ui/EmptyState';
-import { ListPage } from '../ui/Page';
-import { PagesFooter } from '../ui/PagesFooter';
-import { Pill, Wrap } from '../ui/Pill';
+import { space } from '../../lib/theme';
+import { PageFrame } from '../ui/Page';
+import { Pill } from '../ui/Pill';
 import { RoundButton } from '../ui/RoundButton';
 import { FlaggedReviewCard } from './FlaggedReviewCard';
-
-const QUEUES = ['submitted', 'imported', 'reviews', 'hidden'] as const;
+import { QueueList } from './QueueList';
+import { RouteQueueView } from './RouteQueueView';
 
 export function Queues(): ReactElement {
   const { t } = useTranslation();
-  const [queue, setQueue] = useState<(typeof QUEUES)[number]>('submitted');
-  const picker = (
-    <Wrap role="radiogroup" aria-label={t('moderation.title')}>
-      {QUEUES.map((each) => (
-        <Pill
-          key={each}
-          role="radio"
-          label={t(`moderation.queues.${each}`)}
-          selected={each === queue}
-          onPress={() => setQueue(each)}
-        />
-      ))}
-    </Wrap>
-  );
-  return queue === 'reviews' ? <ReviewList picker={picker} /> : <RouteList picker={picker} queue={queue} />;
-}
-
-function RouteList({ picker, queue }: { picker: ReactElement; queue: RouteQueue }): ReactElement {
-  return (
-    <QueueList
-      picker={picker}
-      pages={useRouteQueue(queue)}
-      renderItem={({ item }) => (
-        <VersionCard version={item} onPress={() => router.push(`/moderation/${item.id}`)} />
-      )}
-    />
-  );
-}
-
-function ReviewList({ picker }: { picker: ReactElement }): ReactElement {
-  return (
-    <QueueList
-      picker={picker}
-      pages={useFlaggedReviews()}
-      renderItem={({ item }) => <FlaggedReviewCard review={item} />}
-    />
-  );
-}
-
-interface ListProps<Item> {
-  picker: ReactElement;
-  pages: Pages<Item>;
-  renderItem: ListRenderItem<Item>;
-}
-
-function QueueList<Item extends { id: string }>({
-  picker,
-  pages,
-  renderItem,
-}: ListProps<Item>): ReactElement {
-  const { t } = useTranslation();
+  const filter = useQueueFilter();
+  const counts = useQueueCounts(filter).data;
+  const [reviewQueue, setReviewQueue] = useState<ReviewQueue | null>(null);
+  const choices = [
+    ...ROUTE_QUEUES.map((queue) => ({
+      name: t(`moderation.queues.${queue}`),
+      count: counts?.routes[queue],
+      selected: !reviewQueue && queue === filter.queue,
+      onPress() {
+        setReviewQueue(null);
+        useQueueFilter.setState({ queue }, true);
+      },
+    })),
+    ...REVIEW_QUEUES.map((queue) => ({
+      name: t(`moderation.reviewQueues.${queue}`),
+      count: counts?.reviews[queue],
+      selected: queue === reviewQueue,
+      onPress: () => setReviewQueue(queue),
+    })),
+  ];
   const fireTestNotice = (): void =>
     localChannel.fire({
       id: 'test',
@@ -77,8 +43,9 @@ function QueueList<Item extends { id: string }>({
       routeTitle: t('moderation.test.title'),
       reason: t('moderation.test.reason'),
     });
+
   return (
-    <ListPage
+    <PageFrame
       title={t('moderation.title')}
       action={
         <RoundButton
@@ -87,14 +54,44 @@ function QueueList<Item extends { id: string }>({
           onPress={fireTestNotice}
         />
       }
-      data={pages.items}
-      renderItem={renderItem}
-      onEndReached={pages.loadMore}
-      ListHeaderComponent={picker}
-      ListEmptyComponent={
-        pages.items ? <EmptyState icon="checkmark-done" title={t('moderation.empty')} /> : null
-      }
-      ListFooterComponent={<PagesFooter pages={pages} />}
+    >
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={t('moderation.title')}
+        showsHorizontalScrollIndicator={false}
+        style={styles.picker}
+        contentContainerStyle={styles.pills}
+      >
+        {choices.map(({ name, count, ...choice }) => {
+          const note = count === undefined ? undefined : countText(count);
+          return (
+            <Pill
+              key={name}
+              role="radio"
+              label={name}
+              aria-label={note ? `${name}, ${note}` : name}
+              note={note}
+              {...choice}
+            />
+          );
+        })}
+      </ScrollView>
+      {reviewQueue ? <ReviewQueueView queue={reviewQueue} /> : <RouteQueueView key={filter.queue} />}
+    </PageFrame>
+  );
+}
+
+function ReviewQueueView({ queue }: { queue: ReviewQueue }): ReactElement {
+  return (
+    <QueueList
+      pages={useReviewQueue(queue)}
+      renderItem={({ item, index }) => <FlaggedReviewCard index={index} review={item} queue={queue} />}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  picker: { flexGrow: 0, flexShrink: 0 },
+  pills: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
+});

@@ -1,26 +1,27 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { rejectionSchema } from '@sentier/core/api/moderation';
-import type { VersionDetail } from '@sentier/core/api/submissions';
+import type { RouteToModerate } from '@sentier/core/api/moderation';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useLastDecision } from '../../lib/moderation/decide';
 import { useRouteToModerate } from '../../lib/moderation/queues';
 import { useRouteDecisions } from '../../lib/moderation/useRouteDecisions';
 import { useLeaveGuard } from '../../lib/navigation/useLeaveGuard';
-import { space } from '../../lib/theme';
 import { VersionView } from '../create/VersionView';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Menu, MenuRow } from '../ui/Menu';
 import { Page } from '../ui/Page';
 import { Pending } from '../ui/Pending';
-import { RejectSheet } from './RejectSheet';
+import { RoundButton } from '../ui/RoundButton';
+import { CorrectionSheet } from './CorrectionSheet';
+import { DecisionButtons } from './DecisionButtons';
+import { RejectSheet, useRejectionForm } from './RejectSheet';
+import { ScreeningNotes } from './ScreeningNotes';
+import { UndoBar } from './UndoBar';
 
 export function RouteUnderReview({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const query = useRouteToModerate(id);
-  if (query.data) return <Loaded version={query.data} reload={() => void query.refetch()} />;
+  if (query.data) return <Loaded version={query.data} reload={query.refetch} />;
   return (
     <Page title={t('moderation.title')}>
       <Pending query={query} />
@@ -28,47 +29,53 @@ export function RouteUnderReview({ id }: { id: string }): ReactElement {
   );
 }
 
-function Loaded({ version, reload }: { version: VersionDetail; reload(): void }): ReactElement {
+function Loaded({ version, reload }: { version: RouteToModerate; reload(): Promise<unknown> }): ReactElement {
   const { t } = useTranslation();
-  const [rejecting, setRejecting] = useState(false);
-  const rejection = useForm({ defaultValues: { reason: '' }, resolver: zodResolver(rejectionSchema) });
-  const decisions = useRouteDecisions(version, () => {
-    setRejecting(false);
-    reload();
-  });
-  const { busy, professional } = decisions;
-  useLeaveGuard(rejection.formState.isDirty && version.status === 'pending' && !decisions.concluded);
-  const isHidden = version.liveStatus === 'hidden';
+  const [sheet, setSheet] = useState<'reject' | 'correct' | null>(null);
+  const closeSheet = (): void => setSheet(null);
+  const rejection = useRejectionForm();
+  const decisions = useRouteDecisions(version, () => reload().then(closeSheet));
+  const last = useLastDecision();
+  const { busy } = decisions;
+  const { status, liveStatus } = version;
+  useLeaveGuard(rejection.formState.isDirty && status === 'pending' && !decisions.concluded);
+  const isHidden = liveStatus === 'hidden';
+  const professional = version.source === 'professional';
 
-  const footer = version.status === 'pending' && (
-    <View style={styles.decisions}>
-      <Button
-        kind="plain"
-        label={t('moderation.reject')}
-        disabled={busy}
-        onPress={() => setRejecting(true)}
-        style={styles.decision}
+  const footer = status === 'pending' && (
+    <>
+      {last && last.routeId !== version.id && <UndoBar last={last} returnsToRoute />}
+      <DecisionButtons
+        reject={{ label: t('moderation.reject'), disabled: busy, onPress: () => setSheet('reject') }}
+        approve={{ label: t('moderation.approve'), disabled: busy, onPress: () => decisions.decide(null) }}
       />
-      <Button
-        label={t('moderation.approve')}
-        disabled={busy}
-        onPress={decisions.approve}
-        style={styles.decision}
-      />
-    </View>
+    </>
   );
   return (
-    <Page title={t('moderation.title')} footer={footer}>
-      <VersionView
-        key={version.versionId}
-        version={{ ...version, source: professional ? 'professional' : 'community' }}
-      />
+    <Page
+      title={t('moderation.title')}
+      action={
+        <RoundButton
+          icon="create-outline"
+          label={t('moderation.correct')}
+          onPress={() => setSheet('correct')}
+        />
+      }
+      footer={
+        footer ||
+        (status === 'rejected' && (
+          <Button label={t('moderation.reopen')} disabled={busy} onPress={decisions.reopen} />
+        ))
+      }
+    >
+      <ScreeningNotes screening={version} />
+      <VersionView key={version.versionId} version={version} />
       <Menu>
         <MenuRow
           icon="ribbon-outline"
           label={t('moderation.professional')}
           on={professional}
-          onPress={() => busy || decisions.setProfessional(!professional)}
+          onPress={() => decisions.setProfessional(!professional)}
         />
       </Menu>
       {version.authorId && (
@@ -76,7 +83,7 @@ function Loaded({ version, reload }: { version: VersionDetail; reload(): void })
           {t('moderation.professionalHint')}
         </AppText>
       )}
-      {version.liveStatus && (
+      {liveStatus && (
         <Button
           kind="plain"
           icon={isHidden ? 'eye-outline' : 'eye-off-outline'}
@@ -85,14 +92,18 @@ function Loaded({ version, reload }: { version: VersionDetail; reload(): void })
           onPress={() => decisions.setHidden(!isHidden)}
         />
       )}
-      {rejecting && (
-        <RejectSheet form={rejection} decisions={decisions} onClose={() => setRejecting(false)} />
+      {sheet === 'reject' && (
+        <RejectSheet
+          count={1}
+          form={rejection}
+          decision={decisions}
+          onReject={decisions.decide}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'correct' && (
+        <CorrectionSheet current={version} decisions={decisions} onClose={closeSheet} />
       )}
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  decisions: { flexDirection: 'row', gap: space.sm },
-  decision: { flex: 1 },
-});

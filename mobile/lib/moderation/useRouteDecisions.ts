@@ -1,70 +1,63 @@
 import {
-  approveVersion,
-  rejectVersion,
+  correctVersion,
+  reopenVersion,
   setProfessionalBadge,
   setRouteHidden,
+  type Corrections,
 } from '@sentier/core/api/moderation';
 import type { VersionDetail } from '@sentier/core/api/submissions';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { callApi } from '../session/callApi';
 import { i18n } from '../i18n';
 import { showToast } from '../prompts/toast';
-import { isConflict, useDecision } from './useDecision';
+import { callApi } from '../session/callApi';
+import { sendDecision } from './decide';
+import { routeIdAfter } from './queues';
+import { useDecision, type Decision } from './useDecision';
 
-export interface RouteDecisions {
-  busy: boolean;
+export interface RouteDecisions extends Omit<Decision, 'run'> {
   concluded: boolean;
-  /** Why the last decision failed. */
-  error: Error | null;
-  professional: boolean;
-  approve(): void;
-  reject(reason: string): void;
+  /** Null approves. */
+  decide(rejectReason: string | null): void;
+  reopen(): void;
+  correct(changes: Corrections): void;
   setHidden(hidden: boolean): void;
   setProfessional(professional: boolean): void;
 }
 
-/** What a moderator can do with the version on screen. `reload` is called when someone else has changed it. */
+/** What a moderator can do with the version on screen. `reload` is called when it has changed. */
 export function useRouteDecisions(
-  { id, versionId, source }: VersionDetail,
-  reload: () => void,
+  { id, versionId }: VersionDetail,
+  reload: () => Promise<unknown>,
 ): RouteDecisions {
-  const { mutate, isPending, error } = useDecision();
-  const [professional, showProfessional] = useState(source === 'professional');
-  const [concluded, setConcluded] = useState(false);
+  const { run, busy, error } = useDecision(reload);
+  const [next, setNext] = useState<{ routeId?: string } | null>(null);
   // After a render, so that the screen has stopped guarding the reason that was typed.
   useEffect(() => {
-    if (concluded) router.dismissTo('/moderation');
-  }, [concluded]);
+    if (next?.routeId) router.replace(`/moderation/${next.routeId}`);
+    else if (next) router.dismissTo('/moderation');
+  }, [next]);
 
-  function conclude(
-    outcome: 'approved' | 'rejected' | 'hidden' | 'restored',
-    send: () => Promise<void>,
-  ): void {
-    mutate(send, {
-      onSuccess() {
-        showToast({ text: i18n.t(`moderation.${outcome}`) });
-        setConcluded(true);
-      },
-      onError: (failure) => isConflict(failure) && reload(),
+  const conclude = (send: () => Promise<void>): void =>
+    run(async () => {
+      await send();
+      setNext({ routeId: await routeIdAfter(id).catch(() => undefined) });
     });
-  }
+  const change = (send: () => Promise<void>): void => run(() => send().then(reload));
 
   return {
-    busy: isPending,
-    concluded,
+    busy: busy || next !== null,
     error,
-    professional,
-    approve: () => conclude('approved', () => callApi(approveVersion, { params: { id: versionId } })),
-    reject: (reason) =>
-      conclude('rejected', () => callApi(rejectVersion, { params: { id: versionId }, body: { reason } })),
+    concluded: next !== null,
+    decide: (rejectReason) => conclude(() => sendDecision({ rejectReason, versions: [versionId] }, id)),
+    reopen: () => change(() => callApi(reopenVersion, { params: { id: versionId } })),
+    correct: (body) => change(() => callApi(correctVersion, { params: { id: versionId }, body })),
     setHidden: (hidden) =>
-      conclude(hidden ? 'hidden' : 'restored', () =>
-        callApi(setRouteHidden, { params: { id }, body: { hidden } }),
-      ),
-    setProfessional: (value) =>
-      mutate(() => callApi(setProfessionalBadge, { params: { id }, body: { professional: value } }), {
-        onSuccess: () => showProfessional(value),
+      conclude(async () => {
+        await callApi(setRouteHidden, { params: { id }, body: { hidden } });
+        showToast({ text: i18n.t(hidden ? 'moderation.hidden' : 'moderation.restored') });
       }),
+    setProfessional: (professional) =>
+      change(() => callApi(setProfessionalBadge, { params: { id }, body: { professional } })),
   };
 }

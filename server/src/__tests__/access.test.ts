@@ -131,6 +131,19 @@ const CALLS = [
     { id: toApprove.id, body: { professional: true } },
   ],
   ['PUT /api/moderation/routes/{id}/hidden', refused(204), { id: toApprove.id, body: { hidden: true } }],
+  ['GET /api/moderation/counts', refused(200)],
+  [
+    'PATCH /api/moderation/versions/{id}',
+    refused(204),
+    { id: toReject.versionId, body: { title: 'Mended' } },
+  ],
+  ['POST /api/moderation/versions/{id}/reopen', refused(204), { id: toReject.versionId }],
+  [
+    'PUT /api/moderation/decisions/{id}',
+    refused(200),
+    { id: 'one', body: { rejectReason: null, versions: [toReject.versionId] } },
+  ],
+  ['DELETE /api/moderation/decisions/{id}', refused(200), { id: 'one' }],
   ['GET /api/moderation/reviews', refused(200)],
   ['PUT /api/moderation/reviews/{id}/hidden', refused(204), { id: reviewId, body: { hidden: false } }],
   ['DELETE /api/routes/{id}/review', MEMBERS_EMPTY, { id: route }],
@@ -155,7 +168,7 @@ test('another user neither sees nor removes what is in the owner’s lists', asy
     Promise.all(lists.map(async (list) => (await user.get(`/api/${list}`)).body.items.length));
   expect([await sizes(other), await sizes(owner)]).toEqual([
     [0, 0, 0, 0],
-    [1, 1, 4, 1],
+    [1, 1, 5, 1],
   ]);
   expect((await other.get('/api/me/stats')).body.activityCount).toBe(0);
   expect((await owner.get(`/api/routes/${route}/review`)).body.review.id).toBe(reviewId);

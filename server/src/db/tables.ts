@@ -4,6 +4,7 @@ import type { ActivityTables } from '../activities/tables';
 import type { AdviceTables } from '../advice/tables';
 import type { CatalogTables } from '../catalog/tables';
 import type { FavoriteTables } from '../favorites/tables';
+import type { ModerationTables } from '../moderation/tables';
 import type { NoticeTables } from '../notices/tables';
 import type { PhotoTables } from '../photos/tables';
 import type { PlaceTables } from '../places/tables';
@@ -17,6 +18,7 @@ export type Tables = AccountTables &
   ReviewTables &
   ActivityTables &
   AdviceTables &
+  ModerationTables &
   NoticeTables;
 
 /** The database, or a transaction on it. SQLite has one connection: inside a transaction, query only through it. */

@@ -42,6 +42,7 @@ export function writeReview(
           // Rewriting does not lift a hiding: it asks a moderator to look again.
           conflict.columns(['authorId', 'routeId']).doUpdateSet((eb) => ({
             ...content,
+            restored: 0,
             flagged: eb
               .case()
               .when('reviews.hidden', '=', 1)

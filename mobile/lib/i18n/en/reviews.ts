@@ -31,6 +31,7 @@ export const reviews = {
   flagThanks: 'Thank you. A moderator will look at it.',
   fields: { stars: 'Rating', text: 'Your opinion (optional)', walkedIt: 'I walked it' },
   problems: {
+    too_many_flags: 'You have reported several reviews in the last hour. Try again later.',
     not_walked: 'Confirm that you walked or rode this route.',
     newer_review: 'You have written a newer review of this route.',
     own_review: 'You cannot flag your own review.',

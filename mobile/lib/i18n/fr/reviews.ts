@@ -31,6 +31,7 @@ export const reviews: typeof english = {
   flagThanks: 'Merci. Un modérateur va le lire.',
   fields: { stars: 'Note', text: 'Votre commentaire (facultatif)', walkedIt: 'J’ai fait cet itinéraire' },
   problems: {
+    too_many_flags: 'Vous avez signalé plusieurs avis depuis une heure. Réessayez plus tard.',
     not_walked: 'Confirmez que vous avez fait cet itinéraire.',
     newer_review: 'Vous avez écrit un avis plus récent sur cet itinéraire.',
     own_review: 'Vous ne pouvez pas signaler votre propre avis.',

@@ -4,7 +4,7 @@ import { seedRoute } from '../../__tests__/seedRoute';
 import { startTestServer } from '../../__tests__/testServer';
 import { shortTrack } from '../../accounts/__tests__/shortTrack';
 import { uploadPicture } from '../../photos/__tests__/upload';
-import { flaggedReviews, settleReview } from '../flags';
+import { reviewQueue, settleReview } from '../flags';
 
 let server, members, routeId;
 beforeAll(async () => {
@@ -23,8 +23,10 @@ const remove = (member) => member.delete(`/api/routes/${routeId}/review`);
 const flag = (member, { id }) => member.put(`/api/reviews/${id}/flag`);
 const list = async (query = '', caller = server.guest) =>
   (await caller.get(`/api/routes/${routeId}/reviews${query}`)).body;
-const queue = async () =>
-  (await flaggedReviews(server.db, { limit: 100 })).items.filter((item) => item.routeId === routeId);
+const queue = async (name = 'flagged') =>
+  (await reviewQueue(server.db, { queue: name, limit: 100 })).items.filter(
+    (item) => item.routeId === routeId,
+  );
 async function rating() {
   const { ratingAvg, ratingCount } = (await server.guest.get(`/api/routes/${routeId}`)).body;
   return [ratingAvg, ratingCount];
@@ -99,6 +101,7 @@ describe('flags', () => {
   let review;
   const flagBy = (...indexes) => Promise.all(indexes.map((n) => flag(members[n], review)));
   beforeEach(async () => {
+    await server.db.deleteFrom('reviewFlags').execute();
     review = (await write(members[0], { stars: 1, text: 'Buy my boots' })).body;
     await write(members[1], { stars: 5 });
   });
@@ -130,6 +133,33 @@ describe('flags', () => {
     expect(await rating()).toEqual([5, 1]);
   });
 
+  test('new flags bring a restored review back to the queue, but never hide it', async () => {
+    const leaver = await server.member();
+    await flag(leaver, review);
+    await settleReview(server.db, review.id, { hidden: false });
+    await leaver.delete('/api/me');
+    await flagBy(4, 5, 6, 7);
+    expect(await rating()).toEqual([3, 2]);
+    expect(await queue()).toMatchObject([{ hidden: false, flagCount: 4 }]);
+  });
+
+  test('a review that a moderator hid has a queue, and can be restored', async () => {
+    await flagBy(1);
+    await settleReview(server.db, review.id, { hidden: true });
+    expect(await queue('hidden')).toMatchObject([{ id: review.id }]);
+    await settleReview(server.db, review.id, { hidden: false });
+    expect([await rating(), await queue('hidden')]).toEqual([[3, 2], []]);
+  });
+
+  test('a member raises five flags an hour, and a sixth counts for nothing', async () => {
+    const statuses = [];
+    for (const member of members.slice(3, 9))
+      statuses.push((await flag(members[2], (await write(member, { stars: 3 })).body)).status);
+    expect(statuses).toEqual([204, 204, 204, 204, 204, 429]);
+    expect(await queue()).toHaveLength(5);
+    expect(Number((await flag(members[2], review)).headers['retry-after'])).toBeGreaterThan(3500);
+  });
+
   test('the author cannot undo a hiding, but a rewrite goes back to the moderators', async () => {
     await flagBy(1);
     await settleReview(server.db, review.id, { hidden: true });
@@ -144,7 +174,9 @@ describe('flags', () => {
     await flagBy(1);
     await settleReview(server.db, review.id, { hidden: true });
     await settleReview(server.db, review.id, { hidden: true });
-    await expect(settleReview(server.db, review.id, { hidden: false })).rejects.toMatchObject({
+    await expect(
+      settleReview(server.db, review.id, { hidden: false, ifFlagged: true }),
+    ).rejects.toMatchObject({
       code: 'review_settled',
     });
   });
