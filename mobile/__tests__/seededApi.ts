@@ -1,7 +1,7 @@
 import { getStats, listActivities, putActivity, getActivity } from '@sentier/core/api/activities';
 import { getArticle, listArticles } from '@sentier/core/api/advice';
 import { getRoute } from '@sentier/core/api/catalog';
-import { getLoyalty } from '@sentier/core/api/loyalty';
+import { getLedger, getLoyalty } from '@sentier/core/api/loyalty';
 import { getMapInfo, getPackInfo } from '@sentier/core/api/maps';
 import {
   countModerationQueues,
@@ -52,7 +52,7 @@ export function installSeededApi(course) {
       endedAt: day,
       ...totals,
     },
-    ...{ pointsStatus: 'credited', points: 150, pointsReason: null },
+    ...{ pointsStatus: 'credited', points: 150, pointsReason: null, leftOut: [] },
   };
   const article = { id: 'water', title: 'Carrying water', publishedAt: day, hasCover: true };
   const spans = [
@@ -84,6 +84,7 @@ export function installSeededApi(course) {
     [listActivities, pageOf(activity)],
     [getActivity, activity],
     [putActivity, activity],
+    [getLedger, { links: [], earnings: [] }],
     [getLoyalty, { provider: { isDemo: true, rewardsUrl: '' }, memberId: 'M-1', balance: 0 }],
     [listMyRoutes, pageOf(version)],
     [getMyRoute, version],

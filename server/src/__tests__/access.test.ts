@@ -99,7 +99,9 @@ const CALLS = [
   ['GET /api/activities/{id}', OWNER, { id: 'own' }],
   ['GET /api/activities/{id}/track', [...OWNER, 404], { id: 'own' }],
   ['PUT /api/activities/{id}', [401, 409, 200], { id: 'own', body: { track: steadyTrack() } }],
+  ['DELETE /api/activities/{id}', MEMBERS_EMPTY, { id: 'absent' }],
   ['GET /api/loyalty', MEMBERS],
+  ['GET /api/loyalty/ledger', MEMBERS],
   ['GET /api/loyalty/sign-in', MEMBERS, { query: '?returnTo=web' }],
   ['GET /api/loyalty/callback', [302, 302, 302], { query: '?state=web.x' }],
   [
