@@ -96,6 +96,8 @@ export const getMyRoute = {
   response: versionDetailSchema,
 } as const satisfies Endpoint;
 
+export type WithdrawProblem = 'already_published';
+
 export const withdrawVersion = {
   method: 'DELETE',
   path: '/api/my-routes/:id/versions/:versionId',

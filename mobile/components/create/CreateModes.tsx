@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { beginDrawing } from '../../lib/drafts/begin';
+import { useSingleTap } from '../../lib/navigation/useSingleTap';
 import { withAccount } from '../../lib/session/withAccount';
 import { corner, palette, space } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
@@ -14,15 +15,20 @@ import { ActivityChoice } from './Choice';
 export function CreateModes(): ReactElement {
   const { t } = useTranslation();
   const [activity, setActivity] = useState<ActivityKind>('hike');
+  const once = useSingleTap();
   return (
     <>
       <AppText tone="muted">{t('create.start.intro')}</AppText>
       <ActivityChoice value={activity} onChange={setActivity} />
-      <Mode mode="draw" icon="pencil" onPress={() => withAccount(({ id }) => beginDrawing(id, activity))} />
+      <Mode
+        mode="draw"
+        icon="pencil"
+        onPress={() => once(() => withAccount(({ id }) => beginDrawing(id, activity)))}
+      />
       <Mode
         mode="record"
         icon="radio-button-on"
-        onPress={() => withAccount(() => router.push({ pathname: '/record', params: { activity } }))}
+        onPress={() => withAccount(() => router.navigate({ pathname: '/record', params: { activity } }))}
       />
     </>
   );

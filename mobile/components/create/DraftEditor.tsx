@@ -1,15 +1,17 @@
+import { MIN_ROUTE_LENGTH_M } from '@sentier/core/route/model';
 import { encodeOutline } from '@sentier/core/route/outline';
+import { shapeOf } from '@sentier/core/route/shape';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Draft } from '../../lib/drafts/draft';
-import { joinLegs } from '../../lib/drafts/line';
-import { looksLikeLoop } from '../../lib/drafts/submit';
+import { hazardsOn, joinLegs } from '../../lib/drafts/line';
 import { useDraftForm } from '../../lib/drafts/useDraftForm';
 import { distanceText } from '../../lib/i18n/units';
 import { corner, space } from '../../lib/theme';
 import { usePreparingPhotos } from '../photos/PhotoPicker';
+import { HazardWarning } from '../route/HazardWarning';
 import { TraceThumbnail } from '../route/TraceThumbnail';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -27,6 +29,10 @@ export function DraftEditor({ draft }: { draft: Draft }): ReactElement {
   const preparingPhotos = usePreparingPhotos();
   const line = useMemo(() => joinLegs(draft.legs), [draft.legs]);
   const outline = useMemo(() => encodeOutline(line.trace), [line]);
+  const lineShape = useMemo(
+    () => (line.distanceM < MIN_ROUTE_LENGTH_M ? undefined : shapeOf(line.trace)),
+    [line],
+  );
 
   const footer = (
     <>
@@ -47,7 +53,7 @@ export function DraftEditor({ draft }: { draft: Draft }): ReactElement {
             icon="pencil"
             label={t('create.form.editLine')}
             disabled={submitting}
-            onPress={() => router.push(`/create/draw/${draft.id}`)}
+            onPress={() => router.navigate(`/create/draw/${draft.id}`)}
           />
         </View>
         <AppText variant="small" tone="muted">
@@ -64,7 +70,8 @@ export function DraftEditor({ draft }: { draft: Draft }): ReactElement {
           />
         )}
       </Card>
-      <DraftFields control={control} looksLikeLoop={looksLikeLoop(line)} />
+      <HazardWarning route={{ hazards: hazardsOn(draft.legs) }} />
+      <DraftFields control={control} lineShape={lineShape} />
       <Button
         kind="plain"
         label={t('create.form.save')}

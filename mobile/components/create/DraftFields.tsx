@@ -1,27 +1,27 @@
 import { MAX_ROUTE_PHOTOS } from '@sentier/core/api/submissions';
 import { DIFFICULTIES } from '@sentier/core/route/model';
+import { SHAPES, type Shape } from '@sentier/core/route/shape';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { DraftControl } from '../../lib/drafts/useDraftForm';
 import { PhotoPicker } from '../photos/PhotoPicker';
+import { SHAPE_ICONS } from '../route/RouteTags';
 import { FormField } from '../ui/Field';
-import { Menu, MenuRow } from '../ui/Menu';
 import { ActivityChoice, Choice } from './Choice';
 
 interface Props {
   control: DraftControl;
-  /** What the loop switch shows until the author sets it. */
-  looksLikeLoop: boolean;
+  /** What the line gives, once it is long enough to tell. */
+  lineShape?: Shape;
 }
 
-export function DraftFields({ control, looksLikeLoop }: Props): ReactElement {
+export function DraftFields({ control, lineShape }: Props): ReactElement {
   const { t } = useTranslation();
   const { field: activity } = useController({ control, name: 'activity' });
   const { field: difficulty } = useController({ control, name: 'difficulty' });
-  const { field: loop } = useController({ control, name: 'isLoop' });
+  const { field: shape } = useController({ control, name: 'shape' });
   const { field: photos } = useController({ control, name: 'photos' });
-  const isLoop = loop.value ?? looksLikeLoop;
   return (
     <>
       <FormField control={control} name="title" label={t('create.fields.title')} />
@@ -43,9 +43,16 @@ export function DraftFields({ control, looksLikeLoop }: Props): ReactElement {
         value={difficulty.value}
         onChange={difficulty.onChange}
       />
-      <Menu>
-        <MenuRow icon="sync" label={t('route.loop')} on={isLoop} onPress={() => loop.onChange(!isLoop)} />
-      </Menu>
+      <Choice
+        label={t('create.fields.shape')}
+        hint={lineShape && t('create.form.shapeHint', { shape: t(`route.shape.${lineShape}`) })}
+        options={[
+          { value: null, label: t('create.form.automatic') },
+          ...SHAPES.map((value) => ({ value, label: t(`route.shape.${value}`), icon: SHAPE_ICONS[value] })),
+        ]}
+        value={shape.value}
+        onChange={shape.onChange}
+      />
       <PhotoPicker purpose="route" max={MAX_ROUTE_PHOTOS} value={photos.value} onChange={photos.onChange} />
     </>
   );

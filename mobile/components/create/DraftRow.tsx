@@ -29,7 +29,7 @@ export function DraftRow({ draft }: { draft: DraftSummary }): ReactElement {
 
   return (
     <View style={styles.row}>
-      <Tappable role="link" onPress={() => router.push(`/create/${draft.id}`)} style={styles.open}>
+      <Tappable role="link" onPress={() => router.navigate(`/create/${draft.id}`)} style={styles.open}>
         <IconBubble name={ACTIVITY_ICONS[draft.form.activity]} size={36} />
         <View style={styles.words}>
           <AppText strong numberOfLines={2}>

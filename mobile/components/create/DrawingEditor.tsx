@@ -12,13 +12,13 @@ import { useDevicePosition } from '../../lib/location/useDevicePosition';
 import { space } from '../../lib/theme';
 import { TrailMap } from '../map/TrailMap';
 import { Button } from '../ui/Button';
-import { Callout } from '../ui/Callout';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { Figures } from '../ui/Figures';
 import { PageFrame } from '../ui/Page';
-import { Tag } from '../ui/Tag';
-import { UnsavedWarning } from './DraftScreen';
+import { DrawingNotes } from './DrawingNotes';
 
-export function DrawingEditor({ draft: { id, legs } }: { draft: Draft }): ReactElement {
+export function DrawingEditor({ draft }: { draft: Draft }): ReactElement {
+  const { id, legs } = draft;
   const { t } = useTranslation();
   const line = useMemo(() => joinLegs(legs), [legs]);
   const { trace, distanceM } = line;
@@ -26,8 +26,6 @@ export function DrawingEditor({ draft: { id, legs } }: { draft: Draft }): ReactE
   const { position } = useDevicePosition();
   const { camera, hold } = useDrawingCamera(trace, position);
   const { busy, stroke } = useDrawing(id);
-  // The first tap makes a point, not a segment.
-  const straightCount = legs.slice(1).filter(({ straight }) => straight).length;
 
   const footer = (
     <>
@@ -57,46 +55,26 @@ export function DrawingEditor({ draft: { id, legs } }: { draft: Draft }): ReactE
   );
   return (
     <PageFrame title={t('create.draw.title')} footer={footer}>
-      <TrailMap
-        camera={camera}
-        trace={trace}
-        position={position}
-        onUserPan={hold}
-        onPress={(place) => {
-          selectionFeedback();
-          hold();
-          stroke(place);
-        }}
-      />
-      {/* Over the map, which would otherwise shift under the finger as they come and go. */}
-      <View style={styles.notes}>
-        <UnsavedWarning draftId={id} />
-        {legs.length < 2 && (
-          <Callout text={t(legs.length === 0 ? 'create.draw.first' : 'create.draw.next')} />
-        )}
-        {straightCount > 0 && (
-          <Callout intent="warning" text={t('create.draw.straight', { count: straightCount })} />
-        )}
-        {busy && (
-          <View style={styles.busy}>
-            <Tag intent="plain" label={t('create.draw.searching')} />
-          </View>
-        )}
-      </View>
+      <DoubleTapGuard style={styles.map}>
+        <TrailMap
+          camera={camera}
+          trace={trace}
+          position={position}
+          onUserPan={hold}
+          onPress={(place) => {
+            selectionFeedback();
+            hold();
+            stroke(place);
+          }}
+        />
+      </DoubleTapGuard>
+      <DrawingNotes draft={draft} isBusy={busy} onTakeHazardousWay={() => stroke('take_hazardous_way')} />
     </PageFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  notes: {
-    position: 'absolute',
-    top: space.sm,
-    left: space.sm,
-    right: space.sm,
-    gap: space.sm,
-    pointerEvents: 'none',
-  },
-  busy: { alignSelf: 'center' },
+  map: { flex: 1 },
   buttons: { flexDirection: 'row', gap: space.sm },
   button: { flex: 1 },
 });

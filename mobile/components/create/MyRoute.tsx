@@ -9,6 +9,7 @@ import { Button } from '../ui/Button';
 import { Page } from '../ui/Page';
 import { Pending } from '../ui/Pending';
 import { VersionView } from './VersionView';
+import { WithdrawButton } from './WithdrawButton';
 
 /** The latest version of one of the user's routes, and the way to edit it. */
 export function MyRoute({ userId, id }: { userId: string; id: string }): ReactElement {
@@ -27,7 +28,10 @@ export function MyRoute({ userId, id }: { userId: string; id: string }): ReactEl
     <Page title={t('create.form.title')} footer={footer}>
       {version ? <VersionView version={version} /> : <Pending query={query} />}
       {version?.liveStatus === 'published' && (
-        <Button kind="plain" label={t('create.mine.view')} onPress={() => router.push(`/route/${id}`)} />
+        <Button kind="plain" label={t('create.mine.view')} onPress={() => router.navigate(`/route/${id}`)} />
+      )}
+      {(version?.status === 'pending' || version?.status === 'rejected') && (
+        <WithdrawButton userId={userId} version={version} />
       )}
     </Page>
   );

@@ -39,11 +39,11 @@ export function MyRoutes({ userId }: { userId: string }): ReactElement {
   return (
     <ListPage
       title={t('create.mine.title')}
-      footer={<Button icon="add" label={t('create.title')} onPress={() => router.push('/create')} />}
+      footer={<Button icon="add" label={t('create.title')} onPress={() => router.navigate('/create')} />}
       data={routes.items}
       keyExtractor={(version) => version.versionId}
       renderItem={({ item }) => (
-        <VersionCard version={item} onPress={() => router.push(`/my-routes/${item.id}`)} />
+        <VersionCard version={item} onPress={() => router.navigate(`/my-routes/${item.id}`)} />
       )}
       onEndReached={routes.loadMore}
       ListHeaderComponent={draftList.error ? <Pending query={draftList} /> : header || null}

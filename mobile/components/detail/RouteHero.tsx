@@ -21,7 +21,7 @@ export function RouteHero({ route, heightPt }: { route: RouteDetail; heightPt: n
       <Tappable
         aria-label={t('detail.map.open')}
         style={styles.cover}
-        onPress={() => router.push(`/map/${route.id}`)}
+        onPress={() => router.navigate(`/map/${route.id}`)}
       >
         <View style={styles.hint}>
           <IconBubble name="expand-outline" size={36} tone="ink" background="surface" />

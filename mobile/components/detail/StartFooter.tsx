@@ -25,7 +25,7 @@ export function StartFooter({ route, isBlocked }: { route: RouteDetail; isBlocke
         icon="play"
         label={t('detail.start')}
         disabled={isBlocked}
-        onPress={() => router.push(`/prestart/${route.id}`)}
+        onPress={() => router.navigate(`/prestart/${route.id}`)}
       />
       {isBlocked && CAN_SIMULATE && !isWalking && (
         <Button

@@ -18,13 +18,13 @@ export async function beginDrawing(userId: string, activity: ActivityKind): Prom
 /** Goes on with the route's draft if it has one. */
 export async function beginEdit(userId: string, version: VersionDetail): Promise<void> {
   await openDraft(userId, version.id, draftOfVersion(version, userId));
-  router.push(`/create/${version.id}`);
+  router.navigate(`/create/${version.id}`);
 }
 
 /** Stores a recording as a draft of the same ID, so that doing it twice makes one. False if it is not this user's. */
 export async function draftRecording(userId: string, id: string): Promise<boolean> {
   const recording = await readActivity(id);
-  if (!recording || (recording.userId ?? userId) !== userId) return false;
+  if (recording?.userId !== userId) return false;
   // A receiver that gives no heights measures no climb, which must not pass for a flat route.
   const ascentM = recording.gainM > 0 ? String(Math.round(recording.gainM)) : '';
   const form = { ...blankForm(recording.activity), ascentM };

@@ -1,13 +1,13 @@
 import { routeFormSchema, type VersionDetail } from '@sentier/core/api/submissions';
 import type { ActivityKind } from '@sentier/core/route/model';
+import { shapeOf } from '@sentier/core/route/shape';
 import { z } from 'zod';
 import type { Attachment } from '../photos/attachments';
 import { cutIntoLegs, type Leg } from './line';
 
 /** The server's rules, applied to the values that the form's controls hold. */
 export const draftFormSchema = routeFormSchema.extend({
-  /** Null follows the line, until the author chooses. */
-  isLoop: z.boolean().nullable(),
+  shape: routeFormSchema.shape.shape.unwrap(),
   ascentM: z
     .string()
     .transform((text) => text.replace(/\s/g, ''))
@@ -29,16 +29,17 @@ export interface Draft {
 }
 
 export function blankForm(activity: ActivityKind): DraftForm {
-  return { title: '', description: '', activity, difficulty: null, isLoop: null, ascentM: '', photos: [] };
+  return { title: '', description: '', activity, difficulty: null, shape: null, ascentM: '', photos: [] };
 }
 
 export function draftOfVersion(version: VersionDetail, userId: string): Draft {
-  const { id, title, description, activity, isLoop, geometry } = version;
+  const { id, title, description, activity, shape, geometry } = version;
   const form: DraftForm = {
     title,
     description,
     activity,
-    isLoop,
+    // A shape that the line gives goes on following the line.
+    shape: shape === shapeOf(geometry) ? null : shape,
     difficulty: version.difficultyStated ? version.difficulty : null,
     ascentM: geometry[0].ele === undefined ? String(version.gainM) : '',
     photos: version.photoIds.map((photoId) => ({ id: photoId })),

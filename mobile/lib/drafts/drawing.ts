@@ -5,39 +5,54 @@ import { keepPreviousData, useIsMutating, useMutation, useQuery } from '@tanstac
 import { callApi } from '../session/callApi';
 import { ApiFailure } from '../api/failure';
 import { isOnline } from '../api/online';
+import type { Draft } from './draft';
 import { estimateGainM, type Leg, type Line } from './line';
 import { changeDraft, currentDraft } from './store';
 
+/** A tap on the map, or a button. `take_hazardous_way` redraws the last leg along the way that it avoided. */
+type Stroke = Position | 'undo' | 'take_hazardous_way';
+
 /** The way along paths, or a straight line wherever the server has none or does not answer. */
-async function legBetween(from: Position, to: Position, activity: ActivityKind): Promise<Leg> {
+async function legTo(
+  to: Position,
+  before: Leg[],
+  activity: ActivityKind,
+  hazards: 'avoid' | 'allow',
+): Promise<Leg> {
   const straight: Leg = { straight: true, points: [to] };
   if (!isOnline()) return straight;
-  const query = { activity, fromLat: from.lat, fromLng: from.lng, toLat: to.lat, toLng: to.lng };
+  const from = before.at(-1)?.points.at(-1) ?? to;
+  const query = { activity, hazards, fromLat: from.lat, fromLng: from.lng, toLat: to.lat, toLng: to.lng };
   try {
-    const { points, snapped } = await callApi(snapSegment, { query });
-    return { straight: !snapped, points };
+    const { snapped, ...leg } = await callApi(snapSegment, { query });
+    return { ...leg, straight: !snapped };
   } catch (error) {
     if (error instanceof ApiFailure) return straight;
     throw error;
   }
 }
 
-async function applyStroke(id: string, stroke: Position | 'undo'): Promise<void> {
+async function legsAfter({ legs, form: { activity } }: Draft, stroke: Stroke): Promise<Leg[]> {
+  if (typeof stroke === 'object') return [...legs, await legTo(stroke, legs, activity, 'avoid')];
+  const before = legs.slice(0, -1);
+  if (stroke === 'undo') return before;
+  const to = legs.at(-1)?.points.at(-1);
+  const taken = to && (await legTo(to, before, activity, 'allow'));
+  return taken && !taken.straight ? [...before, taken] : legs;
+}
+
+async function applyStroke(id: string, stroke: Stroke): Promise<void> {
   const draft = currentDraft(id);
-  if (!draft) return;
-  const { legs, form } = draft;
-  if (stroke === 'undo') return void (await changeDraft(id, { legs: legs.slice(0, -1) }));
-  const from = legs.at(-1)?.points.at(-1) ?? stroke;
-  await changeDraft(id, { legs: [...legs, await legBetween(from, stroke, form.activity)] });
+  if (draft) await changeDraft(id, { legs: await legsAfter(draft, stroke) });
 }
 
 /** Taps and undos take effect in the order in which they were made, however slow each answer is. */
-export function useDrawing(id: string): { busy: boolean; stroke(stroke: Position | 'undo'): void } {
+export function useDrawing(id: string): { busy: boolean; stroke(stroke: Stroke): void } {
   const mutationKey = ['drawing', id];
   const { mutate } = useMutation({
     mutationKey,
     scope: { id },
-    mutationFn: (stroke: Position | 'undo') => applyStroke(id, stroke),
+    mutationFn: (stroke: Stroke) => applyStroke(id, stroke),
   });
   return { busy: useIsMutating({ mutationKey }) > 0, stroke: mutate };
 }

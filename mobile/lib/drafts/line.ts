@@ -1,6 +1,7 @@
 import { metresBetween } from '@sentier/core/geo/sphere';
 import { traceLengthM, withoutRepeats, type Trace, type TracePoint } from '@sentier/core/geo/trace';
 import { climbOf } from '@sentier/core/route/climb';
+import { HAZARDS, type Hazard } from '@sentier/core/route/ground';
 import { withTerrainHeights } from '@sentier/core/route/heights';
 
 /** What one tap adds, and what one Undo takes away. */
@@ -8,6 +9,8 @@ export interface Leg {
   /** True where no path was found for it. */
   straight: boolean;
   points: TracePoint[];
+  /** Those of its path. For a straight leg, those of the only way, which it did not take. */
+  hazards?: Hazard[];
 }
 
 export interface Line {
@@ -20,6 +23,11 @@ const UNDO_STEP_M = 200;
 export function joinLegs(legs: readonly Leg[]): Line {
   const trace = withoutRepeats(legs.flatMap((leg) => leg.points));
   return { trace, distanceM: traceLengthM(trace) };
+}
+
+/** The hazards of the paths that the line follows. */
+export function hazardsOn(legs: readonly Leg[]): Hazard[] {
+  return HAZARDS.filter((hazard) => legs.some((leg) => !leg.straight && leg.hazards?.includes(hazard)));
 }
 
 /**

@@ -36,7 +36,9 @@ export async function readDraft(userId: string, id: string): Promise<Draft | nul
       [id, userId],
     ),
   );
-  return row && { id, userId, form: parseForm(row.form), legs: parseLegs(row.legs) };
+  if (!row) return null;
+  const legs = parseLegs(row.legs);
+  return { id, userId, form: parseForm(row.form, legs), legs };
 }
 
 /** Last changed first. */

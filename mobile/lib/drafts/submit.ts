@@ -1,6 +1,5 @@
 import type { RouteProblem } from '@sentier/core/api/catalog';
 import { submitRoute, type VersionSummary } from '@sentier/core/api/submissions';
-import { endsAtStart } from '@sentier/core/route/figures';
 import { MAX_ROUTE_POINTS, MIN_ROUTE_LENGTH_M } from '@sentier/core/route/model';
 import { callApi } from '../session/callApi';
 import { ApiFailure } from '../api/failure';
@@ -12,9 +11,6 @@ import { discardDraft, currentDraft } from './store';
 
 /** A day's recording is a megabyte, and may go over a weak signal. */
 const SUBMIT_TIMEOUT_MS = 120_000;
-
-export const looksLikeLoop = ({ trace, distanceM }: Line): boolean =>
-  distanceM >= MIN_ROUTE_LENGTH_M && endsAtStart(trace);
 
 /** What can be told without the server, so that no photo is sent for a line that it would refuse. */
 function problemOf({ trace, distanceM }: Line): RouteProblem | null {
@@ -28,13 +24,8 @@ export async function submitDraft(draft: Draft): Promise<VersionSummary> {
   const line = joinLegs(draft.legs);
   const code = problemOf(line);
   if (code) throw new ApiFailure(422, { code, message: code, field: 'geometry' });
-  const { photos, isLoop, ...fields } = draftFormSchema.parse(draft.form);
-  const body = {
-    ...fields,
-    isLoop: isLoop ?? looksLikeLoop(line),
-    photoIds: await uploadPhotos(photos, userId),
-    geometry: line.trace,
-  };
+  const { photos, ...fields } = draftFormSchema.parse(draft.form);
+  const body = { ...fields, photoIds: await uploadPhotos(photos, userId), geometry: line.trace };
   const version = await callApi(
     submitRoute,
     { params: { id }, body },

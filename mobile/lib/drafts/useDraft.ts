@@ -14,7 +14,9 @@ export function useDraft(
     staleTime: Infinity,
     gcTime: 0,
   });
-  const open = useOpenDrafts((drafts) => drafts[id]?.draft);
+  const open = useOpenDrafts((drafts) =>
+    drafts[id]?.draft.userId === userId ? drafts[id].draft : undefined,
+  );
   const [last, setLast] = useState(open);
   if (open && open !== last) setLast(open);
   return { draft: open ?? last, opening };

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { VersionSummary } from '@sentier/core/api/submissions';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { ApiFailure } from '../api/failure';
 import { i18n } from '../i18n';
@@ -23,7 +24,7 @@ interface DraftFormState {
   submit(): void;
 }
 
-function leave(text: string): void {
+function closeEditor(text: string): void {
   showToast({ text });
   router.dismissTo('/my-routes');
 }
@@ -36,6 +37,7 @@ export function useDraftForm(draft: Draft): DraftFormState {
     resolver: zodResolver(draftFormSchema),
   });
   const [asksForAscent, setAsksForAscent] = useState(draft.form.ascentM !== '');
+  const isSubmitting = useRef(false);
   const submission = useMutation({ mutationFn: submitDraft });
 
   useEffect(
@@ -61,11 +63,16 @@ export function useDraftForm(draft: Draft): DraftFormState {
     await changeDraft(id);
     const latest = currentDraft(id);
     if (!latest) return;
-    submission.mutate(latest, {
-      onSuccess: ({ status }) =>
-        leave(i18n.t(status === 'pending' ? 'create.form.submitted' : 'create.form.unchanged')),
-      onError,
-    });
+    const onSuccess = ({ status }: VersionSummary): void =>
+      closeEditor(i18n.t(status === 'pending' ? 'create.form.submitted' : 'create.form.unchanged'));
+    await submission.mutateAsync(latest, { onSuccess, onError }).catch(() => undefined);
+  }
+
+  // The form is checked before the mutation starts, which leaves time for a second tap.
+  async function submit(): Promise<void> {
+    if (isSubmitting.current) return;
+    isSubmitting.current = true;
+    await handleSubmit(send)().finally(() => (isSubmitting.current = false));
   }
 
   return {
@@ -73,7 +80,7 @@ export function useDraftForm(draft: Draft): DraftFormState {
     asksForAscent,
     submitting: submission.isPending,
     failure: submission.error && submission.variables === draft ? explain(submission.error) : null,
-    save: async () => (await changeDraft(id)) && leave(i18n.t('create.form.saved')),
-    submit: () => handleSubmit(send)(),
+    save: async () => (await changeDraft(id)) && closeEditor(i18n.t('create.form.saved')),
+    submit,
   };
 }

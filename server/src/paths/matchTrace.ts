@@ -37,7 +37,7 @@ const SPUR_M = 70; // A match that is back at a junction within this only entere
 export const SAME_PLACE_M = 1; // Valhalla rounds positions to about a tenth of this.
 const MIN_COVERED_M = 100; // A trace that is near paths for no longer than this only crosses them.
 const REVERSAL_M = 12; // This near where the route turns back, "turn around" says it all.
-const MIN_PART_OF_WAY_M = 15; // A trace that ends at a junction may overshoot into the next way by this much.
+const OVERSHOOT_M = 15; // A drawn or recorded trace that ends at a junction may go this far into the next way.
 
 interface PlacedJunction extends MatchedJunction, Junction {
   isOwn: boolean;
@@ -82,11 +82,9 @@ function mergeJunctions(placed: PlacedJunction[]): PlacedJunction[] {
 }
 
 /** A way counts if the match goes through it, however short it is, or else follows it for a while. */
-function isTaken(span: OpenWaySpan): boolean {
+function isTaken(span: OpenWaySpan, overshootM: number): boolean {
   const { entry, exit } = span;
-  return (
-    (entry && exit && metresBetween(entry, exit) >= SAME_PLACE_M) || spanLengthM(span) >= MIN_PART_OF_WAY_M
-  );
+  return (entry && exit && metresBetween(entry, exit) >= SAME_PLACE_M) || spanLengthM(span) >= overshootM;
 }
 
 function addPiece(
@@ -94,6 +92,7 @@ function addPiece(
   { trace, along }: SampledTrace,
   piece: MatchPiece,
   { query, json }: MatchAnswer,
+  overshootM: number,
 ): void {
   const { leg } = piece;
   const { samplesM } = piece.queries[query];
@@ -127,7 +126,7 @@ function addPiece(
     });
   }
 
-  for (const way of ways.filter(isTaken)) {
+  for (const way of ways.filter((one) => isTaken(one, overshootM))) {
     const [fromM, toM] = [
       Math.max(way.fromM, piece.fromM),
       Math.min(Math.max(way.fromM, way.toM), piece.toM),
@@ -146,9 +145,10 @@ export function readMatch(
   sampled: SampledTrace,
   { pieces, untilM }: MatchPlan,
   answers: MatchAnswers,
+  overshootM = OVERSHOOT_M,
 ): TraceMatch {
   const all: TraceMatch = { junctions: [], covered: [], nearPaths: [], ways: [], untilM };
-  answers.forEach((answer, i) => addPiece(all, sampled, pieces[i], answer));
+  answers.forEach((answer, i) => addPiece(all, sampled, pieces[i], answer, overshootM));
   const followed = (spans: Span[], gapM: number): Span[] =>
     mergeSpans(spans, gapM).filter(
       (span) => spanLengthM(span) > Math.min(MIN_COVERED_M, sampled.lengthM / 2),

@@ -8,7 +8,7 @@ import { groundIndexAt } from './groundIndex';
 import { DEMANDING_GRADE } from './groundTags';
 import { mappedHazards } from './hazards';
 import { planMatch } from './matchPlan';
-import { readMatch } from './matchTrace';
+import { readMatch, SAME_PLACE_M } from './matchTrace';
 import { toLocation } from './pathGraph';
 import type { PathData } from './paths';
 import { SampledTrace } from './sampledTrace';
@@ -51,7 +51,8 @@ async function findWay(
   const [sampled, index] = [new SampledTrace(trace), groundIndexAt(indexFile)];
   const { pieces, untilM } = planMatch(sampled, [], index);
   const plan = { pieces: pieces.filter(({ isNearHazard }) => isNearHazard), untilM };
-  const match = readMatch(sampled, plan, await graph.match(plan.pieces));
+  // The line is the graph's own, so even a few metres of a hazard are real.
+  const match = readMatch(sampled, plan, await graph.match(plan.pieces), SAME_PLACE_M);
   const sections = mappedHazards(sampled, match, index).map((section) => ({
     ...section,
     middle: pointAt(trace, sampled.along, (section.fromM + section.toM) / 2),

@@ -63,9 +63,9 @@ export async function storeSubmission(
   { routeId, authorId, signal }: { routeId: string; authorId: string; signal: AbortSignal },
   submission: ParsedSubmission,
 ): Promise<VersionRow> {
-  const { ascentM, contentHash, lineBytes: _, ...fields } = submission;
+  const { ascentM, contentHash } = submission;
   // The terrain comes first for a drawn line too: its heights were smoothed one segment at a time.
-  const raw = { ...fields, recorded: true, statedAscentM: ascentM ?? undefined };
+  const raw = { ...submission.route, recorded: true, statedAscentM: ascentM ?? undefined };
   const content = await prepareRoute(services, raw, { signal, owner: authorId });
   return services.db.transaction().execute(async (trx) => {
     await claimRoute(trx, routeId, authorId);

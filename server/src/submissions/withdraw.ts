@@ -1,3 +1,4 @@
+import type { WithdrawProblem } from '@sentier/core/api/submissions';
 import { selectVersions } from '../catalog/read';
 import { lockRoutes } from '../catalog/write';
 import type { Db } from '../db/tables';
@@ -14,7 +15,11 @@ export function withdraw(db: Db, authorId: string, routeId: string, versionId: s
       .executeTakeFirst();
     if (!version) throw notFound('version');
     if (version.slot === 'live')
-      throw new Refusal(409, 'already_published', 'This version has been published');
+      throw new Refusal(
+        409,
+        'already_published' satisfies WithdrawProblem,
+        'This version has been published',
+      );
     await trx.deleteFrom('routeVersions').where('id', '=', versionId).execute();
     const others = trx.selectFrom('routeVersions').select('routeId').where('routeId', '=', routeId);
     await trx.deleteFrom('routes').where('id', '=', routeId).where('id', 'not in', others).execute();

@@ -11,8 +11,10 @@ jest.mock('expo-linking', () => ({ canOpenURL: jest.fn(), openURL: jest.fn() }))
 
 const install = (...schemes) =>
   canOpenURL.mockImplementation(async (url) => schemes.includes(url.replace('://', '')));
+let nowMs = 0;
 async function tap(name) {
   const button = await screen.findByRole('button', { name });
+  jest.spyOn(performance, 'now').mockReturnValue((nowMs += 1000));
   await act(async () => void fireEvent.press(button));
 }
 async function expectOpened(url) {
@@ -34,6 +36,13 @@ test('acceptance 11: Android chooses the app itself', async () => {
   open('android', { lat: -21.1, lng: 0.0000004 });
   await tap('Go to start');
   await expectOpened('geo:-21.100000,0.000000?q=-21.100000,0.000000');
+});
+
+test('a double tap opens the navigation app once', async () => {
+  open('android');
+  await tap('Go to start');
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Go to start' })));
+  expect(openURL).toHaveBeenCalledTimes(1);
 });
 
 test('acceptance 11: iOS asks once, among the apps that are installed', async () => {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { snapSegment } from '@sentier/core/api/paths';
-import { submitRoute } from '@sentier/core/api/submissions';
+import { submitRoute, withdrawVersion } from '@sentier/core/api/submissions';
 import { travel } from '@sentier/core/geo/sphere';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Text } from 'react-native';
 import { FakeRefusal, fakeRoute, installFakeApi } from '../../../__tests__/fakeApi';
 import { renderInApp } from '../../../__tests__/renderInApp';
 import { DraftEditor } from '../../../components/create/DraftEditor';
@@ -17,6 +18,7 @@ import { listDrafts, readDraft } from '../storage';
 import { changeDraft, currentDraft, openDraft } from '../store';
 import { submitDraft } from '../submit';
 import { useDraft } from '../useDraft';
+import { withdrawToDraft } from '../withdraw';
 
 jest.mock('expo-router', () => ({ router: { dismissTo: jest.fn() } }));
 jest.mock('../../files/fileStore', () => ({ fileStore: { list: async () => [] } }));
@@ -117,6 +119,7 @@ test('what is typed while a submission is on its way stays as a draft', async ()
 test('taps and Undo keep their order behind a slow answer, and a failed snap is a straight segment', async () => {
   server.serve(snapSegment, ({ query }) => ({
     snapped: true,
+    hazards: [],
     points: [
       { lat: query.fromLat, lng: query.fromLng },
       { lat: query.toLat, lng: query.toLng },
@@ -136,4 +139,58 @@ test('taps and Undo keep their order behind a slow answer, and a failed snap is 
   await screen.findByText(/1 segment is a straight line/);
   expect(screen.getByLabelText(/^Distance: 1.2\skm/)).toBeTruthy();
   expect((await stored()).legs.map(({ straight }) => straight)).toEqual([false, false, true]);
+});
+
+test('where the only way is hazardous the editor says so, and takes it on request', async () => {
+  server.serve(snapSegment, ({ query }) => ({
+    snapped: query.hazards === 'allow',
+    hazards: ['via_ferrata'],
+    points: [north(800), north(1000)],
+  }));
+  renderInApp(<Opened view={DrawingEditor} />);
+  await act(async () => screen.UNSAFE_getByType(TrailMap).props.onPress(north(1000)));
+  await screen.findByText(/only way there is hazardous/);
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Take that way anyway' })).toBeEnabled());
+  press('Take that way anyway');
+  await waitFor(() => expect(screen.queryByText(/only way there is hazardous/)).toBeNull());
+  expect(screen.getByText('Via ferrata')).toBeTruthy();
+  expect((await stored()).legs.slice(1)).toMatchObject([{ straight: false, hazards: ['via_ferrata'] }]);
+});
+
+test('a double tap submits once, with the shape that the author chose', async () => {
+  renderInApp(<Opened view={DraftEditor} />);
+  expect(screen.getByText('From the line: One way.')).toBeTruthy();
+  fireEvent.press(screen.getByRole('radio', { name: 'Out and back' }));
+  press('Submit for review');
+  press('Submit for review');
+  await waitFor(() => expect(currentDraft(id)).toBeUndefined());
+  expect(server.callsTo(submitRoute).map(({ body }) => body.shape)).toEqual(['out_and_back']);
+});
+
+test("a draft of 0.1.0 keeps its author's word that it is a loop, and an unreadable form keeps its line", async () => {
+  await changeDraft(id);
+  const storeForm = (json) =>
+    withDb((db) => db.runAsync('update drafts set form = ? where id = ?', json, id));
+  await storeForm(JSON.stringify({ ...blankForm('cycle'), shape: undefined, isLoop: true }));
+  expect((await stored()).form).toEqual({ ...blankForm('cycle'), shape: 'loop' });
+  await storeForm('{"title":');
+  expect(await stored()).toMatchObject({ form: blankForm('hike'), legs: LEGS });
+});
+
+test("another user's open draft is not shown, even if it opened as they signed out", async () => {
+  const Title = () => <Text>{useDraft('other', id).draft?.form.title ?? 'none'}</Text>;
+  renderInApp(<Title />);
+  expect(await screen.findByText('none')).toBeTruthy();
+});
+
+test('a withdrawn version becomes a draft, also where the first answer was lost', async () => {
+  const geometry = LEGS[0].points;
+  const version = { ...fakeRoute(randomUUID(), { photoIds: ['p'] }), versionId: 'v1', geometry };
+  server.serve(withdrawVersion, () => undefined);
+  server.failNext(withdrawVersion, 'lost');
+  await expect(withdrawToDraft(userId, version)).rejects.toThrow();
+  expect(await readDraft(userId, version.id)).toBeNull();
+  server.failNext(withdrawVersion, new FakeRefusal(404, 'not_found'));
+  await withdrawToDraft(userId, version);
+  expect((await readDraft(userId, version.id)).form).toMatchObject({ title: version.title, photos: [] });
 });

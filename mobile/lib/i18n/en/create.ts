@@ -1,4 +1,5 @@
 import type { RouteProblem } from '@sentier/core/api/catalog';
+import type { WithdrawProblem } from '@sentier/core/api/submissions';
 
 export const create = {
   title: 'Create route',
@@ -17,6 +18,8 @@ export const create = {
     searching: 'Looking for a path…',
     straight_one: '{{count}} segment is a straight line: no known path there, or no network.',
     straight_other: '{{count}} segments are straight lines: no known path there, or no network.',
+    onlyHazardous: 'The only way there is hazardous, so the line was left straight.',
+    takeHazardous: 'Take that way anyway',
     undo: 'Undo',
     done: 'Continue',
   },
@@ -26,7 +29,8 @@ export const create = {
     figures: 'Climb and duration are worked out when you submit.',
     descriptionHint: 'Parking, waymarks, water, and anything to watch out for.',
     automatic: 'Automatic',
-    difficultyHint: 'Automatic goes by distance and climb.',
+    difficultyHint: 'Automatic goes by distance, climb and the ground on the map.',
+    shapeHint: 'From the line: {{shape}}.',
     ascentHint: 'Used only where the map has no heights for this line.',
     save: 'Save draft',
     submit: 'Submit for review',
@@ -52,6 +56,14 @@ export const create = {
     resume: 'Continue your draft',
     view: 'See the published route',
   },
+  withdraw: {
+    label: 'Withdraw this version',
+    title: 'Withdraw this version?',
+    hint: 'It goes back to your drafts.',
+    hintWithPhotos: 'It goes back to your drafts, without its photos.',
+    confirm: 'Withdraw',
+    done: 'Withdrawn. It is in your drafts.',
+  },
   status: { pending: 'Pending', published: 'Published', rejected: 'Rejected' },
   version: {
     reason: 'Reason for rejection',
@@ -68,6 +80,7 @@ export const create = {
     description: 'Description',
     activity: 'Activity',
     difficulty: 'Difficulty',
+    shape: 'Shape',
     ascentM: 'Total climb (m)',
     geometry: 'Line',
   },
@@ -76,5 +89,6 @@ export const create = {
     route_too_long: 'The line is too long for one route. Shorten it with Undo.',
     outside_france: 'The route must start in France or in one of its overseas departments.',
     no_elevation: 'The map has no heights for this line. Enter its total climb.',
-  } satisfies Record<RouteProblem, string>,
+    already_published: 'A moderator has just published this version.',
+  } satisfies Record<RouteProblem | WithdrawProblem, string>,
 };
