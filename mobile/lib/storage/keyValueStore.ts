@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { withDb } from './database';
 import { parseStored } from './parseStored';
 
 // Small JSON values that outlive a restart: choices, and the last answer to a query.
 
-export async function readValue<T>(key: string, stored: z.ZodType<T> = z.any()): Promise<T | null> {
+export async function readValue<T>(key: string, stored: z.ZodType<T>): Promise<T | null> {
   const row = await withDb((db) =>
     db.getFirstAsync<{ value: string }>('select value from kept where key = ?', key),
   );
