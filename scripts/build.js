@@ -47,6 +47,17 @@ export async function buildData() {
   }
 }
 
+/** The first screen needs these, and would ask for them only once its script has run. */
+function preloadStartFiles() {
+  const links = sourceFiles('dist/web').flatMap((file) => {
+    const href = `/${path.relative('dist/web', file)}`;
+    if (file.endsWith('.ttf')) return `<link rel="preload" as="font" crossorigin href="${href}">`;
+    return /(\.wasm|\/worker-\w+\.js)$/.test(file) ? `<link rel="prefetch" href="${href}">` : [];
+  });
+  const page = path.join(ROOT, 'dist/web/index.html');
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links.join('')}</head>`));
+}
+
 export function buildWeb() {
   const app = ['app', 'components', 'lib', 'assets', 'index.ts', 'app.config.ts', 'metro.config.js'];
   const tools = ['package-lock.json', 'scripts/build.js', 'scripts/serviceWorker.js'];
@@ -60,6 +71,7 @@ export function buildWeb() {
       path.join(ROOT, 'node_modules/maplibre-gl/dist', worker),
       path.join(ROOT, 'dist/web/maplibre', worker),
     );
+    preloadStartFiles();
     const { writeServiceWorker } = await import('./serviceWorker.js');
     await writeServiceWorker(path.join(ROOT, 'dist/web'));
     for (const file of sourceFiles('dist/web').filter((name) => /\.(m?js|css|wasm|ttf|pbf)$/.test(name))) {
