@@ -114,6 +114,7 @@ test('a route recorded offline, through a restart, is submitted', async ({ page,
   await walker.walk(JUNCTIONS, { fromM: 600, toM: 1200 });
   await stopWalk(page);
 
+  await button(page, 'Make it a route').click();
   await field(page, 'Title').fill('Morning stroll');
   await reconnect();
   await button(page, 'Submit for review').click();
@@ -137,7 +138,17 @@ test('an edit leaves the published route alone, and once approved updates the of
   await openFromProfile(page, 'My routes');
   await cardOf(page, 'Up the valley').getByRole('link').click();
   await button(page, 'Edit').click();
+  await button(page, 'Submit for review').click();
+  await expect(shown(page, 'Nothing has changed')).toBeVisible();
+  await cardOf(page, 'Up the valley').getByRole('link').click();
+  await button(page, 'Edit').click();
   await field(page, 'Title').fill('Along the stream');
+  await button(page, 'Submit for review').click();
+  await cardOf(page, 'Along the stream').getByRole('link').click();
+  await button(page, 'Withdraw this version').click();
+  await button(page, 'Withdraw').click();
+  await expect(cardOf(page, 'Along the stream')).toHaveCount(0);
+  await draftRow(page, 'Along the stream').click();
   await button(page, 'Submit for review').click();
   await expect(cardOf(page, 'Along the stream')).toContainText('Pending');
   await expect(cardOf(page, 'Up the valley')).toContainText('Published');

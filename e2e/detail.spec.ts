@@ -38,6 +38,29 @@ test('a route shows its trace, figures, tags and profile, and opens a map that m
   await expect.poll(async () => (await cameraOf(page)).lng).toBeGreaterThan(before.lng);
 });
 
+test('a downloaded route shows its hazard and its landmarks with no network', async ({ page, server }) => {
+  const { id } = await listedRoute(server, 'Dent de la Licorne');
+  await page.goto(`/route/${id}`);
+  await button(page, /^Download/).click();
+  await expect(shown(page, /Available offline/)).toBeVisible();
+  await cutNetwork(page);
+  await page.reload();
+  for (const text of [
+    'Hard',
+    'Alpine terrain',
+    /^For [\d.]+\skm, after/,
+    /^Graded paths: \d+%/,
+    'Along the way',
+    'Saint-Exemple',
+  ])
+    await expect(shown(page, text).first()).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Elevation profile/ }).locator('svg rect')).toHaveCount(2);
+
+  await button(page, 'Open the map').dblclick();
+  await button(page, 'Close the map').click();
+  await expect(page).toHaveURL(`/route/${id}`);
+});
+
 test('acceptance 11: Go to start opens navigation with the start coordinates', async ({
   page,
   context,
@@ -57,6 +80,8 @@ test('acceptance 11: Go to start opens navigation with the start coordinates', a
       (value) => void Object.defineProperty(navigator, 'userAgent', { value, configurable: true }),
       system,
     );
+    // A tap that follows the last one at once is a double tap.
+    await page.waitForTimeout(500);
     await button(page, 'Go to start').click();
     await expect.poll(() => page.evaluate(() => window.opened)).toBe(url);
   }

@@ -1,10 +1,10 @@
-import type { RouteDetail, RouteSummary } from '@sentier/core/route/model';
+import type { RouteSummary } from '@sentier/core/route/model';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { toIso } from '../db/columns';
 import { precompile } from '../db/precompile';
 import type { Db, Tables } from '../db/tables';
 import { notFound, Refusal } from '../http/refusal';
-import { detailOf, type StoredDetail } from './detail';
+import type { StoredDetail } from './detail';
 
 const ROUTE_COLUMNS = [
   'authorId',
@@ -90,8 +90,4 @@ export async function loadStoredDetail(db: Db, row: VersionRow, extra: object = 
   if (!found) throw new Refusal(503, 'unavailable', 'This route has just changed: ask again');
   const { authorName, ...stored } = found;
   return { ...stored, fields: { ...toSummary(row), authorName, credit: row.credit, ...extra } };
-}
-
-export async function loadDetail(db: Db, row: VersionRow): Promise<RouteDetail> {
-  return detailOf(await loadStoredDetail(db, row));
 }

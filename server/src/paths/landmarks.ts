@@ -20,7 +20,9 @@ const NAMES_START_WITHIN_M: Partial<Record<FeatureKind, number>> = {
   settlement: 2500,
   hut: 400,
   pass: 400,
-  locality: 300,
+  summit: 200,
+  lake: 300,
+  locality: 400,
 };
 export const START_PLACE_REACH_M = Math.max(...Object.values(NAMES_START_WITHIN_M));
 

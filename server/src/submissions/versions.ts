@@ -1,7 +1,7 @@
 import type { PageQuery } from '@sentier/core/api/page';
 import type { VersionDetail, VersionPage, VersionSummary } from '@sentier/core/api/submissions';
 import type { RouteDetail } from '@sentier/core/route/model';
-import { loadDetail, toSummary, type VersionQuery, type VersionRow } from '../catalog/read';
+import { toSummary, type VersionQuery, type VersionRow } from '../catalog/read';
 import { newestFirst } from '../db/newestFirst';
 import type { Db } from '../db/tables';
 
@@ -30,10 +30,6 @@ export async function versionFieldsOf(
 ): Promise<Omit<VersionDetail, keyof RouteDetail>> {
   const [{ versionId, liveStatus }] = await summarizeVersions(db, [row]);
   return { versionId, liveStatus, difficultyStated: row.difficultyStated === 1 };
-}
-
-export async function loadVersion(db: Db, row: VersionRow): Promise<VersionDetail> {
-  return { ...(await loadDetail(db, row)), ...(await versionFieldsOf(db, row)) };
 }
 
 export async function pageVersions(db: Db, versions: VersionQuery, query: PageQuery): Promise<VersionPage> {

@@ -1,7 +1,6 @@
 export const route = {
   activity: { hike: 'Hike', cycle: 'Cycling' },
   difficulty: { easy: 'Easy', medium: 'Medium', hard: 'Hard' },
-  loop: 'Loop',
   shape: { loop: 'Loop', out_and_back: 'Out and back', one_way: 'One way' },
   hazard: {
     demanding: 'Steep, exposed path',
@@ -32,8 +31,6 @@ export const route = {
   professional: 'Professional',
   sample: 'Made-up sample',
   withdrawn: 'Withdrawn',
-  downloaded: 'Offline',
-  downloadedWithoutMap: 'Offline, no map',
   distance: 'Distance',
   duration: 'Duration',
   gain: 'Elevation gain',

@@ -3,7 +3,6 @@ import type { route as english } from '../en/route';
 export const route: typeof english = {
   activity: { hike: 'Randonnée', cycle: 'Vélo' },
   difficulty: { easy: 'Facile', medium: 'Moyen', hard: 'Difficile' },
-  loop: 'Boucle',
   shape: { loop: 'Boucle', out_and_back: 'Aller-retour', one_way: 'Aller simple' },
   hazard: {
     demanding: 'Sentier escarpé',
@@ -34,8 +33,6 @@ export const route: typeof english = {
   professional: 'Professionnel',
   sample: 'Exemple fictif',
   withdrawn: 'Retiré',
-  downloaded: 'Hors ligne',
-  downloadedWithoutMap: 'Hors ligne, sans carte',
   distance: 'Distance',
   duration: 'Durée',
   gain: 'Dénivelé positif',
