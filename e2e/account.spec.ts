@@ -1,6 +1,6 @@
 import { shortTrack } from '../server/src/accounts/__tests__/shortTrack';
-import { createAccount, nearestSampleRoute, signInAs, submitSignIn } from './support/account';
-import { button, expect, shown, test } from './support/test';
+import { createAccount, nearestSampleRoute, signInAs, signOut, submitSignIn } from './support/account';
+import { button, expect, openTab, shown, test } from './support/test';
 
 const field = (page, label) => page.getByLabel(label, { exact: true });
 
@@ -62,6 +62,55 @@ test('a refresh whose answer is lost signs nobody out; a password reset does', a
   await button(page, 'Sign in').click();
   await submitSignIn(page, { ...account, password: stdout.trim() });
   await expect(shown(page, account.email)).toBeVisible();
+});
+
+test('changing the password names a wrong one, and the new one then signs in', async ({ page, server }) => {
+  const account = await createAccount(server);
+  await signInAs(page, account);
+  await openTab(page, 'Profile');
+  await button(page, 'Change password').click();
+  await field(page, 'Current password').fill('a guess');
+  await field(page, 'New password').fill('col de la Croix');
+  await field(page, 'New password').press('Enter');
+  await expect(page.getByRole('alert')).toHaveText('This is not your current password.');
+  await field(page, 'Current password').fill(account.password);
+  await field(page, 'Current password').press('Enter');
+  await expect(shown(page, 'Your password has been changed.')).toBeVisible();
+  await signOut(page);
+  await button(page, 'Sign in').click();
+  await submitSignIn(page, { ...account, password: 'col de la Croix' });
+  await expect(shown(page, account.email)).toBeVisible();
+});
+
+test('a server on the wrong folder erases nothing, and a deletion reaches a phone with no session', async ({
+  page,
+  server,
+}) => {
+  const [account, route] = [await createAccount(server), await nearestSampleRoute(server)];
+  await signInAs(page, account);
+  await page.route('**/api/favorites/*', (request) => request.abort());
+  await page.goto(`/route/${route.id}`);
+  await page
+    .getByRole('button', { name: /favorites/i })
+    .filter({ visible: true })
+    .click();
+  await expect(button(page, /^Remove.*favorites/i)).toBeVisible();
+
+  const PORT = new URL(server.url).port;
+  await server.stop('SIGKILL');
+  const mistyped = await server.serve({ PORT, DATA_DIR: `${server.env.DATA_DIR}-typo` });
+  await page.goto('/profile');
+  const waiting = shown(page, `1 change will be sent once you sign in again as ${account.email}.`);
+  await expect(waiting).toBeVisible();
+
+  await mistyped.stop('SIGKILL');
+  await server.serve({ PORT });
+  await page.reload();
+  await expect(waiting).toBeVisible();
+  await account.call('DELETE', '/api/me');
+  await page.reload();
+  await expect(shown(page, 'Your account has been deleted.')).toBeVisible();
+  await expect(shown(page, /will be sent/)).toHaveCount(0);
 });
 
 test('acceptance 12: deleting the account removes its review and its statistics', async ({

@@ -22,6 +22,12 @@ export function ProfileLinks(): ReactElement {
           value={user?.loyaltyMemberId ? t('account.menu.linked') : undefined}
           onPress={openAsMember('/loyalty')}
         />
+        <MenuRow
+          danger
+          icon="medkit-outline"
+          label={t('walk.emergency.title')}
+          onPress={open('/emergency')}
+        />
       </Menu>
       <Menu title={t('account.menu.routes')}>
         <MenuRow icon="add" label={t('account.menu.create')} onPress={openAsMember('/create')} />

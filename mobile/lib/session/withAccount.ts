@@ -24,7 +24,7 @@ export function withAccount(action: Action): void {
   router.navigate('/sign-in');
 }
 
-/** For the sign-in screen, as it closes. */
+/** Runs the action that a guest asked for, if they have signed in since, and forgets it either way. */
 export function resumeAfterSignIn(): void {
   const [action, user] = [waiting, currentUser()];
   waiting = undefined;
