@@ -1,9 +1,13 @@
 import { travel } from '@sentier/core/geo/sphere';
+import { backdateLinks } from '../server/src/__tests__/loyaltySignIn';
+import { readConfig } from '../server/src/config';
+import { openDatabase } from '../server/src/db/open';
 import { createAccount, signInAs } from './support/account';
 import { button, cutNetwork, expect, openTab, shown, test } from './support/test';
 import { createWalker, stopWalk, tapGo } from './support/walk';
 
-async function linkLoyalty(page, card) {
+/** The link is then dated a day back, since only time that has passed earns. */
+async function linkLoyalty(page, server, card) {
   await openTab(page, 'Profile');
   await button(page, /Loyalty/).click();
   const opened = page.waitForEvent('popup');
@@ -12,15 +16,18 @@ async function linkLoyalty(page, card) {
   await provider.getByLabel(/Card number/).fill(card);
   await provider.getByRole('button', { name: 'Sign in' }).click();
   await expect(shown(page, `Member ID DEMO-${card}`)).toBeVisible();
+  const db = await openDatabase(readConfig(server.env));
+  await backdateLinks(db).finally(() => db.destroy());
 }
 
-/** Starts the shortest sample hike. Gives the function that walks 6 km from its start and stops. */
+/** Starts the shortest sample hike, two hours ago. Gives the function that walks 6 km from its start and stops. */
 async function setOff(page, server) {
   const { items } = await (
     await fetch(`${server.url}/api/routes?lat=45.4559&lng=1.9252&activity=hike&length=0-5`)
   ).json();
   const [{ id, start }] = items;
   const walker = await createWalker(page, start);
+  await walker.wait(-7200);
   await page.goto(`/route/${id}`);
   await button(page, 'Start').click();
   await tapGo(page);
@@ -35,7 +42,7 @@ test('acceptance 6: an hour and a half at 4 km/h shows 150 points, credited afte
   server,
 }) => {
   await signInAs(page, await createAccount(server));
-  await linkLoyalty(page, '1234');
+  await linkLoyalty(page, server, '1234');
   const walk = await setOff(page, server);
   const reconnect = await cutNetwork(page);
   await walk(4);
@@ -62,7 +69,7 @@ test('acceptance 6: an hour and a half at 4 km/h shows 150 points, credited afte
 test('acceptance 7: a hike at 12 km/h earns nothing, and the summary says why', async ({ page, server }) => {
   const account = await createAccount(server);
   await signInAs(page, account);
-  await linkLoyalty(page, '5678');
+  await linkLoyalty(page, server, '5678');
   await (
     await setOff(page, server)
   )(12);

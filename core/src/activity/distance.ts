@@ -66,6 +66,7 @@ function scatterOf(chords: readonly Chord[], errorM: number): number {
   return speeds > 0 ? Math.min(SIGMA_PER_GAP * Math.min(along, across), limit) / speeds : 0;
 }
 
+const lengthOfChord = ({ speedMps, sec }: Chord): number => speedMps * sec;
 const speedOf = ({ speedMps }: Chord): number => speedMps;
 const totalOf = (chords: readonly Chord[], valueOf: (chord: Chord) => number): number =>
   chords.reduce((sum, chord) => sum + valueOf(chord), 0);
@@ -77,7 +78,7 @@ function clearestChords(path: readonly Waypoint[], errorM: number): { chords: Ch
   // A span of under two steps would give the same chords as the next, or as the steps themselves.
   for (const spanSec of SPANS_SEC.filter((sec) => sec + 1 >= 2 * Math.min(stepSec, SPANS_SEC[1] / 2))) {
     const scatter = scatterOf(chords, errorM);
-    const isLong = totalOf(chords, (chord) => chord.speedMps * chord.sec) >= errorM * chords.length;
+    const isLong = totalOf(chords, lengthOfChord) >= errorM * chords.length;
     if (scatter <= (isLong ? MAX_SCATTER : SURE_SCATTER)) return { chords, scatter };
     const longer = chordsOf(path, spanSec);
     if (scatter <= MAX_SCATTER && totalOf(chords, speedOf) <= MAX_SHRINKAGE * totalOf(longer, speedOf))
@@ -97,10 +98,12 @@ export interface MeasuredStep {
   /** How much may be missing from it: cut from tight bends by filtering, or walked between fixes that are far apart. */
   cutM: number;
   unseenM: number;
+  /** The error of the fixes, as measured. */
+  errorM: number;
 }
 
-/** As shares of the scatter, measured on simulated walks: straight ones run long, and switchbacks short. */
-const LENGTH_ERROR = { long: 0.5, short: 1.2 };
+/** Measured on simulated walks: straight ones run long with the scatter's square, switchbacks short with the scatter. */
+const LENGTH_ERROR = { long: 2.8, short: 1.2 };
 /** Chords up to `freeSec` follow any bend. Each second more may cut this share of their length. */
 const CUT = { freeSec: 5, sharePerSec: 0.03 };
 /** Between fixes further apart than `fromSec`, a brisk walker may have taken a whole switchback. */
@@ -109,6 +112,7 @@ const UNSEEN = { fromSec: 20, briskMps: 1.6, maxLengths: 3 };
 /** Estimates the error along a whole path, and gives the function that measures each of its steps. */
 export function measureSteps(path: readonly Waypoint[], errorM: number): (index: number) => MeasuredStep {
   const { chords, scatter } = clearestChords(path, errorM);
+  const scatterM = (scatter * totalOf(chords, lengthOfChord)) / chords.length;
   // Error across the path lengthens each chord as one side of a right angle does.
   const trueShare = Math.sqrt(1 - scatter ** 2);
   return (index) => {
@@ -119,10 +123,11 @@ export function measureSteps(path: readonly Waypoint[], errorM: number): (index:
     const lengthM = chord.speedMps * sec * (sec > GAP_SEC ? 1 : trueShare);
     const unseenM = Math.min(UNSEEN.maxLengths * lengthM, UNSEEN.briskMps * sec - lengthM);
     return {
+      errorM: scatterM,
       x: to.x - from.x,
       y: to.y - from.y,
       lengthM,
-      noiseM: lengthM * scatter * LENGTH_ERROR.long,
+      noiseM: lengthM * scatter ** 2 * LENGTH_ERROR.long,
       cutM: lengthM * (scatter * LENGTH_ERROR.short + CUT.sharePerSec * Math.max(0, chord.sec - CUT.freeSec)),
       unseenM: sec > UNSEEN.fromSec ? Math.max(0, unseenM) : 0,
     };

@@ -117,8 +117,9 @@ function judgeNext(
   isAfterGap: boolean,
 ): Filtered {
   const direct = displacementBetween(filter.last, reading);
+  const isDoubtful = isAfterGap || (isCoarse(reading) && !isCoarse(filter.last));
   const briskMps = isCoarse(reading) ? 0 : SPEED_MPS[activity].brisk;
-  if (isAfterGap ? beyondErrorM(direct) <= 0 : isWithin(filter, direct, briskMps))
+  if (isDoubtful ? beyondErrorM(direct) <= 0 : isWithin(filter, direct, briskMps))
     return believe(filter, direct);
   return { filter: { ...filter, latest: reading, suspect: reading }, moves: [], droppedM: 0 };
 }

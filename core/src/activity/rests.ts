@@ -14,9 +14,11 @@ const BRISK = { samples: 8, overMps: 0.65, maxRestMps: 0.39 };
 const SPREAD_PER_LENGTH = 1 / Math.sqrt(12);
 /** More than drift explains, and no more than a slow walker does: beyond that, the match or the altitude has leapt. */
 const HEADWAY = {
-  along: { minM: 25, minMps: 0.18, maxMps: 1.5 },
+  along: { minM: 35, minMps: 0.2, maxMps: 1.5 },
   up: { minM: 8, minMps: 0.04, maxMps: 0.3 },
 };
+/** A match that hops back a leg hides some headway. One that keeps less than this share of its range only wanders. */
+const MIN_NET_SHARE = 0.4;
 const SEARCH_DRIFTS = 2; // A stretch spread this many times wider than drift will not narrow again.
 const TRIM_ROUNDS = 4; // Each trim moves the centre; by then it has stopped moving.
 
@@ -63,12 +65,13 @@ function stoppedMpsBeside(samples: readonly Sample[], last: number): number {
 }
 
 /** A slow climb up tight switchbacks is as compact as drift, but it advances along the route, and gains height. */
-function makesHeadway(from: Sample, to: Sample): boolean {
+function makesHeadway(from: Sample, to: Sample, alongRangeM: number): boolean {
   const sec = to.sec - from.sec;
   const isSteady = (movedM: number, { minM, minMps, maxMps }: typeof HEADWAY.along): boolean =>
     movedM >= Math.max(minM, minMps * sec) && movedM <= maxMps * sec;
-  const alongM = from.alongM === null || to.alongM === null ? 0 : to.alongM - from.alongM;
-  return isSteady(Math.abs(alongM), HEADWAY.along) || isSteady(Math.abs(to.z - from.z), HEADWAY.up);
+  const netM = from.alongM === null || to.alongM === null ? 0 : Math.abs(to.alongM - from.alongM);
+  const alongM = Math.min(alongRangeM, netM / MIN_NET_SHARE);
+  return isSteady(alongM, HEADWAY.along) || isSteady(Math.abs(to.z - from.z), HEADWAY.up);
 }
 
 /** Where the longest stretch starts that ends at `last` and is too compact for a walk: `last` if none is. */
@@ -76,8 +79,12 @@ function restStart(samples: readonly Sample[], last: number, driftM: number): nu
   const spread = new Spread(samples[last]);
   const afterMps = stoppedMpsBeside(samples, last + BRISK.samples);
   let start = last;
+  let minAlongM = samples[last].alongM ?? Infinity;
+  let maxAlongM = samples[last].alongM ?? -Infinity;
   for (let i = last - 1; i >= 0; i--) {
     spread.add(samples[i], samples[i + 1]);
+    minAlongM = Math.min(minAlongM, samples[i].alongM ?? Infinity);
+    maxAlongM = Math.max(maxAlongM, samples[i].alongM ?? -Infinity);
     const radiusM = spread.radiusM();
     if (radiusM > SEARCH_DRIFTS * driftM) break;
     if (spread.sec < MIN_REST_SEC || radiusM >= driftM) continue;
@@ -85,8 +92,8 @@ function restStart(samples: readonly Sample[], last: number, driftM: number): nu
       REST_MPS * Math.min(1, spread.sec / SURE_REST_SEC),
       afterMps > 0 ? Math.min(afterMps, stoppedMpsBeside(samples, i)) : 0,
     );
-    if (radiusM < restMps * spread.sec * SPREAD_PER_LENGTH && !makesHeadway(samples[i], samples[last]))
-      start = i;
+    if (radiusM >= restMps * spread.sec * SPREAD_PER_LENGTH) continue;
+    if (!makesHeadway(samples[i], samples[last], maxAlongM - minAlongM)) start = i;
   }
   return start;
 }

@@ -5,15 +5,15 @@ import { lengthOf } from '../geo/segment';
 import type { MeasuredStep } from './distance';
 
 /** Steps in a row on the route, added up. */
-export interface RouteStretch extends MeasuredStep {
+export interface RouteStretch extends Omit<MeasuredStep, 'errorM'> {
   fromM: number;
   toM: number;
 }
 
 /** A stretch ends from the first length on, once it agrees with the route, and at the second if it never does. */
 const STRETCH_M = { min: 200, max: 800 };
-/** The match can be a leg of a switchback out. Beyond that it has moved to another part of the route. */
-const MAX_HOP_M = 100;
+/** Noise makes the match hop a bend, or with more of it a whole switchback. A longer hop is a shortcut. */
+const HOP = { minM: 25, perErrorM: 25, maxM: 100 };
 /** A walker and a drawn line differ by this share of the length, even with perfect fixes. */
 const DRAWING_ERROR = 0.02;
 
@@ -21,8 +21,11 @@ export function startStretch(alongM: number): RouteStretch {
   return { fromM: alongM, toM: alongM, x: 0, y: 0, lengthM: 0, noiseM: 0, cutM: 0, unseenM: 0 };
 }
 
-function agrees({ fromM, toM, x, y, lengthM, noiseM, cutM, unseenM }: RouteStretch): boolean {
-  const progressM = Math.abs(toM - fromM);
+const progressOf = ({ fromM, toM }: RouteStretch): number => Math.abs(toM - fromM);
+
+function agrees(stretch: RouteStretch): boolean {
+  const { x, y, lengthM, noiseM, cutM, unseenM } = stretch;
+  const progressM = progressOf(stretch);
   const extraM = progressM - lengthM;
   const drawingM = DRAWING_ERROR * lengthM;
   if (extraM <= 0) return -extraM <= drawingM + noiseM;
@@ -34,7 +37,10 @@ function agrees({ fromM, toM, x, y, lengthM, noiseM, cutM, unseenM }: RouteStret
 /** Adds a step in place, or with null a moment at rest. False where the stretch is over. */
 export function extendStretch(stretch: RouteStretch, toM: number, step: MeasuredStep | null): boolean {
   const movedM = toM - stretch.toM;
-  if (Math.abs(movedM) > (step ? step.lengthM + step.unseenM : 0) + MAX_HOP_M) return false;
+  const hopM = step
+    ? step.lengthM + step.unseenM + Math.min(HOP.maxM, HOP.minM + HOP.perErrorM * step.errorM)
+    : HOP.maxM;
+  if (Math.abs(movedM) > hopM) return false;
   stretch.toM = toM;
   if (step) {
     stretch.x += step.x;
@@ -49,5 +55,5 @@ export function extendStretch(stretch: RouteStretch, toM: number, step: Measured
 
 /** What to add to the measured length. */
 export function correctionM(stretch: RouteStretch | null): number {
-  return stretch && agrees(stretch) ? Math.abs(stretch.toM - stretch.fromM) - stretch.lengthM : 0;
+  return stretch && agrees(stretch) ? progressOf(stretch) - stretch.lengthM : 0;
 }
