@@ -50,9 +50,13 @@ function installRig() {
   };
 
   // expo-sqlite talks to its worker in requests and answers that share an ID.
-  const storage = { pending: new Set(), onRequest: null };
+  const storage = { pending: new Set(), onRequest: null, onIdle: null };
   const postMessage = Worker.prototype.postMessage;
-  const noteAnswer = ({ data }) => storage.pending.delete(data.id);
+  const noteAnswer = ({ data }) => {
+    storage.pending.delete(data.id);
+    // After the app, which may answer with its next request.
+    scheduler.postTask(() => storage.pending.size === 0 && storage.onIdle?.());
+  };
   Worker.prototype.postMessage = function (message, ...rest) {
     if (message?.isSync === false) {
       storage.pending.add(message.id);

@@ -52,6 +52,6 @@ export function WalkControls({ plan }: { plan: WalkPlan }): ReactElement | null 
 
 const styles = StyleSheet.create({
   stack: { gap: space.sm },
-  row: { flexDirection: 'row', gap: space.sm },
-  fill: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  fill: { flexGrow: 1, minWidth: '45%' },
 });

@@ -5,7 +5,7 @@ import { distanceText, heightText, stopwatchText } from '../../lib/i18n/units';
 import type { WalkSnapshot } from '../../lib/walk/store';
 import { useOpenWalk } from '../../lib/walk/useOpenWalk';
 import { arrivalText, roundedDistanceText } from '../../lib/walk/wording';
-import { Figures } from '../ui/Figures';
+import { AppText } from '../ui/AppText';
 
 const textOr = (value: number | null, text: (value: number) => string): string =>
   value === null ? '–' : text(value);
@@ -19,13 +19,41 @@ const VALUES = {
   arrival: ({ view }) => textOr(view.remainingSec, arrivalText),
 } satisfies Record<string, (walk: WalkSnapshot) => string>;
 
+/** Three figures share a row, and the map must keep some room. */
+const MAX_VALUE_SCALE = 1.1;
+const MAX_LABEL_SCALE = 1.4;
+
+interface FigureProps {
+  name: keyof typeof VALUES;
+  label: string;
+  /** Made once, so that a new value does not render it again. */
+  children: ReactElement;
+}
+
 /** Each figure follows the walk by itself, so that the stopwatch redraws no other. */
-function LiveFigure({ name }: { name: keyof typeof VALUES }): ReactElement {
-  const { t } = useTranslation();
-  const value = useOpenWalk(VALUES[name]) ?? '';
+function LiveFigure({ name, label, children }: FigureProps): ReactElement {
+  const value = useOpenWalk(VALUES[name]);
   return (
-    <View style={styles.cell}>
-      <Figures figures={[{ label: t(`walk.figures.${name}`), value }]} />
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.cell}>
+      <AppText variant="figure" centred numberOfLines={1} maxFontSizeMultiplier={MAX_VALUE_SCALE}>
+        {value}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+function FigureRow({ names }: { names: (keyof typeof VALUES)[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      {names.map((name) => (
+        <LiveFigure key={name} name={name} label={t(`walk.figures.${name}`)}>
+          <AppText variant="caption" tone="muted" centred maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+            {t(`walk.figures.${name}`)}
+          </AppText>
+        </LiveFigure>
+      ))}
     </View>
   );
 }
@@ -35,18 +63,8 @@ export const WalkFigures = memo(function WalkFigures(): ReactElement {
   const hasWayLeft = useOpenWalk(({ view }) => view.remainingM !== null && !view.arrived);
   return (
     <>
-      {hasWayLeft && (
-        <View style={styles.row}>
-          <LiveFigure name="remaining" />
-          <LiveFigure name="remainingGain" />
-          <LiveFigure name="arrival" />
-        </View>
-      )}
-      <View style={styles.row}>
-        <LiveFigure name="distance" />
-        <LiveFigure name="gain" />
-        <LiveFigure name="time" />
-      </View>
+      {hasWayLeft && <FigureRow names={['remaining', 'remainingGain', 'arrival']} />}
+      <FigureRow names={['distance', 'gain', 'time']} />
     </>
   );
 });

@@ -86,7 +86,7 @@ export function WalkSheet({ onLayout, ...props }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   // It gives way long before the warnings above it do.
-  sheet: { flexShrink: 100, minHeight: 220, gap: space.sm },
+  sheet: { flexShrink: 100, minHeight: 188, gap: space.sm },
   header: { flexDirection: 'row', gap: space.sm },
   back: { backgroundColor: palette.canvas },
   handle: { flex: 1, justifyContent: 'space-between', paddingBottom: space.xs },

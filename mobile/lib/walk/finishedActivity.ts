@@ -1,5 +1,5 @@
 import { stopwatchMs } from '@sentier/core/activity/clock';
-import { totalsOf } from '@sentier/core/activity/odometer';
+import { leftOutOf, totalsOf } from '@sentier/core/activity/odometer';
 import { encodeOutline } from '@sentier/core/route/outline';
 import type { PhoneActivity } from './activities';
 import { lineOf } from './breadcrumbs';
@@ -20,6 +20,7 @@ export async function finishedActivityOf(walk: LiveWalk, endMs: number): Promise
     endedAt: new Date(Math.max(plan.startedAtMs, stopwatchMs(state.clock, endMs))).toISOString(),
     elapsedSec: walk.elapsedSec(endMs),
     ...totalsOf(state.odometer),
+    leftOut: leftOutOf(state.odometer),
     outline: line.length > 1 ? encodeOutline(line) : '',
   };
 }

@@ -11,10 +11,10 @@ import type { Breadcrumbs } from './breadcrumbs';
 export const FOLLOW_ZOOM: Record<ActivityKind, number> = { hike: 15.5, cycle: 14.5 };
 /** At those zooms, in France. */
 const M_PER_PT: Record<ActivityKind, number> = { hike: 1.2, cycle: 2.4 };
-/** Half the radius of the position's dot, and less than a receiver's error. */
-const DOT_STEP_PT = 5;
+/** About half the radius of the position's dot, and as much as a receiver's usual error. */
+const DOT_STEP_PT = 6;
 /** The camera, and the end of the part already walked, trail the dot by this at most. */
-const CAMERA_STEP_PT = 16;
+const CAMERA_STEP_PT = 20;
 
 /** Where the camera is, and how far along its own way the walk is there. */
 export interface MapFocus {

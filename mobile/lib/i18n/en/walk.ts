@@ -148,22 +148,10 @@ export const walk = {
   simulation: { speed: '{{speed}}×', speedLabel: 'Simulation speed', stray: 'Stray' },
   figures: {
     time: 'Time',
-    total: 'Total time',
-    moving: 'Moving time',
-    speed: 'Average speed',
-    kmh: '{{value}} km/h',
     distance: 'Distance',
     gain: 'Climbed',
     remaining: 'To go',
     remainingGain: 'To climb',
     arrival: 'Arrival',
-  },
-  summary: {
-    title: 'Your outing',
-    saved: 'Saved on this phone',
-    simulated: 'This walk was simulated, so it is not saved and earns no points.',
-    review: 'Leave a review',
-    done: 'Done',
-    missing: 'This outing is not on this phone',
   },
 };

@@ -156,22 +156,10 @@ export const walk: typeof english = {
   simulation: { speed: '{{speed}}×', speedLabel: 'Vitesse de simulation', stray: 'Dévier' },
   figures: {
     time: 'Temps',
-    total: 'Temps total',
-    moving: 'En mouvement',
-    speed: 'Vitesse moyenne',
-    kmh: '{{value}} km/h',
     distance: 'Distance',
     gain: 'Montée',
     remaining: 'À parcourir',
     remainingGain: 'À monter',
     arrival: 'Arrivée',
-  },
-  summary: {
-    title: 'Votre sortie',
-    saved: 'Enregistrée',
-    simulated: 'Cette sortie était simulée\u00a0: elle n’est pas enregistrée et ne rapporte aucun point.',
-    review: 'Donner mon avis',
-    done: 'Terminé',
-    missing: 'Cette sortie n’est pas sur ce téléphone',
   },
 };
