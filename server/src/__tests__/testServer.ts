@@ -6,10 +6,12 @@ import { openServices } from '../services';
 import { createSandbox } from './sandbox';
 
 /** The whole server in this process, on a sandbox of its own. */
-export async function startTestServer(settings = {}) {
+export async function startTestServer(settings = {}, onOtherData = {}) {
   const sandbox = await createSandbox(settings);
   const reports = [];
-  const services = await openServices(readConfig(sandbox.env), (line) => reports.push(line));
+  const services = await openServices(readConfig({ ...sandbox.env, ...onOtherData }), (line) =>
+    reports.push(line),
+  );
   await loadRegionRoutes(services);
   const app = await buildApp(services);
 
