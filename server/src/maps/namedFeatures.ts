@@ -20,6 +20,11 @@ const KINDS: Record<string, Partial<Record<string, NamedFeatureKind>>> = {
   water_name: { lake: 'lake' },
   poi: { alpine_hut: 'hut', wilderness_hut: 'hut' },
 };
+/** Some tools leave passes out. The signs and spots that bear a pass's name then stand for it. */
+const AT_A_PASS = {
+  name: /^Col (de |du |des |d['’])/,
+  classes: ['locality', 'information', 'viewpoint', 'bus_stop'],
+};
 /** The schema holds every feature at this zoom, and only the main ones further out. */
 const COMPLETE_ZOOM = 14;
 const LINE = 2;
@@ -38,21 +43,24 @@ function positionOf(feature: VectorTileFeature, { z, x, y }: TileId): Position |
 
 /** Reads every tile of one zoom, and gives way to the thread's other jobs after each. */
 export async function scanNamedFeatures({ range, tilesAt, read }: Basemap): Promise<NamedFeature[]> {
-  const namesakes = new Map<string, NamedFeature[]>();
+  const mapped = new Map<string, NamedFeature[]>();
+  const passesByName = new Map<string, NamedFeature[]>();
 
   function add(layer: string, feature: VectorTileFeature, tile: TileId): void {
     const { properties } = feature;
-    // The lakes of regions that 0.1.0 built have no class.
-    const kind = KINDS[layer][String(layer === 'poi' ? properties.subclass : (properties.class ?? 'lake'))];
     const name = String(properties['name:latin'] ?? properties.name ?? '').trim();
+    // The lakes of regions that 0.1.0 built have no class.
+    const className = String(layer === 'poi' ? properties.subclass : (properties.class ?? 'lake'));
+    const isAtPass = AT_A_PASS.classes.includes(className) && AT_A_PASS.name.test(name);
+    const kind = isAtPass ? 'pass' : KINDS[layer][className];
     const position = kind && name ? positionOf(feature, tile) : null;
     if (!kind || !position) return;
-    const others = namesakes.get(`${kind} ${name}`) ?? [];
+    const found = isAtPass ? passesByName : mapped;
+    const namesakes = found.get(`${kind} ${name}`) ?? [];
     const sameWithinM = feature.type === LINE ? SAME_WITHIN_M.line : SAME_WITHIN_M.point;
-    if (others.some((other) => metresBetween(other, position) < sameWithinM)) return;
+    if (namesakes.some((other) => metresBetween(other, position) < sameWithinM)) return;
     const eleM = Number(properties.ele);
-    others.push({ kind, name, ...position, ...(eleM > 0 && { eleM }) });
-    namesakes.set(`${kind} ${name}`, others);
+    found.set(`${kind} ${name}`, [...namesakes, { kind, name, ...position, ...(eleM > 0 && { eleM }) }]);
   }
 
   for (const tile of await tilesAt(Math.min(range.maxZoom, COMPLETE_ZOOM))) {
@@ -61,5 +69,6 @@ export async function scanNamedFeatures({ range, tilesAt, read }: Basemap): Prom
       for (let i = 0; i < (layers[layer]?.length ?? 0); i++) add(layer, layers[layer].feature(i), tile);
     await nextTick();
   }
-  return [...namesakes.values()].flat();
+  const features = [...mapped.values()].flat();
+  return features.some(({ kind }) => kind === 'pass') ? features : features.concat(...passesByName.values());
 }

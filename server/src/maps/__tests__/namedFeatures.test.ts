@@ -54,10 +54,11 @@ test.skipIf(!hasRealData)('a base map from another tool is read too', async () =
   const folder = folderWith();
   symlinkSync(realData('chamonix/basemap.pmtiles'), path.join(folder, 'basemap.pmtiles'));
   const { region } = await serverOn(folder);
-  expect(namesOf(await region.namedFeatures(['village', 'summit', 'lake', 'hut']))).toEqual(
+  expect(namesOf(await region.namedFeatures(['village', 'summit', 'pass', 'lake', 'hut']))).toEqual(
     expect.arrayContaining([
       'village Vallorcine',
       'summit Le Brévent',
+      'pass Col des Montets',
       'lake Lac Blanc',
       'hut Refuge de Bellachat',
     ]),
