@@ -4,17 +4,22 @@ import type { JobInput, JobName, JobResult, MapCaches, Outcome } from './maps.wo
 import { MAPS_WORKER, type MapFiles } from './regionFiles';
 
 export interface MapWorkers {
-  run<N extends JobName>(name: N, files: MapFiles, input: JobInput<N>): Promise<JobResult<N>>;
+  run<N extends JobName>(
+    name: N,
+    files: MapFiles,
+    input: JobInput<N>,
+    thread?: keyof typeof POOLS,
+  ): Promise<JobResult<N>>;
   close(): Promise<void>;
 }
 
 /**
- * One thread each, as a busy thread holds about 70 MB. Packs take turns in theirs,
- * so that a long trail holds up no tile and no short route.
+ * One thread each, as a busy thread holds about 70 MB. Packs take turns in the `bulk` one, so that a long trail or a
+ * crowd of downloads holds up no tile.
  */
 const POOLS = {
-  quick: { concurrentTasksPerWorker: 4, maxWaiting: 5_000 },
-  packs: { concurrentTasksPerWorker: 8, maxWaiting: 500 },
+  quick: { concurrentTasksPerWorker: 6, maxWaiting: 5_000 },
+  bulk: { concurrentTasksPerWorker: 8, maxWaiting: 500 },
 };
 const IDLE_THREAD_MS = 300_000;
 const HEAP_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 };
@@ -25,13 +30,12 @@ export function createMapWorkers(caches: MapCaches): MapWorkers {
   let closed = false;
 
   return {
-    async run(name, files, input) {
+    async run(name, files, input, thread = 'quick') {
       // sharp asks to be loaded by the main thread first, so that its libraries outlive any one worker.
       const needsSharp = files.terrain !== null || name === 'thumbnail';
       const [{ Piscina }] = await Promise.all([import('piscina'), needsSharp && import('sharp')]);
-      const kind = name === 'pack' ? 'packs' : 'quick';
-      const { maxWaiting, concurrentTasksPerWorker } = POOLS[kind];
-      let pool = pools.get(kind);
+      const { maxWaiting, concurrentTasksPerWorker } = POOLS[thread];
+      let pool = pools.get(thread);
       if (closed || (pool?.queueSize ?? 0) >= maxWaiting)
         throw new Refusal(503, 'unavailable', 'The server has too many maps to draw: try again shortly');
       pool ??= new Piscina({
@@ -45,7 +49,7 @@ export function createMapWorkers(caches: MapCaches): MapWorkers {
         atomics: 'disabled',
         recordTiming: false,
       });
-      pools.set(kind, pool);
+      pools.set(thread, pool);
 
       const outcome: Outcome<JobResult<typeof name>> = await pool.run({ name, files, input });
       if ('regionError' in outcome) throw new Refusal(503, 'map_damaged', outcome.regionError);
