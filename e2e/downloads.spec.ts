@@ -1,5 +1,5 @@
 import { createAccount } from './support/account';
-import { baseMapOrigin, expectDrawn } from './support/map';
+import { baseMapOrigin, expectDrawn, mapOf } from './support/map';
 import { test } from './support/relay';
 import { eastwards, listedRoute, publishRoute } from './support/routes';
 import { button, expect, shown } from './support/test';
@@ -83,6 +83,61 @@ test('an update that is cut or corrupted never replaces the good copy', async ({
   relay.tamper(/^\/api\//, (_, response) => response.destroy());
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Second edition' })).toBeVisible();
+});
+
+test('a double tap starts one download, which outlasts an outage unaided, as the tiles do', async ({
+  page,
+  server,
+  relay,
+}) => {
+  const { id } = await listedRoute(server, LANES);
+  relay.tamper(/^\/api\/tiles\//, (_, response) => response.destroy());
+  await page.goto(`/route/${id}`);
+  await expectDrawn(page, 'trace-line');
+  relay.tamper(PACK, (body, response) => response.write(firstHalf(body)));
+  await expectDrawn(page, 'contours');
+
+  // Cancel appears at the button's right end.
+  const offer = button(page, /^Download · /);
+  const { width, height } = await offer.boundingBox();
+  await offer.dblclick({ position: { x: width - 22, y: height / 2 }, delay: 40 });
+  await expect(page.getByRole('progressbar', { name: /^Downloading/ })).toBeVisible();
+  await button(page, 'Cancel download').click();
+
+  relay.cut();
+  await offer.click();
+  await expect(shown(page, 'It will start again by itself')).toBeVisible();
+  relay.mend();
+  await expect(shown(page, 'Available offline')).toBeVisible();
+  await expect(shown(page, 'The download failed')).toHaveCount(0);
+});
+
+test('Go on a route that has left its old map draws online tiles there, and says so with no network', async ({
+  page,
+  server,
+  relay,
+}) => {
+  await download(page, await publishRoute(server, { name: 'Moved', coordinates: eastwards(0.01) }));
+  const coordinates = eastwards(0.11).toReversed();
+  const { id } = await publishRoute(server, { name: 'Moved', coordinates });
+  await createWalker(page, { lng: coordinates[0][0], lat: coordinates[0][1] });
+  await page.goto(`/route/${id}`);
+  await expect(shown(page, 'Older version saved')).toBeVisible();
+  await button(page, 'Start').click();
+  await tapGo(page);
+  await expect.poll(() => mapOf(page).evaluate(({ maplibre }) => maplibre?.getZoom())).toBeGreaterThan(15);
+  await expectDrawn(page, 'fallback-contours', 'position-dot');
+
+  relay.tamper(/^\/api\//, (_, response) => response.destroy());
+  await page.goto('/downloads');
+  await expect(page.getByTestId('download-row')).toContainText(/part of its map.*Only \d\d% of it has a map/);
+  await page.goto(`/map/${id}`);
+  await expectDrawn(page, 'contours');
+  await mapOf(page).evaluate(
+    ({ maplibre }, center) => void maplibre.jumpTo({ center, zoom: 15 }),
+    coordinates[0],
+  );
+  await expect(shown(page, 'This part of the map needs a network')).toBeVisible();
 });
 
 test('a download is refused with less than twice its size free', async ({ page, server }) => {

@@ -2,11 +2,9 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect } from './test';
 
-/** A line that runs east from the sample village. */
-export const eastwards = (degrees, lat = 45.4559) => [
-  [1.9252, lat],
-  [1.9252 + degrees, lat],
-];
+/** A line that runs east from the sample village, in steps short enough for an import to take it for a path. */
+export const eastwards = (degrees, lat = 45.4559) =>
+  Array.from({ length: 11 }, (_, i) => [1.9252 + (degrees * i) / 10, lat]);
 
 /** Publishes one route, or updates it, with `sentier import`. Gives the route as the API lists it. */
 export async function publishRoute(server, { coordinates = eastwards(0.02), flags = [], ...properties }) {

@@ -38,6 +38,9 @@ export const getTile = {
   query: z.object({ v: z.string().optional().describe('The edition of the map, as `/api/map` gives it') }),
 } as const satisfies Endpoint;
 
+/** The tiles' path as a map takes it, with `{z}`, `{x}` and `{y}`. */
+export const TILE_PATH_TEMPLATE = getTile.path.replace(/:(\w)/g, '{$1}');
+
 const md5Schema = z.string().regex(/^[0-9a-f]{32}$/, 'Expected an MD5 in hexadecimal');
 
 const coverageSchema = z.number().describe('The share of the route, 0 to 1, that has a map');

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevicePosition } from '../../lib/location/useDevicePosition';
 import { goBack } from '../../lib/navigation/goBack';
 import { space, TOUCH_PT } from '../../lib/theme';
+import { MapLegendButton } from '../map/MapLegendButton';
 import { RouteMap } from '../map/RouteMap';
 import { RoundButton } from '../ui/RoundButton';
 
@@ -16,7 +17,7 @@ export function FullMap({ route }: { route: RouteDetail }): ReactElement {
   const { position } = useDevicePosition();
   return (
     <View style={styles.page}>
-      <RouteMap route={route} position={position} inset={{ top: top + TOUCH_PT, bottom }} />
+      <RouteMap route={route} position={position} hasLegend={false} inset={{ top: top + TOUCH_PT, bottom }} />
       <RoundButton
         floating
         icon="close"
@@ -24,6 +25,7 @@ export function FullMap({ route }: { route: RouteDetail }): ReactElement {
         style={[styles.close, { top: top + space.sm }]}
         onPress={goBack}
       />
+      <MapLegendButton style={[styles.legend, { top: top + space.sm }]} />
     </View>
   );
 }
@@ -31,4 +33,5 @@ export function FullMap({ route }: { route: RouteDetail }): ReactElement {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   close: { position: 'absolute', left: space.md },
+  legend: { position: 'absolute', right: space.md },
 });

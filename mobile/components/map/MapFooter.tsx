@@ -35,29 +35,27 @@ export function MapFooter({ baseMap, views, inset }: Props): ReactElement {
           {t(`map.missing.${missing}`)}
         </AppText>
       )}
-      <View style={styles.line}>
-        {scale && (
-          <View testID="map-scale" aria-hidden style={[styles.scale, { width: scale.widthPt }]}>
-            <AppText variant="caption" allowFontScaling={false} numberOfLines={1} style={styles.small}>
-              {distanceText(scale.distanceM)}
-            </AppText>
-          </View>
-        )}
-        <AppText
-          variant="caption"
-          tone="muted"
-          maxFontSizeMultiplier={1.2}
-          style={[styles.small, styles.credit]}
-        >
-          {baseMap?.credit ?? MAP_CREDIT}
-        </AppText>
-      </View>
+      {scale && (
+        <View testID="map-scale" aria-hidden style={[styles.scale, { width: scale.widthPt }]}>
+          <AppText variant="caption" allowFontScaling={false} numberOfLines={1} style={styles.small}>
+            {distanceText(scale.distanceM)}
+          </AppText>
+        </View>
+      )}
+      <AppText
+        variant="caption"
+        tone="muted"
+        maxFontSizeMultiplier={1.2}
+        style={[styles.small, styles.credit]}
+      >
+        {baseMap?.credit ?? MAP_CREDIT}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { position: 'absolute', pointerEvents: 'none', gap: space.xs },
+  footer: { position: 'absolute', pointerEvents: 'none', alignItems: 'flex-start', gap: 2 },
   note: {
     alignSelf: 'center',
     maxWidth: '65%',
@@ -68,20 +66,14 @@ const styles = StyleSheet.create({
     borderRadius: 12,
     backgroundColor: palette.surface,
   },
-  line: { flexDirection: 'row', alignItems: 'flex-end', paddingLeft: space.sm },
   scale: {
     alignItems: 'center',
-    marginBottom: 2,
+    marginLeft: space.sm,
     borderWidth: 1.5,
     borderTopWidth: 0,
     borderColor: palette.ink,
     backgroundColor: MAP_COLORS.halo,
   },
   small: { fontSize: 10, lineHeight: 13 },
-  credit: {
-    flexShrink: 1,
-    marginLeft: space.xs,
-    paddingHorizontal: space.xs,
-    backgroundColor: MAP_COLORS.halo,
-  },
+  credit: { paddingHorizontal: space.sm, backgroundColor: MAP_COLORS.halo },
 });

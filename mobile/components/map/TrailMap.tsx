@@ -45,6 +45,9 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+/** The height that the scale adds to the credit. */
+const SCALE_PT = 14;
+
 /** The app's one map, on the phone and in the browser. */
 export function TrailMap(props: Props): ReactElement {
   const { camera, inset = {}, routeId, trace, overlays = [], position = null, interactive = true } = props;
@@ -103,7 +106,12 @@ export function TrailMap(props: Props): ReactElement {
             camera={camera}
             lastView={views.getState()}
             sizeKey={sizeKey}
-            padding={{ top: clear(top), right: clear(right), bottom: clear(bottom), left: clear(left) }}
+            padding={{
+              top: clear(top),
+              right: clear(right),
+              bottom: clear(bottom + SCALE_PT),
+              left: clear(left),
+            }}
             overlays={[...traced, ...ground, ...overlays]}
             topOverlay={topOverlay}
             isInteractive={interactive}
@@ -116,7 +124,7 @@ export function TrailMap(props: Props): ReactElement {
       )}
       <MapFooter baseMap={baseMap} views={views} inset={{ right, bottom, left }} />
       {props.hasLegend && (
-        <MapLegendButton style={[styles.legend, { top: top + space.sm, right: right + space.sm }]} />
+        <MapLegendButton style={[styles.legend, { top: top + space.sm, right: right + space.md }]} />
       )}
     </View>
   );

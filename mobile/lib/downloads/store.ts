@@ -36,9 +36,6 @@ export function mapStateOf(stored: DownloadedRoute): 'whole' | 'outdated' | 'par
   return isOutdated(stored.download.routeVersion, stored.latestVersion) ? 'outdated' : 'whole';
 }
 
-export const hasWholeMap = (stored: DownloadedRoute | null): boolean =>
-  stored !== null && mapStateOf(stored) === 'whole';
-
 export const bytesOf = (stored: StoredRoute): number => stored.detailBytes + (packOf(stored)?.sizeBytes ?? 0);
 
 /** A backup restored without its files, or a power cut, leaves an entry whose map must not be opened. */

@@ -1,5 +1,5 @@
 import { cumulativeM, pointAt, segmentAt, type Trace } from '@sentier/core/geo/trace';
-import { iconLayout, type MapIcon } from '@sentier/core/map/style/icons';
+import { ICON_PIXEL_RATIO, iconLayout, type MapIcon } from '@sentier/core/map/style/icons';
 import { iconWithText } from '@sentier/core/map/style/labels';
 import { MAP_COLORS, MAP_FONTS } from '@sentier/core/map/style/parts';
 import type { HazardSection, Landmark, LandmarkKind } from '@sentier/core/route/ground';
@@ -18,7 +18,7 @@ const LANDMARK_ICONS: Record<LandmarkKind, MapIcon> = {
 };
 
 /** Red alone would not stand out from the orange trace, so a hazard is wider, and striped. */
-export const HAZARD_LINE = {
+const HAZARD_LINE = {
   color: palette.danger,
   width: 8,
   stripeColor: palette.surface,
@@ -50,6 +50,10 @@ const LAYERS: Overlay['layers'] = [
     filter: hasRole('landmark'),
     layout: {
       ...iconWithText(['get', 'icon'], ['get', 'name'], 11),
+      // Above its spot, so as to hide neither the trace nor the dots at its ends.
+      'icon-anchor': 'bottom',
+      'icon-offset': [0, -8 * ICON_PIXEL_RATIO],
+      'text-variable-anchor': ['top', 'left', 'right'],
       'text-font': [MAP_FONTS.bold],
       'text-max-width': 8,
     },

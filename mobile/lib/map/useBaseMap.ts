@@ -1,5 +1,5 @@
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { getTile, type TileSet } from '@sentier/core/api/maps';
+import { TILE_PATH_TEMPLATE, type TileSet } from '@sentier/core/api/maps';
 import type { Extent } from '@sentier/core/geo/trace';
 import { MAP_CREDIT, outdoorStyle, withFallback, type TileSource } from '@sentier/core/map/style/outdoor';
 import { tileKey } from '@sentier/core/map/tiles';
@@ -24,7 +24,7 @@ export interface BaseMap {
 }
 
 /** With no edition in it, so that a map drawn from a pack never waits for the server, nor is rebuilt by its answer. */
-const FALLBACK_TILES = SERVER_URL + getTile.path.replace(/:(\w)/g, '{$1}');
+const FALLBACK_TILES = SERVER_URL + TILE_PATH_TEMPLATE;
 
 function serverSource({ path, minZoom, maxZoom, bounds }: TileSet): TileSource {
   return { tiles: [SERVER_URL + path], minzoom: minZoom, maxzoom: maxZoom, bounds };

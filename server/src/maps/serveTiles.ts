@@ -1,4 +1,4 @@
-import { getMapInfo, getTile } from '@sentier/core/api/maps';
+import { getMapInfo, getTile, TILE_PATH_TEMPLATE } from '@sentier/core/api/maps';
 import { isOnEarth, type TileId } from '@sentier/core/map/tiles';
 import { LRUCache } from 'lru-cache';
 import type { Feature } from '../http/api';
@@ -24,7 +24,7 @@ export const serveTiles: Feature = (api, { region }) => {
 
   api.serve(getMapInfo, async ({ reply }) => {
     const { files, range, terrainCredit } = await region.map();
-    const path = `${getTile.path.replace(/:(\w)/g, '{$1}')}?v=${files.edition}`;
+    const path = `${TILE_PATH_TEMPLATE}?v=${files.edition}`;
     reply.header('cache-control', 'no-cache');
     return { isSample: region.isSample, tiles: range && { path, ...range }, terrainCredit };
   });

@@ -108,6 +108,6 @@ export const LAND_LAYERS: LayerSpecification[] = [
     type: 'line',
     ...fromLayer('boundary'),
     filter: ['==', ['get', 'admin_level'], 2],
-    paint: { 'line-color': '#8E6FA8', 'line-opacity': 0.45, 'line-width': byZoom([4, 0.8], [14, 4]) },
+    paint: { 'line-color': '#6B7078', 'line-opacity': 0.35, 'line-width': byZoom([4, 0.8], [14, 4]) },
   },
 ];
