@@ -107,6 +107,8 @@ export default function BrowserSurface(props: SurfaceProps): ReactElement {
       interactive={isInteractive}
       maxZoom={MAX_MAP_ZOOM}
       maxPitch={0}
+      // With a fade, each move of the position's dot has the whole map drawn again for 300 ms.
+      fadeDuration={0}
       dragRotate={false}
       // An error with a target is one tile or glyph range, which the map does without.
       onError={({ target, error }) => target ?? setStartFailure(error)}

@@ -3,7 +3,7 @@ import type { Extent } from '@sentier/core/geo/trace';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { CameraTarget, MapInset, SurfaceProps } from './types';
 
-export const CAMERA_MOVE_MS = 500;
+export const CAMERA_MOVE_MS = 300;
 export const MAX_MAP_ZOOM = 18;
 const SMALLEST_VIEW_M = 400;
 export const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };

@@ -42,7 +42,7 @@ test('the camera moves once the style has loaded, and then only when its target 
   await emit(nativeViews('MapView')[0], 'onDidFinishLoadingStyle');
   change(there());
   expect(native.setStop.mock.calls).toStrictEqual([
-    [1, { center: [7, 46], bearing: 0, padding: PADDING, duration: 500, easing: 'ease' }],
+    [1, { center: [7, 46], bearing: 0, padding: PADDING, duration: 300, easing: 'ease' }],
   ]);
 
   change({ camera: null });
