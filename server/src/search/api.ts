@@ -7,7 +7,6 @@ import type { Choices } from '@sentier/core/search/filters';
 import { encodePins } from '@sentier/core/search/pins';
 import { startChangePoller } from '../db/changePoller';
 import type { Feature } from '../http/api';
-import { PlaceDirectory } from '../places/directory';
 import { CatalogReplica } from './catalogReplica';
 import { readCursor } from './cursor';
 import { createPageWriter } from './pages';
@@ -15,8 +14,7 @@ import { createPageWriter } from './pages';
 const JSON_TYPE = 'application/json; charset=utf-8';
 const MAX_SUGGESTED_ROUTES = 10;
 
-export const searchApi: Feature = async (api, { db, region, report }) => {
-  const places = new PlaceDirectory(db, region, report);
+export const searchApi: Feature = async (api, { db, region, places, report }) => {
   const replica = new CatalogReplica(db, region.isSample);
   const { index } = replica;
   await replica.copyAll();
@@ -38,8 +36,7 @@ export const searchApi: Feature = async (api, { db, region, report }) => {
 
   api.serve(getFacetCounts, async ({ query, reply }) => {
     await poller.fresh();
-    // Checking thousands of numbers against the schema would take longer than counting them.
-    return reply.type(JSON_TYPE).send(JSON.stringify({ census: index.facetRows(query) }));
+    return reply.type(JSON_TYPE).send(`{"census":${index.facetRowsJson(query)}}`);
   });
 
   api.serve(getPins, async ({ query }) => {

@@ -43,22 +43,32 @@ export class Grid<Item extends Position> {
     return [...this.cells.values()];
   }
 
-  /** The cells that a circle's bounding box touches, those around its centre first. */
+  /** The cells that a circle may touch, those around its centre first. */
   cellsAround({ lat, lng }: Position, radiusM: number): Cell<Item>[] {
     const arc = (radiusM + MARGIN_M) / EARTH_RADIUS_M;
-    const spanLatDeg = arc / RAD_PER_DEG;
-    const holdsPole = Math.abs(lat) + spanLatDeg >= 90;
+    const reachDeg = arc / RAD_PER_DEG;
+    const holdsPole = Math.abs(lat) + reachDeg >= 90;
     if (holdsPole) return this.allCells();
-    const spanLngDeg = Math.asin(Math.sin(arc) / Math.cos(lat * RAD_PER_DEG)) / RAD_PER_DEG;
-    const found: Cell<Item>[] = [];
-    for (let row = indexOf(lat - spanLatDeg); row <= indexOf(lat + spanLatDeg); row++) {
-      for (let column = indexOf(lng - spanLngDeg); column <= indexOf(lng + spanLngDeg); column++) {
+    const [central, others]: Cell<Item>[][] = [[], []];
+    for (let row = indexOf(lat - reachDeg); row <= indexOf(lat + reachDeg); row++) {
+      const halfWidthDeg = halfWidthDegAt(row, lat, arc);
+      for (let column = indexOf(lng - halfWidthDeg); column <= indexOf(lng + halfWidthDeg); column++) {
         const cell = this.cells.get(keyOf(row, column));
-        if (!cell) continue;
-        if (Math.abs(row - indexOf(lat)) <= 1 && Math.abs(column - indexOf(lng)) <= 1) found.unshift(cell);
-        else found.push(cell);
+        const isCentral = Math.abs(row - indexOf(lat)) <= 1 && Math.abs(column - indexOf(lng)) <= 1;
+        if (cell) (isCentral ? central : others).push(cell);
       }
     }
-    return found;
+    return central.concat(others);
   }
+}
+
+/** An upper bound on how far east or west a circle reaches within a row, from the haversine formula. */
+function halfWidthDegAt(row: number, centreLat: number, arc: number): number {
+  const [south, north] = [row * CELL_DEG, (row + 1) * CELL_DEG];
+  const gapDeg = Math.max(0, south - centreLat, centreLat - north);
+  const narrowest = Math.cos(Math.max(Math.abs(south), Math.abs(north)) * RAD_PER_DEG);
+  const haversine = Math.sin(arc / 2) ** 2 - Math.sin((gapDeg * RAD_PER_DEG) / 2) ** 2;
+  const sine = Math.sqrt(Math.max(0, haversine) / (narrowest * Math.cos(centreLat * RAD_PER_DEG)));
+  // Short of half a turn, so that no column is read twice.
+  return Math.min(180 - CELL_DEG, (2 * Math.asin(Math.min(1, sine))) / RAD_PER_DEG);
 }

@@ -7,7 +7,8 @@ import type { CatalogReplica } from './catalogReplica';
 import type { IndexedRoute, Rank, SortedSearch } from './routeIndex';
 import { toMetres } from './squaredChord';
 
-const CACHE_BYTES = 64 * 2 ** 20;
+/** Enough for a national catalog of 45,000 routes. */
+const CACHE_BYTES = 72 * 2 ** 20;
 const MAX_ATTEMPTS = 3;
 
 /** Gives the JSON of a page of results. */
@@ -28,7 +29,7 @@ function joinPage(
   ]);
 }
 
-/** Titles and descriptions are too large for the index: they are read on first use, and kept as JSON. */
+/** Descriptions are too large for the index: they are read on first use, and kept as JSON. */
 export function createPageWriter(db: Db, replica: CatalogReplica, poller: ChangePoller): PageWriter {
   // Each value lacks its closing brace, for `awayM` to follow. A changed route is a new key.
   const summaries = new LRUCache<IndexedRoute, Buffer>({

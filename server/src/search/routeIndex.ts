@@ -1,12 +1,12 @@
 import { EARTH_RADIUS_M, type Position } from '@sentier/core/geo/sphere';
 import type { RouteSummary } from '@sentier/core/route/model';
 import type { Criteria } from '@sentier/core/search/criteria';
-import type { FacetRows } from '@sentier/core/search/facetCounts';
 import { bitsIn, excludedBits, filterMaskOf } from '@sentier/core/search/filterMask';
 import type { Choices, RouteTraits } from '@sentier/core/search/filters';
 import { MAX_RADIUS_KM, maxAwayM, RADIUS_STEP_KM, radiusKmOf, RING_COUNT } from '@sentier/core/search/radius';
 import type { Sort } from '@sentier/core/search/sort';
 import { TitleIndex } from '@sentier/core/search/text/titleIndex';
+import { FacetTable } from './facetTable';
 import { Grid, STRIDE, TAG } from './grid';
 import { squaredChordTo, toSquaredChord, toUnitVector } from './squaredChord';
 
@@ -47,11 +47,11 @@ export type SortedSearch = Search & { sort: Sort };
 const MAX_RATING_COUNT = 2 ** 32;
 
 /** Lowest first. */
-function sortKeyOf(sort: Sort, route: IndexedRoute): number {
-  if (sort === 'nearest') return 0;
-  if (sort === 'duration') return route.durationMin;
-  return 0 - Math.round(route.ratingAvg * 100) * MAX_RATING_COUNT - route.ratingCount;
-}
+const SORT_KEYS: Record<Sort, (route: IndexedRoute) => number> = {
+  nearest: () => 0,
+  duration: (route) => route.durationMin,
+  rating: (route) => 0 - Math.round(route.ratingAvg * 100) * MAX_RATING_COUNT - route.ratingCount,
+};
 
 /** Negative if the route ranks before `rank`. Its ID is read only for a tie. */
 function compare(sortKey: number, squaredChord: number, route: IndexedRoute, rank: Rank): number {
@@ -75,16 +75,19 @@ export class RouteIndex {
   readonly titles = new TitleIndex<IndexedRoute>();
   private readonly grid = new Grid<IndexedRoute>();
   private readonly routes = new Map<string, IndexedRoute>();
-  /** The filter masks met so far. A point's tag in the grid is an index into this list. */
-  private readonly facets: { mask: number; bits: number[] }[] = [];
+  /** The bits of each filter mask met so far. A point's tag in the grid is its index here, and its row in the table. */
+  private readonly maskBits: number[][] = [];
+  private readonly facetTable = new FacetTable();
   private readonly tagsByMask = new Map<number, number>();
 
   put(route: IndexedRoute, traits: RouteTraits): void {
     const before = this.routes.get(route.id);
     if (before) this.grid.remove(before);
     const mask = filterMaskOf(traits);
-    if (!this.tagsByMask.has(mask))
-      this.tagsByMask.set(mask, this.facets.push({ mask, bits: bitsIn(mask) }) - 1);
+    if (!this.tagsByMask.has(mask)) {
+      this.tagsByMask.set(mask, this.maskBits.push(bitsIn(mask)) - 1);
+      this.facetTable.addRow(mask);
+    }
     this.routes.set(route.id, route);
     this.grid.add(route, this.tagsByMask.get(mask)!);
     this.titles.put(route);
@@ -104,7 +107,7 @@ export class RouteIndex {
     limit: number,
     after?: Rank,
   ): { total: number; matches: Match[]; hasMore: boolean } {
-    const { sort } = search;
+    const sortKeyOf = SORT_KEYS[search.sort];
     const from = toUnitVector(search);
     const isRuledOut = this.tagsRuledOutBy(search);
     const maxSquaredChord = toSquaredChord(maxAwayM(search.radiusKm));
@@ -117,7 +120,7 @@ export class RouteIndex {
         if (squaredChord > maxSquaredChord || isRuledOut[points[i * STRIDE + TAG]]) continue;
         total++;
         const route = items[i];
-        const sortKey = sortKeyOf(sort, route);
+        const sortKey = sortKeyOf(route);
         if (after && compare(sortKey, squaredChord, route, after) <= 0) continue;
         if (++remaining > limit && compare(sortKey, squaredChord, route, matches[limit - 1]) > 0) continue;
         insertInOrder(matches, { sortKey, squaredChord, id: route.id, route }, limit);
@@ -141,28 +144,18 @@ export class RouteIndex {
       );
   }
 
-  facetRows(centre: Position): FacetRows {
+  /** The JSON of the `FacetRows` around a place. */
+  facetRowsJson(centre: Position): string {
+    const { facetTable } = this;
     const from = toUnitVector(centre);
-    const counts = new Int32Array(this.facets.length * RING_COUNT);
-    const ringsUsed = new Uint8Array(this.facets.length);
+    const maxSquaredChord = RING_SQUARED_CHORDS[RING_COUNT - 1];
     for (const { points } of this.grid.cellsAround(centre, MAX_RADIUS_KM * 1000)) {
       for (let offset = 0; offset < points.length; offset += STRIDE) {
         const squaredChord = squaredChordTo(from, points, offset);
-        if (squaredChord > RING_SQUARED_CHORDS[RING_COUNT - 1]) continue;
-        const ring = ringAt(squaredChord);
-        const tag = points[offset + TAG];
-        counts[tag * RING_COUNT + ring]++;
-        if (ring >= ringsUsed[tag]) ringsUsed[tag] = ring + 1;
+        if (squaredChord <= maxSquaredChord) facetTable.count(points[offset + TAG], ringAt(squaredChord));
       }
     }
-    const rows: FacetRows = [];
-    this.facets.forEach(({ mask }, tag) => {
-      if (ringsUsed[tag] === 0) return;
-      const row = [mask];
-      for (let ring = 0; ring < ringsUsed[tag]; ring++) row.push(counts[tag * RING_COUNT + ring]);
-      rows.push(row);
-    });
-    return rows;
+    return facetTable.takeJson();
   }
 
   /** The nearest match, however far. */
@@ -194,9 +187,9 @@ export class RouteIndex {
 
   private tagsRuledOutBy(choices: Choices): Uint8Array {
     const excluded = excludedBits(choices);
-    const isRuledOut = new Uint8Array(this.facets.length);
+    const isRuledOut = new Uint8Array(this.maskBits.length);
     if (!excluded.includes(true)) return isRuledOut;
-    this.facets.forEach(({ bits }, tag) => (isRuledOut[tag] = Number(bits.some((bit) => excluded[bit]))));
+    this.maskBits.forEach((bits, tag) => (isRuledOut[tag] = Number(bits.some((bit) => excluded[bit]))));
     return isRuledOut;
   }
 }

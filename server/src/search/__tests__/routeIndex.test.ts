@@ -8,6 +8,7 @@ import {
   plainCounts,
 } from '@sentier/core/search/__tests__/plainScan';
 import { countMatches, readFacetRows } from '@sentier/core/search/facetCounts';
+import { filterMaskOf } from '@sentier/core/search/filterMask';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { RouteIndex } from '../routeIndex';
@@ -22,6 +23,7 @@ const anyCentre = fc.constantFrom(
     [-21.1, 55.5],
     [4.9, -52.3],
     [0.1, 179.9],
+    [88.9, 10],
     [89.5, 10],
   ].map(([lat, lng]) => ({ lat, lng })),
 );
@@ -60,7 +62,9 @@ test('the live count and every option count equal a plain scan, at band and radi
   fc.assert(
     fc.property(anyCentre, anyChanges, anyCriteria, (centre, changes, criteria) => {
       const { index, routes } = indexed(centre, changes);
-      expect(countMatches(readFacetRows(index.facetRows(centre)), criteria)).toEqual(
+      // One count must leave nothing behind for the next.
+      index.facetRowsJson(travel(centre, 0, 20_000));
+      expect(countMatches(readFacetRows(JSON.parse(index.facetRowsJson(centre))), criteria)).toEqual(
         plainCounts(routes, criteria),
       );
     }),
@@ -113,4 +117,17 @@ test('the nearest match is that of a plain scan, however far, and the busiest ar
       expect(matches.some(({ id }) => id === busiest?.id)).toBe(matches.length > 0);
     }),
   );
+});
+
+test('counts of any number of digits are written whole, and an empty index has no row', () => {
+  const centre = { lat: 45, lng: 6 };
+  expect(new RouteIndex().facetRowsJson(centre)).toBe('[]');
+  const [route] = fc.sample(anyRoute, 1);
+  const perRing = [1009, 0, 10, 9];
+  const changes = perRing.flatMap((count, ring) =>
+    Array.from({ length: count }, (_, i) => [`${ring}-${i}`, 0, { ...route, awayM: ring * 5000 + 100 }]),
+  );
+  expect(JSON.parse(indexed(centre, changes).index.facetRowsJson(centre))).toEqual([
+    [filterMaskOf(route), ...perRing],
+  ]);
 });
