@@ -40,7 +40,33 @@ test("a guest's heart goes through sign-in, and the download shows as a badge", 
   await button(page, /^Download/).click();
   await button(page, 'Back').click();
   await openTab(page, 'Favorites');
-  await expect(page.getByRole('link').getByText('Offline', { exact: true })).toBeVisible();
+  await expect(page.getByRole('link').getByText('Downloaded', { exact: true })).toBeVisible();
+});
+
+test('a double tap on a heart removes one favorite, and Undo brings it back', async ({
+  page,
+  server,
+  request,
+}) => {
+  const [account, { start }] = [await createAccount(server), await nearestSampleRoute(server)];
+  const { items } = await (await request.get(`/api/routes?lat=${start.lat}&lng=${start.lng}&limit=3`)).json();
+  for (const { id } of items) await account.call('PUT', `/api/favorites/${id}`);
+  await signInAs(page, account);
+  await openTab(page, 'Favorites');
+  await expect(cards(page)).toHaveCount(3);
+  const titles = await cards(page).allTextContents();
+
+  const { x, y, width, height } = await button(page, 'Remove from favorites').first().boundingBox();
+  const tap = () => page.mouse.click(x + width / 2, y + height / 2);
+  await tap();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await tap();
+  await expect.poll(async () => (await onServer(account)).length).toBe(2);
+  await expect(cards(page)).toHaveText(titles.slice(1));
+
+  await button(page, 'Undo').click();
+  await expect(cards(page)).toHaveText(titles);
+  await expect.poll(async () => (await onServer(account)).length).toBe(3);
 });
 
 test('a change made offline survives a restart, and is sent only for the user who made it', async ({

@@ -1,6 +1,7 @@
 import { listFavorites } from '@sentier/core/api/favorites';
 import { MAX_PAGE_ITEMS } from '@sentier/core/api/page';
 import type { RouteSummary } from '@sentier/core/route/model';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { callApi } from '../session/callApi';
 import { queryClient } from '../api/queryClient';
 import { inTransaction, withDb, type PhoneDb } from '../storage/database';
@@ -58,8 +59,8 @@ export async function syncFavorites(userId: string): Promise<null> {
   const routes = await fetchAll(userId);
   // The list may be from before a change that has been confirmed since, and would undo it.
   if (confirmedChanges !== confirmedBefore) return syncFavorites(userId);
-  if (JSON.stringify(routes) === JSON.stringify(queryClient.getQueryData(storedFavoritesKey(userId))))
-    return null;
+  const stored = queryClient.getQueryData(storedFavoritesKey(userId));
+  if (replaceEqualDeep(stored, routes) === stored) return null;
   await inTransaction(async (db) => {
     await db.runAsync('delete from favorites where userId = ?', userId);
     for (const route of [...routes].reverse()) await insert(db, userId, route);

@@ -1,4 +1,5 @@
 import { addFavorite, listFavorites } from '@sentier/core/api/favorites';
+import { routeSummarySchema } from '@sentier/core/route/model';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeRefusal, fakeRoute, installFakeApi } from '../../../__tests__/fakeApi';
 import { renderInApp } from '../../../__tests__/renderInApp';
@@ -6,6 +7,8 @@ import { Heart } from '../../../components/favorites/Heart';
 import { outbox } from '../../outbox/outbox';
 import { setSession } from '../../session/store';
 import { confirmChange, readStoredFavorites, syncFavorites } from '../storedFavorites';
+
+const summaryOf = (route) => routeSummarySchema.parse(route);
 
 let server, userId;
 let users = 0;
@@ -38,7 +41,7 @@ test('a list that was read before a change does not undo it', async () => {
     return { items, nextCursor: null };
   });
   await syncFavorites(userId);
-  expect(await readStoredFavorites(userId)).toEqual([fakeRoute('a')]);
+  expect(await readStoredFavorites(userId)).toEqual([summaryOf(fakeRoute('a'))]);
 });
 
 test('the stored list takes every page, in order, and learns of a withdrawal', async () => {
@@ -48,5 +51,5 @@ test('the stored list takes every page, in order, and learns of a withdrawal', a
     query.cursor ? { items: [second], nextCursor: null } : { items: [first], nextCursor: '1.a' },
   );
   await syncFavorites(userId);
-  expect(await readStoredFavorites(userId)).toEqual([first, second]);
+  expect(await readStoredFavorites(userId)).toEqual([first, second].map(summaryOf));
 });
