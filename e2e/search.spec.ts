@@ -14,13 +14,13 @@ import { button, cutNetwork, expect, shown, standAt, test } from './support/test
 
 const CHAMONIX = { lat: 45.92375, lng: 6.86933 };
 const ROUTES = [
-  { title: 'Easy loop', awayKm: 1, isLoop: true, distanceM: 4_000, durationMin: 55, gainM: 70 },
+  { title: 'Easy loop', awayKm: 1, shape: 'loop', distanceM: 4_000, durationMin: 55, gainM: 70 },
   { title: 'Easy line', awayKm: 2, distanceM: 5_000, durationMin: 70, gainM: 100 },
   {
     title: 'Hard loop',
     awayKm: 3,
     difficulty: 'hard',
-    isLoop: true,
+    shape: 'loop',
     distanceM: 20_000,
     durationMin: 360,
     gainM: 1200,
@@ -29,7 +29,7 @@ const ROUTES = [
     title: 'Easy ride',
     awayKm: 12,
     activity: 'cycle',
-    isLoop: true,
+    shape: 'loop',
     distanceM: 7_000,
     durationMin: 30,
     gainM: 40,
@@ -65,7 +65,8 @@ test('acceptance 2: easy and loop only leave the easy loops, and the count updat
   await expect(button(page, 'Show 4 routes')).toBeVisible();
   await option(page, 'Easy').click();
   await expect(button(page, 'Show 3 routes')).toBeVisible();
-  await option(page, 'Loop only').click();
+  await expect(option(page, 'One way')).toHaveAccessibleName('One way, 1 route');
+  await option(page, 'Loop').click();
   await button(page, 'Show 2 routes').click();
   await expect(cardTitles(page)).toHaveText(['Easy loop', 'Easy ride']);
   await expectTotal(page, 2);
@@ -76,6 +77,13 @@ test('acceptance 2: easy and loop only leave the easy loops, and the count updat
     await expectTotal(page, 3);
     await button(page, 'Reset').click();
     await expect(cardTitles(page)).toHaveText(WITHIN_30_KM);
+  });
+
+  await test.step('loop only is one tap, and the list takes another order', async () => {
+    await button(page, 'Loop only').click();
+    await button(page, 'Sort by: Nearest').click();
+    await page.getByRole('radio', { name: 'Quickest' }).click();
+    await expect(cardTitles(page)).toHaveText(['Easy ride', 'Easy loop', 'Hard loop']);
   });
 });
 
@@ -177,7 +185,7 @@ test('homonyms show their department, Enter takes the best, and Near me comes ba
   await expect(button(page, 'Saint-Denis, 97400 · La Réunion')).toBeVisible();
   await expect(button(page, 'Saint-Denis, 11310 · Aude, Approximate position')).toBeVisible();
   await field.fill('qqqqqq');
-  await expect(heading(page, 'No place found')).toBeVisible();
+  await expect(heading(page, 'No place or route found')).toBeVisible();
   await field.fill('29200');
   await field.press('Enter');
   await expect(placeBar(page)).toContainText('Brest');
@@ -187,6 +195,40 @@ test('homonyms show their department, Enter takes the best, and Near me comes ba
   await expect(button(page, 'Brest, 29200 · Finistère')).toBeVisible();
   await button(page, 'Near me').click();
   await expect(cardTitles(page)).toHaveText(WITHIN_30_KM);
+});
+
+test('the box finds a route by its title, and suggestions for older text are faded', async ({ page }) => {
+  await openHome(page);
+  await placeBar(page).click();
+  const field = page.getByRole('textbox');
+  const suggestions = page.getByTestId('suggestions');
+  await field.fill('annecy');
+  await expect(suggestions).toContainText('74000');
+  await expect(suggestions).toHaveCSS('opacity', '1');
+
+  const held = [];
+  await page.route(/api\/places/, (route) => held.push(route));
+  await field.fill('ride lonng');
+  await expect(suggestions).toHaveCSS('opacity', '0.4');
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].continue();
+  await button(page, /^Long ride, Cycling/).click();
+  await expect(button(page, 'Start')).toBeVisible();
+});
+
+test('removing a pill moves neither its row nor the other pills', async ({ page }) => {
+  await openHome(page);
+  await openFilters(page);
+  for (const label of ['Under 5 km', '5–10 km', '15–25 km', 'Under 1 h', '1–2 h'])
+    await option(page, label).click();
+  await button(page, /^Show \d/).click();
+  const pill = button(page, 'Remove Under 1 h');
+  await pill.scrollIntoViewIfNeeded();
+  const { x } = await pill.boundingBox();
+  expect(await page.getByTestId('filter-pills').evaluate(({ scrollLeft }) => scrollLeft)).toBeGreaterThan(0);
+  await pill.click();
+  await expect(cardTitles(page)).toHaveText(['Easy line']);
+  expect((await button(page, 'Under 1 h').boundingBox()).x).toBe(x);
 });
 
 test('a slow answer never overwrites a newer one', async ({ page }) => {

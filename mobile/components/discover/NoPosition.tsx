@@ -1,3 +1,4 @@
+import type { Criteria } from '@sentier/core/search/criteria';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,13 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
 /** Home with no place chosen and no position: still being looked for, denied, or not found. */
-export function NoPosition({ status }: { status: DevicePosition['status'] }): ReactElement {
+export function NoPosition({
+  status,
+  criteria,
+}: {
+  status: DevicePosition['status'];
+  criteria: Criteria;
+}): ReactElement {
   const { t } = useTranslation();
   const title = status === 'denied' || status === 'unavailable' ? status : 'locating';
   return (
@@ -16,7 +23,7 @@ export function NoPosition({ status }: { status: DevicePosition['status'] }): Re
       title={t(`search.home.${title}`)}
       hint={t('search.home.noPositionHint')}
     >
-      <NearestArea centre={null} />
+      <NearestArea centre={null} criteria={criteria} />
       <Button
         kind="plain"
         icon="search"

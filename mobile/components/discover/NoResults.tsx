@@ -32,7 +32,7 @@ export function NoResults({ centre, criteria, facetCounts }: Props): ReactElemen
       hint={facetCounts.length > 0 ? t('search.home.noneInRangeHint') : undefined}
     >
       {relaxations}
-      <NearestArea centre={centre} />
+      <NearestArea centre={centre} criteria={criteria} />
     </EmptyState>
   );
 }

@@ -1,77 +1,80 @@
-import type { Position } from '@sentier/core/geo/sphere';
+import { metresBetween, type Position } from '@sentier/core/geo/sphere';
 import { extentOf } from '@sentier/core/geo/trace';
-import type { RouteSummary } from '@sentier/core/route/model';
 import { decodeOutline } from '@sentier/core/route/outline';
 import { DEFAULT_RADIUS_KM } from '@sentier/core/search/radius';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { LivePosition } from '../../lib/map/types';
+import type { LivePosition, MapView } from '../../lib/map/types';
 import { circleAround, pickedOverlay, pinsOverlay, radiusOverlay } from '../../lib/search/overlays';
-import { corner, palette, space } from '../../lib/theme';
+import { searchAround } from '../../lib/search/store';
+import type { HomeMap } from '../../lib/search/useHomeMap';
+import { corner, dropShadow, palette, space } from '../../lib/theme';
 import { TrailMap } from '../map/TrailMap';
+import { Pill } from '../ui/Pill';
 import { RoundButton } from '../ui/RoundButton';
 
 /** The map shows at least this much around the centre. */
 const LEAST_VIEW_KM = 1.5;
+/** A view is of another area once its middle lies this share of its diagonal from the search's. */
+const OTHER_AREA_SHARE = 0.05;
+
+function isElsewhere({ center, extent: [west, south, east, north] }: MapView, searched: Position): boolean {
+  const diagonalM = metresBetween({ lat: south, lng: west }, { lat: north, lng: east });
+  return metresBetween(center, searched) > diagonalM * OTHER_AREA_SHARE;
+}
 
 interface Props {
   centre: Position;
   radiusKm: number;
   /** Undefined while they load. */
   pins?: Position[];
-  hasPin: boolean;
-  /** The routes of the pin that was tapped, once they are loaded. */
-  picked?: RouteSummary[];
   position: LivePosition | null;
-  heightPt: number;
+  map: HomeMap;
   /** How much of its top is scrolled out of view. */
   coveredPt: number;
-  isLarge: boolean;
-  onResize(): void;
-  /** Keep the same function between renders, or every pin is sent to the renderer again. */
-  onPin(pin: Position): void;
 }
 
-export function ResultMap(props: Props): ReactElement {
-  const { centre, radiusKm, pins, hasPin, picked, position, heightPt, coveredPt, isLarge, onResize, onPin } =
-    props;
+export function ResultMap({ centre, radiusKm, pins, position, map, coveredPt }: Props): ReactElement {
   const { t } = useTranslation();
+  const { isLarge, isUserCamera, pin, choosePin } = map;
+  const picked = map.atPin.data;
   const circle = useMemo(() => circleAround(centre, radiusKm), [centre, radiusKm]);
   const radius = useMemo(() => radiusOverlay(centre, circle), [centre, circle]);
   const outlines = useMemo(() => picked?.map(({ outline }) => decodeOutline(outline)) ?? [], [picked]);
   const traces = useMemo(() => pickedOverlay(outlines), [outlines]);
-  const dots = useMemo(() => pinsOverlay(pins ?? [], onPin), [pins, onPin]);
+  const dots = useMemo(() => pinsOverlay(pins ?? [], choosePin), [pins, choosePin]);
   // The routes are framed, or the whole circle where there are none or the walker has chosen its size.
   const whole = useMemo(() => {
     const isCircleFramed = !pins?.length || radiusKm !== DEFAULT_RADIUS_KM;
     return extentOf(isCircleFramed ? circle : [...circleAround(centre, LEAST_VIEW_KM), ...pins]);
   }, [centre, circle, pins, radiusKm]);
-  const isWaiting = !pins || (hasPin && !picked);
+  const isWaiting = !pins || (pin && !picked);
   const extent = outlines.length > 0 ? extentOf(outlines.flat()) : whole;
 
   // The map opens on its first pins, rather than on France, and then stays through later searches.
   const [hasHadPins, setHadPins] = useState(false);
   if (pins && !hasHadPins) setHadPins(true);
-
-  // A map of a new size opens afresh, to frame the routes again, unless the walker has chosen what it shows.
-  const [opening, setOpening] = useState(0);
-  const hasPanned = useRef(false);
-  function resize(): void {
-    if (!hasPanned.current) setOpening(opening + 1);
-    onResize();
-  }
+  const [view, setView] = useState<MapView | null>(null);
 
   return (
-    <View style={[styles.frame, { height: heightPt }]}>
+    <View style={[styles.frame, { height: map.heightPt }]}>
       {hasHadPins && (
         <TrailMap
-          key={opening}
-          camera={isWaiting ? null : { extent }}
+          camera={isUserCamera || isWaiting ? null : { extent }}
           inset={{ top: coveredPt, right: space.xl }}
           overlays={[radius, traces, dots]}
           position={position}
-          onUserPan={() => (hasPanned.current = true)}
+          onUserPan={map.takeCamera}
+          onUserPanEnd={setView}
+        />
+      )}
+      {isUserCamera && view && isElsewhere(view, centre) && (
+        <Pill
+          icon="search"
+          label={t('search.home.searchArea')}
+          style={[styles.searchArea, { top: coveredPt + space.sm }]}
+          onPress={() => searchAround({ name: t('search.place.mapArea'), ...view.center })}
         />
       )}
       <RoundButton
@@ -79,7 +82,7 @@ export function ResultMap(props: Props): ReactElement {
         icon={isLarge ? 'contract' : 'expand'}
         label={t(isLarge ? 'search.home.shrink' : 'search.home.enlarge')}
         style={styles.resize}
-        onPress={resize}
+        onPress={map.toggleSize}
       />
     </View>
   );
@@ -93,5 +96,6 @@ const styles = StyleSheet.create({
     borderColor: palette.line,
     backgroundColor: palette.line,
   },
+  searchArea: { ...dropShadow, position: 'absolute', alignSelf: 'center' },
   resize: { position: 'absolute', right: space.sm, bottom: space.sm },
 });

@@ -1,3 +1,4 @@
+import type { Sort } from '@sentier/core/search/sort';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,24 +7,27 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Heading } from '../ui/Heading';
 import { Icon } from '../ui/Icon';
+import { SortControl } from './SortControl';
 
-export function ResultCount({
-  total,
-  radiusKm,
-  isSample,
-}: {
+interface CountProps {
   total: number;
   radiusKm: number;
+  sort: Sort;
   isSample: boolean;
-}): ReactElement {
+}
+
+export function ResultCount({ total, radiusKm, sort, isSample }: CountProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.summary}>
       <View style={styles.count}>
-        <Heading aria-live="polite">{t('search.routes', { count: total })}</Heading>
-        <AppText variant="small" tone="muted">
-          {t('search.home.order', { km: radiusKm })}
-        </AppText>
+        <View>
+          <Heading aria-live="polite">{t('search.routes', { count: total })}</Heading>
+          <AppText variant="caption" tone="muted">
+            {t('search.home.order', { km: radiusKm })}
+          </AppText>
+        </View>
+        <SortControl sort={sort} />
       </View>
       {isSample && (
         <View style={styles.sample}>
@@ -51,8 +55,14 @@ export function PinCount({ count, onShowAll }: { count?: number; onShowAll(): vo
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: space.xs },
-  count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  summary: { gap: space.xs, marginTop: -space.xs },
+  count: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   sample: { flexDirection: 'row', gap: space.xs },
   pin: { flexDirection: 'row', alignItems: 'center', marginVertical: -space.sm, marginRight: -space.md },
   fill: { flex: 1 },

@@ -1,5 +1,5 @@
 import { differsFromDefault } from '@sentier/core/search/criteria';
-import { FILTER_NAMES } from '@sentier/core/search/filters';
+import type { FilterName } from '@sentier/core/search/filters';
 import { countMatches, totalsByRadius } from '@sentier/core/search/facetCounts';
 import { relaxationsOf } from '@sentier/core/search/relaxations';
 import type { ReactElement } from 'react';
@@ -11,6 +11,7 @@ import { resetCriteria, useSearchStore } from '../../lib/search/store';
 import type { Origin } from '../../lib/search/useOrigin';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
+import { OutageCallout } from '../ui/OutageCallout';
 import { Page } from '../ui/Page';
 import { FilterGroup } from './FilterGroup';
 import { NearestArea } from './NearestArea';
@@ -18,6 +19,9 @@ import { PlaceBar } from './PlaceBar';
 import { RadiusControl } from './RadiusControl';
 import { ShowButton } from './ShowButton';
 import { Relaxations } from './Relaxations';
+
+/** "Loop only" is one of the shapes. */
+const GROUPS: FilterName[] = ['activity', 'difficulty', 'shape', 'length', 'duration', 'gain'];
 
 /** Every count here is worked out while rendering, from the place's facet counts: no tap waits for the server. */
 export function FilterForm({ origin, onEditPlace }: { origin: Origin; onEditPlace(): void }): ReactElement {
@@ -32,7 +36,7 @@ export function FilterForm({ origin, onEditPlace }: { origin: Origin; onEditPlac
     !centre && device.status !== 'locating' ? (
       <Button label={t('search.place.choose')} onPress={() => onEditPlace()} />
     ) : facetCounts?.length === 0 ? (
-      <NearestArea centre={centre} />
+      <NearestArea centre={centre} criteria={criteria} />
     ) : (
       <>
         {facetCounts && counts?.total === 0 && (
@@ -53,9 +57,7 @@ export function FilterForm({ origin, onEditPlace }: { origin: Origin; onEditPlac
       footer={footer}
     >
       <PlaceBar place={place} device={device} onPress={onEditPlace} />
-      {!isOnline && (
-        <Callout icon="cloud-offline-outline" title={t('common.offline')} text={t('common.offlineHint')} />
-      )}
+      <OutageCallout />
       {isOnline && error && !facetCounts && (
         <Callout intent="danger" text={explain(error)}>
           <Button kind="plain" label={t('common.retry')} onPress={() => refetch()} />
@@ -65,7 +67,7 @@ export function FilterForm({ origin, onEditPlace }: { origin: Origin; onEditPlac
         radiusKm={criteria.radiusKm}
         totals={facetCounts && totalsByRadius(facetCounts, criteria)}
       />
-      {FILTER_NAMES.map((name) => (
+      {GROUPS.map((name) => (
         <FilterGroup key={name} name={name} choices={criteria} counts={counts?.options[name]} />
       ))}
     </Page>

@@ -23,7 +23,7 @@ export function FilterGroup({ name, choices, counts }: Props): ReactElement {
   const columns = Math.min(options.length, useWindowDimensions().fontScale > LARGE_TEXT_SCALE ? 2 : 3);
   return (
     <View role="group" aria-label={title} style={styles.group}>
-      {options.length > 1 && <Heading>{title}</Heading>}
+      <Heading>{title}</Heading>
       <View style={styles.grid}>
         {options.map((option, i) => (
           <View key={option.value} style={[styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` }]}>

@@ -1,36 +1,30 @@
-import { MAX_PLACE_QUERY_CHARS, type SuggestedPlace } from '@sentier/core/api/places';
+import { MAX_PLACE_QUERY_CHARS } from '@sentier/core/api/places';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { askForLocation, canLocate } from '../../lib/location/access';
-import { usePlaceSuggestions } from '../../lib/search/requests';
 import { choosePlace, useSearchStore, type ChosenPlace } from '../../lib/search/store';
-import type { Origin } from '../../lib/search/useOrigin';
+import { releaseAnchor, type Origin } from '../../lib/search/useOrigin';
+import { useSuggestions } from '../../lib/search/useSuggestions';
+import { toChosenPlace } from '../../lib/search/wording';
 import { space } from '../../lib/theme';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
-import { EmptyState } from '../ui/EmptyState';
 import { Field } from '../ui/Field';
 import { Menu } from '../ui/Menu';
-import { Pending } from '../ui/Pending';
+import { openRoute, SuggestionList } from './SuggestionList';
 import { SuggestionRow } from './SuggestionRow';
 
-function toChosen(place: SuggestedPlace): ChosenPlace {
-  const { name, commune, postalCode, department, lat, lng, approximate } = place;
-  const detail = [postalCode, commune, department].filter(Boolean).join(' · ');
-  return { name, detail, lat, lng, approximate };
-}
-
-/** The place field with its suggestions, "Near me" and the recent places. */
+/** The search box with its suggestions, "Near me" and the recent places. */
 export function PlaceFinder({ origin, onDone }: { origin: Origin; onDone(): void }): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [isRefused, setRefused] = useState(false);
   const recent = useSearchStore((state) => state.recent);
-  const suggestions = usePlaceSuggestions(text, origin.centre);
+  const suggestions = useSuggestions(text, origin.centre);
 
   function choose(place: ChosenPlace | null): void {
+    if (!place) releaseAnchor();
     choosePlace(place);
     onDone();
   }
@@ -43,12 +37,12 @@ export function PlaceFinder({ origin, onDone }: { origin: Origin; onDone(): void
   // The suggestions on screen may still be those of the letter before.
   async function chooseBest(): Promise<void> {
     if (!text.trim()) return;
-    const [best] = (await suggestions.refetch({ cancelRefetch: false })).data ?? [];
-    if (best) choose(toChosen(best));
+    const { data } = await suggestions.query.refetch({ cancelRefetch: false });
+    const [place] = data?.items ?? [];
+    const [route] = data?.routes ?? suggestions.stored;
+    if (place) choose(toChosenPlace(place));
+    else if (route) openRoute(route);
   }
-
-  const rows = (places: ChosenPlace[], icon: 'location-outline' | 'time-outline'): ReactElement[] =>
-    places.map((place, i) => <SuggestionRow key={i} {...place} icon={icon} onPress={() => choose(place)} />);
 
   return (
     <>
@@ -85,24 +79,15 @@ export function PlaceFinder({ origin, onDone }: { origin: Origin; onDone(): void
               </Callout>
             )}
             {recent.length > 0 && (
-              <Menu title={t('search.place.recent')}>{rows(recent, 'time-outline')}</Menu>
+              <Menu title={t('search.place.recent')}>
+                {recent.map((place, i) => (
+                  <SuggestionRow key={i} {...place} icon="time-outline" onPress={() => choose(place)} />
+                ))}
+              </Menu>
             )}
           </>
-        ) : !suggestions.data ? (
-          <Pending query={suggestions} blocks={3} height={56} />
-        ) : suggestions.data.length === 0 ? (
-          <EmptyState
-            icon="search-outline"
-            title={t('search.place.none')}
-            hint={t('search.place.noneHint')}
-          />
         ) : (
-          <>
-            <Menu>{rows(suggestions.data.map(toChosen), 'location-outline')}</Menu>
-            <AppText variant="caption" tone="muted" centred>
-              {t('search.place.credit')}
-            </AppText>
-          </>
+          <SuggestionList suggestions={suggestions} onPlace={choose} />
         )}
       </ScrollView>
     </>

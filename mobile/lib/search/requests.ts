@@ -1,4 +1,4 @@
-import { suggestPlaces, type SuggestedPlace } from '@sentier/core/api/places';
+import { suggestPlaces } from '@sentier/core/api/places';
 import {
   findRoutes,
   getFacetCounts,
@@ -15,6 +15,7 @@ import type { Criteria } from '@sentier/core/search/criteria';
 import { decodePins, PIN_ROUNDING_M } from '@sentier/core/search/pins';
 import { maxAwayM } from '@sentier/core/search/radius';
 import { readFacetRows, type FacetCounts } from '@sentier/core/search/facetCounts';
+import type { Sort } from '@sentier/core/search/sort';
 import {
   skipToken,
   useInfiniteQuery,
@@ -31,7 +32,17 @@ import { callApi } from '../session/callApi';
 export const SEARCH_KEY = 'search';
 
 const FEW_ROUTES = 8;
+/** Reading a longer list again, page after page, would cost more than a changed rating is worth. */
+const MAX_PAGES_REFRESHED = 3;
 
+type QueryState = { state: { status: string; data: unknown } };
+
+export function isWorthRefreshing({ state }: QueryState): boolean {
+  const pageCount = (state.data as Partial<InfiniteData<unknown>> | null)?.pages?.length ?? 0;
+  return state.status === 'error' || pageCount <= MAX_PAGES_REFRESHED;
+}
+
+export type SuggestionQuery = UseQueryResult<ResponseOf<typeof suggestPlaces>>;
 export type RoutePages = UseInfiniteQueryResult<InfiniteData<ResponseOf<typeof findRoutes>>>;
 
 const at = ({ lat, lng }: Position): Position => ({ lat, lng });
@@ -47,11 +58,12 @@ export function useFacetCounts(centre: Position | null): UseQueryResult<FacetCou
     queryFn: query
       ? async ({ signal }) => readFacetRows((await callApi(getFacetCounts, { query }, { signal })).census)
       : skipToken,
+    structuralSharing: false,
   });
 }
 
-export function useRoutePages(centre: Position | null, criteria: Criteria): RoutePages {
-  const query = centre && matchesQuery(centre, criteria);
+export function useRoutePages(centre: Position | null, criteria: Criteria, sort: Sort): RoutePages {
+  const query = centre && { ...matchesQuery(centre, criteria), sort };
   return useInfiniteQuery({
     queryKey: [SEARCH_KEY, 'pages', query],
     queryFn: query
@@ -59,6 +71,8 @@ export function useRoutePages(centre: Position | null, criteria: Criteria): Rout
       : skipToken,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
+    refetchOnReconnect: isWorthRefreshing,
+    refetchOnWindowFocus: isWorthRefreshing,
   });
 }
 
@@ -100,21 +114,24 @@ export function useRoutesAtPin(
   });
 }
 
-export function useNearestArea(centre: Position | null): UseQueryResult<RouteArea | null> {
-  const query = centre ? at(centre) : {};
+export function useNearestArea(
+  centre: Position | null,
+  criteria: Criteria,
+): UseQueryResult<RouteArea | null> {
+  const query = { ...(centre && at(centre)), ...toCriteriaQuery(criteria) };
   return useQuery({
     queryKey: [SEARCH_KEY, 'nearest', query],
     queryFn: async ({ signal }) => (await callApi(getNearestArea, { query }, { signal })).area,
   });
 }
 
-export function usePlaceSuggestions(text: string, near: Position | null): UseQueryResult<SuggestedPlace[]> {
+export function useSuggestionQuery(text: string, near: Position | null): SuggestionQuery {
   const query = { q: text.trim(), ...(near && at(near)) };
   return useQuery({
-    queryKey: ['places', query],
-    queryFn: query.q
-      ? async ({ signal }) => (await callApi(suggestPlaces, { query }, { signal })).items
-      : skipToken,
+    queryKey: ['suggestions', query],
+    queryFn: query.q ? ({ signal }) => callApi(suggestPlaces, { query }, { signal }) : skipToken,
+    // A route that has just been published or withdrawn shows so in the next answer.
+    staleTime: 0,
     // The last suggestions stay while the next letter's are on their way.
     placeholderData: (previous) => (query.q ? previous : undefined),
   });

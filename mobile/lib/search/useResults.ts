@@ -1,29 +1,19 @@
 import type { FoundRoute } from '@sentier/core/api/search';
 import type { Position } from '@sentier/core/geo/sphere';
-import type { Criteria } from '@sentier/core/search/criteria';
 import { countMatches, type FacetCounts } from '@sentier/core/search/facetCounts';
-import { useQueryClient, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { SEARCH_KEY, useFacetCounts, usePins, useRoutePages, type RoutePages } from './requests';
+import { keepOrder } from './keepOrder';
+import {
+  isWorthRefreshing,
+  SEARCH_KEY,
+  useFacetCounts,
+  usePins,
+  useRoutePages,
+  type RoutePages,
+} from './requests';
 import { useSearchStore, type SearchState } from './store';
-
-/** Reading a longer list again, page after page, would cost more than a changed rating is worth. */
-const MAX_PAGES_REFRESHED = 3;
-const SLOW_AFTER_MS = 3_000;
-
-function useLasting(isOn: boolean, delayMs: number): boolean {
-  const [hasLasted, setLasted] = useState(false);
-  useEffect(() => {
-    if (!isOn) return undefined;
-    const timer = setTimeout(() => setLasted(true), delayMs);
-    return () => {
-      clearTimeout(timer);
-      setLasted(false);
-    };
-  }, [isOn, delayMs]);
-  return hasLasted;
-}
 
 /** The search as it stood when the screen was last in front, so that each tap on a filter costs Home no request. */
 export function useSearchWhileFocused(): SearchState {
@@ -44,27 +34,55 @@ export interface Results {
   total?: number;
   pins?: Position[];
   facetCounts: UseQueryResult<FacetCounts>;
-  /** The first page has been awaited for longer than a working network takes. */
-  isSlow: boolean;
+  /** The server now gives other routes, or another order, than `routes`. */
+  isOutdated: boolean;
+  loadMore(): void;
 }
 
-/** The list, the pins and the count of one search, read again when the screen comes back or when they disagree. */
-export function useResults(centre: Position | null, criteria: Criteria): Results {
-  const client = useQueryClient();
-  const pages = useRoutePages(centre, criteria);
-  const pins = usePins(centre, criteria);
-  const facetCounts = useFacetCounts(centre);
-
-  const counted = useMemo(
-    () => facetCounts.data && countMatches(facetCounts.data, criteria).total,
-    [facetCounts.data, criteria],
-  );
+/** The routes of the pages. While the list is being read, a refresh moves none of them. */
+function useListedRoutes(pages: RoutePages, listKey: string, isBeingRead: boolean) {
   // A route that is edited while the list is being paged can come twice.
-  const routes = useMemo(
+  const latest = useMemo(
     () => [
       ...new Map(pages.data?.pages.flatMap(({ items }) => items.map((route) => [route.id, route]))).values(),
     ],
     [pages.data],
+  );
+  const [shown, setShown] = useState({ listKey, latest, routes: latest });
+  const isHeld = isBeingRead && listKey === shown.listKey;
+  const routes = !isHeld ? latest : latest === shown.latest ? shown.routes : keepOrder(shown.routes, latest);
+  if (routes !== shown.routes || listKey !== shown.listKey) setShown({ listKey, latest, routes });
+  const isOutdated = routes.length !== latest.length || routes.some(({ id }, i) => id !== latest[i].id);
+  return { routes, isOutdated };
+}
+
+/** Gives the function that asks for the next page. The wish outlasts a refresh or a failure that is in its way. */
+function useLoadMore(pages: RoutePages): () => void {
+  const [wantedCursor, setWantedCursor] = useState<string | null>();
+  const cursor = pages.data?.pages.at(-1)?.nextCursor;
+  const { fetchNextPage } = pages;
+  const isDue = Boolean(cursor) && cursor === wantedCursor && !pages.isFetching && !pages.isError;
+  useEffect(() => {
+    if (isDue) void fetchNextPage();
+  }, [isDue, cursor, fetchNextPage]);
+  return () => setWantedCursor(cursor);
+}
+
+/** The list, the pins and the count of one search, read again when the screen comes back or when they disagree. */
+export function useResults(
+  centre: Position | null,
+  { criteria, sort }: Pick<SearchState, 'criteria' | 'sort'>,
+  isBeingRead: boolean,
+): Results {
+  const client = useQueryClient();
+  const pages = useRoutePages(centre, criteria, sort);
+  const pins = usePins(centre, criteria);
+  const facetCounts = useFacetCounts(centre);
+  const list = useListedRoutes(pages, JSON.stringify([centre, criteria, sort]), isBeingRead);
+
+  const counted = useMemo(
+    () => facetCounts.data && countMatches(facetCounts.data, criteria).total,
+    [facetCounts.data, criteria],
   );
   const listed = pages.data?.pages.at(-1)?.total;
 
@@ -82,21 +100,19 @@ export function useResults(centre: Position | null, criteria: Criteria): Results
   // What was done on another screen, such as a review or an approval, shows on the way back.
   useFocusEffect(
     useCallback(() => {
-      const isShort = (data: unknown): boolean =>
-        ((data as Partial<InfiniteData<unknown>> | null)?.pages?.length ?? 0) <= MAX_PAGES_REFRESHED;
       void client.invalidateQueries(
-        { queryKey: [SEARCH_KEY], predicate: ({ state }) => isShort(state.data) },
+        { queryKey: [SEARCH_KEY], predicate: isWorthRefreshing },
         { cancelRefetch: false },
       );
     }, [client]),
   );
 
   return {
+    ...list,
     pages,
-    routes,
     total: listed ?? counted,
     pins: pins.data,
     facetCounts,
-    isSlow: useLasting(pages.isLoading, SLOW_AFTER_MS),
+    loadMore: useLoadMore(pages),
   };
 }

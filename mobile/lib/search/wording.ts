@@ -1,6 +1,9 @@
+import type { SuggestedPlace, SuggestedRoute } from '@sentier/core/api/places';
 import { boundsOf, type Band, type FilterOption } from '@sentier/core/search/filters';
 import type { Relaxation } from '@sentier/core/search/relaxations';
 import { i18n } from '../i18n';
+import { distanceText, durationText } from '../i18n/units';
+import type { ChosenPlace } from './store';
 
 const MIN_PER_HOUR = 60;
 
@@ -38,4 +41,18 @@ export function relaxationText({ dropped, isWider, criteria }: Relaxation): stri
     .join(', ');
   const form = dropped.length === 0 ? 'wider' : isWider ? 'both' : 'drop';
   return i18n.t(`search.relaxations.${form}`, { filters, km: criteria.radiusKm });
+}
+
+const joined = (parts: (string | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
+/** A commune shows its postal code. Any other place shows its kind, and its commune. */
+export function toChosenPlace(place: SuggestedPlace): ChosenPlace {
+  const { name, kind, commune, postalCode, department, departmentCode, lat, lng, approximate } = place;
+  const near = commune && i18n.t('search.place.near', { commune, departmentCode });
+  const parts = kind === 'commune' ? [postalCode, department] : [i18n.t(`search.place.kinds.${kind}`), near];
+  return { name, detail: joined(parts), lat, lng, approximate };
+}
+
+export function routeDetailText({ activity, distanceM, durationMin }: SuggestedRoute): string {
+  return joined([i18n.t(`route.activity.${activity}`), distanceText(distanceM), durationText(durationMin)]);
 }

@@ -1,6 +1,13 @@
 import { ANY_ROUTE } from '@sentier/core/search/criteria';
 import { storeValue } from '../../storage/keyValueStore';
-import { changeCriteria, choosePlace, restoreSearch, toggleOption, useSearchStore } from '../store';
+import {
+  changeCriteria,
+  choosePlace,
+  chooseSort,
+  restoreSearch,
+  toggleOption,
+  useSearchStore,
+} from '../store';
 
 const place = (name) => ({ name, lat: 45, lng: 6 });
 
@@ -10,15 +17,18 @@ async function restart() {
   return useSearchStore.getState();
 }
 
-test('the place, the filters and the five latest places survive a restart', async () => {
+test('the place, the filters, the order and the five latest places survive a restart', async () => {
   for (const name of ['A', 'B', 'C', 'D', 'E', 'F', 'D']) choosePlace(place(name));
-  toggleOption({ name: 'loop', value: 'true' });
+  toggleOption({ name: 'shape', value: 'one_way' });
   toggleOption({ name: 'gain', value: '900-' });
   changeCriteria((criteria) => ({ ...criteria, radiusKm: 55 }));
+  chooseSort('rating');
   expect(await restart()).toEqual({
+    sort: 'rating',
+    placeChoices: 0,
     place: place('D'),
     recent: ['D', 'F', 'E', 'C', 'B'].map(place),
-    criteria: { ...ANY_ROUTE, loop: ['true'], gain: ['900-'], radiusKm: 55 },
+    criteria: { ...ANY_ROUTE, shape: ['one_way'], gain: ['900-'], radiusKm: 55 },
   });
 });
 
@@ -30,4 +40,16 @@ test('stored filters that the server would refuse are dropped, and the place sta
 test('an unreadable stored search leaves the default one', async () => {
   await storeValue('search', { place: { name: 'A' }, recent: 3 });
   expect(await restart()).toEqual(useSearchStore.getInitialState());
+});
+
+test('the "loop only" that 0.1.0 stored becomes the shape', async () => {
+  await storeValue('search', {
+    place: null,
+    recent: [],
+    query: { radiusKm: 30, loop: 'true', activity: 'hike' },
+  });
+  expect(await restart()).toMatchObject({
+    sort: 'nearest',
+    criteria: { loop: [], shape: ['loop'], activity: ['hike'] },
+  });
 });
