@@ -3,9 +3,9 @@ import type { ActivityKind } from '@sentier/core/route/model';
 import pLimit from 'p-limit';
 import type { Services } from '../services';
 import { ImportLog, type ImportCounts, type RouteLocation } from './importLog';
-import { prepareImport, sourceKeyOf } from './prepareImport';
+import { prepareImport, queuedRouteOf, sourceKeyOf } from './prepareImport';
 import { openSourceFile } from './sourceFile';
-import { InvalidRouteError, type FieldNames, type SourceEntry, type SourceRoute } from './sourceRoute';
+import { InvalidRouteError, type FieldNames, type SourceEntry } from './sourceRoute';
 import { RouteStore, type ImportedRoute, type StoreOptions } from './store';
 
 interface ImportOptions extends StoreOptions {
@@ -23,19 +23,10 @@ interface Pending {
 }
 
 /** A batch is one transaction, short enough for a running server's writes not to notice the wait. */
-const BATCH = { routes: 100, bytes: 10_000_000 };
+const BATCH = { routes: 100, bytes: 2_500_000 };
 /** Enough to keep the terrain's and the paths' threads busy. */
-const ROUTES_AT_ONCE = 32;
-const BYTES_PER_POINT = 100;
+const ROUTES_AT_ONCE = 16;
 const PROGRESS_EVERY_MS = 2000;
-
-function bytesOf({ parts, ...fields }: SourceRoute): number {
-  const texts = Object.values(fields).flat().map(String);
-  return (
-    parts.reduce((sum, part) => sum + part.length * BYTES_PER_POINT, 0) +
-    texts.reduce((sum, text) => sum + text.length, 0)
-  );
-}
 
 /** Imports route files. Each refusal is reported with its reason, and stops nothing else. */
 export async function importFiles(
@@ -80,12 +71,13 @@ export async function importFiles(
     const source = entry.read();
     location.title = source.title ||= fallbackTitle;
     source.credit ||= options.credit ?? '';
-    batchBytes += bytesOf(source);
     // An ID that a file gives to several routes identifies none but the first.
     const key = sourceKeyOf(source);
     if (keysInFile.has(key)) source.id = '';
     keysInFile.add(key);
-    return limit(prepareImport, services, source, location.file, options.activityFor(location.file));
+    const route = queuedRouteOf(source, location.file, options.activityFor(location.file));
+    batchBytes += route.sizeBytes;
+    return limit(prepareImport, services, route);
   }
 
   for (const [index, file] of files.entries()) {

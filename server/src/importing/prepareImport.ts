@@ -2,10 +2,13 @@ import { createHash } from 'node:crypto';
 import path from 'node:path';
 import { difficultyFor } from '@sentier/core/route/figures';
 import type { ActivityKind } from '@sentier/core/route/model';
-import { prepareRoute } from '../catalog/prepare';
+import type { ImportWarning } from '@sentier/core/route/sourceInfo';
+import { prepareRoute, type RouteFields } from '../catalog/prepare';
+import { packTrace } from '../catalog/traceBytes';
 import type { RouteContent } from '../catalog/write';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
+import type { RouteIdentity } from './identity';
 import { quoted } from './messages';
 import { plainLine } from './plainText';
 import { rawRouteOf } from './rawRoute';
@@ -53,33 +56,51 @@ function hashOf(content: RouteContent): string {
     .digest('base64');
 }
 
-/** Works out all that is stored of a route. Throws an `InvalidRouteError` where the route is at fault. */
-export async function prepareImport(
-  services: Services,
+/** A route between its file and the catalog. Its line is packed, so that a queue of them is little work for the collector. */
+export interface QueuedRoute {
+  raw: RouteFields & { line: Float64Array };
+  identity: Omit<RouteIdentity, 'distanceM' | 'contentHash'>;
+  warnings: ImportWarning[];
+  statedAscent: string;
+  sizeBytes: number;
+}
+
+/** Throws an `InvalidRouteError`. */
+export function queuedRouteOf(
   source: SourceRoute,
   file: string,
   fallbackActivity?: ActivityKind,
-): Promise<ImportedRoute> {
-  const { warnings, ...raw } = rawRouteOf(source, fallbackActivity);
-  const prepared = await prepareRoute(services, raw).catch((error) => {
-    if (!(error instanceof Refusal) || error.status >= 500) throw error;
-    if (error.code !== 'no_elevation' || !source.ascent) throw new InvalidRouteError(error.message);
-    const mismatch = warnings.find(({ code }) => code === 'length_mismatch');
-    const cause =
-      mismatch?.message ?? `Its ascent, ${quoted(source.ascent)}, is not a clear number of metres`;
-    throw new InvalidRouteError(`It has no elevation, and the region's terrain does not cover it. ${cause}`);
-  });
-  const content = { ...prepared, warnings };
-  const contentHash = hashOf(content);
+): QueuedRoute {
+  const { warnings, line, ...fields } = rawRouteOf(source, fallbackActivity);
+  const raw = { ...fields, line: packTrace(line) };
   const identity = {
     sourceId: source.id.slice(0, MAX_KEY_CHARS).replaceAll('\0', '') || null,
     producer: keyOf(source.producer),
     fileName: path.basename(file),
     title: keyOf(source.title),
-    startLat: raw.line[0].lat,
-    startLng: raw.line[0].lng,
-    distanceM: content.distanceM,
-    contentHash,
+    startLat: line[0]?.lat,
+    startLng: line[0]?.lng,
   };
-  return { identity, content: { ...content, contentHash } };
+  const sizeBytes = raw.line.byteLength + raw.description.length;
+  return { raw, identity, warnings, statedAscent: source.ascent && quoted(source.ascent), sizeBytes };
+}
+
+/** Works out all that is stored of a route. Throws an `InvalidRouteError` where the route is at fault. */
+export async function prepareImport(
+  services: Services,
+  { raw, identity, warnings, statedAscent }: QueuedRoute,
+): Promise<ImportedRoute> {
+  const prepared = await prepareRoute(services, raw).catch((error) => {
+    if (!(error instanceof Refusal) || error.status >= 500) throw error;
+    if (error.code !== 'no_elevation' || !statedAscent) throw new InvalidRouteError(error.message);
+    const mismatch = warnings.find(({ code }) => code === 'length_mismatch');
+    const cause = mismatch?.message ?? `Its ascent, ${statedAscent}, is not a clear number of metres`;
+    throw new InvalidRouteError(`It has no elevation, and the region's terrain does not cover it. ${cause}`);
+  });
+  const content = { ...prepared, warnings };
+  const contentHash = hashOf(content);
+  return {
+    identity: { ...identity, distanceM: content.distanceM, contentHash },
+    content: { ...content, contentHash },
+  };
 }
