@@ -5,7 +5,8 @@ import { readExtract, type Extract } from './extracts';
 import { buildPathGraph, buildPaths } from './paths';
 import type { Report } from './progress';
 import { availableResources, checkResources } from './resources';
-import { checkSeaSource, findSource, seaShapefile, type Source } from './sources';
+import { checkSeaSource, seaShapefile } from './sea';
+import { findSource, type Source } from './sources';
 import { buildTerrain, checkTerrainSource, isReadByRange } from './terrain';
 import { Workspace } from './workspace';
 
@@ -16,6 +17,8 @@ export interface RegionSources<T = string> {
 }
 
 const OUTPUT_NAME = /^(paths\.osm\.pbf|terrain\.mbtiles)$/;
+/** A shapefile is up to this many times the size of its zip. */
+const ZIP_RATIO = 2;
 const NO_SEA_WARNING =
   'Warning: this region has a coast, and its map will show the sea as land. Run the command again with ' +
   '--sea https://osmdata.openstreetmap.de/download/water-polygons-split-4326.zip';
@@ -39,10 +42,11 @@ async function runSteps(
   { osm, terrain, sea }: RegionSources<Source>,
 ): Promise<string[]> {
   const downloads = [...osm, terrain, sea].filter((one) => one?.remote && !isReadByRange(one));
+  const unpackedBytes = sea?.extension === '.zip' ? ZIP_RATIO * sea.sizeBytes : 0;
   const { isLowOnMemory } = checkResources(
     {
       extractBytes: osm.map(({ sizeBytes }) => sizeBytes),
-      downloadBytes: downloads.reduce((sum, one) => sum + (one?.sizeBytes ?? 0), 0),
+      downloadBytes: downloads.reduce((sum, one) => sum + (one?.sizeBytes ?? 0), unpackedBytes),
     },
     availableResources(workspace.folder),
   );

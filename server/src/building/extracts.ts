@@ -37,7 +37,10 @@ async function scan(file: string): Promise<Omit<Extract, 'file'>> {
   if (tiles.size === 0) throw new Error('it holds no nodes');
 
   const headerBox = await runProgram('osmium', ['fileinfo', '--get=header.boxes', ...pbfInput(file)]);
-  const stated = headerBox.match(/-?[\d.]+/g)?.map(Number) as Extent | undefined;
+  const stated = headerBox
+    .match(/-?[\d.]+/g)
+    ?.slice(0, 4)
+    .map(Number) as Extent | undefined;
   let hasCoast = false;
   const coastline = ['tags-filter', '--omit-referenced', ...pbfInput(file), 'w/natural=coastline'];
   for await (const lines of readOpl(coastline)) hasCoast ||= lines.length > 0;

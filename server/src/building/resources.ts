@@ -1,4 +1,5 @@
 import { lstatSync, readdirSync, statfsSync } from 'node:fs';
+import { freemem } from 'node:os';
 import path from 'node:path';
 import { formatBytes } from './progress';
 
@@ -10,6 +11,7 @@ export interface Resources {
 export interface BuildSize {
   /** The size of each extract. */
   extractBytes: number[];
+  /** What is downloaded or unpacked. */
   downloadBytes: number;
 }
 
@@ -32,7 +34,9 @@ export function availableResources(workFolder: string): Resources {
   const heldBytes = readdirSync(workFolder, { recursive: true, encoding: 'utf8' })
     .map((entry) => lstatSync(path.join(workFolder, entry)).size)
     .reduce((sum, size) => sum + size, 0);
-  return { diskBytes: bavail * bsize + heldBytes, memoryBytes: process.availableMemory() };
+  // `process.availableMemory` counts a container's file cache as used.
+  const memoryBytes = Math.min(freemem(), process.constrainedMemory() || Infinity);
+  return { diskBytes: bavail * bsize + heldBytes, memoryBytes };
 }
 
 /** Throws unless the build fits. Tells whether it fits only with tilemaker's working data on disk. */

@@ -47,6 +47,8 @@ const USUAL_NAMES: Record<Field | 'producer' | 'licence' | 'link', string[]> = {
 };
 /** These name the activity in what OpenStreetMap and GPX converters export, and other things elsewhere. */
 const LOOSE_ACTIVITY_NAMES = ['route', 'type'];
+/** Such an export writes one word, and not one for a kind of path. */
+const ACTIVITY_CODE = /^(?!(sentier|trail|pr|grp?)$)[a-z_;]+$/i;
 const MAX_NAME_CHARS = 64;
 
 type SourceFields = Omit<SourceRoute, 'parts' | 'recorded' | 'warnings'>;
@@ -97,7 +99,9 @@ export function readProperties(
     title: first('title'),
     description: all('description'),
     advice: all('advice').join('\n\n'),
-    activity: first('activity') || (LOOSE_ACTIVITY_NAMES.map(named).find(parseActivity) ?? ''),
+    activity:
+      first('activity') ||
+      (LOOSE_ACTIVITY_NAMES.map(named).find((text) => ACTIVITY_CODE.test(text) && parseActivity(text)) ?? ''),
     difficulty: all('difficulty'),
     ascent: isUnmeasured && first('ascent') === '0' ? '' : first('ascent'),
     descent: first('descent'),

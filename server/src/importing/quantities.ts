@@ -3,6 +3,8 @@ import { foldText } from './vocabulary';
 const MAX_QUANTITY_CHARS = 200;
 const MAX_CLIMB_M = 500_000;
 const M_PER_UNIT: Record<string, number> = { m: 1, km: 1000, mi: 1609.344 };
+/** Less is a blank, or a length in degrees from a GIS. */
+const MIN_STATED_LENGTH_M = 400;
 const MIN_PER_DAY = 24 * 60;
 /** A bare number is hours, as in the national schema, unless it is this large and a likely time in minutes. */
 const MIN_BARE_MINUTES = 10;
@@ -26,10 +28,10 @@ export function parseMetres(text: string): number | null {
 export function parseLengthM(text: string, drawnM: number): number | null {
   const [, digits, unit] = /^(\d+(?:[.,]\d+)?)(km|mi|m)?(?:s|les?|etres?|eters?)?$/.exec(compact(text)) ?? [];
   const amount = Number(digits?.replace(',', '.'));
-  if (!(amount > 0)) return null;
-  // "12,500 m" is not twelve and a half metres.
-  if (unit && unit !== 'm') return amount * M_PER_UNIT[unit];
-  return amount * Math.sqrt(M_PER_UNIT.km) < drawnM ? amount * M_PER_UNIT.km : amount;
+  const isKm = amount * Math.sqrt(M_PER_UNIT.km) < drawnM;
+  // "m" is held against the trace too: "12,500 m" is not twelve and a half metres.
+  const lengthM = amount * M_PER_UNIT[unit && unit !== 'm' ? unit : isKm ? 'km' : 'm'];
+  return lengthM >= MIN_STATED_LENGTH_M ? lengthM : null;
 }
 
 /** Reads "2h40", "02:40", "PT2H40M", "90 min", "2 jours" and "1.5". Null where it is no time for `lengthM`. */

@@ -134,6 +134,25 @@ test('addresses give a region that serves, and a failed update leaves it whole a
   expect(tiles.some(({ data }) => layersOf(data).water)).toBe(true);
 });
 
+test('terrain that stops halfway asks only for the tiles that it lacks', async () => {
+  const workspace = new Workspace(folderWith(), () => {});
+  const planet = readFileSync(writePmtiles(path.join(folderWith(), 'planet'), await planetTiles('mapbox')));
+  const { behaviour, requests, urlOf, close } = await startFileServer({ 'planet.pmtiles': planet });
+  onTestFinished(() => void [close(), workspace.close()]);
+  const covered = Array.from({ length: 100 }, (_, i) => tileAt(onPlan([3000 * (i % 10), 300 * i]), 13));
+  const source = await findSource(urlOf('planet.pmtiles'));
+  const tileBytes = (await planetTiles('mapbox'))[0].data.length;
+  const tilesSent = () => requests.filter(({ length }) => length === tileBytes).length;
+
+  behaviour.refuses = () => tilesSent() >= 30;
+  await expect(buildTerrain(workspace, source, covered)).rejects.toThrow('403');
+  behaviour.refuses = () => false;
+  const { tiles } = readMbtiles(await buildTerrain(workspace, source, covered));
+  // Each run reads one tile for its encoding, and up to six are lost on the way.
+  expect(tiles.length).toBeGreaterThan(40);
+  expect(tilesSent()).toBeLessThanOrEqual(tiles.length + 8);
+});
+
 test('of extracts that overlap, the later version is kept', async () => {
   const { inDir, region, build } = await setUp();
   const terrain = writeMbtiles(inDir('terrain.mbtiles'), await planetTiles('mapbox'));
@@ -170,6 +189,8 @@ test('each wrong source, a second build and a missing program are named, and not
     /is not terrain/,
   );
   expect(await failure(osm, elsewhere, '--sea', osm)).toMatch(/--sea takes a \.shp/);
+  writeFileSync(inDir('mercator.zip'), seaZip([0, 5e6, 4e5, 6e6]));
+  expect(await failure(osm, elsewhere, '--sea', inDir('mercator.zip'))).toMatch(/is not in degrees/);
 
   const other = new Workspace(region, () => {});
   expect(await failure(osm, elsewhere).finally(() => other.close())).toMatch(/Another build is at work/);

@@ -63,6 +63,7 @@ describe("the file's activity wins over --activity hike", () => {
   test('as a route tag, a word or a number of Strava', async () => {
     expect((await read({ activity: undefined, route: 'bicycle' })).activity).toBe('cycle');
     expect((await read({ activity: undefined, route: { label: 'Traversée' } })).activity).toBe('hike');
+    expect((await read({ activity: undefined, route: 'Route de la Margeride' })).activity).toBe('hike');
     expect((await typed('18')).activity).toBe('cycle');
     for (const type of ['7', 'roller_skiing', 'IceSkate'])
       await expect(typed(type)).rejects.toThrow('neither a hike nor a ride');

@@ -93,6 +93,7 @@ test.each([
   ['900', 900],
   ['30', 30_000],
   ['0', 0],
+  ['0.083', 0],
   ['long', 0],
 ])('a length of "%s" beside a trace of 8 km is %s m', (text, lengthM) => {
   expect(Math.round(parseLengthM(text, 8000))).toBe(lengthM);
