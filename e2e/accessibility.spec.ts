@@ -60,7 +60,7 @@ for (const { words: w, locale, viewport } of PHONES) {
       await inspect(page, 'simulation', shown(page, opening(w.walk.guidance.remaining)));
       await button(page, w.walk.guidance.stop).click();
       await button(page, w.walk.stopping.endSimulation).click();
-      await inspect(page, 'simulation-summary', shown(page, w.walk.summary.simulated));
+      await inspect(page, 'simulation-summary', shown(page, w.activities.summary.simulated));
     });
 
     test('a guest with no location searches, reads and downloads', async ({ page, context, server }) => {
@@ -162,9 +162,9 @@ for (const { words: w, locale, viewport } of PHONES) {
       await button(page, w.walk.guidance.stop).click();
       await inspect(page, 'stop-question', dialog(page));
       await button(page, w.walk.stopping.save).click();
-      await inspect(page, 'summary', button(page, w.walk.summary.review));
+      await inspect(page, 'summary', button(page, w.activities.summary.review));
 
-      await button(page, w.walk.summary.review).click();
+      await button(page, w.activities.summary.review).click();
       await choice(page, 'radio', /^5/).click();
       const chooser = page.waitForEvent('filechooser');
       await button(page, w.photos.add).click();
@@ -172,7 +172,7 @@ for (const { words: w, locale, viewport } of PHONES) {
       await (await chooser).setFiles({ name: 'view.jpg', mimeType: 'image/jpeg', buffer });
       await inspect(page, 'review-editor', button(page, opening(w.photos.remove)));
       await button(page, w.reviews.publish).click();
-      await expect(button(page, w.walk.summary.done)).toBeVisible();
+      await expect(button(page, w.activities.summary.done)).toBeVisible();
       await page.goto(`/route/${route.id}`);
       await expect(page.getByTestId('review')).toHaveCount(2);
       await reveal(heading(page, w.reviews.title));

@@ -43,7 +43,7 @@ const SCREENS = [
   ['route/[id]', '/route/lake', 'By the water'],
   ['search', '/search', 'Difficulty'],
   ['sign-in', '/sign-in', 'Lake'],
-  ['summary/[id]', '/summary/gone', 'not on this phone'],
+  ['summary/[id]', '/summary/gone', 'Your outing'],
 ];
 
 // Compiled here, where no test's time limit runs.
