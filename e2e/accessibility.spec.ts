@@ -19,6 +19,7 @@ const PHONES = [
 ];
 const PARIS = { lat: 48.8566, lng: 2.3522 };
 const LAKE = 'Tour du lac des Mirages';
+const RIDGE = 'Dent de la Licorne';
 const LONG_TITLE = 'Des granges de Saint-Exemple-sous-Chimère au belvédère des Contes, par le haut';
 const LONG_NAME = 'Marie-Bénédicte de La Rochefoucauld';
 
@@ -57,7 +58,7 @@ for (const { words: w, locale, viewport } of PHONES) {
       await button(page, w.detail.start).click();
       await inspect(page, 'prestart', button(page, w.walk.prestart.simulate));
       await button(page, w.walk.prestart.simulate).click();
-      await inspect(page, 'simulation', shown(page, opening(w.walk.guidance.remaining)));
+      await inspect(page, 'simulation', shown(page, w.walk.figures.remaining));
       await button(page, w.walk.guidance.stop).click();
       await button(page, w.walk.stopping.endSimulation).click();
       await inspect(page, 'simulation-summary', shown(page, w.activities.summary.simulated));
@@ -90,9 +91,12 @@ for (const { words: w, locale, viewport } of PHONES) {
       await page.goto(`/route/${(await listedRoute(server, LAKE)).id}`);
       await inspect(page, 'detail-no-location', shown(page, w.detail.startBlocked));
       await button(page, opening(w.downloads.offer.route)).click();
-      await inspect(page, 'detail-downloaded', shown(page, opening(w.downloads.ready)));
+      await inspect(page, 'detail-downloaded', shown(page, opening(w.downloads.status.whole)));
       await button(page, w.detail.map.open).click();
       await inspect(page, 'full-map', button(page, w.detail.map.close));
+      await button(page, w.map.legend).click();
+      await inspect(page, 'legend', dialog(page));
+      await page.keyboard.press('Escape');
       await button(page, w.detail.map.close).click();
       await back(page);
 
@@ -112,6 +116,10 @@ for (const { words: w, locale, viewport } of PHONES) {
       await button(page, w.account.signUp).click();
       await inspect(page, 'sign-up-errors', shown(page, w.common.check.required));
 
+      await page.goto(`/route/${(await listedRoute(server, RIDGE)).id}`);
+      await inspect(page, 'detail-hazard', heading(page, RIDGE));
+      await reveal(heading(page, w.detail.profile.title));
+      await inspect(page, 'detail-ground', heading(page, w.detail.profile.title));
       await page.goto('/nowhere');
       await inspect(page, 'missing-page', heading(page, w.common.missingPage.title));
       await cutNetwork(page);
@@ -147,6 +155,13 @@ for (const { words: w, locale, viewport } of PHONES) {
       await button(page, w.walk.prestart.go).click();
       await walker.walk(route.geometry, { toM: 1500 });
       await inspect(page, 'guidance', button(page, w.walk.guidance.pause));
+      const details = button(page, new RegExp(w.walk.sheet.details));
+      await details.click();
+      await inspect(page, 'guidance-ahead', shown(page, w.walk.sheet.nextTurns));
+      await details.click();
+      await button(page, /^SOS/).click();
+      await inspect(page, 'emergency', shown(page, w.walk.emergency.decimal));
+      await back(page);
       const astray = [300, 310].map((awayM) => travel(route.start, 200, awayM));
       await walker.wait(1800);
       await walker.walk(astray);
@@ -157,7 +172,7 @@ for (const { words: w, locale, viewport } of PHONES) {
       await inspect(page, 'paused', button(page, w.walk.guidance.resume));
       await walker.stored();
       await page.goto('/favorites');
-      await inspect(page, 'favorites', cardOf(page, LAKE).getByText(w.route.downloadedWithoutMap));
+      await inspect(page, 'favorites', cardOf(page, LAKE).getByText(w.downloads.tag.none));
       await button(page, new RegExp(w.walk.bar.interrupted)).click();
       await button(page, w.walk.guidance.stop).click();
       await inspect(page, 'stop-question', dialog(page));
@@ -182,6 +197,8 @@ for (const { words: w, locale, viewport } of PHONES) {
 
       await page.goto('/history');
       await inspect(page, 'history', shown(page, LAKE));
+      await page.goto('/password');
+      await inspect(page, 'password', page.getByRole('textbox'));
       await page.goto('/profile');
       await inspect(page, 'profile', shown(page, w.activities.pointsEarned));
       await reveal(button(page, w.account.menu.delete));
@@ -229,14 +246,20 @@ for (const { words: w, locale, viewport } of PHONES) {
 
       await page.goto('/moderation');
       await inspect(page, 'queue', cardOf(page, LONG_TITLE));
+      await button(page, w.moderation.filter.title).click();
+      await inspect(page, 'queue-filters', dialog(page));
+      await button(page, w.common.close).last().click();
       await cardOf(page, LONG_TITLE).getByRole('link').click();
       await inspect(page, 'submission', button(page, w.moderation.approve));
+      await button(page, w.moderation.correct).click();
+      await inspect(page, 'correction', dialog(page));
+      await button(page, w.common.cancel).click();
       await button(page, w.moderation.reject).click();
       await inspect(page, 'reject', field(page, w.moderation.fields.reason));
       await page.goto('/moderation');
-      await choice(page, 'radio', w.moderation.queues.reviews).click();
+      await choice(page, 'radio', w.moderation.reviewQueues.flagged).click();
       await inspect(page, 'flagged-reviews', button(page, w.moderation.review.keep));
-      await choice(page, 'radio', w.moderation.queues.hidden).click();
+      await choice(page, 'radio', opening(w.moderation.queues.hidden)).click();
       await inspect(page, 'queue-empty', heading(page, w.moderation.empty));
     });
   });

@@ -44,14 +44,37 @@ export async function faultsOf(page) {
   return page.evaluate(findFaults, [WCAG_A_AND_AA, TOUCH_PT]);
 }
 
-/** Waits for `landmark`, then expects no fault. With `SCREENSHOTS=folder`, it also saves a picture of the screen there. */
+/** Runs in the page. A browser has no text size setting, so each text grows by what its own props allow on a phone. */
+function enlargeText() {
+  const rules = [...document.querySelectorAll('[dir], input, textarea')].flatMap((element, i) => {
+    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+    const props = {};
+    for (let depth = 0; fiber && depth < 4; depth++, fiber = fiber.return)
+      for (const name of ['allowFontScaling', 'maxFontSizeMultiplier'])
+        props[name] ??= fiber.memoizedProps?.[name];
+    if (props.allowFontScaling === false) return [];
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    const scaled = (size) => `calc(${size} * ${props.maxFontSizeMultiplier ?? 2}) !important`;
+    element.dataset.text = i;
+    return `[data-text="${i}"] { font-size: ${scaled(fontSize)}; line-height: ${scaled(lineHeight)} }`;
+  });
+  return document.head.appendChild(
+    Object.assign(document.createElement('style'), { textContent: rules.join('') }),
+  );
+}
+
+/** Waits for `landmark`, then expects no fault. `SCREENSHOTS=folder` saves pictures, also with the largest text. */
 export async function inspect(page, name, landmark) {
   await expect(landmark.first(), name).toBeVisible();
   // A screen that is still fading in or being laid out is looked at again.
   await expect.soft.poll(() => faultsOf(page), name).toEqual([]);
   if (!process.env.SCREENSHOTS) return;
+  const { width } = page.viewportSize();
+  const save = (folder) =>
+    page.screenshot({ path: path.join(process.env.SCREENSHOTS, folder, `${name}.png`) });
   await mapsDrawn(page);
-  await page.screenshot({
-    path: path.join(process.env.SCREENSHOTS, String(page.viewportSize().width), `${name}.png`),
-  });
+  await save(`${width}`);
+  const style = await page.evaluateHandle(enlargeText);
+  await save(`${width}-large`);
+  await style.evaluate((element) => element.remove());
 }
