@@ -41,23 +41,23 @@ export interface Move {
   biasSamples: number;
   /** The walker was off the route in between. */
   hasLeft: boolean;
-  /** The direction that the walker may yet take up again, while a turn-back is in doubt. */
-  resumable: TravelDirection | null;
+  /** The leader, while its turn-back is in doubt. */
+  doubted: Hypothesis | null;
 }
 
 const DIRECTIONS = [1, -1] as const;
 /** Priors: most walkers set off within `nearEndM` of the start, in the drawn direction. */
 const INITIAL_COST = { reverse: 1, midway: 2, atFinish: 3, nearEndM: 50 };
 /** Turning back is rare, less so on returning to the route or from a wrong fork. A slip of `slipSigmas` costs as much. */
-const TURN_BACK = { cost: 6, returningCost: 3, resumingCost: 2, slipSigmas: 5.5 };
+const TURN_BACK = { cost: 6, returningCost: 3, resumingCost: 3, slipSigmas: 5.5 };
 /** Drift at rest pushes the furthest point ahead, so it creeps back. */
 const SLIP_FADE_MPS = 0.1;
-/** Few walkers rejoin the route behind where they left it. */
-const REJOIN_BEHIND_COST = 1;
+/** Few walkers go back to an earlier stretch and then on again: fewer still without leaving the route. */
+const GO_BACK_COST = { rejoining: 1, cutting: 4 };
 /** Most walks on a loop end where it closes. */
 const LAP_COST = 3;
-/** Skipped route costs in proportion up to `shortM`, then by its logarithm: 150 m costs as much as turning back. */
-const SKIP = { mPerCost: 10, shortM: 40, longWeight: 1.5 };
+/** Skipped route costs in proportion up to `shortM`, then by its logarithm: 100 m costs as much as turning back. */
+const SKIP = { mPerCost: 10, shortM: 40, longWeight: 2.2 };
 /** The route covered in one move is between these multiples of the chord, since paths bend and fixes stray. */
 const ROUTE_PER_CHORD = { min: 0.9, max: 1.2 };
 /** A move is expected at the recent pace, within `sigmas` and a `share` of it. The cap allows for rests. */
@@ -70,10 +70,11 @@ const STALL = { slackM: 1.5, maxCost: 1 };
 const REMEMBERED_SAMPLES = 10;
 /** A bias is usually under `usualM`. The first fix gives `firstShare` of it, and a later one at most `maxStepSigmas`. */
 const BIAS = { usualM: 7, firstShare: 0.6, maxStepSigmas: 1.5 };
+/** A residual this small costs nothing, since the trace has an error too. */
+const FREE_SIGMAS = 0.5;
 /** Beyond this a cost grows in a straight line (Huber loss), so that outliers do not decide. */
-const OUTLIER_SIGMAS = 2;
-/** The latest fix counts at once, as this share of a sample, before the walker has covered any ground from it. */
-const LATEST_FIX_WEIGHT = 0.3;
+const OUTLIER_SIGMAS = 3;
+
 /** The beam holds three turn-backs. The counts bound the work where a route laps itself many times. */
 const BEAM = { cost: 18, hypotheses: 12, nearestCandidates: 6 };
 
@@ -115,24 +116,25 @@ function huberLoss(sigmas: number): number {
   return sigmas < OUTLIER_SIGMAS ? (sigmas * sigmas) / 2 : OUTLIER_SIGMAS * (sigmas - OUTLIER_SIGMAS / 2);
 }
 
-/** The emission cost of one sample. The first sigma is free. */
+/** The emission cost of one sample. */
 const residualCost = (residualM: number, noiseM: number): number =>
-  huberLoss(Math.max(0, residualM / noiseM - 1));
+  huberLoss(Math.max(0, residualM / noiseM - FREE_SIGMAS));
 
 /** The hypothesis, with `cost` worked out from its parts. */
-export function costed(hypothesis: Hypothesis, { noiseM }: Move): Hypothesis {
+export function costed(hypothesis: Hypothesis, { noiseM, samples }: Move): Hypothesis {
   const { transitionCost, emissionCost, bias, residualM, slipM } = hypothesis;
   hypothesis.cost =
     transitionCost +
     emissionCost +
     TURN_BACK.cost * (slipM / (TURN_BACK.slipSigmas * noiseM)) ** 2 +
     huberLoss(lengthOf(bias.x, bias.y) / BIAS.usualM) +
-    LATEST_FIX_WEIGHT * residualCost(residualM, noiseM);
+    // The latest fix counts as a whole sample at once, before the walker has covered any ground from it.
+    Math.max(0, 1 - samples) * residualCost(residualM, noiseM);
   return hypothesis;
 }
 
-function turnBackCost(direction: TravelDirection, { resumable, hasLeft }: Move): number {
-  if (direction === resumable) return TURN_BACK.resumingCost;
+function turnBackCost(from: Hypothesis, { doubted, hasLeft }: Move): number {
+  if (from === doubted) return TURN_BACK.resumingCost;
   return hasLeft ? TURN_BACK.returningCost : TURN_BACK.cost;
 }
 
@@ -156,12 +158,12 @@ function extend(
   let slipM = Math.max(0, from.slipM - Math.max(aheadM, -reachM) - SLIP_FADE_MPS * sec);
   let runM = Math.max(0, from.runM + Math.max(-reachM, Math.min(reachM, aheadM)));
   if (direction !== from.direction) {
-    transitionCost += turnBackCost(direction, move);
+    transitionCost += turnBackCost(from, move);
     slipM = Math.max(0, -aheadM);
     runM = hasLeft ? 0 : Math.max(0, from.slipM + Math.min(reachM, aheadM));
-  } else if (hasLeft) {
-    if (aheadM < -reachM) transitionCost += REJOIN_BEHIND_COST;
-    slipM = 0;
+  } else {
+    if (aheadM < -reachM - noiseReachM(move)) transitionCost += GO_BACK_COST[hasLeft ? 'rejoining' : 'cutting'];
+    if (hasLeft) slipM = 0;
   }
 
   // Only the part of the bias that lies across the trace shows, and only that part is learnt.

@@ -15,7 +15,12 @@ const HANDICAP_COST = 1.5;
 /** A rival on a path alongside must be this much cheaper to lead. */
 const SWITCH_MARGIN_COST = 3;
 
-type Remoteness = (hypothesis: Hypothesis) => number;
+export interface Preference {
+  /** Less is preferred. */
+  remotenessM(hypothesis: Hypothesis): number;
+  /** Whether there is ground to prefer it to a path alongside. */
+  isFirm(hypothesis: Hypothesis): boolean;
+}
 
 /** Whether both have the walker going the same way over the ground, within `widthM` of each other. */
 export function overlap(a: Hypothesis, b: Hypothesis, widthM: number): boolean {
@@ -25,17 +30,17 @@ export function overlap(a: Hypothesis, b: Hypothesis, widthM: number): boolean {
 }
 
 /** Those that are not clearly more remote than the least. */
-function preferredOf(hypotheses: Hypothesis[], remotenessM: Remoteness): Hypothesis[] {
+function preferredOf(hypotheses: Hypothesis[], { remotenessM }: Preference): Hypothesis[] {
   const limitM = Math.min(...hypotheses.map(remotenessM)) + PREFERENCE_MARGIN_M;
   return hypotheses.filter((each) => remotenessM(each) <= limitM);
 }
 
 /** Gives the preferred one on the cheapest's path its cost, and puts the others behind. Changes them in place. */
-function settleSamePath(ranked: Hypothesis[], remotenessM: Remoteness, move: Move): Hypothesis[] {
+function settleSamePath(ranked: Hypothesis[], preference: Preference, move: Move): Hypothesis[] {
   const [cheapest] = ranked;
   const samePath = ranked.filter((other) => other === cheapest || overlap(cheapest, other, SAME_PATH_M));
   if (samePath.length === 1) return ranked;
-  const preferred = preferredOf(samePath, remotenessM);
+  const preferred = preferredOf(samePath, preference);
   const { cost } = cheapest;
   if (preferred[0] !== cheapest) {
     const { transitionCost, emissionCost, bias, residualM, slipM } = cheapest;
@@ -52,16 +57,15 @@ function settleSamePath(ranked: Hypothesis[], remotenessM: Remoteness, move: Mov
 
 /** Ranks fresh hypotheses, leader first. Among those that overlap, the least remote is preferred. */
 export function rankWithOverlaps(
-  hypotheses: Hypothesis[],
-  remotenessM: Remoteness,
+  hypotheses: Hypothesis[], preference: Preference,
   move: Move,
 ): Hypothesis[] {
-  const ranked = settleSamePath(likeliestFirst(hypotheses), remotenessM, move);
+  const ranked = settleSamePath(likeliestFirst(hypotheses), preference, move);
   const [best] = ranked;
   const alongside = ranked.filter(
     (other) =>
       other === best || (other.cost < best.cost + SWITCH_MARGIN_COST && overlap(best, other, SIDE_BY_SIDE_M)),
   );
-  const leader = alongside.length > 1 ? preferredOf(alongside, remotenessM)[0] : best;
-  return leader === best ? ranked : [leader, ...ranked.filter((other) => other !== leader)];
+  const leader = alongside.length > 1 ? preferredOf(alongside, preference)[0] : best;
+  return leader === best || !preference.isFirm(leader) ? ranked : [leader, ...ranked.filter((other) => other !== leader)];
 }

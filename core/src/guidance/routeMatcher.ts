@@ -15,7 +15,7 @@ import {
 import { alongTraceM, type Candidate, type QueryPoint } from './locate';
 import { vectorTo, type Motion } from './motion';
 import { rankWithOverlaps } from './overlaps';
-import { isElsewhere, nextTravel, remotenessM, type Travel } from './travel';
+import { isElsewhere, nextTravel, preferenceOf, type Travel } from './travel';
 
 /** Where the walker is on the route, from the first time that they reach it. */
 export interface RouteMatcher {
@@ -41,7 +41,7 @@ interface Observation {
 }
 
 /** An error lasts a while, so one independent sample of it takes both this distance and this time. */
-const SAMPLE = { everyM: 15, everySec: 8, maxPerFix: 2 };
+const SAMPLE = { everyM: 9, everySec: 8, maxPerFix: 1.5 };
 /** A bias is the mean of this many samples: few at first, so that it is soon learnt. */
 const BIAS_SAMPLES = { first: 1.5, most: 10 };
 /** No drift goes this far: the rest is over, whatever the odometer says. */
@@ -67,10 +67,9 @@ function moveSince(before: RouteMatcher | null, { point, motion }: Observation):
     samples: Math.min(SAMPLE.maxPerFix, groundM / SAMPLE.everyM, sec / SAMPLE.everySec),
     biasSamples: before?.biasSamples ?? BIAS_SAMPLES.first,
     hasLeft,
-    resumable:
+    doubted:
       before?.travel.isSettled && before.hypotheses[0].direction !== before.travel.direction
-        ? before.travel.direction
-        : null,
+        ? before.hypotheses[0] : null,
   };
 }
 
@@ -112,7 +111,7 @@ export function matchFix(
     ? nextHypotheses(course, before.hypotheses, candidates, move)
     : initialHypotheses(course, candidates, usualPaceMps, move);
   let hypotheses = withinBeam(
-    rankWithOverlaps(extended, (each) => remotenessM(course, was, each, move), move),
+    rankWithOverlaps(extended, preferenceOf(course, was, move), move),
   );
   const [leader] = hypotheses;
   const nearestM = alongTraceM(course, leader.at, point);

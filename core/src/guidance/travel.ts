@@ -2,6 +2,8 @@
 // they did not. So the place and direction that guidance speaks for follow the leader with hysteresis. Above all,
 // retracing what may have been a wrong fork is no turn-back.
 import { partitionPoint } from '../binarySearch';
+import { metresBetween, type Position } from '../geo/sphere';
+import { pointAt } from '../geo/trace';
 import {
   marksInDirection,
   progressInDirection,
@@ -11,13 +13,15 @@ import {
   type TravelDirection,
 } from './course';
 import { expectedStrideM, isOnTrace, noiseReachM, type Hypothesis, type Move } from './hypotheses';
-import { overlap, SAME_PATH_M } from './overlaps';
+import { overlap, SAME_PATH_M, type Preference } from './overlaps';
 
 export interface Travel {
   direction: TravelDirection;
   /** Where the walker is taken to be. Both hold while the leader is elsewhere. */
   alongM: number;
   simplifiedM: number;
+  /** The last place on the simplified trace where they were surely on the route. */
+  provenM: number;
   /** The most headway seen in this direction. */
   headwayM: number;
   /** How much of the latest headway may have been on a wrong fork. Under zero, they have retraced the route itself. */
@@ -44,15 +48,19 @@ const START_M = 40;
 const SETTLED_RUN_M = { usual: 50, inDoubt: 150 };
 /** Headway that bears out a leader elsewhere. Going against the route, the walker may be on a wrong fork. */
 const ELSEWHERE_RUN_M = { onward: 15, against: 65 };
+/** A fix this far from where the leader expects it may be on another path. */
+const STRAYING_SIGMAS = 3.5;
 /** A turn-back needs this much of the route itself retraced, which is more than noise at a junction. */
 const RETRACED_M = 25;
+/** A wrong fork can run beside the route, and pass for it, this far from a turn. */
+const NEAR_TURN_M = { straight: 75, along: 130 };
 /**
- * Unsure headway. A wrong fork can pass for the route this far after a turn. A walker who comes back to the route may
+ * Unsure headway. A walker who comes back to the route may
  * meet it at the wrong place, and one who hears of a skip needs time to turn. Nothing is unsure for over `mostM`.
  */
-const UNSURE = { afterTurnM: 80, afterReturnM: 50, afterSkipM: 200, mostM: 250 };
+const UNSURE = {  afterReturnM: 50, afterSkipM: 200, mostM: 250 };
 /** Among overlaps, turning back counts as this far: where the route itself doubles back, the walker follows it. */
-const TURN_BACK_REMOTENESS_M = 200;
+const TURN_BACK_REMOTENESS_M = 160;
 /** The longest that a turn-back waits for a clear lead. One error can last a cyclist this far. */
 const MAX_WAIT_M = 150;
 /** Leads over the other direction: odds of about 20 and 150 to one. */
@@ -73,20 +81,25 @@ function progressOf(course: Course, { at, direction }: Hypothesis): number {
 }
 
 /** The preference among overlaps: the nearest to where the walker was, or at first the earliest as drawn. */
-export function remotenessM(
-  course: Course,
-  travel: Travel | null,
-  hypothesis: Hypothesis,
-  move: Move,
-): number {
-  if (travel?.isSettled)
-    return (
-      Math.max(
-        0,
-        Math.abs(gapM(course, travel.simplifiedM, hypothesis)) - expectedStrideM(hypothesis, move),
-      ) + (hypothesis.direction === travel.direction ? 0 : TURN_BACK_REMOTENESS_M)
-    );
-  return progressOf(course, hypothesis) + (hypothesis.direction === 1 ? 0 : simplifiedLengthM(course));
+function remotenessM(course: Course, travel: Travel | null, hypothesis: Hypothesis, move: Move): number {
+  const { direction } = hypothesis;
+  if (!travel?.isSettled) return progressOf(course, hypothesis) + (direction === 1 ? 0 : simplifiedLengthM(course));
+  const nearestM = Math.min(
+    Math.abs(gapM(course, travel.simplifiedM, hypothesis)),
+    Math.abs(gapM(course, travel.provenM, hypothesis)),
+  );
+  const turnM = direction === travel.direction ? 0 : TURN_BACK_REMOTENESS_M;
+  return Math.max(0, nearestM - expectedStrideM(hypothesis, move)) + turnM;
+}
+
+const isFromStart = (course: Course, hypothesis: Hypothesis): boolean =>
+  progressOf(course, hypothesis) - hypothesis.runM < START_M;
+
+export function preferenceOf(course: Course, travel: Travel | null, move: Move): Preference {
+  return {
+    remotenessM: (hypothesis) => remotenessM(course, travel, hypothesis, move),
+    isFirm: (hypothesis) => travel?.isSettled || isFromStart(course, hypothesis),
+  };
 }
 
 /** How much cheaper the leader is than the best hypothesis in the other direction. */
@@ -99,13 +112,18 @@ function leadOverOpposite(ranked: Hypothesis[]): number {
 function sinceTurnM(course: Course, direction: TravelDirection, alongM: number): number {
   const { turns } = marksInDirection(course, direction);
   const progressM = progressInDirection(course, direction, alongM);
-  const index = partitionPoint(turns.length, (i) => turns[i].progressM < progressM - UNSURE.afterTurnM);
-  return index < turns.length ? Math.max(0, progressM - turns[index].progressM) : 0;
+  const placeAt = (atM: number): Position => pointAt(course.trace, course.along, atM);
+  let i = partitionPoint(turns.length, (k) => turns[k].progressM < progressM - NEAR_TURN_M.along);
+  for (; i < turns.length && turns[i].progressM < progressM; i++) {
+    const turn = placeAt(progressInDirection(course, direction, turns[i].progressM));
+    if (metresBetween(turn, placeAt(alongM)) <= NEAR_TURN_M.straight) return progressM - turns[i].progressM;
+  }
+  return 0;
 }
 
 function isSureOf(course: Course, leader: Hypothesis, headwayM: number, move: Move): boolean {
-  const fromStart = progressOf(course, leader) - leader.runM < START_M;
-  const sureRunM = SURE_RUN_M[!fromStart ? 'anywhere' : course.isLoop ? 'loopStart' : 'lineStart'];
+  
+  const sureRunM = SURE_RUN_M[!isFromStart(course, leader) ? 'anywhere' : course.isLoop ? 'loopStart' : 'lineStart'];
   return leader.slipM <= noiseReachM(move) && headwayM >= sureRunM;
 }
 
@@ -115,6 +133,7 @@ function following(course: Course, leader: Hypothesis, alongM: number, headwayM:
     direction: leader.direction,
     alongM,
     simplifiedM: leader.at.simplifiedM,
+    provenM: leader.at.simplifiedM,
     headwayM,
     unsureM: 0,
     probationM: 0,
@@ -137,7 +156,7 @@ function settling(
   const headwayM = Math.max(before?.direction === leader.direction ? before.headwayM : 0, leader.runM);
   // A walker who joins on a switchback may at first be taken for one going the other way on the next leg.
   const isClear =
-    progressOf(course, leader) - leader.runM < START_M || leadOverOpposite(ranked) >= LEAD_COST.decisive;
+    isFromStart(course, leader) || leadOverOpposite(ranked) >= LEAD_COST.decisive;
   const isSettled = headwayM >= SETTLED_RUN_M[isClear ? 'usual' : 'inDoubt'];
   return { ...following(course, leader, alongM, headwayM, move), isSettled };
 }
@@ -155,6 +174,7 @@ function landing(
   const aheadM = (alongM - before.alongM) * leader.direction - contraryM;
   const strideM = (move.hasLeft ? 1 : TOLD_SKIP.perStride) * expectedStrideM(leader, move);
   const isSkip = aheadM - strideM >= TOLD_SKIP.minM;
+  travel.provenM = before.provenM;
   travel.skippedM = isSkip ? aheadM : 0;
   travel.unsureM = contraryM + UNSURE.afterReturnM;
   travel.probationM = isSkip ? UNSURE.afterSkipM : UNSURE.afterReturnM;
@@ -187,47 +207,36 @@ export function nextTravel(
   const isSameLeader =
     leader.direction === previous.direction && !isElsewhere(course, previous.at.simplifiedM, leader, move);
   const stepM =
-    isSameLeader && isOnTrace(leader, move.noiseM)
-      ? gapM(course, previous.at.simplifiedM, leader) * leader.direction
+    isSameLeader ? gapM(course, previous.at.simplifiedM, leader) * leader.direction
       : 0;
   const contraryM = isSameLeader ? Math.max(0, before.contraryM + stepM) : 0;
   const reversed = (): Travel => following(course, leader, alongM, leader.runM, move);
 
   if (isElsewhere(course, before.simplifiedM, leader, move)) {
-    if (leader.direction === direction && contraryM >= ELSEWHERE_RUN_M.onward)
+    const runM = isOnTrace(leader, move.noiseM) ? contraryM : 0;
+    if (leader.direction === direction && runM >= ELSEWHERE_RUN_M.onward)
       return landing(course, before, leader, alongM, contraryM, move);
-    if (contraryM >= ELSEWHERE_RUN_M.against && !mayHaveCut(course, ranked, contraryM, move))
+    if (runM >= ELSEWHERE_RUN_M.against && !mayHaveCut(course, ranked, contraryM, move))
       return reversed();
     return { ...before, contraryM, skippedM: 0, isSure: false };
   }
 
   const aheadM = gapM(course, before.simplifiedM, leader) * direction;
-  let unsureM = move.hasLeft
-    ? Math.max(before.unsureM + aheadM, UNSURE.afterReturnM)
-    : before.unsureM + aheadM;
-  const probationM = Math.max(0, before.probationM - aheadM);
+  const hasStrayed = move.hasLeft || leader.residualM > STRAYING_SIGMAS * move.noiseM;
+  const floorM = hasStrayed ? UNSURE.afterReturnM : -Infinity;
+  const unsureM = Math.min(UNSURE.mostM, Math.max(floorM, before.unsureM + aheadM));
+  const probationM = Math.max(0, floorM, before.probationM && before.probationM - aheadM);
   if (leader.direction === direction) {
     const travel = following(course, leader, alongM, Math.max(before.headwayM, leader.runM), move);
     const isProven = isOnTrace(leader, move.noiseM) && probationM === 0 && aheadM > 0;
-    travel.unsureM = Math.min(unsureM, isProven ? sinceTurnM(course, direction, alongM) : UNSURE.mostM);
-    travel.probationM = Math.min(probationM, before.probationM);
+    travel.unsureM = isProven ? Math.min(unsureM, sinceTurnM(course, direction, alongM)) : unsureM;
+    travel.probationM = probationM;
+    if (!isProven) travel.provenM = before.provenM;
     if (move.hasLeft && aheadM - move.chordM >= TOLD_SKIP.minM) travel.skippedM = aheadM;
     return travel;
   }
-  unsureM = Math.min(unsureM, UNSURE.mostM);
-  if (
-    unsureM <= -RETRACED_M &&
-    leader.runM >= SURE_RUN_M.anywhere &&
-    !mayHaveCut(course, ranked, contraryM, move)
-  )
-    return reversed();
-  return {
-    ...before,
-    alongM,
-    simplifiedM: leader.at.simplifiedM,
-    unsureM,
-    contraryM,
-    skippedM: 0,
-    isSure: false,
-  };
+  const isRetraced = unsureM <= -RETRACED_M && leader.runM >= SURE_RUN_M.anywhere;
+  if (isRetraced && !mayHaveCut(course, ranked, contraryM, move)) return reversed();
+  const { simplifiedM } = leader.at;
+  return { ...before, alongM, simplifiedM, unsureM, probationM, contraryM, skippedM: 0, isSure: false };
 }
