@@ -61,7 +61,7 @@ const SKIP = { mPerCost: 10, shortM: 40, longWeight: 2.2 };
 /** The route covered in one move is between these multiples of the chord, since paths bend and fixes stray. */
 const ROUTE_PER_CHORD = { min: 0.9, max: 1.2 };
 /** A move is expected at the recent pace, within `sigmas` and a `share` of it. The cap allows for rests. */
-const PACE = { memorySec: 60, sigmas: 4, share: 0.25, maxCost: 2, maxPerChord: 2 };
+const PACE = { memorySec: 60, sigmas: 2, share: 0.25, maxCost: 2, maxPerChord: 2 };
 /** Over so short a time, nobody strays far from the chord. */
 const STRAIGHT_SEC = 2;
 /** Standing still on the route while the fixes move on by over `slackM` counts against a hypothesis. */
@@ -69,7 +69,7 @@ const STALL = { slackM: 1.5, maxCost: 1 };
 /** Emission costs fade over this many samples. */
 const REMEMBERED_SAMPLES = 10;
 /** A bias is usually under `usualM`. The first fix gives `firstShare` of it, and a later one at most `maxStepSigmas`. */
-const BIAS = { usualM: 7, firstShare: 0.6, maxStepSigmas: 1.5 };
+const BIAS = { usualM: 7, firstShare: 0.5, maxStepSigmas: 1.5 };
 /** A residual this small costs nothing, since the trace has an error too. */
 const FREE_SIGMAS = 0.5;
 /** Beyond this a cost grows in a straight line (Huber loss), so that outliers do not decide. */
@@ -162,7 +162,8 @@ function extend(
     slipM = Math.max(0, -aheadM);
     runM = hasLeft ? 0 : Math.max(0, from.slipM + Math.min(reachM, aheadM));
   } else {
-    if (aheadM < -reachM - noiseReachM(move)) transitionCost += GO_BACK_COST[hasLeft ? 'rejoining' : 'cutting'];
+    if (aheadM < -reachM - noiseReachM(move))
+      transitionCost += GO_BACK_COST[hasLeft ? 'rejoining' : 'cutting'];
     if (hasLeft) slipM = 0;
   }
 

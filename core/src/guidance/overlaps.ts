@@ -56,10 +56,7 @@ function settleSamePath(ranked: Hypothesis[], preference: Preference, move: Move
 }
 
 /** Ranks fresh hypotheses, leader first. Among those that overlap, the least remote is preferred. */
-export function rankWithOverlaps(
-  hypotheses: Hypothesis[], preference: Preference,
-  move: Move,
-): Hypothesis[] {
+export function rankWithOverlaps(hypotheses: Hypothesis[], preference: Preference, move: Move): Hypothesis[] {
   const ranked = settleSamePath(likeliestFirst(hypotheses), preference, move);
   const [best] = ranked;
   const alongside = ranked.filter(
@@ -67,5 +64,7 @@ export function rankWithOverlaps(
       other === best || (other.cost < best.cost + SWITCH_MARGIN_COST && overlap(best, other, SIDE_BY_SIDE_M)),
   );
   const leader = alongside.length > 1 ? preferredOf(alongside, preference)[0] : best;
-  return leader === best || !preference.isFirm(leader) ? ranked : [leader, ...ranked.filter((other) => other !== leader)];
+  return leader === best || !preference.isFirm(leader)
+    ? ranked
+    : [leader, ...ranked.filter((other) => other !== leader)];
 }

@@ -69,7 +69,8 @@ function moveSince(before: RouteMatcher | null, { point, motion }: Observation):
     hasLeft,
     doubted:
       before?.travel.isSettled && before.hypotheses[0].direction !== before.travel.direction
-        ? before.hypotheses[0] : null,
+        ? before.hypotheses[0]
+        : null,
   };
 }
 
@@ -110,9 +111,7 @@ export function matchFix(
   const extended = before
     ? nextHypotheses(course, before.hypotheses, candidates, move)
     : initialHypotheses(course, candidates, usualPaceMps, move);
-  let hypotheses = withinBeam(
-    rankWithOverlaps(extended, preferenceOf(course, was, move), move),
-  );
+  let hypotheses = withinBeam(rankWithOverlaps(extended, preferenceOf(course, was, move), move));
   const [leader] = hypotheses;
   const nearestM = alongTraceM(course, leader.at, point);
   const alongM = before ? rateLimited(before.alongM, nearestM, leader, move) : nearestM;

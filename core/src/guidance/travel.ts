@@ -58,7 +58,7 @@ const NEAR_TURN_M = { straight: 75, along: 130 };
  * Unsure headway. A walker who comes back to the route may
  * meet it at the wrong place, and one who hears of a skip needs time to turn. Nothing is unsure for over `mostM`.
  */
-const UNSURE = {  afterReturnM: 50, afterSkipM: 200, mostM: 250 };
+const UNSURE = { afterReturnM: 50, afterSkipM: 200, mostM: 250 };
 /** Among overlaps, turning back counts as this far: where the route itself doubles back, the walker follows it. */
 const TURN_BACK_REMOTENESS_M = 160;
 /** The longest that a turn-back waits for a clear lead. One error can last a cyclist this far. */
@@ -83,7 +83,8 @@ function progressOf(course: Course, { at, direction }: Hypothesis): number {
 /** The preference among overlaps: the nearest to where the walker was, or at first the earliest as drawn. */
 function remotenessM(course: Course, travel: Travel | null, hypothesis: Hypothesis, move: Move): number {
   const { direction } = hypothesis;
-  if (!travel?.isSettled) return progressOf(course, hypothesis) + (direction === 1 ? 0 : simplifiedLengthM(course));
+  if (!travel?.isSettled)
+    return progressOf(course, hypothesis) + (direction === 1 ? 0 : simplifiedLengthM(course));
   const nearestM = Math.min(
     Math.abs(gapM(course, travel.simplifiedM, hypothesis)),
     Math.abs(gapM(course, travel.provenM, hypothesis)),
@@ -122,8 +123,8 @@ function sinceTurnM(course: Course, direction: TravelDirection, alongM: number):
 }
 
 function isSureOf(course: Course, leader: Hypothesis, headwayM: number, move: Move): boolean {
-  
-  const sureRunM = SURE_RUN_M[!isFromStart(course, leader) ? 'anywhere' : course.isLoop ? 'loopStart' : 'lineStart'];
+  const sureRunM =
+    SURE_RUN_M[!isFromStart(course, leader) ? 'anywhere' : course.isLoop ? 'loopStart' : 'lineStart'];
   return leader.slipM <= noiseReachM(move) && headwayM >= sureRunM;
 }
 
@@ -155,8 +156,7 @@ function settling(
   const [leader] = ranked;
   const headwayM = Math.max(before?.direction === leader.direction ? before.headwayM : 0, leader.runM);
   // A walker who joins on a switchback may at first be taken for one going the other way on the next leg.
-  const isClear =
-    isFromStart(course, leader) || leadOverOpposite(ranked) >= LEAD_COST.decisive;
+  const isClear = isFromStart(course, leader) || leadOverOpposite(ranked) >= LEAD_COST.decisive;
   const isSettled = headwayM >= SETTLED_RUN_M[isClear ? 'usual' : 'inDoubt'];
   return { ...following(course, leader, alongM, headwayM, move), isSettled };
 }
@@ -206,9 +206,7 @@ export function nextTravel(
   const { direction } = before;
   const isSameLeader =
     leader.direction === previous.direction && !isElsewhere(course, previous.at.simplifiedM, leader, move);
-  const stepM =
-    isSameLeader ? gapM(course, previous.at.simplifiedM, leader) * leader.direction
-      : 0;
+  const stepM = isSameLeader ? gapM(course, previous.at.simplifiedM, leader) * leader.direction : 0;
   const contraryM = isSameLeader ? Math.max(0, before.contraryM + stepM) : 0;
   const reversed = (): Travel => following(course, leader, alongM, leader.runM, move);
 
@@ -216,8 +214,7 @@ export function nextTravel(
     const runM = isOnTrace(leader, move.noiseM) ? contraryM : 0;
     if (leader.direction === direction && runM >= ELSEWHERE_RUN_M.onward)
       return landing(course, before, leader, alongM, contraryM, move);
-    if (runM >= ELSEWHERE_RUN_M.against && !mayHaveCut(course, ranked, contraryM, move))
-      return reversed();
+    if (runM >= ELSEWHERE_RUN_M.against && !mayHaveCut(course, ranked, contraryM, move)) return reversed();
     return { ...before, contraryM, skippedM: 0, isSure: false };
   }
 
