@@ -42,10 +42,8 @@ const LEAD_IN = { mostM: 1200, share: 1 / 3 };
 const SAME_PLACE_M = 25;
 /** A walker who goes this far along the route from the finish is walking on. */
 const WALKING_ON_M = 100;
-/** Until the direction settles, a change of place by more than this corrects where the route was joined. */
-const CORRECTION_M = 60;
-/** Leaving the route this near to where it was joined, a whole lap later, ends the walk. */
-const EXIT_M = 60;
+/** Leaving the route this near the finish ends the walk. The path that a walker came by may leave it at a slant. */
+const EXIT_M = { usual: 40, byApproach: 120 };
 
 const limitM = (course: Course, { mostM, share }: typeof LEAD_IN): number =>
   Math.min(mostM, share * course.lengthM);
@@ -116,7 +114,7 @@ function plan(
     doneM: shorterWayM(course, alongM - startM) * direction,
     isFinished: false,
     hasArrived,
-    isFinishTold: !hasArrived || endM - progressM > course.lengthM / 2,
+    isFinishTold: !hasArrived || endM - progressM > limitM(course, LEAD_IN),
   };
 }
 
@@ -166,13 +164,16 @@ export function nextItinerary(
   const { travel, hypotheses } = matcher;
   const { alongM, direction } = travel;
   const history = { cameFromAfar, hasArrived: before?.hasArrived ?? false };
-  const isCorrected =
+  // Until the direction has settled, the leader may have been wrong about it, or about the pass that was joined.
+  const isMisplaced =
     !wasSettled &&
-    (direction !== before?.direction || Math.abs(shorterWayM(course, alongM - before.alongM)) > CORRECTION_M);
-  if (!before || isCorrected) {
+    before &&
+    Math.abs(shorterWayM(course, alongM - before.startM)) > limitM(course, FALSE_START);
+  if (!before || isMisplaced) {
     const startM = alongM - direction * hypotheses[0].runM;
     return plan(course, Math.min(course.lengthM, Math.max(0, startM)), travel, history);
   }
+  if (!wasSettled && direction !== before.direction) return plan(course, before.startM, travel, history);
   const itinerary = advance(course, before, matcher, history);
   if (!before.isFinished) {
     // Setting off from the start, having walked to it, is no turn-back.
@@ -200,8 +201,19 @@ export function checkArrival(
 }
 
 /** For a walker off the route. One who was taken to be on the way to a loop's start may have meant a single lap. */
-export function checkExit(course: Course, itinerary: Itinerary, events: GuidanceEvent[]): Itinerary {
-  const { hasLeadIn, isFinished, doneM, startM } = itinerary;
-  const isExit = course.isLoop && hasLeadIn && !isFinished && Math.abs(doneM - course.lengthM) <= EXIT_M;
-  return isExit ? finished({ ...itinerary, finishM: startM }, events) : itinerary;
+export function checkExit(
+  course: Course,
+  itinerary: Itinerary,
+  cameFromAfar: boolean,
+  events: GuidanceEvent[],
+): Itinerary {
+  const { hasLeadIn, isFinished, doneM, startM, lengthM } = itinerary;
+  if (isFinished || lengthM < AT_START_M) return itinerary;
+  if (course.isLoop && hasLeadIn && Math.abs(doneM - course.lengthM) <= EXIT_M.byApproach)
+    return finished({ ...itinerary, finishM: startM }, events);
+  const isByApproach =
+    cameFromAfar && Math.abs(shorterWayM(course, finishAtM(itinerary) - startM)) < AT_START_M;
+  return remainingM(itinerary) <= EXIT_M[isByApproach ? 'byApproach' : 'usual']
+    ? finished(itinerary, events)
+    : itinerary;
 }

@@ -120,9 +120,9 @@ function takeFix(course: Course | null, next: GuidanceState, fix: UsableFix, eve
   const awayM = course ? distanceToTraceM(course, point, candidates) : 0;
 
   if (course) next.approach = approachAfterFix(course, next.approach, point, fix.timeMs, awayM, matcher);
-  const isApproaching = next.approach?.isUnderWay ?? false;
+  const { isUnderWay: isApproaching = false, cameFromAfar = false } = next.approach ?? {};
   if (course && next.itinerary && awayM > OFF_ROUTE.awayM)
-    next.itinerary = checkExit(course, next.itinerary, told);
+    next.itinerary = checkExit(course, next.itinerary, cameFromAfar, told);
   if (!isSilent) {
     const mayStray = isApproaching || next.itinerary?.hasArrived;
     const alerts = alertsAfterFix(next.alerts, fix, mayStray ? 0 : awayM, events);
@@ -150,7 +150,7 @@ function takeFix(course: Course | null, next: GuidanceState, fix: UsableFix, eve
   if (course && matched) {
     const history = {
       wasSettled: matcher?.travel.isSettled ?? false,
-      cameFromAfar: next.approach?.cameFromAfar ?? false,
+      cameFromAfar,
     };
     next.matcher = matched;
     next.itinerary = nextItinerary(course, next.itinerary, matched, history, told);

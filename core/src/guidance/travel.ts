@@ -46,7 +46,7 @@ const SURE_RUN_M = { anywhere: 20, loopStart: 8, lineStart: 0 };
 const START_M = 40;
 /** Headway that settles the direction. Joined on a switchback, it can take a whole leg. */
 const SETTLED_RUN_M = { usual: 50, inDoubt: 150 };
-/** Headway that bears out a leader elsewhere. Going against the route, the walker may be on a wrong fork. */
+/** Headway that bears out a leader elsewhere. One that may go against the route can be on a wrong fork. */
 const ELSEWHERE_RUN_M = { onward: 15, against: 65 };
 /** A fix this far from where the leader expects it may be on another path. */
 const STRAYING_SIGMAS = 3.5;
@@ -65,8 +65,9 @@ const TURN_BACK_REMOTENESS_M = 160;
 const MAX_WAIT_M = 150;
 /** Leads over the other direction: odds of about 20 and 150 to one. */
 const LEAD_COST = { clear: 3, decisive: 5 };
-/** A skip is worth telling from `minM`, beyond `perStride` times what the walker could have covered. */
-const TOLD_SKIP = { minM: 200, perStride: 1.5 };
+/** A skip is worth telling from `minM`, beyond `perStride` times what the walker could have covered.
+ * One of `probes` points on it must lie `awayM` off, since a recorded route scribbles on the spot at each rest. */
+const TOLD_SKIP = { minM: 200, perStride: 1.5, awayM: 50, probes: 8 };
 
 function gapM(course: Course, fromM: number, { at }: Hypothesis): number {
   return shorterWayM(course, at.simplifiedM - fromM, simplifiedLengthM(course));
@@ -161,6 +162,22 @@ function settling(
   return { ...following(course, leader, alongM, headwayM, move), isSettled };
 }
 
+/** Whether `aheadM` of route left out is news: not if the walker may have covered it unseen, or it goes nowhere. */
+function isWorthTelling(
+  course: Course,
+  before: Travel,
+  aheadM: number,
+  leader: Hypothesis,
+  move: Move,
+): boolean {
+  const { minM, perStride, awayM, probes } = TOLD_SKIP;
+  if (aheadM - (move.hasLeft ? 1 : perStride) * expectedStrideM(leader, move) < minM) return false;
+  const [from, ...others] = Array.from({ length: probes }, (_, i) =>
+    pointAt(course.trace, course.along, before.alongM + (before.direction * aheadM * i) / probes),
+  );
+  return others.some((other) => metresBetween(from, other) > awayM);
+}
+
 /** The walker has gone on at another place, in the same direction. */
 function landing(
   course: Course,
@@ -172,8 +189,7 @@ function landing(
 ): Travel {
   const travel = following(course, leader, alongM, before.headwayM, move);
   const aheadM = (alongM - before.alongM) * leader.direction - contraryM;
-  const strideM = (move.hasLeft ? 1 : TOLD_SKIP.perStride) * expectedStrideM(leader, move);
-  const isSkip = aheadM - strideM >= TOLD_SKIP.minM;
+  const isSkip = isWorthTelling(course, before, aheadM, leader, move);
   travel.provenM = before.provenM;
   travel.skippedM = isSkip ? aheadM : 0;
   travel.unsureM = contraryM + UNSURE.afterReturnM;
@@ -181,15 +197,20 @@ function landing(
   return travel;
 }
 
+/** The hypotheses in the other direction that the fixes may yet bear out. */
+function closeRivals([leader, ...others]: Hypothesis[]): Hypothesis[] {
+  return others.filter(
+    (rival) =>
+      rival.direction !== leader.direction &&
+      rival.cost < leader.cost + LEAD_COST.clear &&
+      !overlap(rival, leader, SAME_PATH_M),
+  );
+}
+
 /** Whether a walker who seems to have turned back may only have cut across to the next leg of a switchback. */
 function mayHaveCut(course: Course, ranked: Hypothesis[], contraryM: number, move: Move): boolean {
-  const [leader] = ranked;
-  const isCut = (rival: Hypothesis): boolean =>
-    rival.direction !== leader.direction &&
-    rival.cost < leader.cost + LEAD_COST.clear &&
-    isElsewhere(course, leader.at.simplifiedM, rival, move) &&
-    !overlap(rival, leader, SAME_PATH_M);
-  return contraryM < MAX_WAIT_M && ranked.some(isCut);
+  const isCut = (rival: Hypothesis): boolean => isElsewhere(course, ranked[0].at.simplifiedM, rival, move);
+  return contraryM < MAX_WAIT_M && closeRivals(ranked).some(isCut);
 }
 
 /** `ranked` follows on from the hypotheses that `previous` led. `alongM` is its leader's place on the trace. */
@@ -204,17 +225,20 @@ export function nextTravel(
   if (!before?.isSettled || !previous) return settling(course, before, ranked, alongM, move);
   const [leader] = ranked;
   const { direction } = before;
-  const isSameLeader =
-    leader.direction === previous.direction && !isElsewhere(course, previous.at.simplifiedM, leader, move);
-  const stepM = isSameLeader ? gapM(course, previous.at.simplifiedM, leader) * leader.direction : 0;
-  const contraryM = isSameLeader ? Math.max(0, before.contraryM + stepM) : 0;
+  // A leader that turns where it stands is undoing its headway.
+  const runM = leader.direction === previous.direction ? before.contraryM : -before.contraryM;
+  const contraryM = isElsewhere(course, previous.at.simplifiedM, leader, move)
+    ? 0
+    : runM + gapM(course, previous.at.simplifiedM, leader) * leader.direction;
   const reversed = (): Travel => following(course, leader, alongM, leader.runM, move);
 
   if (isElsewhere(course, before.simplifiedM, leader, move)) {
-    const runM = isOnTrace(leader, move.noiseM) ? contraryM : 0;
-    if (leader.direction === direction && runM >= ELSEWHERE_RUN_M.onward)
+    const borneOutM = isOnTrace(leader, move.noiseM) ? contraryM : 0;
+    const onwardM = ELSEWHERE_RUN_M[closeRivals(ranked).length > 0 ? 'against' : 'onward'];
+    if (leader.direction === direction && borneOutM >= onwardM)
       return landing(course, before, leader, alongM, contraryM, move);
-    if (runM >= ELSEWHERE_RUN_M.against && !mayHaveCut(course, ranked, contraryM, move)) return reversed();
+    if (borneOutM >= ELSEWHERE_RUN_M.against && !mayHaveCut(course, ranked, contraryM, move))
+      return reversed();
     return { ...before, contraryM, skippedM: 0, isSure: false };
   }
 
@@ -229,7 +253,7 @@ export function nextTravel(
     travel.unsureM = isProven ? Math.min(unsureM, sinceTurnM(course, direction, alongM)) : unsureM;
     travel.probationM = probationM;
     if (!isProven) travel.provenM = before.provenM;
-    if (move.hasLeft && aheadM - move.chordM >= TOLD_SKIP.minM) travel.skippedM = aheadM;
+
     return travel;
   }
   const isRetraced = unsureM <= -RETRACED_M && leader.runM >= SURE_RUN_M.anywhere;

@@ -4,7 +4,7 @@ import { readConfig } from '../config';
 import { report } from './context';
 
 const OUTPUT = `
-Prints one JSON line for each fix, then a summary. With REGION_DIR set, turns come from that region's junctions.
+Prints one JSON line for each fix, then a summary. With REGION_DIR set, turns and hazards come from that region.
 The formats are in docs/guidance.md.`;
 
 export const replayCommand = new Command('replay')

@@ -1,13 +1,14 @@
 import { once } from 'node:events';
 import type { Writable } from 'node:stream';
-import type { Fix } from '@sentier/core/activity/track';
+import { clockAfterFix, NO_CLOCK } from '@sentier/core/activity/clock';
+import { isUsable, type Fix } from '@sentier/core/activity/track';
 import { prepareCourse } from '@sentier/core/guidance/course';
 import type { ActivityKind } from '@sentier/core/route/model';
 import type { Config } from '../config';
 import { readRouteLine } from '../importing/routeLine';
 import { readRecording } from './recording';
 import { replayLines } from './replayLines';
-import { turnsOf } from './turns';
+import { surveyOf } from './survey';
 
 type Report = (line: string) => void;
 
@@ -23,8 +24,12 @@ async function readNamed<T>(file: string, read: (file: string) => Promise<T>): P
 }
 
 function countLate(fixes: Fix[]): number {
-  let latestMs = -Infinity;
-  return fixes.filter(({ timeMs }) => timeMs < (latestMs = Math.max(latestMs, timeMs))).length;
+  let clock = NO_CLOCK;
+  return fixes.filter(isUsable).filter((fix) => {
+    const read = clockAfterFix(clock, fix);
+    clock = read.clock;
+    return read.timeMs === null;
+  }).length;
 }
 
 export async function replayFiles(
@@ -37,8 +42,10 @@ export async function replayFiles(
   const fixes = await readNamed(walk, readRecording);
   const late = countLate(fixes);
   if (late > 0)
-    report(`${walk}: ${late} of ${fixes.length} fixes are older than one before them, and are ignored`);
-  const course = prepareCourse({ geometry, ...(await turnsOf(geometry, config, report)) });
+    report(
+      `${walk}: ${late} of ${fixes.length} fixes are older than one before them or repeat its time, and are ignored`,
+    );
+  const course = prepareCourse({ geometry, ...(await surveyOf(geometry, config, report)) });
 
   let text = '';
   for (const line of replayLines(course, activity, fixes)) {

@@ -1,4 +1,5 @@
 import type { Trace } from '@sentier/core/geo/trace';
+import type { Ground } from '@sentier/core/route/ground';
 import type { TurnLists } from '@sentier/core/route/model';
 import { turnListsOf } from '@sentier/core/route/turns/turnLists';
 import type { Config } from '../config';
@@ -13,16 +14,29 @@ async function entersSample(trace: Trace): Promise<boolean> {
   return trace.some(({ lat, lng }) => lng >= west && lng <= east && lat >= south && lat <= north);
 }
 
-/** The turns that an import would give. The sample's path graph is not built for a route that it cannot help. */
-export async function turnsOf(
+/** The turns and hazards that an import would give. The sample's path data is not built for a route outside it. */
+export async function surveyOf(
   trace: Trace,
   config: Config,
   report: (line: string) => void,
-): Promise<TurnLists> {
+): Promise<TurnLists & Partial<Ground>> {
   if (!config.REGION_DIR && !(await entersSample(trace))) return turnListsOf(trace);
   const folder = config.REGION_DIR ?? packageFile('sample');
   checkFolder(folder);
-  const { openPaths } = await import('../paths/paths');
+  const [{ openPaths }, { finishSurvey, planSurvey }] = await Promise.all([
+    import('../paths/paths'),
+    import('../paths/survey'),
+  ]);
   const paths = openPaths(entryIn(folder, 'paths.osm.pbf'), config, report);
-  return paths.turnsAlong(trace).finally(() => paths.close());
+  try {
+    const plan = planSurvey(trace, (await paths.data())?.indexFile ?? null);
+    const { turnLists, ground } = finishSurvey(trace, {
+      plan,
+      match: await paths.match(plan.match),
+      features: [],
+    });
+    return { ...turnLists, ...ground };
+  } finally {
+    await paths.close();
+  }
 }
