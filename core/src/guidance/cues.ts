@@ -19,8 +19,8 @@ export interface CueMemory {
   /** The turns close ahead and close behind, since noise carries a walker back and forth across them. */
   turns: CuedTurn[];
   alongM: number | null;
-  /** The hazard last warned of. */
-  hazard: { id: number; direction: TravelDirection } | null;
+  /** The hazard last warned of, and where the walker last had it near ahead or underfoot. */
+  hazard: { id: number; direction: TravelDirection; alongM: number } | null;
 }
 
 export const NO_CUES: CueMemory = { turns: [], alongM: null, hazard: null };
@@ -78,15 +78,17 @@ function warnOfHazard(
 ): CueMemory['hazard'] {
   const ahead = hazardAhead(course, itinerary);
   const rangeM = HAZARD_WARNING_M + leadM;
-  if (!ahead || ahead.inM > rangeM + NEW_APPROACH_M) return null;
+  const { direction, alongM } = itinerary;
+  if (!ahead || ahead.inM > rangeM)
+    return warned && Math.abs(shorterWayM(course, alongM - warned.alongM)) < NEW_APPROACH_M ? warned : null;
   const { id, ...warning } = ahead;
-  const { direction } = itinerary;
   // Turning back on a section is no news.
-  if (warned?.id === id && (warned.direction === direction || ahead.inM === 0)) return { id, direction };
+  if (warned?.id === id && (warned.direction === direction || ahead.inM === 0))
+    return { id, direction, alongM };
   const mustWait = quietM <= speedMps * WARNING.sec && ahead.inM > WARNING.latestM + leadM;
-  if (ahead.inM > rangeM || mustWait) return warned;
+  if (mustWait) return warned;
   events.push({ type: 'hazard', ...warning });
-  return { id, direction };
+  return { id, direction, alongM };
 }
 
 /** Says what is due, if anything, now that the walker is where `itinerary` has them. */

@@ -42,8 +42,8 @@ const LEAD_IN = { mostM: 1200, share: 1 / 3 };
 const SAME_PLACE_M = 25;
 /** A walker who goes this far along the route from the finish is walking on. */
 const WALKING_ON_M = 100;
-/** Leaving the route this near the finish ends the walk. The path that a walker came by may leave it at a slant. */
-const EXIT_M = { usual: 40, byApproach: 120 };
+/** Leaving the route this near the finish, for a car park or a hut, ends the walk. */
+const EXIT_M = 40;
 
 const limitM = (course: Course, { mostM, share }: typeof LEAD_IN): number =>
   Math.min(mostM, share * course.lengthM);
@@ -200,20 +200,19 @@ export function checkArrival(
   return isArriving ? finished(itinerary, events) : itinerary;
 }
 
-/** For a walker off the route. One who was taken to be on the way to a loop's start may have meant a single lap. */
+/**
+ * For a walker off the route, who may be done: near the finish, or round again at the place where they came to the
+ * route, though it was taken for a crossing or for the way to the start.
+ */
 export function checkExit(
   course: Course,
   itinerary: Itinerary,
-  cameFromAfar: boolean,
+  isAtEntry: boolean,
   events: GuidanceEvent[],
 ): Itinerary {
-  const { hasLeadIn, isFinished, doneM, startM, lengthM } = itinerary;
-  if (isFinished || lengthM < AT_START_M) return itinerary;
-  if (course.isLoop && hasLeadIn && Math.abs(doneM - course.lengthM) <= EXIT_M.byApproach)
-    return finished({ ...itinerary, finishM: startM }, events);
-  const isByApproach =
-    cameFromAfar && Math.abs(shorterWayM(course, finishAtM(itinerary) - startM)) < AT_START_M;
-  return remainingM(itinerary) <= EXIT_M[isByApproach ? 'byApproach' : 'usual']
-    ? finished(itinerary, events)
-    : itinerary;
+  const { isFinished, lengthM, direction, outbound, alongM } = itinerary;
+  const mayLeave = isAtEntry && (course.isLoop || direction !== outbound);
+  const isDone = remainingM(itinerary) <= (mayLeave ? limitM(course, LEAD_IN) : EXIT_M);
+  if (isFinished || lengthM < AT_START_M || !isDone) return itinerary;
+  return finished({ ...itinerary, finishM: alongM }, events);
 }

@@ -21,7 +21,7 @@ import { isElsewhere, nextTravel, preferenceOf, type Travel } from './travel';
 export interface RouteMatcher {
   /** The leader first. */
   hypotheses: Hypothesis[];
-  /** The leader's place on the trace as drawn. */
+  /** The likeliest place on the trace as drawn. */
   alongM: number;
   travel: Travel;
   /** Where the hypotheses were made, and when the last fix was matched. */
@@ -124,7 +124,8 @@ export function matchFix(
   }
   return {
     hypotheses,
-    alongM,
+    // A leader elsewhere shows once it makes headway there.
+    alongM: travel.contraryM > 0 ? alongM : travel.alongM,
     travel,
     last: { lat: point.lat, lng: point.lng, timeMs: motion.timeMs },
     biasSamples: Math.min(BIAS_SAMPLES.most, move.biasSamples + move.samples),

@@ -15,7 +15,7 @@ import { metresBetween, type Position } from '../geo/sphere';
 import { pointAt } from '../geo/trace';
 import type { ActivityKind } from '../route/model';
 import { alertsAfterFix, alertsAtTime, noAlerts, type Alerts } from './alerts';
-import { approachAfterFix, type Approach } from './approach';
+import { approachAfterFix, isAtEntry, type Approach } from './approach';
 import { SIMPLIFY_TOLERANCE_M, type Course } from './course';
 import { nextCues, NO_CUES, type CueMemory } from './cues';
 import type { GuidanceEvent } from './events';
@@ -120,9 +120,9 @@ function takeFix(course: Course | null, next: GuidanceState, fix: UsableFix, eve
   const awayM = course ? distanceToTraceM(course, point, candidates) : 0;
 
   if (course) next.approach = approachAfterFix(course, next.approach, point, fix.timeMs, awayM, matcher);
-  const { isUnderWay: isApproaching = false, cameFromAfar = false } = next.approach ?? {};
+  const isApproaching = next.approach?.isUnderWay ?? false;
   if (course && next.itinerary && awayM > OFF_ROUTE.awayM)
-    next.itinerary = checkExit(course, next.itinerary, cameFromAfar, told);
+    next.itinerary = checkExit(course, next.itinerary, isAtEntry(next.approach, fix), told);
   if (!isSilent) {
     const mayStray = isApproaching || next.itinerary?.hasArrived;
     const alerts = alertsAfterFix(next.alerts, fix, mayStray ? 0 : awayM, events);
@@ -150,7 +150,7 @@ function takeFix(course: Course | null, next: GuidanceState, fix: UsableFix, eve
   if (course && matched) {
     const history = {
       wasSettled: matcher?.travel.isSettled ?? false,
-      cameFromAfar,
+      cameFromAfar: isApproaching || !!next.approach?.entry,
     };
     next.matcher = matched;
     next.itinerary = nextItinerary(course, next.itinerary, matched, history, told);

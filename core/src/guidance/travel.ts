@@ -47,9 +47,9 @@ const START_M = 40;
 /** Headway that settles the direction. Joined on a switchback, it can take a whole leg. */
 const SETTLED_RUN_M = { usual: 50, inDoubt: 150 };
 /** Headway that bears out a leader elsewhere. One that may go against the route can be on a wrong fork. */
-const ELSEWHERE_RUN_M = { onward: 15, against: 65 };
-/** A fix this far from where the leader expects it may be on another path. */
-const STRAYING_SIGMAS = 3.5;
+const ELSEWHERE_RUN_M = { onward: 15, against: 80 };
+/** A fix may be on another path from `from` sigmas off what the leader expects, and surely is from `sure`. */
+const STRAYING_SIGMAS = { from: 2.5, sure: 4 };
 /** A turn-back needs this much of the route itself retraced, which is more than noise at a junction. */
 const RETRACED_M = 25;
 /** A wrong fork can run beside the route, and pass for it, this far from a turn. */
@@ -58,9 +58,9 @@ const NEAR_TURN_M = { straight: 75, along: 130 };
  * Unsure headway. A walker who comes back to the route may
  * meet it at the wrong place, and one who hears of a skip needs time to turn. Nothing is unsure for over `mostM`.
  */
-const UNSURE = { afterReturnM: 50, afterSkipM: 200, mostM: 250 };
+const UNSURE = { afterStrayingM: 50, afterSkipM: 200, mostM: 250 };
 /** Among overlaps, turning back counts as this far: where the route itself doubles back, the walker follows it. */
-const TURN_BACK_REMOTENESS_M = 160;
+const TURN_BACK_REMOTENESS_M = 270;
 /** The longest that a turn-back waits for a clear lead. One error can last a cyclist this far. */
 const MAX_WAIT_M = 150;
 /** Leads over the other direction: odds of about 20 and 150 to one. */
@@ -121,6 +121,12 @@ function sinceTurnM(course: Course, direction: TravelDirection, alongM: number):
     if (metresBetween(turn, placeAt(alongM)) <= NEAR_TURN_M.straight) return progressM - turns[i].progressM;
   }
   return 0;
+}
+
+/** From 0 for a walker on the route to 1 for one who has surely left it. */
+function strayingShare({ residualM }: Hypothesis, { hasLeft, noiseM }: Move): number {
+  const { from, sure } = STRAYING_SIGMAS;
+  return hasLeft ? 1 : Math.min(1, Math.max(0, (residualM / noiseM - from) / (sure - from)));
 }
 
 function isSureOf(course: Course, leader: Hypothesis, headwayM: number, move: Move): boolean {
@@ -188,12 +194,13 @@ function landing(
   move: Move,
 ): Travel {
   const travel = following(course, leader, alongM, before.headwayM, move);
-  const aheadM = (alongM - before.alongM) * leader.direction - contraryM;
+  // Before the leader moved, the walker's headway on the new stretch may have passed for retracing the old one.
+  const aheadM = (alongM - before.alongM) * leader.direction - contraryM + 2 * Math.min(0, before.unsureM);
   const isSkip = isWorthTelling(course, before, aheadM, leader, move);
   travel.provenM = before.provenM;
   travel.skippedM = isSkip ? aheadM : 0;
-  travel.unsureM = contraryM + UNSURE.afterReturnM;
-  travel.probationM = isSkip ? UNSURE.afterSkipM : UNSURE.afterReturnM;
+  travel.unsureM = contraryM + UNSURE.afterStrayingM;
+  travel.probationM = isSkip ? UNSURE.afterSkipM : UNSURE.afterStrayingM;
   return travel;
 }
 
@@ -243,10 +250,10 @@ export function nextTravel(
   }
 
   const aheadM = gapM(course, before.simplifiedM, leader) * direction;
-  const hasStrayed = move.hasLeft || leader.residualM > STRAYING_SIGMAS * move.noiseM;
-  const floorM = hasStrayed ? UNSURE.afterReturnM : -Infinity;
-  const unsureM = Math.min(UNSURE.mostM, Math.max(floorM, before.unsureM + aheadM));
-  const probationM = Math.max(0, floorM, before.probationM && before.probationM - aheadM);
+  const strayM = UNSURE.afterStrayingM * strayingShare(leader, move);
+  // The path that strays left the route some way before it showed.
+  const unsureM = Math.min(UNSURE.mostM, before.unsureM + aheadM + Math.max(0, strayM - before.probationM));
+  const probationM = Math.max(0, strayM, before.probationM && before.probationM - aheadM);
   if (leader.direction === direction) {
     const travel = following(course, leader, alongM, Math.max(before.headwayM, leader.runM), move);
     const isProven = isOnTrace(leader, move.noiseM) && probationM === 0 && aheadM > 0;

@@ -96,3 +96,23 @@ test('a cue that has waited in a batch is stale once its turn is near or passed'
   expect(after(490)).toEqual([false, true]);
   expect(after(510)).toEqual([false, false]);
 });
+
+test.each([15, 25, 40])('at %i km/h a cue is heard out by its distance', (speedKmh) => {
+  const cues = run(courseWith('left@700'), simulateWalk(STRAIGHT, { speedKmh }), 'cycle').ofType('cue');
+  const marginsSec = cues.slice(0, 2).map(({ inM, input }) => (700 - input.walkedM - inM) / (speedKmh / 3.6));
+  expect(marginsSec.map((sec) => sec >= 2 && sec <= 3.5)).toEqual([true, true]);
+});
+
+test.each([
+  ['one fix is dated a day ahead', (i) => (i === 100 ? 86_400_000 : 0)],
+  ['the clock goes back an hour', (i) => (i >= 200 ? -3_600_000 : 0)],
+  ['the clock goes forward an hour', (i) => (i >= 200 ? 3_600_000 : 0)],
+])('every cue is given when %s', (_, errorMs) => {
+  const fixes = simulateWalk(STRAIGHT, { noiseM: 3 }).map((fix, i) => ({
+    ...fix,
+    timeMs: fix.timeMs + errorMs(i),
+  }));
+  const result = run(courseWith('left@400 right@700'), fixes);
+  expect(spoken(result)).toEqual(['left 100', 'left 20', 'right 100', 'right 20']);
+  expect(result.ofType('arrived')).toHaveLength(1);
+});

@@ -2,10 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { viewOf } from '../view';
 import { courseOf, faultsOf, lostShare, run } from './run';
 import { CASES, dense, draw, walkCase } from './shapes';
-import { offset, simulateWalk } from './walker';
+import { offset, seeds, simulateWalk } from './walker';
 
-const FIRST_SEED = Number(process.env.SEED ?? 1);
-const seeds = (count) => Array.from({ length: count }, (_, i) => FIRST_SEED + i);
 const within = (slackM, ofM) => (valueM) => Math.abs(valueM - ofM) <= slackM;
 
 function check(name, trace, options, { skip = 100, withCues = true } = {}) {
@@ -21,8 +19,7 @@ function check(name, trace, options, { skip = 100, withCues = true } = {}) {
 describe.each(Object.keys(CASES))('%s', (name) => {
   const { trace } = CASES[name];
 
-  // Some 25 m go by before a cut is told from turning back, which is over 1% of this walk.
-  (name === 'cutting a switchback' ? test.fails : test)('on foot', () => {
+  test('on foot', () => {
     for (const seed of seeds(6)) check(name, trace, { noiseM: 5, seed });
   });
 

@@ -12,7 +12,7 @@ export function run(course, inputs, activity = 'hike', from = startGuidance(acti
   const lines = inputs.map((input) => {
     const result = guide(course, state, { type: 'fix', ...input });
     state = result.state;
-    return { input, ...progressOf(state), events: result.events };
+    return { input, state, ...progressOf(state), events: result.events };
   });
   const events = lines.flatMap(({ input, events }, index) =>
     events.map((event) => ({ ...event, input, index })),

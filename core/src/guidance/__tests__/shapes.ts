@@ -116,7 +116,7 @@ export const CASES = {
   },
 };
 
-function stretch(trace, along, fromM, toM) {
+export function stretch(trace, along, fromM, toM) {
   const between = trace.filter((_, i) => along[i] > Math.min(fromM, toM) && along[i] < Math.max(fromM, toM));
   return [
     pointAt(trace, along, fromM),

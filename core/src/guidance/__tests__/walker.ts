@@ -60,3 +60,6 @@ export function simulateWalk(path, options = {}) {
     };
   });
 }
+
+/** Seeds for noise. SEED=n tries others. */
+export const seeds = (count) => Array.from({ length: count }, (_, i) => Number(process.env.SEED ?? 1) + i);
