@@ -56,8 +56,8 @@ const SLIP_FADE_MPS = 0.1;
 const GO_BACK_COST = { rejoining: 1, cutting: 4 };
 /** Most walks on a loop end where it closes. */
 const LAP_COST = 3;
-/** Skipped route costs in proportion up to `shortM`, then by its logarithm: 100 m costs as much as turning back. */
-const SKIP = { mPerCost: 10, shortM: 40, longWeight: 2.2 };
+/** Skipped route costs in proportion, then by its square root: a cut of 130 m is as likely as turning back. */
+const SKIP = { mPerCost: 10, costPerRootM: 0.53, maxCost: 10 };
 /** The route covered in one move is between these multiples of the chord, since paths bend and fixes stray. */
 const ROUTE_PER_CHORD = { min: 0.9, max: 1.2 };
 /** A move is expected at the recent pace, within `sigmas` and a `share` of it. The cap allows for rests. */
@@ -90,10 +90,7 @@ export function expectedStrideM({ paceMps }: Hypothesis, { chordM, unseenSec }: 
 }
 
 function skipCost(skippedM: number): number {
-  const { mPerCost, shortM, longWeight } = SKIP;
-  return skippedM <= shortM
-    ? skippedM / mPerCost
-    : shortM / mPerCost + longWeight * Math.log(skippedM / shortM);
+  return Math.min(skippedM / SKIP.mPerCost, SKIP.costPerRootM * Math.sqrt(skippedM), SKIP.maxCost);
 }
 
 /** The cost of covering `coveredM` of route in this move. */

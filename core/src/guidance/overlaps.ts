@@ -1,19 +1,19 @@
 // Where a route uses one path twice, two hypotheses fit the same fixes: going out along an out-and-back looks just like
 // coming back along it in reverse, and one lap looks like the next. Noise must not decide which of them leads, so a
-// preference does: outright on one path, and as a switch margin elsewhere.
+// preference does: outright on one path, and as a switch margin on paths side by side.
 import { lengthOf } from '../geo/segment';
 import { costed, likeliestFirst, type Hypothesis, type Move } from './hypotheses';
 
-/** Two passes over one path lie this near each other once simplified. */
-export const SAME_PATH_M = 7;
-/** Two recordings of one path can lie this far apart, but so can the legs of a switchback. */
+/** Two passes over one path mostly lie this near each other. */
+export const SAME_PATH_M = 10;
+/** They can lie this far apart, but so can the legs of a switchback. */
 const SIDE_BY_SIDE_M = 18;
 /** Where the preference is by less than this, the costs decide: the walker may have cut a corner. */
 const PREFERENCE_MARGIN_M = 250;
 /** A rival on the same path is kept this much dearer than the leader, ready for where the paths part. */
 const HANDICAP_COST = 1.5;
-/** A rival must be this much cheaper to lead: more on a path alongside, where noise can favour it for long. */
-const SWITCH_MARGIN_COST = { alongside: 3, usual: 1.5 };
+/** A rival on a path alongside must be this much cheaper to lead, since one error can favour it for long. */
+const SWITCH_MARGIN_COST = 6;
 
 export interface Preference {
   /** Less is preferred. */
@@ -55,16 +55,15 @@ function settleSamePath(ranked: Hypothesis[], preference: Preference, move: Move
   return likeliestFirst(ranked);
 }
 
-/** Ranks fresh hypotheses, leader first. Among those that fit about as well, the least remote is preferred. */
+/** Ranks fresh hypotheses, leader first. Among those that overlap, the least remote is preferred. */
 export function rankWithOverlaps(hypotheses: Hypothesis[], preference: Preference, move: Move): Hypothesis[] {
   const ranked = settleSamePath(likeliestFirst(hypotheses), preference, move);
   const [best] = ranked;
-  const close = ranked.filter(
+  const alongside = ranked.filter(
     (other) =>
-      other.cost <
-      best.cost + SWITCH_MARGIN_COST[overlap(best, other, SIDE_BY_SIDE_M) ? 'alongside' : 'usual'],
+      other === best || (other.cost < best.cost + SWITCH_MARGIN_COST && overlap(best, other, SIDE_BY_SIDE_M)),
   );
-  const leader = close.length > 1 ? preferredOf(close, preference)[0] : best;
+  const leader = alongside.length > 1 ? preferredOf(alongside, preference)[0] : best;
   return leader === best || !preference.isFirm(leader)
     ? ranked
     : [leader, ...ranked.filter((other) => other !== leader)];

@@ -108,14 +108,15 @@ export function matchFix(
     return resting(course, before, observation, move);
 
   const was = before?.travel ?? null;
+  const previous = before?.hypotheses[0] ?? null;
   const extended = before
     ? nextHypotheses(course, before.hypotheses, candidates, move)
     : initialHypotheses(course, candidates, usualPaceMps, move);
-  let hypotheses = withinBeam(rankWithOverlaps(extended, preferenceOf(course, was, move), move));
+  let hypotheses = withinBeam(rankWithOverlaps(extended, preferenceOf(course, was, previous, move), move));
   const [leader] = hypotheses;
   const nearestM = alongTraceM(course, leader.at, point);
   const alongM = before ? rateLimited(before.alongM, nearestM, leader, move) : nearestM;
-  const travel = nextTravel(course, was, before?.hypotheses[0] ?? null, hypotheses, alongM, move);
+  const travel = nextTravel(course, was, previous, hypotheses, alongM, move);
   // Once a turn-back is announced, taking it back costs as much as another.
   if (was?.isSettled && travel.direction !== was.direction) {
     hypotheses = hypotheses.filter(

@@ -97,10 +97,18 @@ function remotenessM(course: Course, travel: Travel | null, hypothesis: Hypothes
 const isFromStart = (course: Course, hypothesis: Hypothesis): boolean =>
   progressOf(course, hypothesis) - hypothesis.runM < START_M;
 
-export function preferenceOf(course: Course, travel: Travel | null, move: Move): Preference {
+export function preferenceOf(
+  course: Course,
+  travel: Travel | null,
+  previous: Hypothesis | null,
+  move: Move,
+): Preference {
+  const continues = (hypothesis: Hypothesis): boolean =>
+    hypothesis.direction === previous?.direction &&
+    !isElsewhere(course, previous.at.simplifiedM, hypothesis, move);
   return {
     remotenessM: (hypothesis) => remotenessM(course, travel, hypothesis, move),
-    isFirm: (hypothesis) => travel?.isSettled || isFromStart(course, hypothesis),
+    isFirm: (hypothesis) => (travel?.isSettled ? continues(hypothesis) : isFromStart(course, hypothesis)),
   };
 }
 
@@ -256,7 +264,7 @@ export function nextTravel(
   const probationM = Math.max(0, strayM, before.probationM && before.probationM - aheadM);
   if (leader.direction === direction) {
     const travel = following(course, leader, alongM, Math.max(before.headwayM, leader.runM), move);
-    const isProven = isOnTrace(leader, move.noiseM) && probationM === 0 && aheadM > 0;
+    const isProven = probationM === 0 && aheadM > 0;
     travel.unsureM = isProven ? Math.min(unsureM, sinceTurnM(course, direction, alongM)) : unsureM;
     travel.probationM = probationM;
     if (!isProven) travel.provenM = before.provenM;
