@@ -167,7 +167,8 @@ function extend(
   // Only the part of the bias that lies across the trace shows, and only that part is learnt.
   const { offset, tangent } = to;
   const acrossM = (offset.y - from.bias.y) * tangent.x - (offset.x - from.bias.x) * tangent.y;
-  const residualM = lengthOf(acrossM, offset.x * tangent.x + offset.y * tangent.y);
+  // A bias can end at once, where the trace comes back to its path.
+  const residualM = Math.min(to.awayM, lengthOf(acrossM, offset.x * tangent.x + offset.y * tangent.y));
   const maxStepM = BIAS.maxStepSigmas * noiseM;
   const learntM = (Math.max(-maxStepM, Math.min(maxStepM, acrossM)) * samples) / (move.biasSamples + samples);
 

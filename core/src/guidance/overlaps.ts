@@ -35,6 +35,11 @@ function preferredOf(hypotheses: Hypothesis[], { remotenessM }: Preference): Hyp
   return hypotheses.filter((each) => remotenessM(each) <= limitM);
 }
 
+function setCost(hypothesis: Hypothesis, cost: number): void {
+  hypothesis.transitionCost += cost - hypothesis.cost;
+  hypothesis.cost = cost;
+}
+
 /** Gives the preferred one on the cheapest's path its cost, and puts the others behind. Changes them in place. */
 function settleSamePath(ranked: Hypothesis[], preference: Preference, move: Move): Hypothesis[] {
   const [cheapest] = ranked;
@@ -43,14 +48,12 @@ function settleSamePath(ranked: Hypothesis[], preference: Preference, move: Move
   const preferred = preferredOf(samePath, preference);
   const { cost } = cheapest;
   if (preferred[0] !== cheapest) {
-    const { transitionCost, emissionCost, bias, residualM, slipM } = cheapest;
-    costed(Object.assign(preferred[0], { transitionCost, emissionCost, bias, residualM, slipM }), move);
+    const { emissionCost, slipM } = cheapest;
+    const leader = costed(Object.assign(preferred[0], { emissionCost, slipM }), move);
+    setCost(leader, cost);
   }
   for (const rival of samePath) {
-    const shortfall = cost + HANDICAP_COST - rival.cost;
-    if (shortfall <= 0 || preferred.includes(rival)) continue;
-    rival.transitionCost += shortfall;
-    rival.cost += shortfall;
+    if (!preferred.includes(rival)) setCost(rival, Math.max(rival.cost, cost + HANDICAP_COST));
   }
   return likeliestFirst(ranked);
 }

@@ -50,15 +50,16 @@ const SETTLED_RUN_M = { usual: 50, inDoubt: 150 };
 const ELSEWHERE_RUN_M = { onward: 15, against: 80 };
 /** A fix may be on another path from `from` sigmas off what the leader expects, and surely is from `sure`. */
 const STRAYING_SIGMAS = { from: 2.5, sure: 4 };
-/** A turn-back needs this much of the route itself retraced, which is more than noise at a junction. */
-const RETRACED_M = 25;
+/** A turn-back needs this much of the route itself retraced, which is more than noise at a junction.
+ * A wrong fork can lead back beside the route for longer. */
+const RETRACED_M = { on: 25, beside: 120 };
 /** A wrong fork can run beside the route, and pass for it, this far from a turn. */
 const NEAR_TURN_M = { straight: 75, along: 130 };
 /**
- * Unsure headway. A walker who comes back to the route may
+ * Unsure headway, before and after the fixes stray. A walker who comes back to the route may
  * meet it at the wrong place, and one who hears of a skip needs time to turn. Nothing is unsure for over `mostM`.
  */
-const UNSURE = { afterStrayingM: 50, afterSkipM: 200, mostM: 250 };
+const UNSURE = { beforeStrayingM: 50, afterStrayingM: 90, afterSkipM: 200, mostM: 250 };
 /** Among overlaps, turning back counts as this far: where the route itself doubles back, the walker follows it. */
 const TURN_BACK_REMOTENESS_M = 270;
 /** The longest that a turn-back waits for a clear lead. One error can last a cyclist this far. */
@@ -119,7 +120,9 @@ function leadOverOpposite(ranked: Hypothesis[]): number {
 }
 
 /** The headway since the earliest turn that may have been missed. */
-function sinceTurnM(course: Course, direction: TravelDirection, alongM: number): number {
+function sinceTurnM(course: Course, { at, direction }: Hypothesis): number {
+  const alongM =
+    course.along[course.traceIndex[at.segment]] + at.simplifiedM - course.simplifiedAlong[at.segment];
   const { turns } = marksInDirection(course, direction);
   const progressM = progressInDirection(course, direction, alongM);
   const placeAt = (atM: number): Position => pointAt(course.trace, course.along, atM);
@@ -207,7 +210,7 @@ function landing(
   const isSkip = isWorthTelling(course, before, aheadM, leader, move);
   travel.provenM = before.provenM;
   travel.skippedM = isSkip ? aheadM : 0;
-  travel.unsureM = contraryM + UNSURE.afterStrayingM;
+  travel.unsureM = Math.min(UNSURE.mostM, Math.max(0, aheadM) + contraryM + UNSURE.beforeStrayingM);
   travel.probationM = isSkip ? UNSURE.afterSkipM : UNSURE.afterStrayingM;
   return travel;
 }
@@ -258,20 +261,23 @@ export function nextTravel(
   }
 
   const aheadM = gapM(course, before.simplifiedM, leader) * direction;
-  const strayM = UNSURE.afterStrayingM * strayingShare(leader, move);
-  // The path that strays left the route some way before it showed.
-  const unsureM = Math.min(UNSURE.mostM, before.unsureM + aheadM + Math.max(0, strayM - before.probationM));
-  const probationM = Math.max(0, strayM, before.probationM && before.probationM - aheadM);
+  const straying = strayingShare(leader, move);
+  // A path that strays left the route some way before it showed.
+  const earlierM = UNSURE.beforeStrayingM * Math.max(0, straying - before.probationM / UNSURE.afterStrayingM);
+  const unsureM = Math.min(UNSURE.mostM, before.unsureM + aheadM + earlierM);
+  const servedM = before.probationM > 0 ? Math.min(aheadM, move.chordM) : 0;
+  const probationM = Math.max(straying * UNSURE.afterStrayingM, before.probationM - servedM);
   if (leader.direction === direction) {
     const travel = following(course, leader, alongM, Math.max(before.headwayM, leader.runM), move);
     const isProven = probationM === 0 && aheadM > 0;
-    travel.unsureM = isProven ? Math.min(unsureM, sinceTurnM(course, direction, alongM)) : unsureM;
+    travel.unsureM = isProven ? Math.min(unsureM, sinceTurnM(course, leader)) : unsureM;
     travel.probationM = probationM;
     if (!isProven) travel.provenM = before.provenM;
 
     return travel;
   }
-  const isRetraced = unsureM <= -RETRACED_M && leader.runM >= SURE_RUN_M.anywhere;
+  const isRetraced =
+    unsureM <= -RETRACED_M[straying > 0 ? 'beside' : 'on'] && leader.runM >= SURE_RUN_M.anywhere;
   if (isRetraced && !mayHaveCut(course, ranked, contraryM, move)) return reversed();
   const { simplifiedM } = leader.at;
   return { ...before, alongM, simplifiedM, unsureM, probationM, contraryM, skippedM: 0, isSure: false };
