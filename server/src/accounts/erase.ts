@@ -3,8 +3,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { lockRoutes, touchRoutes } from '../catalog/write';
+import { sqliteFileIn } from '../db/open';
 import type { Db } from '../db/tables';
-import { truncateWal } from '../db/wal';
+import { truncateLog } from '../db/wal';
 import { purgePhotos } from '../photos/cleanUp';
 import { recountRatings, type RouteFilter } from '../reviews/rating';
 import type { Services } from '../services';
@@ -97,15 +98,19 @@ async function eraseHoldings(storage: Storage, userId: string): Promise<void> {
   await db.deleteFrom('users').where('id', '=', userId).execute();
 }
 
+async function clearLog({ config }: Storage): Promise<void> {
+  if (!config.DATABASE_URL) await truncateLog(sqliteFileIn(config.DATA_DIR));
+}
+
 export async function eraseAccount(storage: Storage, userId: string): Promise<void> {
   await storage.db.transaction().execute((trx) => recordDeletion(trx, userId));
   await eraseHoldings(storage, userId);
-  await truncateWal(storage);
+  await clearLog(storage);
 }
 
 /** Finishes what a crash or a fault cut short, and what a long reader kept in the write-ahead log. */
 export async function resumeErasures(storage: Storage): Promise<void> {
   const users = await storage.db.selectFrom('users').select('id').where('isErasing', '=', 1).execute();
   for (const { id } of users) await eraseHoldings(storage, id);
-  await truncateWal(storage);
+  await clearLog(storage);
 }

@@ -11,13 +11,18 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { removedWhileInUse } from './folders';
+import { LOG_BYTES, WriteAheadLog } from './wal';
 
 const LOCK_WAIT_MS = 10_000;
 const LOCK_RETRY_MS = 2;
 const PREPARED_SQL_CHARS = 200_000;
+const LAST_RESORT_CHECKPOINT_PAGES = 50_000;
 const PRAGMAS = [
   'journal_mode = WAL',
-  'synchronous = FULL',
+  // `WriteAheadLog` syncs each commit before it is acknowledged, and makes the checkpoints.
+  'synchronous = NORMAL',
+  `journal_size_limit = ${LOG_BYTES}`,
+  `wal_autocheckpoint = ${LAST_RESORT_CHECKPOINT_PAGES}`,
   'foreign_keys = ON',
   'secure_delete = ON',
   'busy_timeout = 0',
@@ -47,6 +52,7 @@ function makePrivate(file: string): void {
 class SharedFileDriver implements Driver {
   private readonly sqlite: Sqlite.Database;
   private readonly inode: number;
+  private readonly log: WriteAheadLog;
   private transaction?: { owner: DatabaseConnection; ended: Promise<void>; end(): void };
   /** Compiling a statement takes longer than running most of them. */
   private readonly statements = new LRUCache<string, Sqlite.Statement<unknown[]>>({
@@ -65,14 +71,16 @@ class SharedFileDriver implements Driver {
       throw error;
     }
     this.inode = statSync(file).ino;
+    this.log = new WriteAheadLog(file);
+  }
+
+  private commits({ sql }: CompiledQuery): boolean {
+    if (sql === COMMIT.sql) return true;
+    return sql !== BEGIN.sql && !this.sqlite.inTransaction && !this.statements.memo(sql).readonly;
   }
 
   private run<R>({ sql, parameters }: CompiledQuery): QueryResult<R> {
     const statement = this.statements.memo(sql);
-    // SQLite would go on writing to a file that has no name any more.
-    const isCommit = sql === COMMIT.sql || (!statement.readonly && !this.sqlite.inTransaction);
-    if (isCommit && statSync(this.file, { throwIfNoEntry: false })?.ino !== this.inode)
-      throw removedWhileInUse(this.file);
     if (statement.reader) return { rows: statement.all(parameters) as R[] };
     return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
   }
@@ -81,10 +89,15 @@ class SharedFileDriver implements Driver {
     for (let deadline; ; await sleep(LOCK_RETRY_MS)) {
       while (this.transaction && this.transaction.owner !== caller) await this.transaction.ended;
       try {
+        const commits = this.commits(query);
+        // SQLite would go on writing to a file that has no name any more.
+        if (commits && statSync(this.file, { throwIfNoEntry: false })?.ino !== this.inode)
+          throw removedWhileInUse(this.file);
         const result = this.run<R>(query);
-        if (query === BEGIN) {
-          let end!: () => void;
-          this.transaction = { owner: caller, ended: new Promise((resolve) => (end = resolve)), end };
+        if (query === BEGIN) this.startTransaction(caller);
+        if (commits) {
+          this.endTransaction();
+          await this.log.sync();
         }
         return result;
       } catch (error) {
@@ -93,6 +106,11 @@ class SharedFileDriver implements Driver {
         if (!isBusy || performance.now() > deadline) throw error;
       }
     }
+  }
+
+  private startTransaction(owner: DatabaseConnection): void {
+    let end!: () => void;
+    this.transaction = { owner, ended: new Promise((resolve) => (end = resolve)), end };
   }
 
   private endTransaction(): void {
@@ -118,7 +136,6 @@ class SharedFileDriver implements Driver {
 
   async commitTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(COMMIT);
-    this.endTransaction();
   }
 
   async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
@@ -134,6 +151,7 @@ class SharedFileDriver implements Driver {
   async releaseConnection(): Promise<void> {}
 
   async destroy(): Promise<void> {
+    await this.log.close();
     this.sqlite.close();
   }
 }
