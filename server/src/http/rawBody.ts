@@ -1,3 +1,4 @@
+/// <reference lib="es2024.arraybuffer" />
 // Worker threads load this module too, so it holds nothing of the server's.
 import { readSync } from 'node:fs';
 import { MAX_TRACK_FIXES } from '@sentier/core/activity/track';
@@ -57,8 +58,12 @@ export function validate<Schema extends z.ZodType>(
 
 function textOf(body: RawBody): string {
   if (!body.isLarge) return Buffer.from(body.bytes).toString();
-  const bytes = Buffer.allocUnsafeSlow(body.sizeBytes);
-  return bytes.toString('utf8', 0, readSync(body.fd, bytes, { position: 0 }));
+  // Shrinking it gives its memory back at once. A plain buffer's would wait for the collector, then stay with the allocator.
+  const memory = new ArrayBuffer(body.sizeBytes, { maxByteLength: body.sizeBytes });
+  const bytes = Buffer.from(memory, 0, body.sizeBytes);
+  const text = bytes.toString('utf8', 0, readSync(body.fd, bytes, { position: 0 }));
+  memory.resize(0);
+  return text;
 }
 
 /** For a worker: it takes a second for the largest body. */

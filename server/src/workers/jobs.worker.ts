@@ -1,4 +1,6 @@
 import { pathToFileURL } from 'node:url';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { Refusal } from '../http/refusal';
 import { packageFile } from '../packageFile';
 
@@ -7,6 +9,7 @@ export interface JobCall {
   module: string;
   name: string;
   input: unknown;
+  isLong: boolean;
 }
 
 /** An error loses its class and its own fields between threads, so it crosses as data. */
@@ -15,7 +18,12 @@ export type JobOutcome =
   | { refusal: Pick<Refusal, 'status' | 'code' | 'message' | 'field'> }
   | { failure: Pick<NodeJS.ErrnoException, 'message' | 'stack' | 'code'> };
 
-export default async function runJob({ module, name, input }: JobCall): Promise<JobOutcome> {
+setFlagsFromString('--expose-gc');
+const collectGarbage: () => void = runInNewContext('gc');
+
+export default async function runJob({ module, name, input, isLong }: JobCall): Promise<JobOutcome> {
+  // Otherwise the last job's garbage is still there at this one's peak, and adds half to it.
+  if (isLong) collectGarbage();
   try {
     const jobs = await import(pathToFileURL(packageFile(`dist/server/${module}.worker.js`)).href);
     return { result: await jobs[name](input) };

@@ -88,7 +88,7 @@ export function createWorkers(): Workers {
 
   return {
     jobsOf: (module) => (name, input, options) => {
-      const call = { module, name, input };
+      const call = { module, name, input, isLong: options.isLong };
       return (
         options.isLong ? runInOwnersTurn(call, options) : limits.short(run, call, options)
       ) as Promise<never>;
