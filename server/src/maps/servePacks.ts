@@ -13,6 +13,8 @@ import type { MapFiles } from './regionFiles';
 const INFO_WAIT_MS = 8_000;
 /** How long a pack's file is trusted before it is checked against its checksum again. */
 const TRUSTED_MS = 60_000;
+/** Each read waits for an iteration of the event loop, which is long under load. A slow client holds one in memory. */
+const READ_BYTES = 512 * 1024;
 const REMEMBERED_PACKS = 5_000;
 /** The pack of a day's route takes well under a second. */
 const DAY_ROUTE_M = 30_000;
@@ -91,6 +93,6 @@ export const servePacks: Feature = (api, { db, region }) => {
       .header('content-disposition', `attachment; filename="${params.id}.mbtiles"`)
       .header('etag', `"${md5}"`)
       .header('cache-control', 'no-store')
-      .send(file.createReadStream());
+      .send(file.createReadStream({ highWaterMark: READ_BYTES }));
   });
 };
