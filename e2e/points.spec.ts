@@ -80,7 +80,7 @@ test('acceptance 7: a hike at 12 km/h earns nothing, and the summary says why', 
   expect((await account.call('GET', '/api/loyalty')).balance).toBe(0);
 });
 
-test('a guest’s activity stays on the phone, and the summary offers the loyalty link', async ({
+test('a guest’s activity stays on the phone until an account takes it, and can then be deleted', async ({
   page,
   server,
 }) => {
@@ -93,4 +93,16 @@ test('a guest’s activity stays on the phone, and the summary offers the loyalt
   await page.goto('/history');
   await expect(shown(page, 'On this phone only')).toBeVisible();
   expect(writes).toEqual([]);
+
+  const account = await createAccount(server);
+  const onServer = async () => (await account.call('GET', '/api/activities')).items.length;
+  await signInAs(page, account);
+  await button(page, 'Add to my account').click();
+  await expect.poll(onServer).toBe(1);
+  await page.goto('/history');
+  await page.getByRole('link', { name: /6\skm/ }).dblclick();
+  await button(page, 'Delete this activity').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(shown(page, 'No activities yet')).toBeVisible();
+  await expect.poll(onServer).toBe(0);
 });
