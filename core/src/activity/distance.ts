@@ -88,16 +88,13 @@ function clearestChords(path: readonly Waypoint[], errorM: number): { chords: Ch
   return { chords, scatter: Math.min(scatterOf(chords, errorM), MAX_SCATTER) };
 }
 
-/** One step: its metres east and north, and the ground that it really covered. */
+/** The ground really covered in one step. */
 export interface MeasuredStep {
-  x: number;
-  y: number;
   lengthM: number;
   /** How much of that length may still be noise. */
   noiseM: number;
   /** How much may be missing from it: cut from tight bends by filtering, or walked between fixes that are far apart. */
   cutM: number;
-  unseenM: number;
   /** The error of the fixes, as measured. */
   errorM: number;
 }
@@ -116,20 +113,16 @@ export function measureSteps(path: readonly Waypoint[], errorM: number): (index:
   // Error across the path lengthens each chord as one side of a right angle does.
   const trueShare = Math.sqrt(1 - scatter ** 2);
   return (index) => {
-    const from = path[index];
-    const to = path[index + 1];
     const chord = chords[index];
-    const sec = to.sec - from.sec;
+    const sec = path[index + 1].sec - path[index].sec;
     const lengthM = chord.speedMps * sec * (sec > GAP_SEC ? 1 : trueShare);
+    const cutShare = scatter * LENGTH_ERROR.short + CUT.sharePerSec * Math.max(0, chord.sec - CUT.freeSec);
     const unseenM = Math.min(UNSEEN.maxLengths * lengthM, UNSEEN.briskMps * sec - lengthM);
     return {
       errorM: scatterM,
-      x: to.x - from.x,
-      y: to.y - from.y,
       lengthM,
       noiseM: lengthM * scatter ** 2 * LENGTH_ERROR.long,
-      cutM: lengthM * (scatter * LENGTH_ERROR.short + CUT.sharePerSec * Math.max(0, chord.sec - CUT.freeSec)),
-      unseenM: sec > UNSEEN.fromSec ? Math.max(0, unseenM) : 0,
+      cutM: lengthM * cutShare + (sec > UNSEEN.fromSec ? Math.max(0, unseenM) : 0),
     };
   };
 }

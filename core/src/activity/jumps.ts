@@ -63,8 +63,8 @@ const SLACK_M = 8;
 const VELOCITY_MEMORY_SEC = 8;
 /** Receivers that save power give a fix every minute or two. Any longer is a gap. */
 export const GAP_SEC = 120;
-/** Satellites do better than this in the open, so such a fix may come from a mast or from Wi-Fi. */
-const COARSE_ACCURACY_M = 25;
+/** A fix may come from a mast or from Wi-Fi if satellites would do better anywhere, or have just done far better. */
+const COARSE = { accuracyM: 25, suddenAccuracyM: 15, suddenFactor: 2 };
 /** A move is kept up by one with this ratio of speeds, if the two together get this share of their length away. */
 const KEPT_UP = { minRatio: 0.5, minRatioAfterGap: 0.75, maxRatio: 2, minStraightness: 0.7 };
 
@@ -87,7 +87,16 @@ function isJump(filter: JumpFilter, activity: ActivityKind, move: Displacement):
   return !isWithin(filter, move, SPEED_MPS[activity][move.sec > GAP_SEC ? 'lasting' : 'utmost']);
 }
 
-const isCoarse = ({ accuracyM }: Reading): boolean => accuracyM > COARSE_ACCURACY_M;
+function isCoarse({ accuracyM }: Reading, before: Reading): boolean {
+  return (
+    accuracyM >
+    Math.min(COARSE.accuracyM, Math.max(COARSE.suddenAccuracyM, COARSE.suddenFactor * before.accuracyM))
+  );
+}
+
+/** Whether a reading is coarse and the one before was not. */
+const isCoarser = (reading: Reading, before: Reading): boolean =>
+  isCoarse(reading, before) && !isCoarse(before, before);
 
 function isKeptUp(first: Displacement, second: Displacement): boolean {
   const firstM = lengthOf(first.x, first.y);
@@ -117,8 +126,8 @@ function judgeNext(
   isAfterGap: boolean,
 ): Filtered {
   const direct = displacementBetween(filter.last, reading);
-  const isDoubtful = isAfterGap || (isCoarse(reading) && !isCoarse(filter.last));
-  const briskMps = isCoarse(reading) ? 0 : SPEED_MPS[activity].brisk;
+  const isDoubtful = isAfterGap || isCoarser(reading, filter.last);
+  const briskMps = isCoarse(reading, filter.last) ? 0 : SPEED_MPS[activity].brisk;
   if (isDoubtful ? beyondErrorM(direct) <= 0 : isWithin(filter, direct, briskMps))
     return believe(filter, direct);
   return { filter: { ...filter, latest: reading, suspect: reading }, moves: [], droppedM: 0 };
@@ -137,7 +146,7 @@ export function filterJumps(filter: JumpFilter, activity: ActivityKind, reading:
   const direct = displacementBetween(last, reading);
   const isBack = lengthOf(direct.x, direct.y) < lengthOf(onward.x, onward.y);
   const isLeapJump = isJump(filter, activity, leap);
-  const needsProof = isLeapJump || leap.sec > GAP_SEC || isCoarse(suspect);
+  const needsProof = isLeapJump || leap.sec > GAP_SEC || isCoarse(suspect, last);
   if (needsProof && !isBack && beyondErrorM(onward) <= 0)
     return { filter: { ...filter, latest: reading }, moves: [], droppedM: 0 };
 
@@ -147,7 +156,7 @@ export function filterJumps(filter: JumpFilter, activity: ActivityKind, reading:
   // At an ordinary pace, a sharp turn between sparse fixes is a turn, unless it leads right back.
   const isOrdinary = isWithin(filter, leap, brisk) && !isOnwardJump;
   const isSpike = isOrdinary ? beyondErrorM(direct) <= 0 : isWithin(filter, direct, brisk);
-  const isFalse = isCoarse(suspect) ? isBack || isAfterGap || isOnwardJump : isBack && isSpike;
+  const isFalse = isCoarse(suspect, last) ? isBack || isAfterGap || isOnwardJump : isBack && isSpike;
   if (!isKept && isFalse) {
     const next = judgeNext({ ...filter, suspect: null }, activity, reading, isAfterGap);
     return { ...next, droppedM: lengthOf(leap.x, leap.y) };
@@ -168,7 +177,7 @@ export function isJumping(filter: JumpFilter, activity: ActivityKind): boolean {
 /** What to count if no other fix comes. */
 export function movesInDoubt(filter: JumpFilter, activity: ActivityKind): SettledMove[] {
   const { last, latest, suspect } = filter;
-  if (!suspect || (isCoarse(suspect) && !isCoarse(last))) return [];
+  if (!suspect || isCoarser(suspect, last)) return [];
   const leap = displacementBetween(last, suspect);
   const first = { ...leap, isJump: isJump(filter, activity, leap) };
   return latest.sec > suspect.sec

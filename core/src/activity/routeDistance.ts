@@ -1,7 +1,6 @@
 // On a route, distance is progress along it: noisy fixes cut the corners of tight switchbacks, and the route does not.
 // Progress is taken over stretches of a few hundred metres, so that the error at the end of one comes back in the next.
 // It replaces the measured length only where the two agree, so a shortcut, a turn-back or a wrong match changes nothing.
-import { lengthOf } from '../geo/segment';
 import type { MeasuredStep } from './distance';
 
 /** Steps in a row on the route, added up. */
@@ -18,37 +17,29 @@ const HOP = { minM: 25, perErrorM: 25, maxM: 100 };
 const DRAWING_ERROR = 0.02;
 
 export function startStretch(alongM: number): RouteStretch {
-  return { fromM: alongM, toM: alongM, x: 0, y: 0, lengthM: 0, noiseM: 0, cutM: 0, unseenM: 0 };
+  return { fromM: alongM, toM: alongM, lengthM: 0, noiseM: 0, cutM: 0 };
 }
 
 const progressOf = ({ fromM, toM }: RouteStretch): number => Math.abs(toM - fromM);
 
 function agrees(stretch: RouteStretch): boolean {
-  const { x, y, lengthM, noiseM, cutM, unseenM } = stretch;
-  const progressM = progressOf(stretch);
-  const extraM = progressM - lengthM;
-  const drawingM = DRAWING_ERROR * lengthM;
-  if (extraM <= 0) return -extraM <= drawingM + noiseM;
-  // Only bends get cut. Where the way is direct, a longer route is one that was recorded with jitter.
-  const winding = Math.max(0, 1 - lengthOf(x, y) / progressM);
-  return extraM <= drawingM + unseenM + Math.min(cutM, progressM * winding ** 2);
+  const { lengthM, noiseM, cutM } = stretch;
+  const extraM = progressOf(stretch) - lengthM;
+  return Math.abs(extraM) <= DRAWING_ERROR * lengthM + (extraM > 0 ? cutM : noiseM);
 }
 
 /** Adds a step in place, or with null a moment at rest. False where the stretch is over. */
 export function extendStretch(stretch: RouteStretch, toM: number, step: MeasuredStep | null): boolean {
   const movedM = toM - stretch.toM;
   const hopM = step
-    ? step.lengthM + step.unseenM + Math.min(HOP.maxM, HOP.minM + HOP.perErrorM * step.errorM)
+    ? step.lengthM + step.cutM + Math.min(HOP.maxM, HOP.minM + HOP.perErrorM * step.errorM)
     : HOP.maxM;
   if (Math.abs(movedM) > hopM) return false;
   stretch.toM = toM;
   if (step) {
-    stretch.x += step.x;
-    stretch.y += step.y;
     stretch.lengthM += step.lengthM;
     stretch.noiseM += step.noiseM;
     stretch.cutM += step.cutM;
-    stretch.unseenM += step.unseenM;
   } else stretch.fromM += movedM;
   return stretch.lengthM < STRETCH_M.min || (stretch.lengthM < STRETCH_M.max && !agrees(stretch));
 }

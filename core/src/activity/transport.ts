@@ -29,7 +29,7 @@ const LIFT = { windowM: 250, minMps: 1.6, minGrade: 0.18, upMps: 0.45 };
 /** A cable is straight: no sample lies further from the line, as a share of its length. A steep trail winds. */
 const LIFT_MAX_BEND = 0.06;
 /** At the ends of a window, steps under this share of its speed were made before boarding or after getting off. */
-const ABOARD_SHARE = 0.6;
+const ABOARD_SHARE = 0.65;
 /** A vehicle that is fast again within this time had only stopped in traffic. */
 const TRAFFIC_STOP_SEC = 120;
 
@@ -52,6 +52,18 @@ export function needsVehicle(activity: ActivityKind, { sec, lengthM, riseM }: Ch
 const metresApart = (a: Sample, b: Sample): number => lengthOf(b.x - a.x, b.y - a.y);
 const speedInto = (samples: readonly Sample[], i: number): number =>
   metresApart(samples[i - 1], samples[i]) / (samples[i].sec - samples[i - 1].sec);
+
+/** The mean speed from `start` on, by distance and not by time, so that a slow walk at one end weighs little. */
+function speedOverGround(samples: readonly Sample[], start: number): number {
+  let lengthM = 0;
+  let weighted = 0;
+  for (let i = start + 1; i < samples.length; i++) {
+    const stepM = metresApart(samples[i - 1], samples[i]);
+    lengthM += stepM;
+    weighted += stepM * speedInto(samples, i);
+  }
+  return weighted / lengthM;
+}
 
 function isStraight(window: readonly Sample[]): boolean {
   const [from] = window;
@@ -80,7 +92,7 @@ function firstAboard(samples: readonly Sample[], activity: ActivityKind, wanted:
       ? lengthM >= LIFT.minMps * sec && needsLift(activity, chord) && isStraight(samples.slice(start))
       : needsVehicle(activity, chord);
   if (!isAboard) return null;
-  const minMps = Math.min(aboardMps, (ABOARD_SHARE * lengthM) / sec);
+  const minMps = Math.min(aboardMps, ABOARD_SHARE * speedOverGround(samples, start));
   if (speedInto(samples, last) < minMps) return null;
   let first = start + 1;
   while (speedInto(samples, first) < minMps) first++;

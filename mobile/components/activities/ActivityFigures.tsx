@@ -7,9 +7,9 @@ import type { PhoneActivity } from '../../lib/walk/activities';
 import { ACTIVITY_ICONS } from '../route/RouteTags';
 import { TraceThumbnail } from '../route/TraceThumbnail';
 import { Card } from '../ui/Card';
-import { Figures } from '../ui/Figures';
 import { Wrap } from '../ui/Pill';
 import { Tag } from '../ui/Tag';
+import { FigureGrid } from './FigureGrid';
 
 /** The line that was walked, and its figures. */
 export function ActivityFigures({
@@ -34,15 +34,11 @@ export function ActivityFigures({
           <Tag icon={ACTIVITY_ICONS[activity.activity]} label={dateTimeText(activity.startedAt)} />
           {isOnPhone && <Tag intent="success" icon="checkmark" label={t('activities.summary.saved')} />}
         </Wrap>
-        <Figures
+        <FigureGrid
           figures={[
             { label: t('activities.movingTime'), value: stopwatchText(movingSec) },
             { label: t('route.distance'), value: distanceText(distanceM) },
             { label: t('route.gain'), value: heightText(activity.gainM) },
-          ]}
-        />
-        <Figures
-          figures={[
             {
               label: t('activities.summary.total'),
               value: stopwatchText(Math.max(activity.elapsedSec, movingSec)),

@@ -42,7 +42,7 @@ export function ActivitySummary({ entry }: { entry: HistoryEntry }): ReactElemen
     <>
       <ActivityFigures activity={entry} isOnPhone={isOnPhone} />
       <PointsCard activity={entry} />
-      <LeftOutCard leftOut={entry.leftOut ?? []} />
+      <LeftOutCard leftOut={entry.leftOut} />
       {routeId !== null && (
         <>
           <Button

@@ -5,8 +5,8 @@ import { countText, distanceText, durationText, heightText } from '../../lib/i18
 import { useRefetchOnFocus } from '../../lib/navigation/useRefetchOnFocus';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { Figures } from '../ui/Figures';
 import { Pending } from '../ui/Pending';
+import { FigureGrid } from './FigureGrid';
 
 export function ProfileStats(): ReactElement {
   const { t } = useTranslation();
@@ -18,8 +18,7 @@ export function ProfileStats(): ReactElement {
       {stats.activityCount === 0 ? (
         <AppText tone="muted">{t('activities.none')}</AppText>
       ) : (
-        <Figures
-          columns={3}
+        <FigureGrid
           figures={[
             { label: t('route.distance'), value: distanceText(stats.distanceM) },
             { label: t('activities.movingTime'), value: durationText(stats.movingSec / 60) },

@@ -20,7 +20,7 @@ export interface PhoneActivity extends Totals {
   endedAt: string;
   /** Pauses left out, rests left in. */
   elapsedSec: number;
-  leftOut?: LeftOut[];
+  leftOut: LeftOut[];
   /** The line that was walked, encoded like a route's outline. Empty if the walker never moved. */
   outline: string;
 }
@@ -41,7 +41,7 @@ export const PHONE_ACTIVITIES = 'phoneActivities';
 
 /** Turns the walk in progress, which has the same ID, into an activity. */
 export async function saveActivity(activity: PhoneActivity): Promise<void> {
-  const row: ActivityRow = { ...activity, leftOut: JSON.stringify(activity.leftOut ?? []) };
+  const row: ActivityRow = { ...activity, leftOut: JSON.stringify(activity.leftOut) };
   const columns = Object.keys(row);
   await inTransaction(async (db) => {
     await db.runAsync(

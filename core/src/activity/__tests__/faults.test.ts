@@ -63,6 +63,7 @@ describe.each([1, 2, 3])('with noise %i', (seed) => {
     [240, 700, 45, [1, 0, 1, 0, 1, 0]],
     [600, 350, 30, [1, 1, 0, 1, 1, 1]],
     [60, 150, 40, [0, 1, 0, 1, 1, 0]],
+    [90, 160, 24, [1, 0, 1, 0, 1, 0]],
     [400, 500, 10, [1, 0, 0, 1, 1, 0]],
   ])('at rest with a fix each %i s, a mast %i m away adds nothing', (everySec, awayM, accuracyM, pattern) => {
     const stop = walk[800];
@@ -102,6 +103,11 @@ describe.each([1, 2, 3])('with noise %i', (seed) => {
       expectWalked(totals, 3000, 2700, 0.035);
       expectWithin(totals.gainM, 200, 0.1);
       expectWithin(totals.lift.distanceM, lift[0], 0.06);
+    });
+
+    test('a lift that is boarded and left without a stop takes none of the walk with it', () => {
+      const legs = [[1500, 0, 0, 4], [1500, 0, 700, 20], [1500, 0, 0, 4]]; // prettier-ignore
+      expectWalked(count(journey(legs, everySec), null), 3000, 2700, 0.03);
     });
 
     test('a drive home through town is left out, red lights included', () => {

@@ -169,7 +169,7 @@ test('a deletion warns of pending points, holds offline, and reaches the server 
   await save('a', 0);
   onServer.set('a', walkAt('a', 0, { ...CREDITED, pointsStatus: 'pending' }));
   showSummary('a');
-  await screen.findByText('Waiting for the loyalty programme');
+  await screen.findByText('Being credited');
   goOffline();
   fireEvent.press(screen.getByLabelText('Delete this activity'));
   await screen.findByText(/you lose the 100 points/);

@@ -12,14 +12,14 @@ export const activities: typeof english = {
   phoneOnly: 'Sur ce téléphone seulement',
   partial: 'Les activités de vos autres appareils peuvent manquer.',
   refused: 'Le serveur n’a pas accepté votre activité, qui reste sur ce téléphone. {{reason}}',
-  points_one: '{{count}} point',
-  points_other: '{{count}} points',
+  points_one: '{{count, number}} point',
+  points_other: '{{count, number}} points',
   noPoints: 'Aucun point',
   credited: 'Crédités',
   waiting: {
     network: 'En attente d’envoi',
     signIn: 'En attente de votre connexion',
-    provider: 'En attente du programme de fidélité',
+    provider: 'Crédit en cours',
   },
   signIn: 'Se connecter pour l’envoyer',
   notOnServer:
