@@ -1,6 +1,7 @@
 // The app's queue against the real server, with no browser.
 import { createRequire } from 'node:module';
 import fc from 'fast-check';
+import { z } from 'zod';
 import { shortTrack } from '../server/src/accounts/__tests__/shortTrack';
 import { createAccount } from './support/account';
 import { expect, test } from './support/test';
@@ -48,6 +49,7 @@ test('1,000 queued writes each count once, through lost answers, 5xx, and kills 
     const outbox = createOutbox({ ...store, remove: async (id) => void (alive && (await store.remove(id))) });
     for (const kind of ['favorite', 'review', 'activity']) {
       outbox.define(kind, {
+        stored: z.any(),
         send(request) {
           const call = send(request);
           underWay.add(call);

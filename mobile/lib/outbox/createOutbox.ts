@@ -39,7 +39,7 @@ export function createOutbox(store: WriteStore): Outbox {
   let loading: Promise<void> | undefined;
 
   function parsed(write: QueuedWrite): QueuedWrite[] {
-    const result = kinds.get(write.kind)?.stored?.safeParse(write.payload);
+    const result = kinds.get(write.kind)?.stored.safeParse(write.payload);
     return result?.error ? [] : [result ? { ...write, payload: result.data } : write];
   }
 

@@ -21,7 +21,7 @@ export interface WriteStore {
 
 export interface WriteKind<Payload> {
   /** Reads what any release queued. A write that it cannot read stays in the store, unsent. */
-  stored?: z.ZodType<Payload>;
+  stored: z.ZodType<Payload>;
   /** Passes `asUser` to every call. It runs again when an answer is lost, so its calls must be safe to repeat. */
   send(payload: Payload, asUser: string): Promise<void>;
   /** Shows the reason, and saves what must not be lost, before the write is dropped. */
