@@ -23,6 +23,7 @@ export function GuidanceScreen({ plan }: { plan: WalkPlan }): ReactElement {
   const [isHeadingUp, setHeadingUp] = useState(false);
   const [isSheetUp, setSheetUp] = useState(false);
   const [bannerPt, setBannerPt] = useState(0);
+  const [warningsPt, setWarningsPt] = useState(0);
   const [sheetPt, setSheetPt] = useState(0);
   const compassDeg = useCompass(!plan.simulated);
   const upDeg = useOpenWalk(({ map }) => (isHeadingUp ? (compassDeg ?? map?.headingDeg) : 0)) ?? 0;
@@ -37,7 +38,7 @@ export function GuidanceScreen({ plan }: { plan: WalkPlan }): ReactElement {
     <View style={styles.screen}>
       <GuidanceMap
         {...{ plan, compassDeg, upDeg, isFollowing }}
-        inset={{ top: bannerPt, bottom: sheetPt }}
+        inset={{ top: bannerPt + warningsPt, bottom: sheetPt }}
         onUserPan={() => setFollowing(false)}
       />
       <View
@@ -46,7 +47,7 @@ export function GuidanceScreen({ plan }: { plan: WalkPlan }): ReactElement {
       >
         <CurrentInstruction upDeg={upDeg} />
       </View>
-      <WalkWarnings />
+      <WalkWarnings onHeight={setWarningsPt} />
       <View style={[styles.mapButtons, !isSheetUp && styles.roomForButtons]}>
         {!isSheetUp && (
           <>

@@ -40,7 +40,13 @@ export function InstructionBanner({
         {sign}
         <View style={styles.words}>
           {figure ? (
-            <AppText {...text} numberOfLines={1} adjustsFontSizeToFit style={styles.figure}>
+            <AppText
+              tone="surface"
+              allowFontScaling={false}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.figure}
+            >
               {figure}
             </AppText>
           ) : null}

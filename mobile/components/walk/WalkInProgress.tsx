@@ -19,18 +19,22 @@ export function WalkInProgress(): ReactElement | null {
   const status = useOpenWalk(({ feed, view }) =>
     feed === null ? 'interrupted' : view.paused ? 'paused' : view.arrived ? 'arrived' : 'running',
   );
+  const resumesAtOnce = useOpenWalk(({ interruption }) => interruption?.isBrief);
   if (!plan || !status) return null;
-  const action = t(status === 'interrupted' ? 'walk.guidance.resume' : 'walk.bar.open');
+  const action = t(resumesAtOnce ? 'walk.guidance.resume' : 'walk.bar.open');
+
+  async function open(): Promise<void> {
+    router.navigate('/guidance');
+    const interruption = useWalk.getState().walk?.interruption;
+    if (resumesAtOnce && interruption && (await resumeInterruptedWalk()))
+      showToast({ text: interruptionText(interruption) });
+  }
+
   return (
     <Tappable
       aria-label={`${t(`walk.bar.${status}`)}, ${walkTitle(plan)}, ${action}`}
       style={styles.bar}
-      onPress={() => {
-        const interruption = useWalk.getState().walk?.interruption;
-        if (interruption) showToast({ text: interruptionText(interruption) });
-        void resumeInterruptedWalk();
-        router.navigate('/guidance');
-      }}
+      onPress={open}
     >
       <Icon name="navigate" size={24} tone="surface" />
       <View style={styles.words}>

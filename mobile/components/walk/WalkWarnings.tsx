@@ -49,7 +49,11 @@ function HazardAhead(): ReactElement | null {
   return <Warning icon={HAZARD_ICON} text={hazardName(shown.kind)} detail={detail} />;
 }
 
-export const WalkWarnings = memo(function WalkWarnings(): ReactElement | null {
+export const WalkWarnings = memo(function WalkWarnings({
+  onHeight,
+}: {
+  onHeight: (heightPt: number) => void;
+}): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useOnline();
   const walk = useOpenWalk(({ feed, isSaved, skippedM, view }) => ({
@@ -61,7 +65,12 @@ export const WalkWarnings = memo(function WalkWarnings(): ReactElement | null {
   if (!walk) return null;
   const { feed, isSaved, skippedM, weakGps } = walk;
   return (
-    <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.stack}>
+    <ScrollView
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+      tabIndex={0}
+      style={styles.scroller}
+      contentContainerStyle={styles.stack}
+    >
       <HazardAhead />
       {feed !== null && weakGps && <Warning icon="warning" text={t('walk.guidance.weakGps')} />}
       {skippedM !== null && (

@@ -133,13 +133,14 @@ export function startWalk(outing: Omit<WalkPlan, 'id' | 'startedAtMs'>): Promise
   });
 }
 
-/** Resumes an interrupted walk, paused or not as it was left. */
-export function resumeInterruptedWalk(): Promise<void> {
+/** Resumes an interrupted walk, paused or not as it was left. False if there is none. */
+export function resumeInterruptedWalk(): Promise<boolean> {
   return serialized(async () => {
-    if (!walk || running) return;
+    if (!walk || running) return false;
     await prepareVoice();
     if (walk.isStale()) walk.skipGap();
     await connect(walk);
+    return true;
   });
 }
 

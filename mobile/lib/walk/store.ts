@@ -7,6 +7,9 @@ import type { LiveWalk } from './LiveWalk';
 import { nextMapState, type MapState } from './mapState';
 import type { WalkPlan } from './plan';
 
+/** After longer, the walker may have come back only to finish, so they read what a resume would count first. */
+const BRIEF_INTERRUPTION_MS = 15 * 60_000;
+
 /** What the screens know of the walk in progress. */
 export interface WalkSnapshot {
   plan: WalkPlan;
@@ -20,7 +23,7 @@ export interface WalkSnapshot {
   /** How much of the route was skipped, for a few minutes after it happened. */
   skippedM: number | null;
   /** For an interrupted walk: when it was last heard of, and whether a resume would count the way since. */
-  interruption: { sinceMs: number; isCounted: boolean } | null;
+  interruption: { sinceMs: number; isCounted: boolean; isBrief: boolean } | null;
 }
 
 /** `isKnown` is false until storage has said whether a walk was left open. */
@@ -49,6 +52,12 @@ export function snapshotOf(
     feed,
     isSaved,
     skippedM: walk.recentlySkippedM(),
-    interruption: feed ? null : { sinceMs: lastEntryMs, isCounted: !view.paused && !walk.isStale() },
+    interruption: feed
+      ? null
+      : {
+          sinceMs: lastEntryMs,
+          isCounted: !view.paused && !walk.isStale(),
+          isBrief: walk.nowMs() - lastEntryMs < BRIEF_INTERRUPTION_MS,
+        },
   };
 }
