@@ -51,7 +51,7 @@ test('a downloaded route shows its hazard and its landmarks with no network', as
     /^For [\d.]+\skm, after/,
     /^Graded paths: \d+%/,
     'Along the way',
-    'Saint-Exemple',
+    'Nulle-Part',
   ])
     await expect(shown(page, text).first()).toBeVisible();
   await expect(page.getByRole('img', { name: /^Elevation profile/ }).locator('svg rect')).toHaveCount(2);
@@ -96,6 +96,7 @@ test('a route outside the region says that it has no profile and no map, and sti
     ascent: 120,
     coordinates: [
       [-3.05, 48.8],
+      [-3.035, 48.795],
       [-3.02, 48.79],
     ],
     flags: ['--professional'],

@@ -57,7 +57,7 @@ function HazardSections({ route, hazard }: { route: RouteDetail; hazard: Hazard 
       title={hazardName(hazard)}
       text={t(`route.hazardHint.${hazard}`)}
     >
-      <View style={styles.lines}>
+      <View style={[styles.lines, styles.underText]}>
         <FoldedList
           items={route.hazardSections.filter((section) => section.hazard === hazard)}
           shown={SECTIONS_SHOWN}
@@ -74,4 +74,5 @@ function HazardSections({ route, hazard }: { route: RouteDetail; hazard: Hazard 
 
 const styles = StyleSheet.create({
   lines: { gap: space.xs },
+  underText: { paddingLeft: 20 + space.sm },
 });

@@ -90,7 +90,7 @@ export function finishRoute(input: {
 }): RouteContent {
   const { fields, terrainHeights } = input;
   const line = unpackTrace(input.line);
-  const { ground, turnLists, tunnelsAndBridges } = finishSurvey(line, input.survey);
+  const { lengthM, ground, turnLists, tunnelsAndBridges } = finishSurvey(line, input.survey);
   const withHeights = terrainHeights
     ? withSampledHeights(line, terrainHeights, tunnelsAndBridges)
     : terrainHeights === null
@@ -112,7 +112,7 @@ export function finishRoute(input: {
     );
   }
   const figures = {
-    distanceM: Math.round(traceLengthM(line)),
+    distanceM: Math.round(lengthM),
     gainM: Math.round(climb.gainM),
     lossM: Math.round(climb.lossM ?? 0),
   };

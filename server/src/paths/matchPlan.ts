@@ -2,14 +2,14 @@
 // samples the trace and writes the queries, Valhalla answers them, and `readMatch` places its answers along the trace.
 import polyline from '@mapbox/polyline';
 import { simplifiedIndexes } from '@sentier/core/geo/simplify';
-import type { Position } from '@sentier/core/geo/sphere';
+import { metresBetween, type Position } from '@sentier/core/geo/sphere';
 import { pointAt, type Extent } from '@sentier/core/geo/trace';
 import type { Corner } from '@sentier/core/route/turns/corners';
 import { isCovered } from '@sentier/core/route/turns/turnLists';
 import type { GroundIndex } from './groundIndex';
 import { MATCH_ATTRIBUTES, SHAPE_DECIMALS } from './matchSteps';
 import { extentAround, type SampledTrace } from './sampledTrace';
-import { mergeSpans, type Span } from './spans';
+import { mergeSpans, spanLengthM, type Span } from './spans';
 
 export interface MatchQuery {
   samplesM: number[];
@@ -37,8 +37,9 @@ const STRAIGHT_WITHIN_M = 6; // A sample this near its neighbours' chord tells t
 const MAX_SAMPLES_APART = 4; // but across a longer gap, it could take a parallel street.
 const CLOSE_SAMPLES_PER_STEP = 3; // Near a hazard, so as to tell a short ladder from the way round it.
 const NEAR_HAZARD_M = 35; // A little over the distance at which Valhalla looks for paths.
-const PIECE = { samples: 400, overlap: 8 }; // So that no one query takes long.
-const MAX_PIECES = 400; // Over 4,000 km of a real trail. A scribble, with a leg every few metres, gets no more.
+const PIECE = { steps: 400, overlap: 8 }; // So that no one query takes long.
+/** The budget grows with the ground that a trace spans, to over 4,000 km of a real trail. A scribble gets the least. */
+const MAX_PIECES = { least: 40, perKmAcross: 2, most: 400 };
 const PATH_REACH_M = 1000; // A straight road's nodes can be this far from a piece that follows it.
 
 /** A route is matched to the paths that it takes, whether or not Sentier would have chosen them. */
@@ -69,17 +70,20 @@ interface Sample extends Position {
   isNearHazard: boolean;
 }
 
-function samplesAlong({ trace, along }: SampledTrace, { fromM, toM }: Span, hazards: Span[]): Sample[] {
-  const steps = Math.ceil((toM - fromM) / SAMPLE_STEP_M);
+/** The samples of steps `first` to `last` of a leg, where `atM` gives the place of a step. */
+function samplesOf(
+  { trace, along }: SampledTrace,
+  atM: (step: number) => number,
+  [first, last]: number[],
+  hazards: Span[],
+): Sample[] {
   const samples: Sample[] = [];
-  for (let step = 0; step <= steps; step++) {
-    const stepAtM = (share: number): number => fromM + ((toM - fromM) * (step + share)) / steps;
-    const isNearHazard = isCovered(hazards, stepAtM(0.5), SAMPLE_STEP_M);
-    const count = isNearHazard && step < steps ? CLOSE_SAMPLES_PER_STEP : 1;
+  for (let step = first; step <= last; step++) {
+    const isNearHazard = isCovered(hazards, atM(step + 0.5), SAMPLE_STEP_M);
+    const count = isNearHazard && step < last ? CLOSE_SAMPLES_PER_STEP : 1;
     for (let i = 0; i < count; i++) {
-      const atM = stepAtM(i / count);
-      const { lat, lng } = pointAt(trace, along, atM);
-      samples.push({ lat, lng, atM, isNearHazard });
+      const { lat, lng } = pointAt(trace, along, atM(step + i / count));
+      samples.push({ lat, lng, atM: atM(step + i / count), isNearHazard });
     }
   }
   return samples;
@@ -112,19 +116,22 @@ function queryOf(samples: Sample[]): MatchQuery {
 export function planMatch(sampled: SampledTrace, corners: Corner[], index: GroundIndex): MatchPlan {
   const { trace, lengthM } = sampled;
   const pieces: MatchPiece[] = [];
-  if (!index.hasDataIn(extentAround(trace, PATH_REACH_M))) return { pieces, untilM: lengthM };
+  const whole = extentAround(trace, PATH_REACH_M);
+  if (!index.hasDataIn(whole)) return { pieces, untilM: lengthM };
+  const acrossKm = metresBetween({ lng: whole[0], lat: whole[1] }, { lng: whole[2], lat: whole[3] }) / 1000;
+  const maxPieces = Math.min(MAX_PIECES.most, MAX_PIECES.least + MAX_PIECES.perKmAcross * acrossKm);
   const hazards = nearHazards(sampled, index);
   const endsM = [0, ...corners.flatMap(({ atM, isReversal }) => (isReversal ? atM : [])), lengthM];
   for (let i = 1; i < endsM.length; i++) {
     const leg = { fromM: endsM[i - 1], toM: endsM[i] };
-    const all = samplesAlong(sampled, leg, hazards);
-    for (let first = 0; first < all.length - 1; first += PIECE.samples) {
-      const own = { fromM: all[first].atM, toM: all[first + PIECE.samples]?.atM ?? leg.toM };
-      if (pieces.length === MAX_PIECES) return { pieces, untilM: own.fromM };
-      const samples = all.slice(
-        Math.max(0, first - PIECE.overlap),
-        first + PIECE.samples + PIECE.overlap + 1,
-      );
+    const steps = Math.ceil(spanLengthM(leg) / SAMPLE_STEP_M);
+    const atM = (step: number): number => leg.fromM + (spanLengthM(leg) * step) / steps;
+    for (let first = 0; first < steps; first += PIECE.steps) {
+      const last = Math.min(steps, first + PIECE.steps);
+      const own = { fromM: atM(first), toM: atM(last) };
+      if (pieces.length >= maxPieces) return { pieces, untilM: own.fromM };
+      const withOverlap = [Math.max(0, first - PIECE.overlap), Math.min(steps, last + PIECE.overlap)];
+      const samples = samplesOf(sampled, atM, withOverlap, hazards);
       const extent = extentAround(samples, PATH_REACH_M);
       if (!index.hasDataIn(extent)) continue;
       const queries = { sparse: queryOf(thinned(samples, own)), full: queryOf(samples) };

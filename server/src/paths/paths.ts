@@ -113,8 +113,9 @@ export function openPaths(
   }
 
   async function match({ pieces }: MatchPlan, signal?: AbortSignal): Promise<MatchAnswers> {
+    if (pieces.length === 0) return [];
     const extents = pieces.map(({ extent }) => extent);
-    const data = pieces.length > 0 ? await dataFor(extents) : null;
+    const data = await dataFor(extents);
     if (!data) return [];
     const answers = await data.graph.match(pieces, {
       throwIfAborted: () => [closing.signal, signal].forEach((one) => one?.throwIfAborted()),

@@ -6,7 +6,8 @@ import type { Span } from './spans';
 
 const SAMPLE_STEP_M = 10; // Finer than a map is true.
 const MAX_SAMPLES = 100_000; // Bounds the cost: past 1,000 km, the steps get longer.
-const SAMPLES_PER_EXTENT = 200; // One box around a long trail would hold half the country.
+const EXTENT_STEP_M = 100; // The trace strays at most half of this from the points that its boxes are made of.
+const STEPS_PER_EXTENT = 20; // One box around a long trail would hold half the country.
 
 /** The box around some points, grown on every side. */
 export function extentAround(points: readonly Position[], marginM: number): Extent {
@@ -28,32 +29,37 @@ export class SampledTrace {
   readonly along: Float64Array;
   readonly lengthM: number;
   readonly stepM: number;
-  private readonly samples: Position[];
-  private tree?: Flatbush;
+  private readonly steps: number;
+  /** Made when first needed: most traces pass no feature of the kinds that a job asks about. */
+  private indexed?: { samples: Position[]; tree: Flatbush };
 
   constructor(readonly trace: Trace) {
     this.along = cumulativeM(trace);
     this.lengthM = this.along[trace.length - 1];
-    const steps = Math.min(MAX_SAMPLES, Math.ceil(this.lengthM / SAMPLE_STEP_M));
-    this.stepM = this.lengthM / steps;
-    this.samples = resample(trace, steps + 1, this.along);
+    this.steps = Math.min(MAX_SAMPLES, Math.ceil(this.lengthM / SAMPLE_STEP_M));
+    this.stepM = this.lengthM / this.steps;
   }
 
   /** Boxes that hold everything within `marginM` of the trace. */
   extents(marginM: number): Extent[] {
-    return Array.from({ length: Math.ceil(this.samples.length / SAMPLES_PER_EXTENT) }, (_, i) =>
-      extentAround(this.samples.slice(i * SAMPLES_PER_EXTENT, (i + 1) * SAMPLES_PER_EXTENT), marginM),
+    const points = resample(this.trace, Math.ceil(this.lengthM / EXTENT_STEP_M) + 1, this.along);
+    return Array.from({ length: Math.ceil(points.length / STEPS_PER_EXTENT) }, (_, i) =>
+      extentAround(
+        points.slice(i * STEPS_PER_EXTENT, (i + 1) * STEPS_PER_EXTENT),
+        marginM + EXTENT_STEP_M / 2,
+      ),
     );
   }
 
   /** The distance from the lines of each sample that is within `radiusM` of them, by the sample's index. */
   distancesTo(lines: Position[][], radiusM: number): Map<number, number> {
+    const { samples, tree } = this.index();
     const distancesM = new Map<number, number>();
     const mPerDegLng = M_PER_DEG_LAT * Math.cos(lines[0][0].lat * RAD_PER_DEG);
     forEachSegment(lines, (a, b) => {
       const [dx, dy] = [(b.lng - a.lng) * mPerDegLng, (b.lat - a.lat) * M_PER_DEG_LAT];
-      for (const i of this.search(extentAround([a, b], radiusM))) {
-        const { lat, lng } = this.samples[i];
+      for (const i of tree.search(...extentAround([a, b], radiusM))) {
+        const { lat, lng } = samples[i];
         const { distance } = projectOnSegment(
           (lng - a.lng) * mPerDegLng,
           (lat - a.lat) * M_PER_DEG_LAT,
@@ -68,16 +74,18 @@ export class SampledTrace {
 
   /** The samples inside an area, by the even-odd rule, for which its rings may come in pieces. */
   inside(lines: Position[][]): Set<number> {
+    const { samples, tree } = this.index();
     const inside = new Set<number>();
     const [west] = extentOf(lines.flat());
     forEachSegment(lines, (a, b) => {
-      for (const i of this.search([
+      const toTheWest: Extent = [
         west,
         Math.min(a.lat, b.lat),
         Math.max(a.lng, b.lng),
         Math.max(a.lat, b.lat),
-      ])) {
-        const { lat, lng } = this.samples[i];
+      ];
+      for (const i of tree.search(...toTheWest)) {
+        const { lat, lng } = samples[i];
         const isCrossed =
           a.lat > lat !== b.lat > lat && lng < a.lng + ((b.lng - a.lng) * (lat - a.lat)) / (b.lat - a.lat);
         if (isCrossed && !inside.delete(i)) inside.add(i);
@@ -101,12 +109,12 @@ export class SampledTrace {
     return stretches;
   }
 
-  private search(extent: Extent): number[] {
-    if (!this.tree) {
-      this.tree = new Flatbush(this.samples.length);
-      for (const { lat, lng } of this.samples) this.tree.add(lng, lat);
-      this.tree.finish();
-    }
-    return this.tree.search(...extent);
+  private index(): { samples: Position[]; tree: Flatbush } {
+    if (this.indexed) return this.indexed;
+    const samples = resample(this.trace, this.steps + 1, this.along);
+    const tree = new Flatbush(samples.length);
+    for (const { lat, lng } of samples) tree.add(lng, lat);
+    tree.finish();
+    return (this.indexed = { samples, tree });
   }
 }

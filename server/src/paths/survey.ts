@@ -30,6 +30,7 @@ export interface SurveyAnswers {
 }
 
 export interface Survey {
+  lengthM: number;
   ground: Ground;
   turnLists: TurnLists;
   tunnelsAndBridges: Span[];
@@ -52,6 +53,7 @@ export function finishSurvey(trace: Trace, { plan, ...answers }: SurveyAnswers):
   const match = readMatch(sampled, plan.match, answers.match);
   const features = [...answers.features, ...(index?.featuresIn(plan.featureExtents) ?? [])];
   return {
+    lengthM: sampled.lengthM,
     ground: {
       ...UNCHECKED_GROUND,
       ...(index && surveyHazards(sampled, match, index)),

@@ -209,3 +209,13 @@ describe('what is said at a junction, arriving from the south', () => {
     expect(maneuverAt(from, to, others)).toBe(maneuver);
   });
 });
+
+test('a scribble has a bounded list, which still ends with the arrival', () => {
+  const corners = Array.from({ length: 30_000 }, (_, i) => ({
+    atM: 20 + i,
+    angleDeg: 180,
+    isReversal: true,
+  }));
+  const { instructions } = turnListsOf(planLine([0, 0], [0, 40_000]), undefined, corners);
+  expect([instructions.length, instructions.at(-1).maneuver]).toEqual([25_001, 'arrive']);
+});

@@ -17,6 +17,8 @@ export interface NetworkMatch {
 const UNMATCHED: NetworkMatch = { junctions: [], covered: [] };
 /** A turn this close to either end of the route cannot be announced in time, or is the arrival itself. */
 const END_M = 10;
+/** The longest legal route has about this many. A scribble has four times more, which would be slow to store. */
+const MAX_TURNS = 25_000;
 const DEG_DECIMALS = 7;
 
 export function isCovered(covered: NetworkMatch['covered'], atM: number, slackM = 0): boolean {
@@ -49,6 +51,7 @@ export function turnListsOf(
     return placed
       .filter(({ atM }) => atM >= END_M && atM <= lengthM - END_M)
       .sort((a, b) => sign * (a.atM - b.atM))
+      .slice(0, MAX_TURNS)
       .concat(arrival)
       .map(({ atM, maneuver }) => {
         const { lat, lng } = pointAt(trace, along, atM);

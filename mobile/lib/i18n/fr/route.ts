@@ -14,7 +14,7 @@ export const route: typeof english = {
   },
   hazardHint: {
     demanding: 'Coté T3\u00a0: il faut avoir le pied sûr, et parfois s’aider des mains.',
-    alpine: 'Coté T4 ou plus\u00a0: escalade facile et risque de chute. Pour montagnards expérimentés.',
+    alpine: 'Coté T4 ou plus\u00a0: il faut grimper, avec un risque de chute. Pour montagnards expérimentés.',
     via_ferrata: 'Paroi câblée\u00a0: baudrier, longe et casque indispensables.',
     ladder: 'Il faut ses deux mains, et ne pas avoir le vertige.',
     glacier: 'Crevasses\u00a0: il faut crampons et corde, et savoir s’en servir.',

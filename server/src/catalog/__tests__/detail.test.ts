@@ -15,6 +15,24 @@ test('a published route comes with its geometry and both lists of instructions',
   expect(body.reverseInstructions).toMatchObject([{ lat: -21.1234567, maneuver: 'arrive' }]);
 });
 
+test.each([20_000, 100_000])(
+  'a route of %i points is written in a worker, and comes whole',
+  async (count) => {
+    const geometry = Array.from({ length: count }, (_, i) => ({
+      lat: (45e5 + i) / 1e5,
+      lng: 6,
+      ele: i % 900,
+    }));
+    const id = await seedRoute(server.db, { geometry });
+    const [first, cached] = [
+      await server.guest.get(`/api/routes/${id}`),
+      await server.guest.get(`/api/routes/${id}`),
+    ];
+    expect(JSON.stringify(first.body.geometry) === JSON.stringify(geometry)).toBe(true);
+    expect(cached.raw.equals(first.raw)).toBe(true);
+  },
+);
+
 test('a pending route is not found, and a hidden one is withdrawn', async () => {
   const pending = await seedRoute(server.db, { status: 'pending' });
   const hidden = await seedRoute(server.db, { route: { hidden: 1 } });

@@ -2,6 +2,7 @@ import { onPlan, planLine } from '@sentier/core/__tests__/plan';
 import { traceLengthM } from '@sentier/core/geo/trace';
 import { describe, expect, test } from 'vitest';
 import { isValhallaInstalled } from '../pathGraph';
+import { planSurvey } from '../survey';
 import { openTestPaths } from './testPaths';
 
 // Each case has a strip of its own, which runs north from `eastM`.
@@ -153,7 +154,7 @@ describe.skipIf(!isValhallaInstalled())('hazards', () => {
     });
   });
 
-  test('a scribble gets a few hundred queries, and the rest of it is not checked', async () => {
+  test('a scribble gets a few dozen queries, and the rest of it is not checked', async () => {
     const scribble = planLine(
       ...Array.from(
         { length: 4001 },
@@ -167,7 +168,15 @@ describe.skipIf(!isValhallaInstalled())('hazards', () => {
       ),
     );
     const { ground } = await paths.survey(scribble);
-    expect(ground.groundCoverage.checkedShare).toBeLessThan(0.3);
+    expect(ground.groundCoverage.checkedShare).toBeLessThan(0.03);
+  });
+
+  test('matching stops with its caller', async () => {
+    const { match } = planSurvey(planLine([0, 0], [0, 1000], [0, 0]), (await paths.data()).indexFile);
+    const leaving = new AbortController();
+    const matching = paths.match(match, leaving.signal);
+    leaving.abort();
+    await expect(matching).rejects.toMatchObject({ name: 'AbortError' });
   });
 });
 
