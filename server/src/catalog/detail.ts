@@ -9,7 +9,7 @@ import type {
   TurnLists,
 } from '@sentier/core/route/model';
 import type { CatalogTables } from './tables';
-import { traceFromBytes } from './traceBytes';
+import { traceFromBytes, traceJson } from './traceBytes';
 
 /** A version's row of `routeTraces`, with the fields that go beside it. */
 export interface StoredDetail extends Omit<CatalogTables['routeTraces'], 'versionId'> {
@@ -26,7 +26,7 @@ const INSTRUCTION_TEXT: Record<Maneuver, string> = {
   arrive: 'Arrivée',
 };
 
-export function detailOf({ fields, ...stored }: StoredDetail): RouteDetail {
+function besideGeometry({ fields, ...stored }: StoredDetail): Omit<RouteDetail, 'geometry'> {
   const turns: TurnLists = JSON.parse(stored.turns);
   const ground: Ground = stored.ground ? JSON.parse(stored.ground) : UNCHECKED_GROUND;
   const worded = (list: Turn[]): Instruction[] =>
@@ -38,7 +38,6 @@ export function detailOf({ fields, ...stored }: StoredDetail): RouteDetail {
     }));
   return {
     ...fields,
-    geometry: traceFromBytes(stored.geometry),
     instructions: worded(turns.instructions),
     reverseInstructions: worded(turns.reverseInstructions),
     practicalInfo: JSON.parse(stored.practicalInfo),
@@ -46,5 +45,12 @@ export function detailOf({ fields, ...stored }: StoredDetail): RouteDetail {
   };
 }
 
+export function detailOf(stored: StoredDetail): RouteDetail {
+  return { ...besideGeometry(stored), geometry: traceFromBytes(stored.geometry) };
+}
+
 /** Checking every point against the schema would take longer than reading them. */
-export const detailJson = (stored: StoredDetail): string => JSON.stringify(detailOf(stored));
+export function detailJson(stored: StoredDetail): Buffer {
+  const head = `${JSON.stringify(besideGeometry(stored)).slice(0, -1)},"geometry":`;
+  return Buffer.concat([Buffer.from(head), traceJson(stored.geometry), Buffer.from('}')]);
+}

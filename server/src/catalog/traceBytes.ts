@@ -32,6 +32,44 @@ export function traceFromBytes(bytes: Uint8Array): TracePoint[] {
   });
 }
 
+const MAX_POINT_JSON_BYTES = '{"lat":-12.3456789,"lng":-123.4567891,"ele":-123456789.1},'.length;
+const [MINUS, DOT, ZERO] = Buffer.from('-.0');
+
+/**
+ * The JSON of `traceFromBytes(bytes)`. Writing the stored integers' digits is several times faster than having
+ * `JSON.stringify` find those of their quotients, which was most of the cost of a route's detail.
+ */
+export function traceJson(bytes: Uint8Array): Buffer {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const json = Buffer.allocUnsafe(pointCountOf(bytes) * MAX_POINT_JSON_BYTES + 2);
+  let at = 0;
+  function writeText(text: string): void {
+    for (let i = 0; i < text.length; i++) json[at++] = text.charCodeAt(i);
+  }
+  function writeQuotient(units: number, perWhole: number): void {
+    if (units < 0) json[at++] = MINUS;
+    let rest = Math.abs(units) % perWhole;
+    writeText(String((Math.abs(units) - rest) / perWhole));
+    if (rest > 0) json[at++] = DOT;
+    for (; rest > 0; rest = (rest * 10) % perWhole) json[at++] = ZERO + Math.floor((rest * 10) / perWhole);
+  }
+  writeText('[');
+  for (let offset = 0; offset < bytes.byteLength; offset += POINT_BYTES) {
+    writeText(offset === 0 ? '{"lat":' : ',{"lat":');
+    writeQuotient(view.getInt32(offset, true), UNITS_PER_DEG);
+    writeText(',"lng":');
+    writeQuotient(view.getInt32(offset + 4, true), UNITS_PER_DEG);
+    const height = view.getInt32(offset + 8, true);
+    if (height !== NO_HEIGHT) {
+      writeText(',"ele":');
+      writeQuotient(height, UNITS_PER_M);
+    }
+    writeText('}');
+  }
+  writeText(']');
+  return json.subarray(0, at);
+}
+
 /** A trace at full precision, in a form that passes between threads at no cost. NaN stands for no height. */
 export function packTrace(trace: Trace): Float64Array {
   const packed = new Float64Array(3 * trace.length);
