@@ -5,6 +5,7 @@ import { derivedDifficulty } from '@sentier/core/route/figures';
 import { hazardsOf, UNCHECKED_GROUND, type Ground } from '@sentier/core/route/ground';
 import type { ImportWarning } from '@sentier/core/route/sourceInfo';
 import type { Db } from '../db/tables';
+import { Refusal } from '../http/refusal';
 import { openRegionSurvey, type RegionSurvey } from '../paths/regionSurvey';
 import type { Services } from '../services';
 import { catalogJobs, isLongRoute } from './jobs';
@@ -131,7 +132,11 @@ export async function resurveyCatalog(
     after = page[page.length - 1].id;
     const batch: Surveyed[] = [];
     for (const version of page.filter(({ groundStamp }) => groundStamp !== region.stamp)) {
-      const ground = await surveyVersion(services, region, version, signal);
+      const ground = await surveyVersion(services, region, version, signal).catch((error) => {
+        // A refusal is the region's, and passes. One route's own failure must not hold up the rest.
+        if (error instanceof Refusal || signal?.aborted) throw error;
+        return report(`Route ${version.routeId} could not be surveyed: ${String(error)}`);
+      });
       if (ground) batch.push({ ...version, ground });
     }
     counts.surveyed += batch.length;

@@ -1,39 +1,10 @@
-import { onPlan, planLine } from '@sentier/core/__tests__/plan';
-import { traceLengthM } from '@sentier/core/geo/trace';
+import { planLine } from '@sentier/core/__tests__/plan';
 import { describe, expect, test } from 'vitest';
 import { isValhallaInstalled } from '../pathGraph';
 import { planSurvey } from '../survey';
+import { box, eastOf, north, strip, TAGGED } from './strips';
 import { openTestPaths } from './testPaths';
 
-// Each case has a strip of its own, which runs north from `eastM`.
-const north = (eastM, ...northsM) => northsM.map((northM) => [eastM, northM]);
-const box = (west, south, east, top) => [
-  [west, south],
-  [east, south],
-  [east, top],
-  [west, top],
-  [west, south],
-];
-/** A path of 1,000 m whose middle 200 m has these tags. */
-const strip = (eastM, tags) => [
-  { corners: north(eastM, 0, 400), sac_scale: 'hiking' },
-  { corners: north(eastM, 400, 500, 600), ...tags },
-  { corners: north(eastM, 600, 1000), highway: 'track' },
-];
-const TAGGED = [
-  [{ sac_scale: 'mountain_hiking' }, []],
-  [{ sac_scale: 'demanding_mountain_hiking' }, ['demanding']],
-  [{ sac_scale: 'alpine_hiking' }, ['alpine']],
-  [{ sac_scale: 'T3;T5', access: 'no' }, ['alpine']],
-  [{ highway: 'via_ferrata' }, ['via_ferrata']],
-  [{ via_ferrata_scale: '2+' }, ['via_ferrata']],
-  [{ highway: 'steps', name: 'Via Ferrata du Roc' }, ['via_ferrata']],
-  [{ highway: 'steps', name: 'Accès à la via ferrata' }, []],
-  [{ ladder: 'yes' }, ['ladder']],
-  [{ safety_rope: 'yes', sac_scale: 'alpine_hiking' }, ['alpine', 'ladder']],
-  [{ ladder: 'no', safety_rope: 'no' }, []],
-];
-const eastOf = (i) => i * 1000;
 const sectionsOf = ({ ground }) =>
   ground.hazardSections.map(({ hazard, fromM, toM }) => [
     hazard,
@@ -232,76 +203,5 @@ describe.skipIf(!isValhallaInstalled())('a region with no grades', () => {
       ['summit', 'Pic Rond', 40, false],
       ['pass', 'Col Long', 45, false],
     ]);
-  });
-});
-
-describe.skipIf(!isValhallaInstalled())('snapping', () => {
-  const AVOIDED = TAGGED.filter(
-    ([tags, hazards]) => !tags.access && hazards.some((hazard) => hazard !== 'demanding'),
-  );
-  const shortCuts = AVOIDED.map(([tags], i) => ({
-    corners: [
-      [0, 0],
-      [20 * i - 50, 500],
-      [0, 1000],
-    ],
-    ...tags,
-  }));
-  const paths = openTestPaths([
-    {
-      corners: [
-        [0, -200],
-        [0, 0],
-        [900, 500],
-        [0, 1000],
-        [0, 1200],
-      ],
-      highway: 'track',
-      surface: 'compacted',
-    },
-    ...shortCuts,
-    {
-      corners: [
-        [0, 0],
-        [-100, 500],
-        [0, 1000],
-      ],
-    },
-    { at: [-100, 500], safety_rope: 'yes' },
-    {
-      corners: [
-        [0, 0],
-        [200, 500],
-        [0, 1000],
-      ],
-      highway: 'trunk',
-    },
-    ...strip(5000, { via_ferrata_scale: '3' }),
-    ...strip(7000, { sac_scale: 'alpine_hiking' }),
-    ...strip(9000, { sac_scale: 'demanding_mountain_hiking' }),
-  ]);
-  const between = (eastM, ...rest) => paths.wayBetween(onPlan([eastM, 100]), onPlan([eastM, 900]), ...rest);
-
-  test.each(['hike', 'cycle'])('a %s goes round every hazard, and the dual carriageway', async (activity) => {
-    const { line, hazards } = await paths.wayBetween(onPlan([10, -100]), onPlan([10, 1100]), activity);
-    expect(hazards).toEqual([]);
-    expect(traceLengthM(line)).toBeCloseTo(2259, -1);
-  });
-
-  test.each([
-    [5000, 'via_ferrata'],
-    [7000, 'alpine'],
-  ])(
-    'where the only way is hazardous, it is named, and taken only on request (%#)',
-    async (eastM, hazard) => {
-      for (const activity of ['hike', 'cycle'])
-        expect(await between(eastM, activity)).toEqual({ line: null, hazards: [hazard] });
-      const { line, hazards } = await between(eastM, 'hike', true);
-      expect([Math.round(traceLengthM(line)), hazards]).toEqual([800, [hazard]]);
-    },
-  );
-
-  test('a demanding path is taken, and named', async () => {
-    expect(await between(9000, 'hike')).toEqual({ line: expect.any(Array), hazards: ['demanding'] });
   });
 });
