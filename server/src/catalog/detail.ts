@@ -9,7 +9,7 @@ import type {
   TurnLists,
 } from '@sentier/core/route/model';
 import type { CatalogTables } from './tables';
-import { traceFromBytes, traceJson } from './traceBytes';
+import { traceJson } from './traceBytes';
 
 /** A version's row of `routeTraces`, with the fields that go beside it. */
 export interface StoredDetail extends Omit<CatalogTables['routeTraces'], 'versionId'> {
@@ -43,10 +43,6 @@ function besideGeometry({ fields, ...stored }: StoredDetail): Omit<RouteDetail, 
     practicalInfo: JSON.parse(stored.practicalInfo),
     ...ground,
   };
-}
-
-export function detailOf(stored: StoredDetail): RouteDetail {
-  return { ...besideGeometry(stored), geometry: traceFromBytes(stored.geometry) };
 }
 
 /** Checking every point against the schema would take longer than reading them. */
