@@ -18,11 +18,11 @@ export interface BuildSize {
 /** Each need is a fixed part, and so many bytes for each byte of extract. docs/regions.md has the measurements. */
 const NEEDS = {
   /** The outputs, and the scratch files of the path graph. */
-  disk: { fixedBytes: 100e6, perByte: 10 },
+  disk: { fixedBytes: 100e6, perByte: 7 },
   /** tilemaker's working data, which is in memory or else on disk. It takes one extract at a time. */
-  workingData: { fixedBytes: 0, perByte: 10 },
-  /** osmium's and tilemaker's tables of IDs, which are as large for a valley as for a country. */
-  memory: { fixedBytes: 1.6e9, perByte: 1 },
+  workingData: { fixedBytes: 0.6e9, perByte: 5 },
+  /** osmium's tables of IDs are nearly as large for a valley as for a country. */
+  memory: { fixedBytes: 1.1e9, perByte: 1 },
 };
 
 const need = (kind: keyof typeof NEEDS, bytes: number): number =>

@@ -52,8 +52,8 @@ test('a file that changes on the server is not spliced, and one that is missing 
 test('a build that cannot fit is refused with what it needs, and one that is tight works on disk', () => {
   const country = { extractBytes: [5e9, 1e8], downloadBytes: 5.1e9 };
   expect(checkResources(country, { memoryBytes: 256e9, diskBytes: 1e12 })).toEqual({ isLowOnMemory: false });
-  expect(checkResources(country, { memoryBytes: 32e9, diskBytes: 1e12 })).toEqual({ isLowOnMemory: true });
-  expect(() => checkResources(country, { memoryBytes: 32e9, diskBytes: 20e9 })).toThrow(
+  expect(checkResources(country, { memoryBytes: 16e9, diskBytes: 1e12 })).toEqual({ isLowOnMemory: true });
+  expect(() => checkResources(country, { memoryBytes: 16e9, diskBytes: 20e9 })).toThrow(
     /GB of disk space \(20\.0 GB is free\)/,
   );
   expect(() => checkResources(country, { memoryBytes: 1e9, diskBytes: 1e12 })).toThrow(
