@@ -17,7 +17,7 @@ export function branchingWalk(course, direction, options) {
   const between = (...ends) =>
     stretch(trace, along, ...ends.map((m) => progressInDirection(course, direction, m)));
   const fixes = simulateWalk(between(0, lengthM), options);
-  const { lines, events } = run(course, fixes);
+  const { lines } = run(course, fixes);
   function branch(progressM, path) {
     const { input, state } = lines.find(({ input }) => input.walkedM >= progressM - RUN_UP_M);
     const seed = 1000 * options.seed + Math.round(progressM);
@@ -32,25 +32,20 @@ export function branchingWalk(course, direction, options) {
       .map((event) => ({ type: event.type, afterM: event.input.walkedM + input.walkedM - progressM }));
     return { told, view: viewOf(course, result.state) };
   }
-  return { between, branch, events };
+  return { between, branch };
 }
 
 /** At each turn, the walker goes straight on for `wrongM`, comes back and follows the route for `onM`. */
 export function missEachTurn(course, direction, { wrongM = 60, onM = 250, ...options }) {
-  const { between, branch, events } = branchingWalk(course, direction, options);
-  // Round a lollipop the other way, the walk itself is found to go in reverse soon after its fork.
-  const reversalsM = events.filter(({ type }) => type === 'turned_around').map(({ input }) => input.walkedM);
-  const isClear = (atM) => reversalsM.every((m) => m < atM - RUN_UP_M || m > atM + onM + RUN_UP_M);
+  const { between, branch } = branchingWalk(course, direction, options);
   const placeAt = (m) => pointAt(course.trace, course.along, progressInDirection(course, direction, m));
   return marksInDirection(course, direction)
-    .turns.filter(
-      ({ progressM }) => progressM > 150 && progressM + onM < course.lengthM - 50 && isClear(progressM),
-    )
+    .turns.filter(({ progressM }) => progressM > 150 && progressM + onM < course.lengthM - 50)
     .map(({ progressM }) => {
       const fork = placeAt(progressM);
       const tip = travel(fork, bearingDeg(placeAt(progressM - 20), fork), wrongM);
       const { told, view } = branch(progressM, [tip, ...between(progressM, progressM + onM)]);
       const errorM = Math.abs(view.remainingM - (course.lengthM - progressM - onM));
-      return { progressM, types: told.map(({ type }) => type), errorM };
+      return { progressM, types: told.map(({ type }) => type), errorM, direction: view.direction };
     });
 }

@@ -1,9 +1,10 @@
-import { existsSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { draw } from '@sentier/core/guidance/__tests__/shapes';
 import { offset, simulateWalk, START_MS } from '@sentier/core/guidance/__tests__/walker';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createSandbox } from '../../__tests__/sandbox';
+import { packageFile } from '../../packageFile';
 import { readRecording } from '../recording';
 
 const TRACE = draw('0,0 500,0 500,5500');
@@ -76,6 +77,18 @@ test('tells of a gap on the fix that ends it, and of late fixes apart', async ()
     { timeMs: START_MS + 61_000, events: [] },
   ]);
   expect(stderr).toContain('1 of 4 fixes are older');
+});
+
+test("warns of the region's hazards", async () => {
+  const { features } = JSON.parse(readFileSync(packageFile('sample/routes/val-imaginaire.geojson'), 'utf8'));
+  const ridge = features.find(({ properties }) => properties.name === 'Dent de la Licorne');
+  const trace = ridge.geometry.coordinates.map(([lng, lat]) => ({ lat, lng }));
+  const walk = jsonLines(simulateWalk(trace, { everySec: 5 }));
+  const valley = await createSandbox({ REGION_DIR: '' });
+  const { stdout } = await valley
+    .sentier('replay', write('ridge.geojson', JSON.stringify(ridge)), walk)
+    .finally(valley.close);
+  expect(stdout).toMatch(/\{"type":"hazard","hazard":"alpine","inM":\d+,"atM":\d+,"lengthM":\d+\}/);
 });
 
 test('names the file that it cannot read, and prints nothing else', async () => {
