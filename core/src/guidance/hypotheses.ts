@@ -69,7 +69,7 @@ const STALL = { slackM: 1.5, maxCost: 1 };
 /** Emission costs fade over this many samples. */
 const REMEMBERED_SAMPLES = 10;
 /** A bias is usually under `usualM`. The first fix gives `firstShare` of it, and a later one at most `maxStepSigmas`. */
-const BIAS = { usualM: 7, firstShare: 0.5, maxStepSigmas: 1.5 };
+const BIAS = { usualM: 4, firstShare: 0.5, maxStepSigmas: 1.5 };
 /** A residual this small costs nothing, since the trace has an error too. */
 const FREE_SIGMAS = 0.5;
 /** Beyond this a cost grows in a straight line (Huber loss), so that outliers do not decide. */

@@ -125,8 +125,8 @@ export function matchFix(
   }
   return {
     hypotheses,
-    // A leader elsewhere shows once it makes headway there.
-    alongM: travel.contraryM > 0 ? alongM : travel.alongM,
+    // A leader elsewhere shows once it makes headway there, as one long step already has.
+    alongM: travel.contraryM > 0 || move.chordM > HOP.m ? alongM : travel.alongM,
     travel,
     last: { lat: point.lat, lng: point.lng, timeMs: motion.timeMs },
     biasSamples: Math.min(BIAS_SAMPLES.most, move.biasSamples + move.samples),

@@ -114,16 +114,16 @@ function distanceToTraceM(course: Course, point: QueryPoint, candidates: Candida
 function takeFix(course: Course | null, next: GuidanceState, fix: UsableFix, events: GuidanceEvent[]): void {
   const { odometer, matcher } = next;
   const isSilent = isPaused(odometer.pauses) || fallsInPause(odometer.pauses, fix.timeMs);
-  const told = isSilent ? [] : events;
+
   const point = queryPointAt(fix);
   const candidates = course ? candidatesNear(course, point, CANDIDATE_RADIUS_M) : [];
   const awayM = course ? distanceToTraceM(course, point, candidates) : 0;
 
   if (course) next.approach = approachAfterFix(course, next.approach, point, fix.timeMs, awayM, matcher);
   const isApproaching = next.approach?.isUnderWay ?? false;
-  if (course && next.itinerary && awayM > OFF_ROUTE.awayM)
-    next.itinerary = checkExit(course, next.itinerary, isAtEntry(next.approach, fix), told);
   if (!isSilent) {
+    if (course && next.itinerary && awayM > OFF_ROUTE.awayM && fix.accuracyM <= OFF_ROUTE.accuracyM)
+      next.itinerary = checkExit(course, next.itinerary, isAtEntry(next.approach, fix), events);
     const mayStray = isApproaching || next.itinerary?.hasArrived;
     const alerts = alertsAfterFix(next.alerts, fix, mayStray ? 0 : awayM, events);
     // A late fix shows that the receiver works now.
@@ -153,7 +153,7 @@ function takeFix(course: Course | null, next: GuidanceState, fix: UsableFix, eve
       cameFromAfar: isApproaching || !!next.approach?.entry,
     };
     next.matcher = matched;
-    next.itinerary = nextItinerary(course, next.itinerary, matched, history, told);
+    next.itinerary = nextItinerary(course, next.itinerary, matched, history, isSilent ? [] : events);
     if (isSilent) return;
     next.cues = nextCues(course, next.cues, next.itinerary, matched, motion, events);
     next.itinerary = checkArrival(course, next.itinerary, matched, events);

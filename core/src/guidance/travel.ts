@@ -50,24 +50,25 @@ const SETTLED_RUN_M = { usual: 50, inDoubt: 150 };
 const ELSEWHERE_RUN_M = { onward: 15, against: 80 };
 /** A fix may be on another path from `from` sigmas off what the leader expects, and surely is from `sure`. */
 const STRAYING_SIGMAS = { from: 2.5, sure: 4 };
-/** A turn-back needs this much of the route itself retraced, which is more than noise at a junction.
- * A wrong fork can lead back beside the route for longer. */
+/** The route to retrace for a turn-back: more than noise at a junction, or than a wrong fork leads back beside it. */
 const RETRACED_M = { on: 25, beside: 120 };
 /** A wrong fork can run beside the route, and pass for it, this far from a turn. */
 const NEAR_TURN_M = { straight: 75, along: 130 };
 /**
- * Unsure headway, before and after the fixes stray. A walker who comes back to the route may
- * meet it at the wrong place, and one who hears of a skip needs time to turn. Nothing is unsure for over `mostM`.
+ * Unsure headway, before and after the fixes stray. A walker who comes back to the route may meet it at the wrong
+ * place, and one who hears of a skip needs time to turn. Nothing is unsure for over `mostM`.
  */
 const UNSURE = { beforeStrayingM: 50, afterStrayingM: 90, afterSkipM: 200, mostM: 250 };
 /** Among overlaps, turning back counts as this far: where the route itself doubles back, the walker follows it. */
-const TURN_BACK_REMOTENESS_M = 270;
+const TURN_BACK_REMOTENESS_M = 320;
 /** The longest that a turn-back waits for a clear lead. One error can last a cyclist this far. */
 const MAX_WAIT_M = 150;
 /** Leads over the other direction: odds of about 20 and 150 to one. */
 const LEAD_COST = { clear: 3, decisive: 5 };
-/** A skip is worth telling from `minM`, beyond `perStride` times what the walker could have covered.
- * One of `probes` points on it must lie `awayM` off, since a recorded route scribbles on the spot at each rest. */
+/**
+ * A skip is worth telling from `minM`, beyond `perStride` times what the walker could have covered.
+ * One of `probes` points on it must lie `awayM` off, since a recorded route scribbles on the spot at each rest.
+ */
 const TOLD_SKIP = { minM: 200, perStride: 1.5, awayM: 50, probes: 8 };
 
 function gapM(course: Course, fromM: number, { at }: Hypothesis): number {
@@ -78,7 +79,7 @@ export function isElsewhere(course: Course, fromM: number, hypothesis: Hypothesi
   return Math.abs(gapM(course, fromM, hypothesis)) > ELSEWHERE_M + expectedStrideM(hypothesis, move);
 }
 
-function progressOf(course: Course, { at, direction }: Hypothesis): number {
+function simplifiedProgressM(course: Course, { at, direction }: Hypothesis): number {
   return direction === 1 ? at.simplifiedM : simplifiedLengthM(course) - at.simplifiedM;
 }
 
@@ -86,7 +87,7 @@ function progressOf(course: Course, { at, direction }: Hypothesis): number {
 function remotenessM(course: Course, travel: Travel | null, hypothesis: Hypothesis, move: Move): number {
   const { direction } = hypothesis;
   if (!travel?.isSettled)
-    return progressOf(course, hypothesis) + (direction === 1 ? 0 : simplifiedLengthM(course));
+    return simplifiedProgressM(course, hypothesis) + (direction === 1 ? 0 : simplifiedLengthM(course));
   const nearestM = Math.min(
     Math.abs(gapM(course, travel.simplifiedM, hypothesis)),
     Math.abs(gapM(course, travel.provenM, hypothesis)),
@@ -96,7 +97,7 @@ function remotenessM(course: Course, travel: Travel | null, hypothesis: Hypothes
 }
 
 const isFromStart = (course: Course, hypothesis: Hypothesis): boolean =>
-  progressOf(course, hypothesis) - hypothesis.runM < START_M;
+  simplifiedProgressM(course, hypothesis) - hypothesis.runM < START_M;
 
 export function preferenceOf(
   course: Course,
@@ -273,7 +274,6 @@ export function nextTravel(
     travel.unsureM = isProven ? Math.min(unsureM, sinceTurnM(course, leader)) : unsureM;
     travel.probationM = probationM;
     if (!isProven) travel.provenM = before.provenM;
-
     return travel;
   }
   const isRetraced =

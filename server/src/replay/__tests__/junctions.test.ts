@@ -39,22 +39,19 @@ describe.skipIf(!hasRealData)('on the Chamonix routes, with their junctions', ()
   });
 
   test('a real turn-back is found', () => {
-    const turnBacks = routes.flatMap(({ name, course }, i) => {
+    const turnBacks = routes.flatMap(({ course }, i) => {
       const { between, branch } = branchingWalk(course, 1, { ...NOISE, seed: 100 * SEED + i });
       return [0.2, 0.3, 0.4, 0.7, 0.8].map((share) => {
         const atM = share * course.lengthM;
-        return { name, atM, ...branch(atM, between(atM, Math.max(0, atM - 400))) };
+        return { atM, ...branch(atM, between(atM, Math.max(0, atM - 400))) };
       });
     });
-    // One who turns back on a spur that the route walks twice may have nothing to be told.
+    // One who turns back at the far end of a spur is following the route, which comes back along it.
+    const isAtFarEnd = ({ told, view, atM }) => told.length === 0 && Math.abs(view.alongM - atM - 400) < 120;
     const delaysM = turnBacks
-      .filter(({ told, view, atM }) => told.length > 0 || Math.abs(view.remainingM - (atM - 400)) > 60)
+      .filter((each) => !isAtFarEnd(each))
       .map(({ told }) => told.find(({ type }) => type === 'turned_around')?.afterM ?? Infinity)
       .sort((a, b) => a - b);
-    console.log(
-      delaysM.map(Math.round).join(),
-      turnBacks.filter((t) => !t.told.length).map((t) => [t.name, t.atM, t.view.alongM, t.view.direction]),
-    );
     expect(delaysM[delaysM.length >> 1]).toBeLessThan(50);
     expect(delaysM.at(-1)).toBeLessThan(350);
   });
