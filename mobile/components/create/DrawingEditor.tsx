@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Draft } from '../../lib/drafts/draft';
 import { useDrawing, useGainM } from '../../lib/drafts/drawing';
-import { joinLegs } from '../../lib/drafts/line';
+import { hazardsJustAvoided, joinLegs } from '../../lib/drafts/line';
 import { useDrawingCamera } from '../../lib/drafts/useDrawingCamera';
 import { selectionFeedback } from '../../lib/haptics';
 import { distanceText, heightText } from '../../lib/i18n/units';
@@ -29,12 +29,21 @@ export function DrawingEditor({ draft }: { draft: Draft }): ReactElement {
 
   const footer = (
     <>
-      <Figures
-        figures={[
-          { label: t('route.distance'), value: distanceText(distanceM) },
-          { label: t('route.gain'), value: gainM === null ? '–' : heightText(gainM) },
-        ]}
-      />
+      {hazardsJustAvoided(legs).length > 0 ? (
+        <Button
+          kind="plain"
+          label={t('create.draw.takeHazardous')}
+          disabled={busy}
+          onPress={() => stroke('take_hazardous_way')}
+        />
+      ) : (
+        <Figures
+          figures={[
+            { label: t('route.distance'), value: distanceText(distanceM) },
+            { label: t('route.gain'), value: gainM === null ? '–' : heightText(gainM) },
+          ]}
+        />
+      )}
       <View style={styles.buttons}>
         <Button
           kind="plain"
@@ -68,7 +77,7 @@ export function DrawingEditor({ draft }: { draft: Draft }): ReactElement {
           }}
         />
       </DoubleTapGuard>
-      <DrawingNotes draft={draft} isBusy={busy} onTakeHazardousWay={() => stroke('take_hazardous_way')} />
+      <DrawingNotes draft={draft} isBusy={busy} />
     </PageFrame>
   );
 }
@@ -76,5 +85,5 @@ export function DrawingEditor({ draft }: { draft: Draft }): ReactElement {
 const styles = StyleSheet.create({
   map: { flex: 1 },
   buttons: { flexDirection: 'row', gap: space.sm },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: space.xs },
 });

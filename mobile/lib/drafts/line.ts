@@ -30,6 +30,12 @@ export function hazardsOn(legs: readonly Leg[]): Hazard[] {
   return HAZARDS.filter((hazard) => legs.some((leg) => !leg.straight && leg.hazards?.includes(hazard)));
 }
 
+/** The hazards of the only way, where the last leg was left straight because of them. */
+export function hazardsJustAvoided(legs: readonly Leg[]): Hazard[] {
+  const last = legs.at(-1);
+  return (last?.straight && last.hazards) || [];
+}
+
 /**
  * The line's climb, or null where a part of it has no heights. Each leg was smoothed alone, which leaves the
  * terrain's noise at every tap, so the whole is smoothed again as the server will do.

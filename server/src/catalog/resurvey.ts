@@ -21,6 +21,8 @@ interface Surveyed {
 /** How soon a rebuilt region is noticed. */
 const CHECK_EVERY_MS = 5_000;
 const RETRY_AFTER_MS = 60_000;
+/** A node that a mapper nudges, or the rounding of a stored trace, moves a section or a landmark by less. */
+const SAME_PLACE_M = 25;
 /** Few enough to store in a few milliseconds, and enough that the disk is not synced for each. */
 const VERSIONS_PER_BATCH = 25;
 
@@ -41,6 +43,22 @@ async function surveyVersion(
   const options = { signal, owner: 'resurvey', isLong: isLongRoute(pointCountOf(geometry), () => distanceM) };
   const plan = await run('planResurvey', { geometry, indexFile }, options);
   return run('finishResurvey', { geometry, survey: await answer(plan, signal) }, options);
+}
+
+/** Whether two surveys give the same hazards and landmarks, in about the same places. */
+function warnsAlike(a: Ground, b: Ground): boolean {
+  const [before, after] = [a, b].map(({ hazardSections, landmarks }) =>
+    [
+      ...hazardSections.flatMap(({ hazard, fromM, toM }) =>
+        [fromM, toM].map((atM) => ({ what: hazard, atM })),
+      ),
+      ...landmarks.map(({ kind, name, drinkable, atM }) => ({ what: [kind, name, drinkable].join(), atM })),
+    ].sort((one, other) => one.what.localeCompare(other.what)),
+  );
+  return (
+    before.length === after.length &&
+    before.every(({ what, atM }, i) => what === after[i].what && Math.abs(atM - after[i].atM) <= SAME_PLACE_M)
+  );
 }
 
 /** Gives whether the ground differs from what was stored. */
@@ -68,9 +86,7 @@ async function storeGround(trx: Db, { id, ground }: Surveyed): Promise<boolean> 
   const floor = warnings.some(({ code }) => code === 'unknown_difficulty') ? 'medium' : 'easy';
   const difficulty = row.difficultyStated ? row.difficulty : derivedDifficulty(row, hazards, floor);
   // Downloads offer an update when this time moves. For a version under review, it is its place in the queue.
-  const isWorthUpdate =
-    row.slot !== 'work' &&
-    !isDeepStrictEqual([before.hazardSections, before.landmarks], [ground.hazardSections, ground.landmarks]);
+  const isWorthUpdate = row.slot !== 'work' && !warnsAlike(before, ground);
   const updatedAt = isWorthUpdate ? Math.max(Date.now(), row.updatedAt + 1) : row.updatedAt;
   await trx
     .updateTable('routeVersions')

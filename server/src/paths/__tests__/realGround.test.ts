@@ -7,7 +7,9 @@ import { metresBetween } from '@sentier/core/geo/sphere';
 import { cumulativeM, nearestAlong } from '@sentier/core/geo/trace';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startTestServer } from '../../__tests__/testServer';
+import { resurveyCatalog } from '../../catalog/resurvey';
 import { isValhallaInstalled } from '../pathGraph';
+import { openRegionSurvey } from '../regionSurvey';
 import { mergeSpans } from '../spans';
 import { openTestPaths } from './testPaths';
 
@@ -113,6 +115,18 @@ describe.skipIf(!canRun)('in Andorra', () => {
       sections += read.length;
     }
     expect(sections).toBeGreaterThan(15);
+  }, 60_000);
+
+  test('surveying the stored routes again offers no update', async () => {
+    const times = () =>
+      server.db.selectFrom('routeVersions').select(['id', 'updatedAt']).orderBy('id').execute();
+    const before = await times();
+    await resurveyCatalog(server.services, {
+      ...(await openRegionSurvey(server.services)),
+      stamp: 'rebuilt',
+    });
+    expect(server.reports.at(-1)).toContain(`of ${before.length} routes`);
+    expect(await times()).toEqual(before);
   }, 60_000);
 
   test('taps at the ends of a via ferrata, a ladder or an alpine path never snap along it', async () => {
