@@ -49,7 +49,7 @@ function enlargeText() {
   const rules = [...document.querySelectorAll('[dir], input, textarea')].flatMap((element, i) => {
     let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
     const props = {};
-    for (let depth = 0; fiber && depth < 4; depth++, fiber = fiber.return)
+    for (let depth = 0; fiber && depth < 8; depth++, fiber = fiber.return)
       for (const name of ['allowFontScaling', 'maxFontSizeMultiplier'])
         props[name] ??= fiber.memoizedProps?.[name];
     if (props.allowFontScaling === false) return [];

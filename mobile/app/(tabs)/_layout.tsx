@@ -30,6 +30,7 @@ export default function MainTabs(): ReactElement {
         sceneStyle: styles.scene,
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
         tabBarLabelStyle: styles.label,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: palette.action,
         tabBarInactiveTintColor: palette.muted,

@@ -46,7 +46,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} tone={tone} />
       )}
-      <AppText strong centred tone={tone} style={styles.label}>
+      <AppText strong centred tone={tone} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </AppText>
     </Tappable>

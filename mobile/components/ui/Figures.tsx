@@ -20,10 +20,16 @@ export function Figures({ figures, columns = figures.length }: Props): ReactElem
           aria-label={`${label}: ${value}`}
           style={{ width: `${100 / columns}%` }}
         >
-          <AppText variant="figure" centred numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="figure"
+            centred
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.15}
+          >
             {value}
           </AppText>
-          <AppText variant="caption" tone="muted" centred>
+          <AppText variant="caption" tone="muted" centred maxFontSizeMultiplier={1.3}>
             {label}
           </AppText>
         </View>
