@@ -1,7 +1,7 @@
 import { EARTH_RADIUS_M, RAD_PER_DEG, type Position } from '@sentier/core/geo/sphere';
 import { toUnitVector } from './squaredChord';
 
-const CELL_DEG = 0.125;
+const CELL_DEG = 0.25;
 const COLUMNS = 360 / CELL_DEG;
 /** Keeps a point on the very edge of a circle inside the cells that are read for it. */
 const MARGIN_M = 1;
