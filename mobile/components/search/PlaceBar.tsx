@@ -8,6 +8,9 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 
+/** The bar never scrolls away, so larger text would cut the name short and crowd the list out. */
+const MAX_TEXT_SCALE = 1.4;
+
 interface Props {
   place: ChosenPlace | null;
   device: Origin['device'];
@@ -24,10 +27,10 @@ export function PlaceBar({ place, device, onPress }: Props): ReactElement {
     <Tappable testID="place-bar" style={styles.bar} onPress={() => onPress()}>
       <Icon name="search" tone="action" />
       <View style={styles.words}>
-        <AppText strong numberOfLines={1}>
+        <AppText strong numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {name ?? t('search.place.ask')}
         </AppText>
-        <AppText variant="caption" tone="muted" numberOfLines={1}>
+        <AppText variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {detail ?? t('search.place.prompt')}
         </AppText>
       </View>

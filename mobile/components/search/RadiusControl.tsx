@@ -1,28 +1,60 @@
 import Slider from '@react-native-community/slider';
-import { MAX_RADIUS_KM, MIN_RADIUS_KM, RADIUS_STEP_KM, radiusKmOf } from '@sentier/core/search/radius';
+import { totalsByRadius } from '@sentier/core/search/facetCounts';
+import {
+  MAX_RADIUS_KM,
+  MIN_RADIUS_KM,
+  RADIUS_STEP_KM,
+  RING_COUNT,
+  ringOf,
+} from '@sentier/core/search/radius';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { selectionFeedback } from '../../lib/haptics';
-import { changeCriteria } from '../../lib/search/store';
+import { useLiveCounts } from '../../lib/search/liveCounts';
+import { changeCriteria, useSearchStore } from '../../lib/search/store';
 import { palette, space, TOUCH_PT } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
 import { Heading } from '../ui/Heading';
 import { RoundButton } from '../ui/RoundButton';
 
 const BARS_HEIGHT_PT = 32;
+const MIN_BAR_PT = 3;
+/** As a share of a step. */
+const BAR_WIDTH = 0.82;
 
-interface Props {
-  radiusKm: number;
-  /** The number of matches at each step. */
-  totals?: number[];
-}
-
-/** A slider under a bar for each step, which shows how many more routes that step brings. */
-export function RadiusControl({ radiusKm, totals = [] }: Props): ReactElement {
-  const { t } = useTranslation();
+/** How many more routes each step of the slider brings. */
+function RadiusBars(): ReactElement {
+  const { criteria, facetCounts } = useLiveCounts();
+  const totals = facetCounts ? totalsByRadius(facetCounts, criteria) : [];
   const added = totals.map((total, ring) => total - (totals[ring - 1] ?? 0));
   const most = Math.max(1, ...added);
+  const barOf = (count: number, ring: number): string => {
+    const heightPt = count && Math.max(MIN_BAR_PT, (count / most) * BARS_HEIGHT_PT);
+    return `M${ring} ${BARS_HEIGHT_PT}v${-heightPt}h${BAR_WIDTH}v${heightPt}z`;
+  };
+  const bars = added.map(barOf);
+  const reached = ringOf(criteria.radiusKm) + 1;
+  return (
+    <View aria-hidden style={styles.bars}>
+      <Svg
+        width="100%"
+        height={BARS_HEIGHT_PT}
+        viewBox={`0 0 ${RING_COUNT} ${BARS_HEIGHT_PT}`}
+        preserveAspectRatio="none"
+      >
+        <Path d={bars.slice(0, reached).join('')} fill={palette.action} opacity={0.45} />
+        <Path d={bars.slice(reached).join('')} fill={palette.edge} opacity={0.35} />
+      </Svg>
+    </View>
+  );
+}
+
+/** A slider under a bar for each step. */
+export function RadiusControl(): ReactElement {
+  const { t } = useTranslation();
+  const radiusKm = useSearchStore(({ criteria }) => criteria.radiusKm);
   const within = t('search.radius.within', { km: radiusKm });
 
   function setRadius(km: number): void {
@@ -47,18 +79,7 @@ export function RadiusControl({ radiusKm, totals = [] }: Props): ReactElement {
           onPress={() => setRadius(radiusKm - RADIUS_STEP_KM)}
         />
         <View style={styles.track}>
-          <View aria-hidden style={styles.bars}>
-            {added.map((count, ring) => (
-              <View
-                key={ring}
-                style={[
-                  styles.bar,
-                  radiusKmOf(ring) <= radiusKm && styles.reached,
-                  { height: count && Math.max(3, (count / most) * BARS_HEIGHT_PT) },
-                ]}
-              />
-            ))}
-          </View>
+          <RadiusBars />
           <Slider
             aria-label={t('search.radius.title')}
             aria-valuemin={MIN_RADIUS_KM}
@@ -93,21 +114,6 @@ const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm, marginTop: space.sm },
   track: { flex: 1 },
   // The bars stand on the slider's line, which runs through the middle of its touch area.
-  bars: {
-    height: BARS_HEIGHT_PT,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: 2,
-    marginHorizontal: 6,
-    marginBottom: 4 - TOUCH_PT / 2,
-  },
-  bar: {
-    flex: 1,
-    borderTopLeftRadius: 2,
-    borderTopRightRadius: 2,
-    backgroundColor: palette.edge,
-    opacity: 0.35,
-  },
-  reached: { backgroundColor: palette.action, opacity: 0.45 },
+  bars: { marginHorizontal: 6, marginBottom: 4 - TOUCH_PT / 2 },
   slider: { height: TOUCH_PT },
 });
