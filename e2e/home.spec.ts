@@ -131,6 +131,7 @@ test('offline, Home says so, reaches a download from anywhere, and recovers by i
     await reconnect();
     await expectTotal(page, 4);
     await expect(shown(page, "You're offline")).toHaveCount(0);
+    await expectDrawn(page, 'water');
     await expect(cardTitles(page).first()).toHaveText('Ruelles de Saint-Exemple');
     expect(await cardTitles(page).first().boundingBox()).toEqual(before);
     await button(page, 'Show').click();
@@ -208,11 +209,20 @@ test('a list that is being read keeps its place through a move, an outage and a 
   await expect(shown(page, 'The results have changed')).toBeVisible();
   await expectInPlace();
 
+  await test.step('the new order waits for its tap, even at the top of the list', async () => {
+    const scrollTop = await list.evaluate((element) => element.scrollTop);
+    await list.evaluate((element) => (element.scrollTop = 0));
+    await expect(cardTitles(page).first()).toHaveText('Route 1');
+    await button(page, 'Refresh').click();
+    await expect(cardTitles(page).first()).toHaveText('New');
+    await list.evaluate((element, top) => (element.scrollTop = top), scrollTop);
+    await expect(shown(page, /^Route 11$/)).toBeInViewport();
+  });
+
   await standAt(page, travel(HERE, 0, 300));
   await expect(shown(page, /You have moved 300\sm/)).toBeVisible();
-  await expectInPlace();
+  await expect(shown(page, /^Route 11$/)).toBeInViewport();
   await button(page, 'Refresh').click();
-  await expect(cardTitles(page).first()).toHaveText('New');
   await expect(cardTitles(page).first()).toBeInViewport();
   await expect(shown(page, /^.?200\sm away/)).toBeVisible();
 });

@@ -25,7 +25,7 @@ interface Notice {
   title: string;
   hint?: string;
   /** The list goes back to its top afterwards. */
-  action?: { label: string; run?(): void } | null;
+  action?: { label: string; run(): void } | null;
 }
 
 function useNotice({ results, downloads, hasCards, movedM }: Props): Notice | null {
@@ -51,7 +51,13 @@ function useNotice({ results, downloads, hasCards, movedM }: Props): Notice | nu
     const title = t('search.home.moved', { distance: distanceText(movedM) });
     return { icon: 'navigate-outline', title, action: { label: refresh, run: releaseAnchor } };
   }
-  return isOutdated ? { icon: 'refresh', title: t('search.home.changed'), action: { label: refresh } } : null;
+  return isOutdated
+    ? {
+        icon: 'refresh',
+        title: t('search.home.changed'),
+        action: { label: refresh, run: results.showLatest },
+      }
+    : null;
 }
 
 /** Says what has changed behind the list, and offers to follow. It lies under the list, so no card moves for it. */
@@ -78,7 +84,7 @@ export function HomeNotice(props: Props): ReactElement | null {
           label={action.label}
           style={styles.action}
           onPress={() => {
-            action.run?.();
+            action.run();
             props.scrollToTop();
           }}
         />

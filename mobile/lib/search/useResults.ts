@@ -36,10 +36,11 @@ export interface Results {
   facetCounts: UseQueryResult<FacetCounts>;
   /** The server now gives other routes, or another order, than `routes`. */
   isOutdated: boolean;
+  showLatest(): void;
   loadMore(): void;
 }
 
-/** The routes of the pages. While the list is being read, a refresh moves none of them. */
+/** The routes of the pages. While the list is being read, a refresh moves none of them until `showLatest`. */
 function useListedRoutes(pages: RoutePages, listKey: string, isBeingRead: boolean) {
   // A route that is edited while the list is being paged can come twice.
   const latest = useMemo(
@@ -48,12 +49,15 @@ function useListedRoutes(pages: RoutePages, listKey: string, isBeingRead: boolea
     ],
     [pages.data],
   );
-  const [shown, setShown] = useState({ listKey, latest, routes: latest });
-  const isHeld = isBeingRead && listKey === shown.listKey;
-  const routes = !isHeld ? latest : latest === shown.latest ? shown.routes : keepOrder(shown.routes, latest);
-  if (routes !== shown.routes || listKey !== shown.listKey) setShown({ listKey, latest, routes });
+  const [shown, setShown] = useState({ listKey, latest, routes: latest, isOutdated: false });
+  const showLatest = (): void => setShown({ listKey, latest, routes: latest, isOutdated: false });
+  if (latest === shown.latest && listKey === shown.listKey) return { ...shown, showLatest };
+
+  const isHeld = (isBeingRead || shown.isOutdated) && listKey === shown.listKey;
+  const routes = isHeld ? keepOrder(shown.routes, latest) : latest;
   const isOutdated = routes.length !== latest.length || routes.some(({ id }, i) => id !== latest[i].id);
-  return { routes, isOutdated };
+  setShown({ listKey, latest, routes, isOutdated });
+  return { routes, isOutdated, showLatest };
 }
 
 /** Gives the function that asks for the next page. The wish outlasts a refresh or a failure that is in its way. */
@@ -78,7 +82,11 @@ export function useResults(
   const pages = useRoutePages(centre, criteria, sort);
   const pins = usePins(centre, criteria);
   const facetCounts = useFacetCounts(centre);
-  const list = useListedRoutes(pages, JSON.stringify([centre, criteria, sort]), isBeingRead);
+  const { routes, isOutdated, showLatest } = useListedRoutes(
+    pages,
+    JSON.stringify([centre, criteria, sort]),
+    isBeingRead,
+  );
 
   const counted = useMemo(
     () => facetCounts.data && countMatches(facetCounts.data, criteria).total,
@@ -108,7 +116,9 @@ export function useResults(
   );
 
   return {
-    ...list,
+    routes,
+    isOutdated,
+    showLatest,
     pages,
     total: listed ?? counted,
     pins: pins.data,

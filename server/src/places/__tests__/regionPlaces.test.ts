@@ -87,6 +87,7 @@ describe.skipIf(!hasRealData)('on the Chamonix region', () => {
     ['mont blanc', 'Mont Blanc - Monte Bianco', 'summit'],
     ['aiguile du midi', 'Aiguille du Midi', 'summit'],
     ['refuge du lac bl', 'Refuge du Lac Blanc', 'hut'],
+    ['col des montets', 'Col des Montets', 'pass'],
     ['argentiere', 'Argentière', 'village'],
     ['paris', 'Paris', 'commune'],
   ])('"%s" finds %s, a %s', async (text, name, kind) => {
