@@ -22,6 +22,8 @@ const SAME_WORDS_BONUS = 1.5;
 const NEARNESS_SCORE = 5;
 /** A typo is a guess, so nearness counts for less: it must not beat a far name that is spelled right. */
 const TYPO_NEARNESS_SCORE = 3.5;
+/** As in "Alpes-de-Haute-Provence, France". */
+const MAX_QUALIFIER_WORDS = 5;
 
 /** Splits what was typed into a name and a postal or department code. `words` is all of it, read as a name. */
 function parseQuery(text: string): { words: string[]; name: string[]; digits: string } {
@@ -57,6 +59,7 @@ type Bonus = (place: Place) => number;
 export class Gazetteer {
   private readonly names = new PrefixIndex<Entry & { scores: MatchScores }>();
   private readonly postalCodes = new PrefixIndex<Entry>();
+  private readonly communeKeys = new Map<string | undefined, string>();
   private readonly departmentKeys: Map<string | null, string>;
 
   private constructor(private readonly departments: BundledTable['departments']) {
@@ -66,12 +69,14 @@ export class Gazetteer {
   /** Takes about half a second, in slices that let other requests through. */
   static async build(places: readonly Place[], departments: BundledTable['departments']): Promise<Gazetteer> {
     const gazetteer = new Gazetteer(departments);
-    const { names, postalCodes } = gazetteer;
+    const { names, postalCodes, communeKeys } = gazetteer;
     await inSlices(places, (place) => {
       const populationScore = Math.log10(place.population + 10);
       for (const name of new Set([place.name, ...namesIn(place.name)])) {
         for (const [key, scores] of keysOf(name)) if (key) names.add({ key, place, populationScore, scores });
       }
+      if (place.commune && !communeKeys.has(place.commune))
+        communeKeys.set(place.commune, nameKey(place.commune));
       if (place.kind !== 'commune') return;
       for (const key of place.postalCodes) postalCodes.add({ key, place, populationScore });
     });
@@ -117,7 +122,7 @@ export class Gazetteer {
    */
   private matchQualifiedName(words: string[], ranking: Ranking): void {
     const isLastResort = ranking.top.hits.every(({ isFuzzy }) => isFuzzy);
-    for (let split = words.length - 1; split > 0; split--) {
+    for (let split = words.length - 1; split > 0 && split >= words.length - MAX_QUALIFIER_WORDS; split--) {
       // In "Val-d'Isère" the department is part of the name.
       if (isStopWord(words[split - 1])) continue;
       const qualifier = nameKey(words.slice(split).join(' ')).replace(/(?<=.)france$/, '');
@@ -125,7 +130,7 @@ export class Gazetteer {
       this.matchName(words.slice(0, split), ranking, ({ departmentCode, commune }) => {
         const department = this.departmentKeys.get(departmentCode);
         if (department === qualifier) return 0;
-        const areas = isLastResort ? [department, 'france', commune && nameKey(commune)] : [];
+        const areas = isLastResort ? [department, 'france', this.communeKeys.get(commune)] : [];
         return areas.some((area) => area?.startsWith(qualifier)) ? 0 : -Infinity;
       });
     }
