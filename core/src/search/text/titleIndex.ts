@@ -81,12 +81,14 @@ export class TitleIndex<Item extends Position & { id: string; title: string }> {
     if (words.join('').length < MIN_TEXT_CHARS) return [];
     const top = new TopResults<number>(limit);
     const nearness = nearnessTo(near);
+    const { lats, lngs, wordCounts } = this;
     const rank = (expansions: Expansion[]): void =>
       this.intersect(expansions, (slot, wordScore) => {
-        const coverage = Math.min(1, expansions.length / this.wordCounts[slot]);
+        const coverage = Math.min(1, expansions.length / wordCounts[slot]);
         const isFullTitle = coverage === 1 && wordScore === WORD_SCORE.whole;
         const textScore = wordScore + COVERAGE_SCORE * coverage + (isFullTitle ? FULL_TITLE_SCORE : 0);
-        top.offer(slot, textScore + NEARNESS_SCORE * nearness(this.lats[slot], this.lngs[slot]));
+        const score = textScore + NEARNESS_SCORE * nearness(lats[slot], lngs[slot]);
+        if (score > top.threshold) top.offer(slot, score);
       });
 
     const required = requiredWords(words);
@@ -149,7 +151,8 @@ export class TitleIndex<Item extends Position & { id: string; title: string }> {
       const isLast = i === expansions.length - 1;
       let survivors = 0;
       for (const { slots, score } of expansion) {
-        for (const slot of slots) {
+        for (let at = 0; at < slots.length; at++) {
+          const slot = slots[at];
           if (wordsMatched[slot] !== i) continue;
           wordsMatched[slot]++;
           scoreSums[slot] += score;
