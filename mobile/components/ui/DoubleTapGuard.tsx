@@ -1,8 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-
-/** The two taps of a double tap are less than this far apart. */
-const DOUBLE_TAP_MS = 500;
+import { DOUBLE_TAP_MS } from '../../lib/navigation/useSingleTap';
 
 interface Props extends ViewProps {
   /** Changes when the control inside changes its meaning, as Pause becomes Resume. */

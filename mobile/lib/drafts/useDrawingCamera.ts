@@ -1,14 +1,12 @@
 import type { Position } from '@sentier/core/geo/sphere';
-import { extentOf, type Extent } from '@sentier/core/geo/trace';
+import { extentOf } from '@sentier/core/geo/trace';
+import { isInExtent } from '@sentier/core/map/tiles';
 import { useState } from 'react';
 import type { CameraTarget } from '../map/types';
 import { useBaseMap } from '../map/useBaseMap';
 
 /** Wide enough for a few taps, and close enough to tell paths apart. */
 const DRAWING_ZOOM = 14;
-
-const covers = ([west, south, east, north]: Extent, { lat, lng }: Position): boolean =>
-  lng >= west && lng <= east && lat >= south && lat <= north;
 
 /**
  * Opens on the line if there is one, else on the device if the map covers it, else on what the map covers.
@@ -23,9 +21,8 @@ export function useDrawingCamera(
   const [center, setCenter] = useState(device);
   if (device && !center) setCenter(device);
 
-  const sources = Object.values(useBaseMap(undefined)?.style.sources ?? {});
-  const coverage = sources.find((source) => source.type === 'vector')?.bounds;
-  const onDevice = center && (!coverage || covers(coverage, center)) ? { center, zoom: DRAWING_ZOOM } : null;
-  const opening = onDevice ?? (coverage ? { extent: coverage } : null);
+  const bounds = useBaseMap(undefined)?.serverBounds;
+  const onDevice = center && (!bounds || isInExtent(center, bounds)) ? { center, zoom: DRAWING_ZOOM } : null;
+  const opening = onDevice ?? (bounds ? { extent: bounds } : null);
   return { camera: onLine ?? (isHeld ? null : opening), hold: () => setHeld(true) };
 }

@@ -11,10 +11,9 @@ import * as advice from './0009-advice';
 import * as shapes from './0010-shapes';
 import * as sessions from './0011-sessions';
 import * as points from './0012-points';
-import * as sources from './0013-sources';
-import * as ground from './0014-ground';
-import * as search from './0015-search';
-import * as moderation from './0016-moderation';
+import * as ground from './0013-ground';
+import * as search from './0014-search';
+import * as moderation from './0015-moderation';
 
 /** A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -30,8 +29,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0010-shapes': shapes,
   '0011-sessions': sessions,
   '0012-points': points,
-  '0013-sources': sources,
-  '0014-ground': ground,
-  '0015-search': search,
-  '0016-moderation': moderation,
+  '0013-ground': ground,
+  '0014-search': search,
+  '0015-moderation': moderation,
 };
