@@ -27,8 +27,8 @@ async function setOff(page, server) {
   ).json();
   const [{ id, start }] = items;
   const walker = await createWalker(page, start);
-  await walker.wait(-7200);
   await page.goto(`/route/${id}`);
+  await walker.wait(-7200);
   await button(page, 'Start').click();
   await tapGo(page);
   return async (kmh) => {

@@ -88,21 +88,24 @@ function clearestChords(path: readonly Waypoint[], errorM: number): { chords: Ch
   return { chords, scatter: Math.min(scatterOf(chords, errorM), MAX_SCATTER) };
 }
 
-/** The ground really covered in one step. */
+/** One step: its metres east and north, and the ground that it really covered. */
 export interface MeasuredStep {
+  x: number;
+  y: number;
   lengthM: number;
   /** How much of that length may still be noise. */
   noiseM: number;
   /** How much may be missing from it: cut from tight bends by filtering, or walked between fixes that are far apart. */
   cutM: number;
+  unseenM: number;
   /** The error of the fixes, as measured. */
   errorM: number;
 }
 
 /** Measured on simulated walks: straight ones run long with the scatter's square, switchbacks short with the scatter. */
 const LENGTH_ERROR = { long: 2.8, short: 1.2 };
-/** Chords up to `freeSec` follow any bend. Each second more may cut this share of their length. */
-const CUT = { freeSec: 5, sharePerSec: 0.03 };
+/** Chords up to `freeSec` follow any bend. Each second more may cut a share of their length, if fixes are noisy. */
+const CUT = { freeSec: 5, sharePerSec: 0.03, maxSharePerErrorM: 0.1 };
 /** Between fixes further apart than `fromSec`, a brisk walker may have taken a whole switchback. */
 const UNSEEN = { fromSec: 20, briskMps: 1.6, maxLengths: 3 };
 
@@ -120,9 +123,12 @@ export function measureSteps(path: readonly Waypoint[], errorM: number): (index:
     const unseenM = Math.min(UNSEEN.maxLengths * lengthM, UNSEEN.briskMps * sec - lengthM);
     return {
       errorM: scatterM,
+      x: path[index + 1].x - path[index].x,
+      y: path[index + 1].y - path[index].y,
       lengthM,
       noiseM: lengthM * scatter ** 2 * LENGTH_ERROR.long,
-      cutM: lengthM * cutShare + (sec > UNSEEN.fromSec ? Math.max(0, unseenM) : 0),
+      cutM: lengthM * Math.min(cutShare, CUT.maxSharePerErrorM * scatterM),
+      unseenM: sec > UNSEEN.fromSec ? Math.max(0, unseenM) : 0,
     };
   };
 }
