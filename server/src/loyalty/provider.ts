@@ -37,7 +37,7 @@ export interface ProviderSettings extends PointsSettings {
 const linkFailed = (): Refusal =>
   new Refusal(400, 'link_failed', 'resultUrl: the provider did not confirm this sign-in', 'resultUrl');
 
-/** A provider that signs in by OpenID Connect, and has the points API that docs/accounts.md describes. */
+/** A provider that signs in by OpenID Connect, and has the points API that docs/activities.md describes. */
 export function connectProvider(settings: ProviderSettings, log: Log, send: Fetch = fetch): LoyaltyProvider {
   const { issuer, clientId, clientSecret, rewardsUrl } = settings;
   let discovered: Configuration | undefined;
