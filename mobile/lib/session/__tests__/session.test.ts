@@ -2,6 +2,7 @@ import { deleteAccount, getAccount, getDeletion, refreshSession, signOut } from 
 import { addFavorite } from '@sentier/core/api/favorites';
 import { listReviews } from '@sentier/core/api/reviews';
 import { getItemAsync } from 'expo-secure-store';
+import { z } from 'zod';
 import { FakeRefusal, fakeRoute, installFakeApi } from '../../../__tests__/fakeApi';
 import { callApi } from '../callApi';
 import { queryClient } from '../../api/queryClient';
@@ -127,7 +128,7 @@ describe('deleting the account', () => {
       (await readStoredFavorites(userId)).length,
       (await phoneStore.all()).filter((write) => write.userId === userId).length,
       (await fileStore.list(ownFolder(userId))).length,
-      (await readValue(ownKey(userId, 'stats'))) ?? 0,
+      (await readValue(ownKey(userId, 'stats'), z.number())) ?? 0,
     ].map(Boolean);
   }
   beforeEach(async () => {
