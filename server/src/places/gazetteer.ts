@@ -7,7 +7,7 @@ import { isStopWord, nameKey, spelledOut, withoutArticle, wordsOf } from '@senti
 import type { BundledTable } from './bundledTable';
 import { inSlices } from './inSlices';
 import { keysOf, namesIn, withPlainNumbers, type MatchScores } from './nameKeys';
-import type { Place } from './place';
+import type { NamedPlace } from './place';
 
 const MAX_SUGGESTIONS = 10;
 /** A fuzzy match is shown only when it scores within this of the best suggestion. */
@@ -38,18 +38,18 @@ function parseQuery(text: string): { words: string[]; name: string[]; digits: st
 
 interface Entry {
   key: string;
-  place: Place;
+  place: NamedPlace;
   populationScore: number;
 }
 
 /** One search under way. */
 interface Ranking {
-  top: TopResults<Place>;
+  top: TopResults<NamedPlace>;
   nearness(lat: number, lng: number): number;
 }
 
 /** Added to a place's score, for what was typed beside its name. */
-type Bonus = (place: Place) => number;
+type Bonus = (place: NamedPlace) => number;
 
 /**
  * Finds places by name or postal code, as people type them. Each name is indexed under a few normalised keys. The text is
@@ -67,7 +67,10 @@ export class Gazetteer {
   }
 
   /** Takes about half a second, in slices that let other requests through. */
-  static async build(places: readonly Place[], departments: BundledTable['departments']): Promise<Gazetteer> {
+  static async build(
+    places: readonly NamedPlace[],
+    departments: BundledTable['departments'],
+  ): Promise<Gazetteer> {
     const gazetteer = new Gazetteer(departments);
     const { names, postalCodes, communeKeys } = gazetteer;
     await inSlices(places, (place) => {
@@ -89,7 +92,7 @@ export class Gazetteer {
     const { words, name, digits } = parseQuery(text);
     const fits = (code: string): boolean => code.startsWith(digits);
     const codeBonus: Bonus = (place) => (!digits || place.postalCodes.some(fits) ? 0 : -WRONG_CODE_COST);
-    const ranking = { top: new TopResults<Place>(MAX_SUGGESTIONS), nearness: nearnessTo(near) };
+    const ranking = { top: new TopResults<NamedPlace>(MAX_SUGGESTIONS), nearness: nearnessTo(near) };
     const { top, nearness } = ranking;
 
     this.matchName(words, ranking, () => 0);

@@ -1,7 +1,7 @@
 import { metresBetween, type Position } from '@sentier/core/geo/sphere';
 import { departmentCodeOf, type BundledTable, type Commune } from './bundledTable';
 import { inSlices } from './inSlices';
-import { roundedPosition, type Place } from './place';
+import { roundedPosition, type NamedPlace } from './place';
 import type { PostalTable } from './postalTable';
 import { fromCapitals, nameKey } from '@sentier/core/search/text/words';
 
@@ -68,14 +68,14 @@ function villagesOf({ code, name, postalCodes, villages = [] }: Commune, postal:
  * Every commune and village. A commune with no position of its own takes the bundled estimate or, if only La Poste lists
  * it, that of a commune with its postal code. A village takes its commune's. These are marked approximate.
  */
-export async function locatePlaces(bundled: BundledTable, postal: PostalTable): Promise<Place[]> {
+export async function locatePlaces(bundled: BundledTable, postal: PostalTable): Promise<NamedPlace[]> {
   const communes = mergeCommunes(bundled, postal);
   const byPostalCode = new Map<string, Position>();
   for (const { position, postalCodes } of communes) {
     if (position) for (const code of postalCodes) byPostalCode.set(code, position);
   }
 
-  const places: Place[] = [];
+  const places: NamedPlace[] = [];
   await inSlices(communes, (commune) => {
     const centre = commune.position ?? commune.estimate ?? byPostalCode.get(commune.postalCodes[0]);
     if (!centre) return;

@@ -1,7 +1,7 @@
 import type { PlaceKind } from '@sentier/core/api/places';
 import type { Position } from '@sentier/core/geo/sphere';
 
-export interface Place extends Position {
+export interface NamedPlace extends Position {
   name: string;
   kind: PlaceKind;
   /** Empty, as `departmentCode` is null, for a feature of the map that lies outside France or in the sample valley. */

@@ -4,10 +4,10 @@ import { nameKey } from '@sentier/core/search/text/words';
 import { isInFrance } from '../catalog/france';
 import type { NamedFeature, NamedFeatureKind } from '../maps/namedFeatures';
 import { inSlices } from './inSlices';
-import { roundedPosition, type Place } from './place';
+import { roundedPosition, type NamedPlace } from './place';
 
 /** What each feature of the map is offered as, and the population that it ranks with. */
-const FEATURES: Record<NamedFeatureKind, Pick<Place, 'kind' | 'population'>> = {
+const FEATURES: Record<NamedFeatureKind, Pick<NamedPlace, 'kind' | 'population'>> = {
   city: { kind: 'village', population: 20_000 },
   town: { kind: 'village', population: 2_000 },
   village: { kind: 'village', population: 200 },
@@ -24,17 +24,20 @@ const SUMMIT_METRES_PER_INHABITANT = 20;
 const SAME_PLACE_M = 1_500;
 
 /** How far from a known place the map may show it. Hamlets share their names far more often than villages do. */
-function maxOffsetM({ kind, approximate }: Place, feature: NamedFeature): number {
+function maxOffsetM({ kind, approximate }: NamedPlace, feature: NamedFeature): number {
   if (feature.kind === 'hamlet') return approximate ? 10_000 : 3_000;
   return approximate && kind === 'commune' ? 50_000 : 16_000;
 }
 
 /** Pairs each settlement of the map with the nearest place of its name. A place keeps its largest, then its nearest. */
-async function pairSettlements(places: Place[], features: NamedFeature[]): Promise<Map<Place, NamedFeature>> {
+async function pairSettlements(
+  places: NamedPlace[],
+  features: NamedFeature[],
+): Promise<Map<NamedPlace, NamedFeature>> {
   const settlements = features.filter(({ kind }) => FEATURES[kind].kind === 'village');
-  const pairs = new Map<Place, NamedFeature>();
+  const pairs = new Map<NamedPlace, NamedFeature>();
   if (settlements.length === 0) return pairs;
-  const byName = new Map<string, Place[]>();
+  const byName = new Map<string, NamedPlace[]>();
   await inSlices(places, (place) => {
     const key = nameKey(place.name);
     if (!byName.get(key)?.push(place)) byName.set(key, [place]);
@@ -53,7 +56,7 @@ async function pairSettlements(places: Place[], features: NamedFeature[]): Promi
 }
 
 /** Moves places to where the map shows them. A village with no position of its own follows its commune. */
-function movedTo(places: Place[], pairs: Map<Place, NamedFeature>): Place[] {
+function movedTo(places: NamedPlace[], pairs: Map<NamedPlace, NamedFeature>): NamedPlace[] {
   const communes = new Map<string, NamedFeature>();
   for (const [{ kind, departmentCode, name }, feature] of pairs) {
     if (kind === 'commune') communes.set(`${departmentCode} ${name}`, feature);
@@ -66,7 +69,7 @@ function movedTo(places: Place[], pairs: Map<Place, NamedFeature>): Place[] {
 }
 
 /** The map's names are made up in the sample valley, so they belong to no commune. */
-function toPlace(feature: NamedFeature, neighbour: Place | undefined): Place {
+function toPlace(feature: NamedFeature, neighbour: NamedPlace | undefined): NamedPlace {
   const { kind, population } = FEATURES[feature.kind];
   return {
     name: feature.name,
@@ -83,14 +86,14 @@ function toPlace(feature: NamedFeature, neighbour: Place | undefined): Place {
 
 export interface RegionPlaces {
   /** Communes, their villages, then the map's own features. */
-  places: Place[];
+  places: NamedPlace[];
   /** The communes and their villages whose position is their own. */
-  settlements: PointIndex<Place>;
+  settlements: PointIndex<NamedPlace>;
 }
 
 /** Adds the named features of a region's map to the known places, and takes their positions from it where it has them. */
 export async function withRegionPlaces(
-  known: Place[],
+  known: NamedPlace[],
   features: NamedFeature[],
   isSample: boolean,
 ): Promise<RegionPlaces> {
