@@ -1,3 +1,5 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import { PHOTO_SIDE_PX, type PhotoSize } from '@sentier/core/api/photos';
 import pLimit from 'p-limit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
@@ -7,10 +9,13 @@ import { Refusal } from '../http/refusal';
 const BASELINE_JPEG_LIMIT = { megapixels: 110, sidePx: 20_000 };
 const OTHER_LIMIT = { megapixels: 13, sidePx: 6000 };
 const JPEG_QUALITY = 80;
+/**
+ * How a JPEG, a PNG and a WebP begin. Reading so much as the header of an SVG or a TIFF runs a large parser on a
+ * stranger's file, and `sharp.block` would also stop the SVG that the server draws for itself.
+ */
+const SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
+const SIGNATURE_BYTES = 12;
 
-// Reading so much as the header of an SVG or a TIFF runs a large parser on a stranger's file.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
 sharp.cache(false);
 
 // One at a time, so that memory does not grow with the number of uploads.
@@ -45,6 +50,8 @@ export const cardOf = (full: Buffer): Promise<Buffer> => fitted(sharp(full), 'ca
 
 /** Both sizes of an uploaded image: upright, in sRGB, and with none of its metadata. */
 export async function encodePhoto(file: string): Promise<EncodedPhoto> {
+  const start = await buffer(createReadStream(file, { end: SIGNATURE_BYTES - 1 }));
+  if (!SIGNATURE.test(start.toString('latin1'))) refuseUnreadable();
   // Cameras write JPEGs with harmless quirks, which the default would refuse.
   const image = sharp(file, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
   checkPixels(await image.metadata().catch(refuseUnreadable));

@@ -3,6 +3,7 @@ import { THUMBNAIL_PT, thumbnailFrame, toThumbnail } from '@sentier/core/map/thu
 import { toWorld } from '@sentier/core/map/tiles';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { uploadPicture } from '../../photos/__tests__/upload';
 import { seedRoute } from '../../__tests__/seedRoute';
 import { folderWith, serverOn, VILLAGE, wholeMap } from './fixtures';
 
@@ -14,6 +15,8 @@ test("a thumbnail is small, and has the lake where the app's frame puts it", asy
   const server = await serverOn(wholeMap());
   const [lake] = await server.region.namedFeatures(['lake']);
   const geometry = [VILLAGE, travel(lake, 20, 2000)];
+  // The limits on members' photos must not apply to it.
+  await uploadPicture(await server.member());
   const { raw, headers } = await thumbnailOn(server, { geometry });
   expect([headers['content-type'], raw.length < 40_000]).toEqual(['image/webp', true]);
 
