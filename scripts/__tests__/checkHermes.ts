@@ -10,7 +10,7 @@ import { CASES, draw, walkCase } from '@sentier/core/guidance/__tests__/shapes';
 import { simulateWalk, START_MS } from '@sentier/core/guidance/__tests__/walker';
 import { buildSync } from 'esbuild';
 import type { Walk } from './hermesWalks';
-import { ROOT } from './run.js';
+import { ROOT } from '../run.js';
 
 const VM_FOLDERS: Record<string, string> = {
   'linux x64': 'linux64-bin',
@@ -78,7 +78,7 @@ function walks(): Walk[] {
 /** The engines as one script, transformed as Metro transforms them for a phone. */
 function compile(): string {
   const { outputFiles } = buildSync({
-    entryPoints: [path.join(ROOT, 'scripts/hermesWalks.ts')],
+    entryPoints: [path.join(import.meta.dirname, 'hermesWalks.ts')],
     bundle: true,
     format: 'iife',
     target: 'es2020',
