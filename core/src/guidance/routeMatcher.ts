@@ -15,7 +15,7 @@ import {
 import { alongTraceM, type Candidate, type QueryPoint } from './locate';
 import { vectorTo, type Motion } from './motion';
 import { rankWithOverlaps } from './overlaps';
-import { isElsewhere, nextTravel, preferenceOf, type Travel } from './travel';
+import { isElsewhere, nextTravel, preferenceOf, type TravelState } from './travel';
 
 /** Where the walker is on the route, from the first time that they reach it. */
 export interface RouteMatcher {
@@ -23,7 +23,7 @@ export interface RouteMatcher {
   hypotheses: Hypothesis[];
   /** The likeliest place on the trace as drawn. */
   alongM: number;
-  travel: Travel;
+  travel: TravelState;
   /** Where the hypotheses were made, and when the last fix was matched. */
   last: Position & { timeMs: number };
   biasSamples: number;

@@ -15,7 +15,7 @@ import {
 import { expectedStrideM, isOnTrace, noiseReachM, type Hypothesis, type Move } from './hypotheses';
 import { overlap, SAME_PATH_M, type Preference } from './overlaps';
 
-export interface Travel {
+export interface TravelState {
   direction: TravelDirection;
   /** Where the walker is taken to be. Both hold while the leader is elsewhere. */
   alongM: number;
@@ -84,7 +84,7 @@ function simplifiedProgressM(course: Course, { at, direction }: Hypothesis): num
 }
 
 /** The preference among overlaps: the nearest to where the walker was, or at first the earliest as drawn. */
-function remotenessM(course: Course, travel: Travel | null, hypothesis: Hypothesis, move: Move): number {
+function remotenessM(course: Course, travel: TravelState | null, hypothesis: Hypothesis, move: Move): number {
   const { direction } = hypothesis;
   if (!travel?.isSettled)
     return simplifiedProgressM(course, hypothesis) + (direction === 1 ? 0 : simplifiedLengthM(course));
@@ -101,7 +101,7 @@ const isFromStart = (course: Course, hypothesis: Hypothesis): boolean =>
 
 export function preferenceOf(
   course: Course,
-  travel: Travel | null,
+  travel: TravelState | null,
   previous: Hypothesis | null,
   move: Move,
 ): Preference {
@@ -148,7 +148,13 @@ function isSureOf(course: Course, leader: Hypothesis, headwayM: number, move: Mo
 }
 
 /** The travel of a walker who is where the leader has them, and goes its way. */
-function following(course: Course, leader: Hypothesis, alongM: number, headwayM: number, move: Move): Travel {
+function following(
+  course: Course,
+  leader: Hypothesis,
+  alongM: number,
+  headwayM: number,
+  move: Move,
+): TravelState {
   return {
     direction: leader.direction,
     alongM,
@@ -167,11 +173,11 @@ function following(course: Course, leader: Hypothesis, alongM: number, headwayM:
 /** Until the direction has settled, the leader is followed at once. */
 function settling(
   course: Course,
-  before: Travel | null,
+  before: TravelState | null,
   ranked: Hypothesis[],
   alongM: number,
   move: Move,
-): Travel {
+): TravelState {
   const [leader] = ranked;
   const headwayM = Math.max(before?.direction === leader.direction ? before.headwayM : 0, leader.runM);
   // A walker who joins on a switchback may at first be taken for one going the other way on the next leg.
@@ -183,7 +189,7 @@ function settling(
 /** Whether `aheadM` of route left out is news: not if the walker may have covered it unseen, or it goes nowhere. */
 function isWorthTelling(
   course: Course,
-  before: Travel,
+  before: TravelState,
   aheadM: number,
   leader: Hypothesis,
   move: Move,
@@ -199,12 +205,12 @@ function isWorthTelling(
 /** The walker has gone on at another place, in the same direction. */
 function landing(
   course: Course,
-  before: Travel,
+  before: TravelState,
   leader: Hypothesis,
   alongM: number,
   contraryM: number,
   move: Move,
-): Travel {
+): TravelState {
   const travel = following(course, leader, alongM, before.headwayM, move);
   // Before the leader moved, the walker's headway on the new stretch may have passed for retracing the old one.
   const aheadM = (alongM - before.alongM) * leader.direction - contraryM + 2 * Math.min(0, before.unsureM);
@@ -235,12 +241,12 @@ function mayHaveCut(course: Course, ranked: Hypothesis[], contraryM: number, mov
 /** `ranked` follows on from the hypotheses that `previous` led. `alongM` is its leader's place on the trace. */
 export function nextTravel(
   course: Course,
-  before: Travel | null,
+  before: TravelState | null,
   previous: Hypothesis | null,
   ranked: Hypothesis[],
   alongM: number,
   move: Move,
-): Travel {
+): TravelState {
   if (!before?.isSettled || !previous) return settling(course, before, ranked, alongM, move);
   const [leader] = ranked;
   const { direction } = before;
@@ -249,7 +255,7 @@ export function nextTravel(
   const contraryM = isElsewhere(course, previous.at.simplifiedM, leader, move)
     ? 0
     : runM + gapM(course, previous.at.simplifiedM, leader) * leader.direction;
-  const reversed = (): Travel => following(course, leader, alongM, leader.runM, move);
+  const reversed = (): TravelState => following(course, leader, alongM, leader.runM, move);
 
   if (isElsewhere(course, before.simplifiedM, leader, move)) {
     const borneOutM = isOnTrace(leader, move.noiseM) ? contraryM : 0;

@@ -44,6 +44,8 @@ describe.skipIf(!hasRealData)('real recordings', () => {
     const { lines, ofType } = await follow('vanoise-petit-mont-blanc-loop.gpx', 'vanoise-petit-mont-blanc-b');
     expect(ofType('turned_around')).toHaveLength(1);
     expect(lines.at(-1).alongM).toBeLessThan(50);
+    // It starts at km 4.4, so it arrives back there, and again at the foot of the route.
+    expect(ofType('arrived').map(({ index }) => Math.round(lines[index].alongM / 100))).toEqual([44, 0]);
   });
 
   test('three receivers on one walk agree within 7%, and a bad one is held near the truth', async () => {
