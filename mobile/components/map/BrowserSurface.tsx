@@ -37,7 +37,12 @@ function showFallback(map: GlMap, isShown: boolean): void {
 export default function BrowserSurface(props: SurfaceProps): ReactElement {
   const { mapStyle, overlays, topOverlay, isInteractive, showsFallback, onPress, onUserPan, onView } = props;
   const [mapRef, setMapRef] = useState<MapRef | null>(null);
-  const [mapLib] = useState(loadMapLibre);
+  const [mapLib] = useState(() => {
+    const loading = loadMapLibre();
+    // `Map` reports a failure once it is mounted, which can be later than the failure, or never.
+    loading.catch(() => undefined);
+    return loading;
+  });
   const [first] = useState(() => firstViewFor(props));
   const [startFailure, setStartFailure] = useState<unknown>(null);
   const map = mapRef?.getMap();
