@@ -7,7 +7,7 @@ import type { Db } from './db/tables';
 import { openRegion, type Region } from './maps/region';
 import { openPaths, type Paths } from './paths/paths';
 import { PlaceDirectory } from './places/directory';
-import { createWorkers, type Workers } from './workers/pool';
+import { createWorkers, type WorkerOptions, type Workers } from './workers/pool';
 
 /** What features and commands share. */
 export interface Services {
@@ -24,12 +24,16 @@ export interface Services {
   close(): Promise<void>;
 }
 
-export async function openServices(config: Config, report: Services['report']): Promise<Services> {
+export async function openServices(
+  config: Config,
+  report: Services['report'],
+  workerOptions?: WorkerOptions,
+): Promise<Services> {
   const region = await openRegion(config, report);
   const db = await openDatabase(config);
   await guardRegion(db, config);
   const folders = await watchFolders(config);
-  const workers = createWorkers();
+  const workers = createWorkers(workerOptions);
   const paths = openPaths(region.pathsFile, config, report);
   return {
     config,

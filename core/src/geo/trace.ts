@@ -35,9 +35,10 @@ export function pointAt(trace: Trace, along: Float64Array, atM: number): TracePo
   const b = trace[i + 1];
   const spanM = along[i + 1] - along[i];
   const share = spanM > 0 ? Math.min(1, Math.max(0, (atM - along[i]) / spanM)) : 0;
-  const point: TracePoint = { lat: a.lat + (b.lat - a.lat) * share, lng: a.lng + (b.lng - a.lng) * share };
-  if (a.ele !== undefined && b.ele !== undefined) point.ele = a.ele + (b.ele - a.ele) * share;
-  return point;
+  const lat = a.lat + (b.lat - a.lat) * share;
+  const lng = a.lng + (b.lng - a.lng) * share;
+  if (a.ele === undefined || b.ele === undefined) return { lat, lng };
+  return { lat, lng, ele: a.ele + (b.ele - a.ele) * share };
 }
 
 /** `count` points at even steps from the first point to the last. */
@@ -47,7 +48,9 @@ export function resample(
   along: Float64Array = cumulativeM(trace),
 ): TracePoint[] {
   const stepM = along[along.length - 1] / (count - 1);
-  return Array.from({ length: count }, (_, i) => pointAt(trace, along, i * stepM));
+  const points: TracePoint[] = [];
+  for (let i = 0; i < count; i++) points.push(pointAt(trace, along, i * stepM));
+  return points;
 }
 
 export function extentOf(points: readonly Position[]): Extent {

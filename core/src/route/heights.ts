@@ -62,8 +62,10 @@ function withGapsFilled(
 /** The line with its own heights on every point, cleaned and with gaps filled in, or null where too much has none. */
 export function withOwnHeights(line: Trace, maxMissingShare = MAX_MISSING_SHARE): Trace | null {
   if (line.length === 0) return line;
+  const valid = validIndexes(line);
+  if (valid.length === 0) return null;
   const along = cumulativeM(line);
-  const known = withoutSpikes(line, along, validIndexes(line));
+  const known = withoutSpikes(line, along, valid);
   const filled = known.length === line.length ? line : withGapsFilled(line, along, known, maxMissingShare);
   return filled && withoutJitter(filled, along);
 }

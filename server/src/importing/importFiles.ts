@@ -25,7 +25,7 @@ interface Pending {
 /** A batch is one transaction, short enough for a running server's writes not to notice the wait. */
 const BATCH = { routes: 100, bytes: 2_500_000 };
 /** Enough to keep the terrain's and the paths' threads busy. */
-const ROUTES_AT_ONCE = 16;
+const ROUTES_AT_ONCE = 32;
 const PROGRESS_EVERY_MS = 2000;
 
 /** Imports route files. Each refusal is reported with its reason, and stops nothing else. */

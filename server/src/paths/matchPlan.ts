@@ -108,7 +108,7 @@ function queryOf(samples: Sample[]): MatchQuery {
   );
   return {
     samplesM: samples.map(({ atM }) => atM),
-    json: JSON.stringify({ ...ANY_PATH, encoded_polyline: shape }),
+    json: JSON.stringify({ encoded_polyline: shape, ...ANY_PATH }),
   };
 }
 
@@ -135,7 +135,7 @@ export function planMatch(sampled: SampledTrace, corners: Corner[], index: Groun
       const extent = extentAround(samples, PATH_REACH_M);
       if (!index.hasDataIn(extent)) continue;
       const queries = { sparse: queryOf(thinned(samples, own)), full: queryOf(samples) };
-      pieces.push({ ...own, queries, leg, extent, isNearHazard: samples.some((one) => one.isNearHazard) });
+      pieces.push({ queries, leg, extent, isNearHazard: samples.some((one) => one.isNearHazard), ...own });
     }
   }
   return { pieces, untilM: lengthM };

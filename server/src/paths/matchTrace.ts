@@ -101,14 +101,12 @@ function addPiece(
   for (const { sample, ends, edges } of json ? stepsOf(json) : []) {
     const step = { fromM: samplesM[sample], toM: samplesM[sample + 1] };
     const isOwn = step.fromM >= piece.fromM && step.fromM < piece.toM;
-    const [nearFromM, nearToM] = [
-      Math.max(leg.fromM, step.fromM - SAMPLE_STEP_M),
-      Math.min(leg.toM, step.toM + SAMPLE_STEP_M),
-    ];
-    const locate = (place: Position): { place: Position; atM: number; awayM: number } => ({
-      place,
-      ...nearestAlong(trace, along, place, nearFromM, nearToM),
-    });
+    const nearFromM = Math.max(leg.fromM, step.fromM - SAMPLE_STEP_M);
+    const nearToM = Math.min(leg.toM, step.toM + SAMPLE_STEP_M);
+    const locate = (place: Position): { place: Position; atM: number; awayM: number } => {
+      const { atM, awayM } = nearestAlong(trace, along, place, nearFromM, nearToM);
+      return { place, atM, awayM };
+    };
     if (ends.some((place) => locate(place).awayM > ON_TRACE_M)) continue;
     if (isOwn) match.nearPaths.push(step);
     const nodes = edges.slice(0, -1).map(({ line }) => locate(line[line.length - 1]));
@@ -120,9 +118,11 @@ function addPiece(
       const last = ways.at(-1);
       const goesOn = entry ? last?.edges[0].wayId === edge.wayId : last?.toM === step.fromM;
       if (!goesOn) ways.push({ fromM: entry?.atM ?? step.fromM, toM: 0, edges: [], entry: entry?.place });
-      const way = Object.assign(ways[ways.length - 1], { toM: exit?.atM ?? step.toM, exit: exit?.place });
+      const way = ways[ways.length - 1];
+      way.toM = exit?.atM ?? step.toM;
+      way.exit = exit?.place;
       if (way.edges.at(-1) !== edge) way.edges.push(edge);
-      if (exit && edge.junction) placed.push({ ...edge.junction, isOwn, atM: exit.atM, exitM: exit.atM });
+      if (exit && edge.junction) placed.push({ isOwn, atM: exit.atM, exitM: exit.atM, ...edge.junction });
     });
   }
 

@@ -29,6 +29,11 @@ export interface Workers {
   close(): Promise<void>;
 }
 
+export interface WorkerOptions {
+  /** More than one, for a command that has the machine to itself. */
+  shortThreads?: number;
+}
+
 /**
  * One thread for each length of job, so that a short job never waits for a long one. The long thread runs one job at
  * a time, which bounds its memory, and soon ends when idle, which gives that memory back.
@@ -40,7 +45,7 @@ const LANES = {
 const HEAP_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 320 };
 
 /** The threads that keep heavy work off the event loop. Each starts when it is first needed. */
-export function createWorkers(): Workers {
+export function createWorkers({ shortThreads = 1 }: WorkerOptions = {}): Workers {
   const pools = new Map<keyof typeof LANES, Piscina>();
   const owners = new Map<string, { limit: LimitFunction; jobs: number }>();
   // Jobs wait here, since Piscina would leave its own queue waiting for ever once a thread has been ended.
@@ -56,13 +61,15 @@ export function createWorkers(): Workers {
     const { Piscina } = await import('piscina');
     if (isClosed) throw new Refusal(503, 'unavailable', 'The server is stopping');
     const lane = isLong ? 'long' : 'short';
+    const threads = isLong ? 1 : shortThreads;
     const pool =
       pools.get(lane) ??
       new Piscina({
         ...LANES[lane],
         filename: packageFile('dist/server/jobs.worker.js'),
-        minThreads: 0,
-        maxThreads: 1,
+        // Piscina would start another thread only once the first had all the jobs that it takes.
+        minThreads: threads > 1 ? threads : 0,
+        maxThreads: threads,
         resourceLimits: HEAP_LIMITS,
         atomics: 'disabled',
         recordTiming: false,
