@@ -8,6 +8,8 @@ jest.mock('../../files/fileStore', () => jest.requireActual('../../../__tests__/
 
 const FOLDER = path.join(__dirname, 'releases');
 const TITLE = 'Ruelles de Saint-Exemple';
+/** An uploaded photo has an ID, and one that is still on the phone a path. */
+const REFUSED_PHOTO_KEYS = { '0.1.0.sql': 'id', '0.2.0.sql': 'path' };
 
 test.each(readdirSync(FOLDER))('the database of %s opens whole', async (name) => {
   jest.resetModules();
@@ -39,7 +41,7 @@ test.each(readdirSync(FOLDER))('the database of %s opens whole', async (name) =>
 
   expect(await require('../../reviews/refused').readRefused(user.id)).toMatchObject([
     {
-      values: { text: 'Refused once', photos: [{ id: expect.any(String) }] },
+      values: { text: 'Refused once', photos: [{ [REFUSED_PHOTO_KEYS[name]]: expect.any(String) }] },
       problem: { code: 'photo_unknown' },
     },
   ]);
