@@ -27,12 +27,12 @@ export function durationText(minutes: number): string {
   return total % 60 ? `${hours}\u00a0${twoDigits(total % 60)}` : hours;
 }
 
-/** "4:07", "1:30:00". */
+/** "0:22:31". With no hours, it would read as a time of day. */
 export function stopwatchText(seconds: number): string {
   const total = Math.floor(seconds);
   const hours = Math.floor(total / 3600);
   const minutes = Math.floor(total / 60) % 60;
-  return `${hours ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(total % 60)}`;
+  return `${hours}:${twoDigits(minutes)}:${twoDigits(total % 60)}`;
 }
 
 export function sizeText(bytes: number): string {

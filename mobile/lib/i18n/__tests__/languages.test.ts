@@ -52,5 +52,5 @@ test('units round before they change', () => {
     '2 h 05',
     '1.6 MB',
   ]);
-  expect([stopwatchText(247), stopwatchText(5400)]).toEqual(['4:07', '1:30:00']);
+  expect([stopwatchText(247), stopwatchText(5400)]).toEqual(['0:04:07', '1:30:00']);
 });
