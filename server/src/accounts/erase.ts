@@ -14,8 +14,8 @@ import { recordDeletion } from './deletions';
 const BATCH_ROWS = 100;
 /** SQLite overwrites what it deletes, which takes about 10 ms for this much. */
 const BATCH_BYTES = 2e6;
-/** Long enough for another process, which polls for SQLite's lock, to get it. */
-const PAUSE_MS = 3;
+/** Long enough for another process, which polls for SQLite's lock, to get it, and for checkpoints to keep up. */
+const PAUSE = { leastMs: 3, perBatchMs: 2 };
 
 type Storage = Pick<Services, 'db' | 'config'>;
 
@@ -29,7 +29,8 @@ async function inBatches(
   owned: Owned,
   remove: (trx: Db, ids: string[]) => Promise<unknown>,
 ): Promise<void> {
-  for (let rows; (rows = await owned.limit(BATCH_ROWS).execute()).length > 0; await sleep(PAUSE_MS)) {
+  for (let rows; (rows = await owned.limit(BATCH_ROWS).execute()).length > 0;) {
+    const startMs = performance.now();
     let bytes = 0;
     const batch = rows.filter((row, i) => (bytes += row.bytes ?? 0) <= BATCH_BYTES || i === 0);
     await db.transaction().execute((trx) =>
@@ -38,6 +39,7 @@ async function inBatches(
         batch.map(({ id }) => id),
       ),
     );
+    await sleep(PAUSE.leastMs + PAUSE.perBatchMs * (performance.now() - startMs));
   }
 }
 

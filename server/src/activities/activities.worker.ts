@@ -12,6 +12,7 @@ import { guide, startGuidance } from '@sentier/core/guidance/step';
 import { traceFromBytes } from '../catalog/traceBytes';
 import { parseBody, validate, type RawBody } from '../http/rawBody';
 import { invalid } from '../http/refusal';
+import { collectGarbage } from '../workers/collectGarbage';
 
 /** The last moment that ISO 8601 writes with four digits. */
 const LAST_TIME_MS = Date.UTC(9999, 11, 31);
@@ -50,22 +51,26 @@ async function measure(track: Track, course: Course | null): Promise<MeasuredUpl
   return { figures, gzippedJson: await buffer(Readable.from(jsonOf(track)).pipe(createGzip())) };
 }
 
-/** Measures an upload that names no route. Of any other, it gives the route's ID, for `measureOnRoute`. */
-export async function measureUpload(body: RawBody): Promise<MeasuredUpload | { routeId: string }> {
+/** The track, or the ID of a route to fetch first. Of text, parsed value and checked copy, only two are held at once. */
+function readUpload(body: RawBody, hasRoute: boolean): Track | string {
   const upload = parseBody(body, routeNamed);
-  if (upload.routeId !== null) return { routeId: upload.routeId };
-  return measure(validate(putActivity.body, upload, 'body').track, null);
+  if (upload.routeId !== null && !hasRoute) return upload.routeId;
+  if (body.isLarge) collectGarbage();
+  return validate(putActivity.body, upload, 'body').track;
 }
 
-/** `route` is null where it is gone. */
-export function measureOnRoute({
+/** Of an upload that names a route, it gives that ID until it is called with the route, or with null where that is gone. */
+export async function measureUpload({
   body,
   route,
 }: {
   body: RawBody;
-  route: StoredRoute | null;
-}): Promise<MeasuredUpload> {
+  route?: StoredRoute | null;
+}): Promise<MeasuredUpload | { routeId: string }> {
+  const track = readUpload(body, route !== undefined);
+  if (typeof track === 'string') return { routeId: track };
+  if (body.isLarge) collectGarbage();
   const course =
     route && prepareCourse({ geometry: traceFromBytes(route.geometry), ...JSON.parse(route.turns) });
-  return measure(parseBody(body, putActivity.body).track, course);
+  return measure(track, course ?? null);
 }

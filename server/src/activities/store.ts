@@ -25,7 +25,7 @@ async function measure(
   { userId: owner, body, signal }: Upload,
 ): Promise<Measured> {
   const run = workers.jobsOf<typeof jobs>('activities');
-  const first = await run('measureUpload', body, { isLong: body.isLarge, owner, signal });
+  const first = await run('measureUpload', { body }, { isLong: body.isLarge, owner, signal });
   if ('figures' in first) return first;
   const route = await selectLive(db)
     .innerJoin('routeTraces', 'versionId', 'routeVersions.id')
@@ -40,7 +40,8 @@ async function measure(
     };
   }
   const isLong = body.isLarge || (route?.traceBytes ?? 0) > MAX_SMALL_BYTES;
-  return { ...(await run('measureOnRoute', withTrace, { isLong, owner, signal })), route };
+  const measured = await run('measureUpload', withTrace, { isLong, owner, signal });
+  return { ...(measured as jobs.MeasuredUpload), route };
 }
 
 /** Stores an activity with its points, unless its ID is taken. A walk is kept even if its route is gone. */

@@ -14,7 +14,7 @@ interface Flags {
   credit?: string;
 }
 
-/** Valhalla's threads take the other half of the cores. A third thread would pass 500 MB. */
+/** Valhalla's threads take the other cores, and each of these holds about 50 MB. */
 const ROUTE_THREADS = availableParallelism() >= 4 ? 2 : 1;
 
 function addField(pair: string, earlier: FieldNames = {}): FieldNames {

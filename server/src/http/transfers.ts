@@ -11,6 +11,8 @@ import { createSpool } from './spool';
 
 /** Each takes a few megabytes until it is in its file. */
 const LARGE_ANSWERS_IN_MEMORY = 2;
+/** Left to itself, the system writes hundreds of megabytes out at once, and every commit waits behind them. */
+const MAX_UNSYNCED_BYTES = 2e6;
 
 export interface GzippedJson {
   /** It may be over `MAX_SMALL_BYTES`. */
@@ -56,6 +58,7 @@ function sendGzipped(reply: FastifyReply, gzipped: Readable | Uint8Array, sizeBy
 export function createTransfers(folder: string): Transfers {
   const spool = createSpool(folder);
   const limitAnswers = pLimit(LARGE_ANSWERS_IN_MEMORY);
+  const oneSyncAtATime = pLimit(1);
 
   return {
     async withBody({ raw }, owner, maxBytes, work) {
@@ -70,7 +73,13 @@ export function createTransfers(folder: string): Transfers {
         }
         return await spool(owner, Number(raw.headers['content-length']) || maxBytes, async (file) => {
           await file.writeFile(Buffer.concat(head.splice(0)));
-          for await (const chunk of chunks) await file.writeFile(chunk);
+          let unsyncedBytes = 0;
+          for await (const chunk of chunks) {
+            await file.writeFile(chunk);
+            if ((unsyncedBytes += chunk.length) < MAX_UNSYNCED_BYTES) continue;
+            await oneSyncAtATime(() => file.datasync());
+            unsyncedBytes = 0;
+          }
           return work({ isLarge: true, sizeBytes: (await file.stat()).size, fd: file.fd });
         });
       } finally {

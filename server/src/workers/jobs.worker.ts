@@ -1,8 +1,7 @@
 import { pathToFileURL } from 'node:url';
-import { setFlagsFromString } from 'node:v8';
-import { runInNewContext } from 'node:vm';
 import { Refusal } from '../http/refusal';
 import { packageFile } from '../packageFile';
+import { collectGarbage } from './collectGarbage';
 
 export interface JobCall {
   /** NAME, for `NAME.worker.ts`. */
@@ -18,11 +17,7 @@ export type JobOutcome =
   | { refusal: Pick<Refusal, 'status' | 'code' | 'message' | 'field'> }
   | { failure: Pick<NodeJS.ErrnoException, 'message' | 'stack' | 'code'> };
 
-setFlagsFromString('--expose-gc');
-const collectGarbage: () => void = runInNewContext('gc');
-
 export default async function runJob({ module, name, input, isLong }: JobCall): Promise<JobOutcome> {
-  // Otherwise the last job's garbage is still there at this one's peak, and adds half to it.
   if (isLong) collectGarbage();
   try {
     const jobs = await import(pathToFileURL(packageFile(`dist/server/${module}.worker.js`)).href);

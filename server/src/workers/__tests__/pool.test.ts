@@ -6,11 +6,11 @@ const workers = createWorkers();
 afterAll(() => workers.close());
 const run = workers.jobsOf('activities');
 
-function bodyOf(track) {
+function uploadOf(track) {
   const bytes = Buffer.from(JSON.stringify({ track }));
-  return { isLarge: false, sizeBytes: bytes.length, bytes };
+  return { body: { isLarge: false, sizeBytes: bytes.length, bytes } };
 }
-const WALK = bodyOf(steadyTrack({ minutes: 5 }));
+const WALK = uploadOf(steadyTrack({ minutes: 5 }));
 const measure = (input, options) => run('measureUpload', input, options);
 
 test('long jobs take turns by owner, and a short one waits for none of them', async () => {
@@ -28,7 +28,7 @@ test('long jobs take turns by owner, and a short one waits for none of them', as
 
 test('a long job ends when its caller leaves, and the next one runs', async () => {
   const leaving = new AbortController();
-  const days = bodyOf(steadyTrack({ minutes: 3000, everySec: 1 }));
+  const days = uploadOf(steadyTrack({ minutes: 3000, everySec: 1 }));
   const abandoned = measure(async () => (setTimeout(() => leaving.abort(), 20), days), {
     isLong: true,
     owner: 'lea',
@@ -40,8 +40,10 @@ test('a long job ends when its caller leaves, and the next one runs', async () =
 });
 
 test('a refusal comes back whole', async () => {
-  await expect(measure(bodyOf({ activity: 'swim', entries: [] }), { isLong: false })).rejects.toMatchObject({
-    status: 400,
-    field: 'track.activity',
-  });
+  await expect(measure(uploadOf({ activity: 'swim', entries: [] }), { isLong: false })).rejects.toMatchObject(
+    {
+      status: 400,
+      field: 'track.activity',
+    },
+  );
 });
