@@ -102,10 +102,10 @@ export interface MeasuredStep {
   errorM: number;
 }
 
-/** Measured on simulated walks: straight ones run long with the scatter's square, switchbacks short with the scatter. */
-const LENGTH_ERROR = { long: 2.8, short: 1.2 };
-/** Chords up to `freeSec` follow any bend. Each second more may cut a share of their length, if fixes are noisy. */
-const CUT = { freeSec: 5, sharePerSec: 0.03, maxSharePerErrorM: 0.1 };
+/** Measured on simulated walks: straight ones run long by up to this multiple of the scatter's square. */
+const LONG_PER_SQUARED_SCATTER = 2.8;
+/** A walk is no longer than its unfiltered steps, but for the bends within each: a share for each second, if fixes are noisy. */
+const CUT = { sharePerSec: 0.03, maxSharePerErrorM: 0.1 };
 /** Between fixes further apart than `fromSec`, a brisk walker may have taken a whole switchback. */
 const UNSEEN = { fromSec: 20, briskMps: 1.6, maxLengths: 3 };
 
@@ -119,15 +119,18 @@ export function measureSteps(path: readonly Waypoint[], errorM: number): (index:
     const chord = chords[index];
     const sec = path[index + 1].sec - path[index].sec;
     const lengthM = chord.speedMps * sec * (sec > GAP_SEC ? 1 : trueShare);
-    const cutShare = scatter * LENGTH_ERROR.short + CUT.sharePerSec * Math.max(0, chord.sec - CUT.freeSec);
+    const x = path[index + 1].x - path[index].x;
+    const y = path[index + 1].y - path[index].y;
+    const cutShare = CUT.sharePerSec * sec;
+    const longestM = lengthOf(x, y) * (1 + Math.min(cutShare, CUT.maxSharePerErrorM * scatterM));
     const unseenM = Math.min(UNSEEN.maxLengths * lengthM, UNSEEN.briskMps * sec - lengthM);
     return {
       errorM: scatterM,
-      x: path[index + 1].x - path[index].x,
-      y: path[index + 1].y - path[index].y,
+      x,
+      y,
       lengthM,
-      noiseM: lengthM * scatter ** 2 * LENGTH_ERROR.long,
-      cutM: lengthM * Math.min(cutShare, CUT.maxSharePerErrorM * scatterM),
+      noiseM: lengthM * scatter ** 2 * LONG_PER_SQUARED_SCATTER,
+      cutM: longestM - lengthM,
       unseenM: sec > UNSEEN.fromSec ? Math.max(0, unseenM) : 0,
     };
   };

@@ -161,10 +161,10 @@ export function countFix(odometer: Odometer, fix: UsableFix, onRoute: RoutePosit
 
 export function totalsOf(odometer: Odometer): Totals {
   const { sampler, altimeter } = concluded(odometer);
-  const { movingSec, distanceM, stretch, climb, carriedRiseM, underWay } = runningTotalsOf(sampler);
+  const { movingSec, distanceM, stretch, climb, underWay } = runningTotalsOf(sampler);
   const { point, samples } = sampler;
   const from = underWay ? samples[samples.length - 1] : point;
-  const { gainM } = underWay ? climbTo(climb, latestHeightM(altimeter) - carriedRiseM) : climb;
+  const { gainM } = underWay ? climbTo(climb, latestHeightM(altimeter)) : climb;
   return {
     movingSec: Math.round(movingSec + point.sec - from.sec),
     distanceM: Math.round(distanceM + correctionM(stretch) + lengthOf(point.x - from.x, point.y - from.y)),

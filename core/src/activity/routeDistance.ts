@@ -38,11 +38,10 @@ function agrees(stretch: RouteStretch): boolean {
 
 /** Adds a step in place, or with null a moment at rest. False where the stretch is over. */
 export function extendStretch(stretch: RouteStretch, toM: number, step: MeasuredStep | null): boolean {
-  const movedM = toM - stretch.toM;
   const hopM = step
     ? step.lengthM + step.unseenM + Math.min(HOP.maxM, HOP.minM + HOP.perErrorM * step.errorM)
     : HOP.maxM;
-  if (Math.abs(movedM) > hopM) return false;
+  if (Math.abs(toM - stretch.toM) > hopM) return false;
   stretch.toM = toM;
   if (step) {
     stretch.x += step.x;
@@ -51,7 +50,7 @@ export function extendStretch(stretch: RouteStretch, toM: number, step: Measured
     stretch.noiseM += step.noiseM;
     stretch.cutM += step.cutM;
     stretch.unseenM += step.unseenM;
-  } else stretch.fromM += movedM;
+  }
   return stretch.lengthM < STRETCH_M.min || (stretch.lengthM < STRETCH_M.max && !agrees(stretch));
 }
 

@@ -12,8 +12,6 @@ export interface RunningTotals {
   distanceM: number;
   stretch: RouteStretch | null;
   climb: Climb;
-  /** The rise in vehicles and lifts, which `climb` leaves out. */
-  carriedRiseM: number;
   leftOut: LeftOut[];
   /** Whether the last sample counted was on the move. */
   underWay: boolean;
@@ -24,7 +22,6 @@ export const NO_RUNNING_TOTALS: RunningTotals = {
   distanceM: 0,
   stretch: null,
   climb: climbTo(NO_CLIMB, 0),
-  carriedRiseM: 0,
   leftOut: [],
   underWay: false,
 };
@@ -68,7 +65,7 @@ export function accumulate(
   }
   const stepAt = measureSteps(path, ERROR_PER_DRIFT * driftM);
 
-  let { movingSec, distanceM, climb, carriedRiseM, leftOut } = totals;
+  let { movingSec, distanceM, climb, leftOut } = totals;
   let stretch = totals.stretch && { ...totals.stretch };
   for (let i = 1, steps = 0; i <= count; i++) {
     const from = samples[i - 1];
@@ -76,8 +73,9 @@ export function accumulate(
     const sec = to.sec - from.sec;
     const step = moving[i] ? stepAt(steps++) : null;
     const transport = transportOf(to);
-    // The samples at each end of a ride hold some of its fixes too.
-    if (transportOf(from) || transport || transportOf(samples[i + 1] ?? to)) carriedRiseM += to.z - from.z;
+    // The climb starts anew after a ride. The samples at each end of it hold some of its fixes too.
+    if (transportOf(from) || transport || transportOf(samples[i + 1] ?? to))
+      climb = { ...climb, trend: 'none', lowM: to.z, highM: to.z };
     if (transport) {
       leftOut = withLeftOut(leftOut, {
         reason: transport,
@@ -87,7 +85,7 @@ export function accumulate(
     } else if (step) {
       movingSec += sec;
       distanceM += step.lengthM;
-      climb = climbTo(climb, to.z - carriedRiseM);
+      climb = climbTo(climb, to.z);
     }
     const alongM = transport ? null : to.alongM;
     const goesOn = stretch !== null && alongM !== null && extendStretch(stretch, alongM, step);
@@ -96,5 +94,5 @@ export function accumulate(
       stretch = alongM === null ? null : startStretch(alongM);
     }
   }
-  return { movingSec, distanceM, stretch, climb, carriedRiseM, leftOut, underWay: moving[count] };
+  return { movingSec, distanceM, stretch, climb, leftOut, underWay: moving[count] };
 }

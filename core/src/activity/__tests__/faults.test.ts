@@ -33,13 +33,21 @@ describe.each([1, 2, 3])('with noise %i', (seed) => {
   const edited = (edit) => walk.map((fix, sec) => ({ ...fix, ...edit(fix, sec) }));
 
   /** Legs end to end, each `[east, north, up, km/h, seconds of rest at its end]`, from the route's start. */
-  function journey(legs, everySec = 1) {
+  function journey(legs, everySec = 1, eleNoiseM = noise.eleNoiseM) {
     let from = { ...offset(0, 0), ele: 600 };
     let startMs = START_MS;
     return legs.flatMap(([x, y, up, speedKmh, sec = 0], leg) => {
       const path = [from, { ...offset(x, y, from), ele: from.ele + up }];
       const rests = [{ atM: traceLengthM(path), sec }];
-      const fixes = simulateWalk(path, { ...noise, seed: seed + leg, speedKmh, startMs, rests, everySec });
+      const fixes = simulateWalk(path, {
+        ...noise,
+        seed: seed + leg,
+        speedKmh,
+        startMs,
+        rests,
+        everySec,
+        eleNoiseM,
+      });
       [from, startMs] = [path[1], fixes.at(-1).timeMs];
       return fixes.slice(leg > 0 ? 1 : 0);
     });
@@ -103,6 +111,11 @@ describe.each([1, 2, 3])('with noise %i', (seed) => {
       expectWalked(totals, 3000, 2700, 0.035);
       expectWithin(totals.gainM, 200, 0.1);
       expectWithin(totals.lift.distanceM, lift[0], 0.06);
+    });
+
+    test('a lift between two nearly level walks leaves no gain', () => {
+      const legs = [[1500, 0, 2, 4, 240], [2000, 0, 1100, 18, 90], [1500, 0, 2, 4]]; // prettier-ignore
+      expect(count(journey(legs, everySec, 0), null).gainM).toBe(0);
     });
 
     test('a lift that is boarded and left without a stop takes none of the walk with it', () => {
@@ -178,6 +191,15 @@ describe.each([1, 2, 3])('with noise %i', (seed) => {
   test('a walker who cuts straight up the switchbacks is not given their length', () => {
     expectWithin(count(simulateWalk(draw('20,0 20,435'), noise), hairpins).distanceM, 435, 0.05);
   });
+});
+
+test.each([
+  { riseM: 7, noiseM: 5, speedKmh: 4, seed: 503 },
+  { riseM: 7, noiseM: 5, speedKmh: 2, seed: 505 },
+  { riseM: 10, noiseM: 8, accuracyM: 16, speedKmh: 3, seed: 501 },
+])('a zigzag that the error nearly hides keeps its length: %o', ({ riseM, ...options }) => {
+  const route = Array.from({ length: 60 }, (_, i) => offset(i % 2 ? 40 : 0, riseM * i));
+  expectWithin(count(simulateWalk(route, options), route).distanceM, traceLengthM(route), 0.03);
 });
 
 test('whatever the fixes, the totals are whole and never negative', () => {
