@@ -38,6 +38,15 @@ test('a route shows its trace, figures, tags and profile, and opens a map that m
   await expect.poll(async () => (await cameraOf(page)).lng).toBeGreaterThan(before.lng);
 });
 
+test('a control that the browser scrolls to is not hidden by the bar', async ({ page, server }) => {
+  await page.goto(`/route/${(await listedRoute(server, LAKE)).id}`);
+  const download = button(page, /^Download/);
+  await download.evaluate((control) => control.scrollIntoView({ block: 'start' }));
+  const [control, back] = [await download.boundingBox(), await button(page, 'Back').boundingBox()];
+  expect(control.y).toBeGreaterThan(back.y + back.height);
+  expect(control.y).toBeLessThan(100);
+});
+
 test('a downloaded route shows its hazard and its landmarks with no network', async ({ page, server }) => {
   const { id } = await listedRoute(server, 'Dent de la Licorne');
   await page.goto(`/route/${id}`);

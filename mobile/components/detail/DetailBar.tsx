@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../../lib/navigation/goBack';
-import { palette, space } from '../../lib/theme';
+import { palette, space, TOUCH_PT } from '../../lib/theme';
 import { Heart } from '../favorites/Heart';
 import { AppText } from '../ui/AppText';
 import { RoundButton } from '../ui/RoundButton';
+
+/** Below the status bar. */
+export const DETAIL_BAR_PT = TOUCH_PT + 2 * space.sm;
 
 /** Back and the heart. They float on the hero, and get a solid ground before any text passes under them. */
 export function DetailBar({ route, isSolid }: { route: RouteSummary; isSolid: boolean }): ReactElement {

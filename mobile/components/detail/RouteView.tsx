@@ -1,11 +1,11 @@
 import type { RouteDetail } from '@sentier/core/route/model';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocationAccess } from '../../lib/location/access';
 import { useOnline } from '../../lib/api/online';
-import { palette, space, TOUCH_PT } from '../../lib/theme';
+import { palette, space } from '../../lib/theme';
 import { DownloadControl } from '../downloads/DownloadControl';
 import { ModerateLink } from './ModerateLink';
 import { RouteReviews } from '../reviews/RouteReviews';
@@ -15,7 +15,7 @@ import { Callout } from '../ui/Callout';
 import { Heading } from '../ui/Heading';
 import { Tag } from '../ui/Tag';
 import { LocationRefused } from '../walk/LocationRefused';
-import { DetailBar } from './DetailBar';
+import { DETAIL_BAR_PT, DetailBar } from './DetailBar';
 import { GoToStart } from './GoToStart';
 import { RouteFacts } from './RouteFacts';
 import { RouteFigures } from './RouteFigures';
@@ -36,16 +36,17 @@ export function RouteView({ route }: { route: RouteDetail }): ReactElement {
   const isOnline = useOnline();
   const isLocationDenied = useLocationAccess()?.foreground === 'denied';
   const isWithdrawn = route.status === 'hidden';
+  // A browser would scroll a control into view under the bar.
+  const clearOfBar = Platform.OS === 'web' && ({ scrollPaddingTop: top + DETAIL_BAR_PT } as ViewStyle);
 
   return (
     <View style={styles.page}>
       <DetailBar route={route} isSolid={isPastHero} />
       <ScrollView
         tabIndex={0}
+        style={clearOfBar}
         scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) =>
-          setPastHero(nativeEvent.contentOffset.y > heroPt - TOUCH_PT - space.md)
-        }
+        onScroll={({ nativeEvent }) => setPastHero(nativeEvent.contentOffset.y > heroPt - DETAIL_BAR_PT)}
       >
         <RouteHero route={route} heightPt={heroPt + top} />
         <View style={styles.content}>
